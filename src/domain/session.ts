@@ -1,0 +1,15 @@
+import type { Role } from './role';
+import type { Timestamp } from './time';
+
+/** What the controller issues for a correct password. Kept in memory only. */
+export interface SessionGrant {
+  token: string;
+  role: Role;
+  /** On the controller's clock. */
+  expiresAt: Timestamp;
+}
+
+export interface Session extends SessionGrant {
+  controllerId: string;
+  userName: string;
+}

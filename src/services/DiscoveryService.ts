@@ -1,0 +1,22 @@
+/** A resolved `_bioctl._tcp` service. */
+export interface ServiceRecord {
+  /** The mDNS instance name, unique on one network. */
+  name: string;
+  /** A host name or an IP address; IPv6 without brackets. */
+  host: string;
+  port: number;
+}
+
+export type ScanFailure = 'permissionDenied' | 'scanFailed';
+
+export interface ScanListener {
+  /** Can be called more than once for one service. */
+  onResolve: (record: ServiceRecord) => void;
+  onRemove: (serviceName: string) => void;
+  onFailure: (failure: ScanFailure) => void;
+}
+
+export interface DiscoveryService {
+  /** Browses for controllers until the returned function is called. */
+  startScan: (listener: ScanListener) => () => void;
+}

@@ -1,0 +1,18 @@
+export interface HttpRequestOptions {
+  method: 'GET' | 'POST' | 'PUT' | 'DELETE';
+  headers: Record<string, string>;
+  body?: string;
+  signal: AbortSignal;
+  redirect: 'error';
+  credentials: 'omit';
+}
+
+export interface HttpResponse {
+  status: number;
+  text: () => Promise<string>;
+}
+
+/** The subset of the Fetch API that the app uses. */
+export interface HttpService {
+  fetch: (url: string, options: HttpRequestOptions) => Promise<HttpResponse>;
+}

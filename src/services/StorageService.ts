@@ -1,0 +1,6 @@
+/** Persistent key-value storage. It is not encrypted, so it never receives a token or password. */
+export interface StorageService {
+  getAllKeys: () => Promise<readonly string[]>;
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+}
