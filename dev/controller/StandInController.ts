@@ -1,0 +1,127 @@
+import type { Hono } from 'hono';
+
+import { createRouter } from './createRouter';
+import { isStandInRoute } from './routes/standIn';
+import { advanceSimulation } from './simulation/advanceSimulation';
+import { applyChange } from './simulation/applyChange';
+import type { ParameterChange } from './simulation/controlLoop';
+import { readParameter } from './simulation/readParameter';
+import { createInitialState, type ConnectionMode, type ControllerState } from './state';
+import type { Parameter, ParameterKey } from '../../src/domain/parameter';
+import type { Role } from '../../src/domain/role';
+
+interface StandInControllerOptions {
+  id?: string;
+  name?: string;
+  /** The controller's clock is `Date.now()` plus this offset. */
+  clockOffsetMs?: number;
+}
+
+/**
+ * An in-memory controller: `fetch` serves the API, and the other methods are test controls.
+ * It has no timers and no Node imports, so that it runs under Jest's phone presets and fake timers.
+ */
+export class StandInController {
+  readonly state: ControllerState;
+  private readonly clockOffsetMs: number;
+  private readonly router: Hono;
+
+  constructor({
+    id = 'stand-in-reactor-2',
+    name = 'Reactor-2',
+    clockOffsetMs = 0,
+  }: StandInControllerOptions = {}) {
+    this.clockOffsetMs = clockOffsetMs;
+    this.state = createInitialState(id, name, Date.now() + clockOffsetMs);
+    this.router = createRouter(this.state, this);
+  }
+
+  /** Serves a request in process. Like the global `fetch`, it rejects only for a network failure. */
+  async fetch(url: string, init?: RequestInit): Promise<Response> {
+    // The stand-in's own routes stay reachable, because one of them restores the connection.
+    const connectionMode = isStandInRoute(url) ? 'online' : this.state.connectionMode;
+    switch (connectionMode) {
+      case 'dropped':
+        throw new TypeError('Network request failed');
+      case 'unresponsive':
+        await waitForAbort(init?.signal);
+        throw new DOMException('The request was aborted', 'AbortError');
+      case 'online':
+        this.advanceToCurrentTime();
+        return this.router.request(url, init);
+    }
+  }
+
+  getParameter(key: ParameterKey): Parameter {
+    this.advanceToCurrentTime();
+    return readParameter(this.state, this.state.controlLoops[key]);
+  }
+
+  /** Applies another user's change immediately, without validation. */
+  changeParameter(key: ParameterKey, change: ParameterChange): void {
+    this.advanceToCurrentTime();
+    applyChange(this.state, key, change);
+  }
+
+  /** Reports exactly `value` until `releaseValue`; null is a sensor fault. */
+  holdValue(key: ParameterKey, value: number | null): void {
+    this.advanceToCurrentTime();
+    this.state.controlLoops[key].readingOverride = { value };
+  }
+
+  /** Stops the parameter's `value` and `updatedAt` until `releaseValue`. */
+  freezeParameter(key: ParameterKey): void {
+    const { value, updatedAt } = this.getParameter(key);
+    this.state.controlLoops[key].readingOverride = { value, frozenAtMs: Date.parse(updatedAt) };
+  }
+
+  releaseValue(key: ParameterKey): void {
+    this.advanceToCurrentTime();
+    this.state.controlLoops[key].readingOverride = null;
+  }
+
+  setConnectionMode(mode: ConnectionMode): void {
+    this.state.connectionMode = mode;
+  }
+
+  /** Ends all sessions and keeps everything else. */
+  reboot(): void {
+    this.advanceToCurrentTime();
+    this.state.bootedAtMs = this.state.currentTimeMs;
+    this.state.sessionsByToken.clear();
+  }
+
+  setLicensed(isLicensed: boolean): void {
+    this.state.isLicensed = isLicensed;
+  }
+
+  /** Sets the time from 202 until a subsequent parameter write is applied; `Infinity` is never. */
+  setWriteDelayMs(writeDelayMs: number): void {
+    this.state.writeDelayMs = writeDelayMs;
+  }
+
+  /** Keeps the user's sessions, so that a test can provoke `NOT_PERMITTED`. */
+  setUserRole(userName: string, role: Role): void {
+    const user = this.state.users.find(({ name }) => name === userName);
+    if (!user) {
+      throw new Error(`userName must name an existing user, got "${userName}"`);
+    }
+    user.role = role;
+  }
+
+  /** Must precede everything that reads or changes the process or the time. */
+  private advanceToCurrentTime(): void {
+    advanceSimulation(this.state, Date.now() + this.clockOffsetMs);
+  }
+}
+
+/** Stays pending if there is no `signal`. */
+function waitForAbort(signal: RequestInit['signal']): Promise<void> {
+  return new Promise((resolve) => {
+    if (signal?.aborted) {
+      resolve();
+    } else {
+      signal?.addEventListener('abort', () => resolve());
+    }
+  });
+}

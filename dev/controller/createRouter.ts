@@ -1,0 +1,36 @@
+import { Hono, type Context } from 'hono';
+
+import { allowLoopbackOrigins } from './http/allowLoopbackOrigins';
+import { deduplicateWrites } from './http/deduplicateWrites';
+import { RefusalError } from './http/RefusalError';
+import { createInfoRoutes } from './routes/info';
+import { createParameterRoutes } from './routes/parameters';
+import { createSessionRoutes } from './routes/session';
+import { createStandInRoutes, type TestControls } from './routes/standIn';
+import { createStatusRoutes } from './routes/status';
+import type { ControllerState } from './state';
+
+export function createRouter(state: ControllerState, testControls: TestControls): Hono {
+  const router = new Hono();
+  router.use(allowLoopbackOrigins(), deduplicateWrites());
+
+  router.route('/', createInfoRoutes(state));
+  router.route('/', createSessionRoutes(state));
+  router.route('/', createStatusRoutes(state));
+  router.route('/', createParameterRoutes(state));
+  router.route('/', createStandInRoutes(testControls));
+
+  router.notFound(({ req: { method, path } }) => {
+    throw new RefusalError('NOT_FOUND', `This controller has no route ${method} ${path}.`);
+  });
+  router.onError(createErrorResponse);
+  return router;
+}
+
+function createErrorResponse(error: Error, context: Context): Response {
+  if (error instanceof RefusalError) {
+    return context.json({ code: error.code, message: error.message }, error.status);
+  }
+  console.error(error);
+  return context.text('Internal Server Error', 500);
+}

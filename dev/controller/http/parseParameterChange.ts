@@ -1,0 +1,35 @@
+import type { HonoRequest } from 'hono';
+import { number, object, string } from 'yup';
+
+import { parseBody } from './parseBody';
+import { RefusalError } from './RefusalError';
+import type { ControlLoop, ParameterChange } from '../simulation/controlLoop';
+import { PARAMETER_MODELS } from '../simulation/parameterModels';
+
+/** Returns the change in the request's body, if `controlLoop` accepts it in its current mode. */
+export async function parseParameterChange(
+  request: HonoRequest,
+  controlLoop: ControlLoop,
+): Promise<ParameterChange> {
+  const { kind, label, modes } = PARAMETER_MODELS[controlLoop.key];
+  const changeSchema = object({
+    setpoint: number().min(controlLoop.min).max(controlLoop.max),
+    mode: string().oneOf(modes),
+    output: number().min(0).max(100),
+  });
+  const body = await parseBody(request, changeSchema);
+
+  if (Object.keys(body).length !== 1) {
+    throw new RefusalError(
+      'INVALID_REQUEST',
+      'body must have exactly one of setpoint, mode, output',
+    );
+  }
+  if ('setpoint' in body && kind === 'contact') {
+    throw new RefusalError('INVALID_REQUEST', `${label} has no setpoint.`);
+  }
+  if ('output' in body && controlLoop.mode !== 'manual') {
+    throw new RefusalError('INVALID_REQUEST', `${label} is not in manual mode.`);
+  }
+  return body as ParameterChange;
+}

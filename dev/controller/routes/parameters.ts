@@ -1,0 +1,25 @@
+import { Hono } from 'hono';
+
+import { parseParameterChange } from '../http/parseParameterChange';
+import { parseParameterKey } from '../http/parseParameterKey';
+import { requireRole } from '../http/requireRole';
+import { readParameter } from '../simulation/readParameter';
+import type { ControllerState } from '../state';
+
+export function createParameterRoutes(state: ControllerState): Hono {
+  const routes = new Hono();
+
+  routes.get('/parameters', requireRole(state, 'viewer'), (context) => {
+    const controlLoops = Object.values(state.controlLoops);
+    return context.json(controlLoops.map((controlLoop) => readParameter(state, controlLoop)));
+  });
+
+  routes.put('/parameters/:key', requireRole(state, 'operator'), async (context) => {
+    const key = parseParameterKey(context.req.param('key'));
+    const change = await parseParameterChange(context.req, state.controlLoops[key]);
+    state.pendingWrites.push({ key, change, dueAtMs: state.currentTimeMs + state.writeDelayMs });
+    return context.body(null, 202);
+  });
+
+  return routes;
+}

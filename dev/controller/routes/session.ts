@@ -1,0 +1,56 @@
+import { Hono } from 'hono';
+import { object, string } from 'yup';
+
+import type { SessionGrant } from '../../../src/domain/session';
+import { parseBody } from '../http/parseBody';
+import { RefusalError } from '../http/RefusalError';
+import { requireRole } from '../http/requireRole';
+import type { ControllerState, User } from '../state';
+import { formatTimestamp, HOUR_MS } from '../time';
+
+const SESSION_DURATION_MS = 8 * HOUR_MS;
+const LOCKOUT_FAILURE_COUNT = 5;
+
+const loginSchema = object({ user: string().defined(), password: string().defined() });
+
+export function createSessionRoutes(state: ControllerState): Hono {
+  const routes = new Hono();
+
+  routes.post('/login', async (context) => {
+    const { user: userName, password } = await parseBody(context.req, loginSchema);
+    if (!state.isLicensed) {
+      throw new RefusalError('NOT_LICENSED', 'The advanced package is not enabled.');
+    }
+    const user = authenticateUser(state, userName, password);
+    return context.json(startSession(state, user));
+  });
+
+  routes.post('/logout', requireRole(state, 'viewer'), (context) => {
+    context.var.session.isRevoked = true;
+    return context.body(null, 204);
+  });
+
+  return routes;
+}
+
+function authenticateUser(state: ControllerState, userName: string, password: string): User {
+  const user = state.users.find(({ name }) => name === userName);
+  if (user && user.password !== password) {
+    user.failedLoginCount += 1;
+  }
+  if (user && user.failedLoginCount >= LOCKOUT_FAILURE_COUNT) {
+    throw new RefusalError('ACCOUNT_LOCKED', 'This account is locked.');
+  }
+  if (user?.password !== password) {
+    throw new RefusalError('INVALID_CREDENTIALS', 'The user name or the password is wrong.');
+  }
+  user.failedLoginCount = 0;
+  return user;
+}
+
+function startSession(state: ControllerState, user: User): SessionGrant {
+  const token = crypto.randomUUID();
+  const expiresAtMs = state.currentTimeMs + SESSION_DURATION_MS;
+  state.sessionsByToken.set(token, { user, expiresAtMs, isRevoked: false });
+  return { token, role: user.role, expiresAt: formatTimestamp(expiresAtMs) };
+}

@@ -1,0 +1,21 @@
+import { Hono } from 'hono';
+
+import type { ControllerStatus } from '../../../src/domain/status';
+import { requireRole } from '../http/requireRole';
+import type { ControllerState } from '../state';
+import { formatTimestamp } from '../time';
+
+export function createStatusRoutes(state: ControllerState): Hono {
+  const routes = new Hono();
+
+  routes.get('/status', requireRole(state, 'viewer'), (context) => {
+    const status: ControllerStatus = {
+      currentTime: formatTimestamp(state.currentTimeMs),
+      bootedAt: formatTimestamp(state.bootedAtMs),
+      run: { state: 'running', startedAt: formatTimestamp(state.runStartedAtMs), endedAt: null },
+    };
+    return context.json(status);
+  });
+
+  return routes;
+}

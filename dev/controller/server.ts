@@ -1,0 +1,57 @@
+import { networkInterfaces } from 'node:os';
+
+import { ACCOUNTS } from './accounts';
+import { advertiseController } from './advertiseController';
+import { parseServerOptions } from './parseServerOptions';
+import { StandInController } from './StandInController';
+import { startServer } from './startServer';
+
+const LOOPBACK_ADDRESS = '127.0.0.1';
+const WILDCARD_ADDRESS = '0.0.0.0';
+
+async function runServer(): Promise<void> {
+  const { port, isLanEnabled } = parseServerOptions(process.argv.slice(2));
+  const controller = new StandInController();
+  const hostname = isLanEnabled ? WILDCARD_ADDRESS : LOOPBACK_ADDRESS;
+  const server = await startServer(controller, { hostname, port });
+  const advertisement = isLanEnabled ? advertiseController(controller.state, port) : null;
+
+  const addresses = isLanEnabled ? listIpv4Addresses() : [LOOPBACK_ADDRESS];
+  const urls = addresses.map((address) => `http://${address}:${port}`);
+  const credentials = ACCOUNTS.map(({ name, password }) => `${name} / ${password}`);
+  console.log(`Stand-in controller ${controller.state.name}: ${urls.join(', ')}`);
+  console.log(`Accounts: ${credentials.join(', ')}`);
+
+  await waitForTerminationSignal();
+  await advertisement?.stop();
+  await server.close();
+}
+
+function listIpv4Addresses(): string[] {
+  return Object.values(networkInterfaces())
+    .flatMap((interfaceAddresses) => interfaceAddresses ?? [])
+    .filter(({ family }) => family === 'IPv4')
+    .map(({ address }) => address);
+}
+
+function waitForTerminationSignal(): Promise<NodeJS.Signals> {
+  return new Promise((resolve) => {
+    process.on('SIGINT', resolve);
+    process.on('SIGTERM', resolve);
+  });
+}
+
+function formatError(error: unknown): string {
+  if (!(error instanceof Error)) {
+    return String(error);
+  }
+  if ('code' in error && error.code === 'EADDRINUSE') {
+    return `${error.message}. Stop the process that uses the port, or pass another --port.`;
+  }
+  return error.message;
+}
+
+runServer().catch((error: unknown) => {
+  console.error(`Stand-in controller: ${formatError(error)}`);
+  process.exitCode = 1;
+});

@@ -1,0 +1,21 @@
+import type { ParameterChange } from './controlLoop';
+import { readParameter } from './readParameter';
+import type { ParameterKey } from '../../../src/domain/parameter';
+import type { ControllerState } from '../state';
+
+export function applyChange(
+  state: ControllerState,
+  key: ParameterKey,
+  change: ParameterChange,
+): void {
+  const controlLoop = state.controlLoops[key];
+  if ('setpoint' in change) {
+    controlLoop.setpoint = change.setpoint;
+  } else if ('output' in change) {
+    controlLoop.manualOutput = change.output;
+  } else {
+    // Bumpless transfer: manual mode starts from the output of the previous mode.
+    controlLoop.manualOutput = readParameter(state, controlLoop).output;
+    controlLoop.mode = change.mode;
+  }
+}

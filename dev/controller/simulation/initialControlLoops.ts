@@ -1,0 +1,43 @@
+import type { ControlLoop } from './controlLoop';
+import type { ControlMode, ParameterKey } from '../../../src/domain/parameter';
+import type { Vessel } from '../../../src/domain/vessel';
+import vessels from '../../../src/domain/vessels.json';
+
+const INITIAL_VESSEL_ID = 'microbial-2l';
+
+/** Returns the control loops of a fed-batch run in steady state. */
+export function createInitialControlLoops(): Record<ParameterKey, ControlLoop> {
+  return {
+    temp: createControlLoop('temp', 'auto', 37),
+    stirrer: createControlLoop('stirrer', 'auto', 800),
+    pH: createControlLoop('pH', 'auto', 7),
+    DO: createControlLoop('DO', 'auto', 30),
+    gasFlow: createControlLoop('gasFlow', 'auto', 2),
+    foam: createControlLoop('foam', 'auto', 0),
+    substrateA: { ...createControlLoop('substrateA', 'auto', 20), totalVolumeMl: 118 },
+    substrateB: { ...createControlLoop('substrateB', 'off', 0), totalVolumeMl: 0 },
+    level: createControlLoop('level', 'off', 0),
+  };
+}
+
+function createControlLoop(key: ParameterKey, mode: ControlMode, setpoint: number): ControlLoop {
+  const { min, max } = getVessel(INITIAL_VESSEL_ID).defaults[key];
+  return {
+    key,
+    mode,
+    setpoint,
+    min,
+    max,
+    manualOutput: 0,
+    processValue: setpoint,
+    readingOverride: null,
+  };
+}
+
+function getVessel(vesselId: string): Vessel {
+  const vessel = vessels.find(({ id }) => id === vesselId);
+  if (!vessel) {
+    throw new Error(`vesselId must be an id in vessels.json, got "${vesselId}"`);
+  }
+  return vessel;
+}

@@ -1,0 +1,41 @@
+import type { ControlLoop } from './controlLoop';
+import { PARAMETER_MODELS, type ContinuousModel } from './parameterModels';
+
+interface Output {
+  /** 0 to 100. */
+  percent: number;
+  label: string;
+}
+
+/** Returns what the control loop drives at `reading`; a null reading is a sensor fault. */
+export function calculateOutput(controlLoop: ControlLoop, reading: number | null): Output {
+  const model = PARAMETER_MODELS[controlLoop.key];
+  if (reading === null || controlLoop.mode === 'off') {
+    return { percent: 0, label: model.outputLabel };
+  }
+  if (controlLoop.mode === 'manual') {
+    return { percent: controlLoop.manualOutput, label: model.outputLabel };
+  }
+  if (model.kind === 'contact') {
+    return { percent: reading === 1 ? 100 : 0, label: model.outputLabel };
+  }
+  return calculateAutoOutput(controlLoop, model, reading);
+}
+
+/** The output that holds the setpoint in steady state, plus a proportional correction. */
+function calculateAutoOutput(
+  { setpoint, max }: ControlLoop,
+  { idleValue, feedbackGain, outputLabel, reverseOutputLabel }: ContinuousModel,
+  reading: number,
+): Output {
+  const correctedSetpoint = setpoint + feedbackGain * (setpoint - reading);
+  const signedPercent = (100 * (correctedSetpoint - idleValue)) / (max - idleValue);
+  if (signedPercent < 0 && reverseOutputLabel) {
+    return { percent: clampPercent(-signedPercent), label: reverseOutputLabel };
+  }
+  return { percent: clampPercent(signedPercent), label: outputLabel };
+}
+
+function clampPercent(percent: number): number {
+  return Math.min(Math.max(percent, 0), 100);
+}

@@ -1,0 +1,117 @@
+import type { ControlMode, ParameterKey } from '../../../src/domain/parameter';
+
+interface BaseModel {
+  label: string;
+  unit: string;
+  modes: readonly ControlMode[];
+  outputLabel: string;
+}
+
+/** A quantity that follows a setpoint. An output of 100 % drives it to the vessel's maximum. */
+export interface ContinuousModel extends BaseModel {
+  kind: 'continuous';
+  /** The actuator that lowers the value, if there is one. */
+  reverseOutputLabel?: string;
+  /** The steady-state value at an output of 0. */
+  idleValue: number;
+  timeConstantSec: number;
+  /** How strongly the output reacts to the difference between setpoint and reading. */
+  feedbackGain: number;
+  /** Peak noise as a fraction of the value, so that a stopped stirrer reads exactly 0. */
+  noiseFraction: number;
+}
+
+/** A sensor that reads 1 on contact and then runs a pump. It has no setpoint. */
+interface ContactModel extends BaseModel {
+  kind: 'contact';
+}
+
+export type ParameterModel = ContinuousModel | ContactModel;
+
+const SUBSTRATE_PUMP_MODEL: Omit<ContinuousModel, 'label'> = {
+  kind: 'continuous',
+  unit: '%',
+  modes: ['off', 'auto', 'manual'],
+  outputLabel: '',
+  idleValue: 0,
+  timeConstantSec: 0.2,
+  feedbackGain: 0,
+  noiseFraction: 0,
+};
+
+/** Time constants are shorter than a real vessel's, so that a change is visible within seconds. */
+export const PARAMETER_MODELS: Record<ParameterKey, ParameterModel> = {
+  temp: {
+    kind: 'continuous',
+    label: 'Temperature',
+    unit: '°C',
+    modes: ['off', 'auto'],
+    outputLabel: 'Heat',
+    reverseOutputLabel: 'Cool',
+    idleValue: 25,
+    timeConstantSec: 90,
+    feedbackGain: 4,
+    noiseFraction: 0.0025,
+  },
+  stirrer: {
+    kind: 'continuous',
+    label: 'Stirrer',
+    unit: 'rpm',
+    modes: ['off', 'auto', 'manual'],
+    outputLabel: '',
+    idleValue: 0,
+    timeConstantSec: 4,
+    feedbackGain: 0,
+    noiseFraction: 0.003,
+  },
+  pH: {
+    kind: 'continuous',
+    label: 'pH',
+    unit: '',
+    modes: ['off', 'auto'],
+    outputLabel: 'Base',
+    reverseOutputLabel: 'Acid',
+    idleValue: 6.3,
+    timeConstantSec: 60,
+    feedbackGain: 4,
+    noiseFraction: 0.002,
+  },
+  DO: {
+    kind: 'continuous',
+    label: 'DO',
+    unit: '%',
+    modes: ['off', 'auto', 'manual'],
+    outputLabel: 'Oxygen',
+    idleValue: 2,
+    timeConstantSec: 30,
+    feedbackGain: 4,
+    noiseFraction: 0.012,
+  },
+  gasFlow: {
+    kind: 'continuous',
+    label: 'Gas flow',
+    unit: 'L/min',
+    modes: ['off', 'auto', 'manual'],
+    outputLabel: '',
+    idleValue: 0,
+    timeConstantSec: 3,
+    feedbackGain: 0,
+    noiseFraction: 0.007,
+  },
+  foam: {
+    kind: 'contact',
+    label: 'Foam',
+    unit: '',
+    modes: ['off', 'auto'],
+    outputLabel: 'Antifoam pump',
+  },
+  substrateA: { ...SUBSTRATE_PUMP_MODEL, label: 'Substrate A' },
+  substrateB: { ...SUBSTRATE_PUMP_MODEL, label: 'Substrate B' },
+  level: {
+    kind: 'contact',
+    label: 'Level',
+    unit: '',
+    modes: ['off', 'auto'],
+    outputLabel: 'Harvest pump',
+  },
+};

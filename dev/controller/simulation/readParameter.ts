@@ -1,0 +1,30 @@
+import type { ControlLoop } from './controlLoop';
+import { calculateOutput } from './output';
+import { PARAMETER_MODELS } from './parameterModels';
+import { readSensor } from './sensor';
+import type { Parameter } from '../../../src/domain/parameter';
+import type { ControllerState } from '../state';
+import { formatTimestamp } from '../time';
+
+/** Returns the control loop in the wire format. */
+export function readParameter(state: ControllerState, controlLoop: ControlLoop): Parameter {
+  const { key, setpoint, min, max, mode, readingOverride, totalVolumeMl } = controlLoop;
+  const { label, unit } = PARAMETER_MODELS[key];
+  const value = readSensor(state, controlLoop);
+  const output = calculateOutput(controlLoop, value);
+  return {
+    key,
+    label,
+    unit,
+    value,
+    setpoint,
+    min,
+    max,
+    mode,
+    output: output.percent,
+    outputLabel: output.label,
+    alarmState: value === null ? 'sensorFault' : 'none',
+    updatedAt: formatTimestamp(readingOverride?.frozenAtMs ?? state.currentTimeMs),
+    totalVolumeMl,
+  };
+}

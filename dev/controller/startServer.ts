@@ -1,0 +1,56 @@
+import { getRequestListener } from '@hono/node-server';
+import { RESPONSE_ALREADY_SENT } from '@hono/node-server/utils/response';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+import type { StandInController } from './StandInController';
+
+interface ListenOptions {
+  hostname: string;
+  /** 0 selects a free port. */
+  port: number;
+}
+
+export interface RunningServer {
+  port: number;
+  /** Also destroys open connections, including those of unanswered requests. */
+  close: () => Promise<void>;
+}
+
+/** Serves `controller` over HTTP. Rejects with Node's error, such as `EADDRINUSE`, if it cannot listen. */
+export async function startServer(
+  controller: StandInController,
+  { hostname, port }: ListenOptions,
+): Promise<RunningServer> {
+  const handleRequest = getRequestListener(
+    async (request, { outgoing }) => {
+      try {
+        return await forwardRequest(controller, request);
+      } catch {
+        // Only a dropped connection rejects; a route's error is a response.
+        outgoing.destroy();
+        return RESPONSE_ALREADY_SENT;
+      }
+    },
+    // By default the adapter replaces the global Request and Response, which tests share.
+    { overrideGlobalObjects: false },
+  );
+  const server = createServer((incoming, outgoing) => void handleRequest(incoming, outgoing));
+  await once(server.listen(port, hostname), 'listening');
+
+  return {
+    port: (server.address() as AddressInfo).port,
+    close: async () => {
+      server.close();
+      server.closeAllConnections();
+      await once(server, 'close');
+    },
+  };
+}
+
+async function forwardRequest(controller: StandInController, request: Request): Promise<Response> {
+  const { url, method, headers } = request;
+  const body = request.body ? await request.text() : null;
+  return controller.fetch(url, { method, headers, body });
+}
