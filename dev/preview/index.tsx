@@ -1,0 +1,16 @@
+import { registerRootComponent } from 'expo';
+
+import { previewDevice } from './previewDevice';
+import { previewDiscovery } from './previewDiscovery';
+import { previewStorage } from './previewStorage';
+import { App } from '../../src/App';
+import type { Services } from '../../src/services/Services';
+
+const services: Services = {
+  device: previewDevice,
+  discovery: previewDiscovery,
+  http: { fetch: (url, options) => fetch(url, options) },
+  storage: previewStorage,
+};
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,33 @@
+import { concurrently } from 'concurrently';
+import { parseArgs } from 'node:util';
+
+import { EXPO_CLI_ENVIRONMENT } from './expoCli';
+
+const { values: options } = parseArgs({ options: { lan: { type: 'boolean' } } });
+
+const { result } = concurrently(
+  [
+    {
+      name: 'metro',
+      command: `expo start --dev-client --port 8081 ${options.lan ? '--lan' : '--localhost'}`,
+      env: EXPO_CLI_ENVIRONMENT,
+      // Inherits the terminal, which Expo's interactive keys need.
+      raw: true,
+    },
+    {
+      name: 'controller',
+      command: `tsx dev/controller/server.ts ${options.lan ? '--lan' : ''}`,
+    },
+    {
+      name: 'preview',
+      command: 'expo start dev/preview --web --port 8082 --localhost',
+      env: EXPO_CLI_ENVIRONMENT,
+    },
+  ],
+  // Expo reads Ctrl-C as a key and exits with code 0, so a successful exit must end the others too.
+  { killOthersOn: ['success', 'failure'] },
+);
+
+result.catch(() => {
+  process.exitCode = 1;
+});
