@@ -36,7 +36,7 @@ export class StandInController {
     this.router = createRouter(this.state, this);
   }
 
-  /** Serves a request in process. Like the global `fetch`, it rejects only for a network failure. */
+  /** Serves a request in process. Rejects only for a simulated network failure. */
   async fetch(url: string, init?: RequestInit): Promise<Response> {
     // The stand-in's own routes stay reachable, because one of them restores the connection.
     const connectionMode = isStandInRoute(url) ? 'online' : this.state.connectionMode;

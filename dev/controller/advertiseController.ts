@@ -15,7 +15,7 @@ export function advertiseController(state: ControllerState, port: number): Adver
   bonjour.publish({
     name: state.name,
     type: 'bioctl',
-    // The default is the machine's host name, which a phone cannot resolve unless it ends in .local.
+    // The default is the machine's host name, but mDNS resolves only names in .local.
     host: `${state.id}.local`,
     port,
     txt: { fw: state.firmwareVersion, adv: state.isLicensed ? '1' : '0' },

@@ -18,7 +18,7 @@ export interface RunningServer {
   close: () => Promise<void>;
 }
 
-/** Serves `controller` over HTTP. Rejects with Node's error, such as `EADDRINUSE`, if it cannot listen. */
+/** Serves `controller` over HTTP. Rejects with the listen error, such as `EADDRINUSE`. */
 export async function startServer(
   controller: StandInController,
   { hostname, port }: ListenOptions,

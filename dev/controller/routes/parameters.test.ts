@@ -1,0 +1,124 @@
+import { StandInController } from '../StandInController';
+import { createToken, sendRequest } from '../testClient';
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date('2027-01-07T12:00:00Z') });
+});
+
+async function writeParameter(controller: StandInController, key: string, body: unknown) {
+  const token = await createToken(controller, 'operator');
+  return sendRequest(controller, 'PUT', `/parameters/${key}`, { token, body });
+}
+
+describe('GET /parameters', () => {
+  test('lists the nine parameters of the 2 L microbial vessel', async () => {
+    const controller = new StandInController();
+    const token = await createToken(controller, 'viewer');
+
+    const response = await sendRequest(controller, 'GET', '/parameters', { token });
+
+    expect(response.body).toMatchObject([
+      { key: 'temp', label: 'Temperature', mode: 'auto', setpoint: 37, min: 10, max: 60 },
+      { key: 'stirrer', label: 'Stirrer', mode: 'auto', setpoint: 800, min: 30, max: 1200 },
+      { key: 'pH', label: 'pH', mode: 'auto', setpoint: 7, min: 2, max: 12 },
+      { key: 'DO', label: 'DO', mode: 'auto', setpoint: 30, min: 0, max: 100 },
+      { key: 'gasFlow', label: 'Gas flow', mode: 'auto', setpoint: 2, min: 0, max: 4 },
+      { key: 'foam', label: 'Foam', mode: 'auto', value: 0 },
+      { key: 'substrateA', label: 'Substrate A', mode: 'auto', setpoint: 20, totalVolumeMl: 118 },
+      { key: 'substrateB', label: 'Substrate B', mode: 'off', setpoint: 0, totalVolumeMl: 0 },
+      { key: 'level', label: 'Level', mode: 'off', value: 0 },
+    ]);
+  });
+});
+
+describe('PUT /parameters/{key}', () => {
+  test.each([10, 60])('accepts the boundary setpoint %d with 202 and no body', async (setpoint) => {
+    const controller = new StandInController();
+
+    const response = await writeParameter(controller, 'temp', { setpoint });
+
+    expect(response).toEqual({ status: 202, body: null });
+  });
+
+  test.each([
+    [799, 37],
+    [800, 30],
+  ])('%d ms after a write of 30, the setpoint is %d', async (elapsedMs, expectedSetpoint) => {
+    const controller = new StandInController();
+
+    await writeParameter(controller, 'temp', { setpoint: 30 });
+    jest.advanceTimersByTime(elapsedMs);
+
+    expect(controller.getParameter('temp').setpoint).toBe(expectedSetpoint);
+  });
+
+  test('never applies a write with an infinite write delay', async () => {
+    const controller = new StandInController();
+    controller.setWriteDelayMs(Infinity);
+
+    await writeParameter(controller, 'temp', { setpoint: 30 });
+    jest.advanceTimersByTime(60_000);
+
+    expect(controller.getParameter('temp').setpoint).toBe(37);
+  });
+
+  test('applies two writes in the order of their arrival', async () => {
+    const controller = new StandInController();
+
+    await writeParameter(controller, 'temp', { setpoint: 30 });
+    await writeParameter(controller, 'temp', { setpoint: 32 });
+    jest.advanceTimersByTime(800);
+
+    expect(controller.getParameter('temp').setpoint).toBe(32);
+  });
+
+  test('changes the mode', async () => {
+    const controller = new StandInController();
+
+    await writeParameter(controller, 'pH', { mode: 'off' });
+    jest.advanceTimersByTime(800);
+
+    expect(controller.getParameter('pH').mode).toBe('off');
+  });
+
+  test('changes the output in manual mode', async () => {
+    const controller = new StandInController();
+    controller.changeParameter('stirrer', { mode: 'manual' });
+
+    await writeParameter(controller, 'stirrer', { output: 25 });
+    jest.advanceTimersByTime(800);
+
+    expect(controller.getParameter('stirrer').output).toBe(25);
+  });
+
+  test.each([
+    ['temp', { setpoint: 9.9 }, 'setpoint must be greater than or equal to 10'],
+    ['temp', { setpoint: 60.1 }, 'setpoint must be less than or equal to 60'],
+    ['foam', { setpoint: 1 }, 'Foam has no setpoint.'],
+    ['temp', { mode: 'manual' }, 'mode must be one of the following values: off, auto'],
+    [
+      'substrateA',
+      { mode: 'profile' },
+      'mode must be one of the following values: off, auto, manual',
+    ],
+    ['stirrer', { output: -1 }, 'output must be greater than or equal to 0'],
+    ['stirrer', { output: 101 }, 'output must be less than or equal to 100'],
+    ['stirrer', { output: 50 }, 'Stirrer is not in manual mode.'],
+    ['temp', {}, 'body must have exactly one of setpoint, mode, output'],
+    ['temp', { setpoint: 30, mode: 'off' }, 'body must have exactly one of setpoint, mode, output'],
+  ])('refuses %s %j', async (key, body, message) => {
+    const controller = new StandInController();
+
+    const response = await writeParameter(controller, key, body);
+
+    expect(response).toEqual({ status: 400, body: { code: 'INVALID_REQUEST', message } });
+  });
+
+  test.each(['pressure', 'constructor'])('refuses the unknown key "%s"', async (key) => {
+    const controller = new StandInController();
+
+    const response = await writeParameter(controller, key, { setpoint: 1 });
+
+    expect(response).toMatchObject({ status: 404, body: { code: 'NOT_FOUND' } });
+  });
+});

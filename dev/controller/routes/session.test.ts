@@ -1,0 +1,132 @@
+import { StandInController } from '../StandInController';
+import { createToken, sendRequest } from '../testClient';
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date('2027-01-07T12:00:00Z') });
+});
+
+function sendLogin(controller: StandInController, user: string, password: string) {
+  return sendRequest(controller, 'POST', '/login', { body: { user, password } });
+}
+
+async function sendWrongPasswords(controller: StandInController, user: string, count: number) {
+  for (let attemptIndex = 0; attemptIndex < count; attemptIndex += 1) {
+    await sendLogin(controller, user, 'wrong');
+  }
+}
+
+describe('POST /login', () => {
+  test('grants a session of 8 h with the role of the user', async () => {
+    const controller = new StandInController();
+
+    const response = await sendLogin(controller, 'operator', 'operator123');
+
+    expect(response).toEqual({
+      status: 200,
+      body: { token: expect.any(String), role: 'operator', expiresAt: '2027-01-07T20:00:00.000Z' },
+    });
+  });
+
+  test.each([
+    ['a wrong password', 'operator', 'wrong'],
+    ['an empty password', 'operator', ''],
+    ['an unknown user', 'unknown', 'operator123'],
+  ])('refuses %s', async (_description, user, password) => {
+    const controller = new StandInController();
+
+    const response = await sendLogin(controller, user, password);
+
+    expect(response).toMatchObject({ status: 401, body: { code: 'INVALID_CREDENTIALS' } });
+  });
+
+  test('refuses the correct password without a licence', async () => {
+    const controller = new StandInController();
+    controller.setLicensed(false);
+
+    const response = await sendLogin(controller, 'operator', 'operator123');
+
+    expect(response).toMatchObject({ status: 403, body: { code: 'NOT_LICENSED' } });
+  });
+});
+
+describe('lockout', () => {
+  test('starts with the fifth wrong password', async () => {
+    const controller = new StandInController();
+    await sendWrongPasswords(controller, 'operator', 4);
+
+    const response = await sendLogin(controller, 'operator', 'wrong');
+
+    expect(response).toMatchObject({ status: 423, body: { code: 'ACCOUNT_LOCKED' } });
+  });
+
+  test('refuses the correct password', async () => {
+    const controller = new StandInController();
+    await sendWrongPasswords(controller, 'operator', 5);
+
+    const response = await sendLogin(controller, 'operator', 'operator123');
+
+    expect(response.status).toBe(423);
+  });
+
+  test('counts only the failures since the last successful login', async () => {
+    const controller = new StandInController();
+    await sendWrongPasswords(controller, 'operator', 4);
+    await sendLogin(controller, 'operator', 'operator123');
+
+    const response = await sendLogin(controller, 'operator', 'wrong');
+
+    expect(response.status).toBe(401);
+  });
+
+  test('does not affect other users', async () => {
+    const controller = new StandInController();
+    await sendWrongPasswords(controller, 'operator', 5);
+
+    const response = await sendLogin(controller, 'viewer', 'viewer123');
+
+    expect(response.status).toBe(200);
+  });
+
+  test('keeps the existing sessions of the user', async () => {
+    const controller = new StandInController();
+    const token = await createToken(controller, 'operator');
+    await sendWrongPasswords(controller, 'operator', 5);
+
+    const response = await sendRequest(controller, 'GET', '/status', { token });
+
+    expect(response.status).toBe(200);
+  });
+
+  test('persists across a reboot', async () => {
+    const controller = new StandInController();
+    await sendWrongPasswords(controller, 'operator', 5);
+    controller.reboot();
+
+    const response = await sendLogin(controller, 'operator', 'operator123');
+
+    expect(response.status).toBe(423);
+  });
+});
+
+describe('POST /logout', () => {
+  test('revokes the token', async () => {
+    const controller = new StandInController();
+    const token = await createToken(controller, 'viewer');
+
+    await sendRequest(controller, 'POST', '/logout', { token });
+
+    const response = await sendRequest(controller, 'GET', '/status', { token });
+    expect(response).toMatchObject({ status: 401, body: { code: 'SESSION_REVOKED' } });
+  });
+
+  test('keeps the other sessions of the user', async () => {
+    const controller = new StandInController();
+    const firstToken = await createToken(controller, 'viewer');
+    const secondToken = await createToken(controller, 'viewer');
+
+    await sendRequest(controller, 'POST', '/logout', { token: firstToken });
+
+    const response = await sendRequest(controller, 'GET', '/status', { token: secondToken });
+    expect(response.status).toBe(200);
+  });
+});

@@ -1,0 +1,40 @@
+import { StandInController } from '../StandInController';
+import { createToken, sendRequest } from '../testClient';
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date('2027-01-07T12:00:00Z') });
+});
+
+test('reports a run that started 18 h ago', async () => {
+  const controller = new StandInController();
+  const token = await createToken(controller, 'viewer');
+
+  const response = await sendRequest(controller, 'GET', '/status', { token });
+
+  expect(response.body).toEqual({
+    currentTime: '2027-01-07T12:00:00.000Z',
+    bootedAt: '2027-01-06T16:00:00.000Z',
+    run: { state: 'running', startedAt: '2027-01-06T18:00:00.000Z', endedAt: null },
+  });
+});
+
+test('adds clockOffsetMs to the system time', async () => {
+  const controller = new StandInController({ clockOffsetMs: -3_600_000 });
+  const token = await createToken(controller, 'viewer');
+  jest.advanceTimersByTime(5000);
+
+  const response = await sendRequest(controller, 'GET', '/status', { token });
+
+  expect(response.body).toMatchObject({ currentTime: '2027-01-07T11:00:05.000Z' });
+});
+
+test('reports the time of the last reboot', async () => {
+  const controller = new StandInController();
+  jest.advanceTimersByTime(5000);
+  controller.reboot();
+  const token = await createToken(controller, 'viewer');
+
+  const response = await sendRequest(controller, 'GET', '/status', { token });
+
+  expect(response.body).toMatchObject({ bootedAt: '2027-01-07T12:00:05.000Z' });
+});

@@ -1,0 +1,70 @@
+import { StandInController } from '../StandInController';
+import { HOUR_MS } from '../time';
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date('2027-01-07T12:00:00Z') });
+});
+
+test('covers 63 % of a setpoint step in one time constant', () => {
+  const controller = new StandInController();
+
+  controller.changeParameter('gasFlow', { setpoint: 3 });
+  jest.advanceTimersByTime(3000);
+
+  expect(controller.getParameter('gasFlow').value).toBeCloseTo(2.63, 1);
+});
+
+test('is at the setpoint after a single step of 24 h', () => {
+  const controller = new StandInController();
+
+  controller.changeParameter('temp', { setpoint: 30 });
+  jest.advanceTimersByTime(24 * HOUR_MS);
+
+  expect(controller.getParameter('temp').value).toBeCloseTo(30, 0);
+});
+
+test('settles at room temperature with temperature control off', () => {
+  const controller = new StandInController();
+
+  controller.changeParameter('temp', { mode: 'off' });
+  jest.advanceTimersByTime(HOUR_MS);
+
+  expect(controller.getParameter('temp').value).toBeCloseTo(25, 0);
+});
+
+test('follows the output in manual mode', () => {
+  const controller = new StandInController();
+  controller.changeParameter('gasFlow', { mode: 'manual' });
+
+  controller.changeParameter('gasFlow', { output: 25 });
+  jest.advanceTimersByTime(HOUR_MS);
+
+  expect(controller.getParameter('gasFlow').value).toBeCloseTo(1, 1);
+});
+
+test('does not diverge when the system clock is set back', () => {
+  const controller = new StandInController();
+  controller.changeParameter('temp', { setpoint: 30 });
+
+  jest.setSystemTime(new Date('2027-01-07T09:00:00Z'));
+
+  expect(controller.getParameter('temp').value).toBeCloseTo(37, 0);
+});
+
+test('adds 20 mL per hour for a pump at 20 %', () => {
+  const controller = new StandInController();
+
+  jest.advanceTimersByTime(HOUR_MS);
+
+  expect(controller.getParameter('substrateA').totalVolumeMl).toBe(138);
+});
+
+test('adds volume only until a delayed write switches the pump off', () => {
+  const controller = new StandInController();
+  const dueAtMs = Date.parse('2027-01-07T12:30:00Z');
+  controller.state.pendingWrites.push({ key: 'substrateA', change: { mode: 'off' }, dueAtMs });
+
+  jest.advanceTimersByTime(24 * HOUR_MS);
+
+  expect(controller.getParameter('substrateA').totalVolumeMl).toBe(128);
+});

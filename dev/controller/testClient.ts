@@ -1,0 +1,44 @@
+import { ACCOUNTS } from './accounts';
+import type { StandInController } from './StandInController';
+import type { Role } from '../../src/domain/role';
+import type { SessionGrant } from '../../src/domain/session';
+
+interface TestRequestOptions {
+  token?: string;
+  idempotencyKey?: string;
+  body?: unknown;
+}
+
+interface TestResponse {
+  status: number;
+  /** Parsed JSON; null for an empty body. */
+  body: unknown;
+}
+
+/** Sends a request in process. The stand-in's tests use this in place of the app's API client. */
+export async function sendRequest(
+  controller: StandInController,
+  method: string,
+  path: string,
+  { token, idempotencyKey, body }: TestRequestOptions = {},
+): Promise<TestResponse> {
+  const response = await controller.fetch(`http://localhost${path}`, {
+    method,
+    headers: {
+      ...(token && { Authorization: `Bearer ${token}` }),
+      ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
+    },
+    body: JSON.stringify(body),
+  });
+  const text = await response.text();
+  return { status: response.status, body: text === '' ? null : JSON.parse(text) };
+}
+
+/** Logs in with the account that has `role`, and returns the token. */
+export async function createToken(controller: StandInController, role: Role): Promise<string> {
+  const account = ACCOUNTS.find((candidate) => candidate.role === role);
+  const { body } = await sendRequest(controller, 'POST', '/login', {
+    body: { user: account?.name, password: account?.password },
+  });
+  return (body as SessionGrant).token;
+}
