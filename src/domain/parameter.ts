@@ -39,3 +39,7 @@ export interface Parameter {
   /** Substrate pumps only. */
   totalVolumeMl?: number;
 }
+
+export function isParameterKey(key: unknown): key is ParameterKey {
+  return PARAMETER_KEYS.some((knownKey) => knownKey === key);
+}

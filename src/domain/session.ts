@@ -1,6 +1,11 @@
 import type { Role } from './role';
 import type { Timestamp } from './time';
 
+export interface Credentials {
+  userName: string;
+  password: string;
+}
+
 /** What the controller issues for a correct password. Kept in memory only. */
 export interface SessionGrant {
   token: string;

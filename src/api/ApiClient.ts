@@ -1,0 +1,21 @@
+import type { Schema } from 'yup';
+
+import type { HttpRequestOptions } from '../services/HttpService';
+
+export interface ApiRequest<Result> {
+  method: HttpRequestOptions['method'];
+  /** Includes the query; variable parts are already percent-encoded. */
+  path: string;
+  body?: object;
+  responseSchema: Schema<Result>;
+  signal?: AbortSignal;
+}
+
+export interface ApiClient {
+  /** Resolves with the validated response body, or rejects with an `ApiError`. */
+  sendRequest: <Result>(request: ApiRequest<Result>) => Promise<Result>;
+}
+
+export function formatRoute<Result>({ method, path }: ApiRequest<Result>): string {
+  return `${method} ${path}`;
+}

@@ -1,0 +1,107 @@
+import { type ApiClient, type ApiRequest, formatRoute } from './ApiClient';
+import { isServerError, parseResponse, type RawResponse } from './parseResponse';
+import { formatBaseUrl } from '../domain/address';
+import { ApiError } from '../domain/ApiError';
+import type { ControllerAddress } from '../domain/controller';
+import { waitForDelay } from '../domain/waitForDelay';
+import type { HttpRequestOptions } from '../services/HttpService';
+import type { Services } from '../services/Services';
+
+/** Covers every attempt and the reading of the body. */
+const TIMEOUT_MS = 5000;
+const RETRY_DELAYS_MS = [250, 500];
+
+export type HttpClientServices = Pick<Services, 'http' | 'device'>;
+
+/** What a session adds to a request. */
+interface RequestContext {
+  token?: string;
+  signal?: AbortSignal;
+  /** Checked before each retry; false ends the request with the last response. */
+  canRetry?: () => boolean;
+}
+
+/** Sends requests to one address, with the timeout, the retries and the idempotency key. */
+export class HttpClient implements ApiClient {
+  constructor(
+    private readonly address: ControllerAddress,
+    private readonly services: HttpClientServices,
+  ) {}
+
+  async sendRequest<Result>(
+    request: ApiRequest<Result>,
+    context: RequestContext = {},
+  ): Promise<Result> {
+    const completion = new AbortController();
+    const signal = AbortSignal.any(
+      [completion.signal, request.signal, context.signal].filter((source) => source !== undefined),
+    );
+    try {
+      const response = await Promise.race([
+        this.fetchWithRetries(request, context, signal),
+        rejectOnTimeoutOrAbort(formatRoute(request), signal),
+      ]);
+      return parseResponse(request, response);
+    } finally {
+      // Cancels whichever is still running: the timer or the fetch.
+      completion.abort();
+    }
+  }
+
+  private async fetchWithRetries<Result>(
+    request: ApiRequest<Result>,
+    { token, canRetry = () => true }: RequestContext,
+    signal: AbortSignal,
+  ): Promise<RawResponse> {
+    const options: HttpRequestOptions = {
+      method: request.method,
+      headers: this.createHeaders(request, token),
+      body: request.body && JSON.stringify(request.body),
+      signal,
+      redirect: 'error',
+      credentials: 'omit',
+    };
+    let response = await this.fetchOnce(request.path, options);
+    for (const delayMs of RETRY_DELAYS_MS) {
+      if (!isServerError(response)) {
+        break;
+      }
+      await waitForDelay(delayMs, signal);
+      if (signal.aborted || !canRetry()) {
+        break;
+      }
+      response = await this.fetchOnce(request.path, options);
+    }
+    return response;
+  }
+
+  private async fetchOnce(path: string, options: HttpRequestOptions): Promise<RawResponse> {
+    try {
+      const response = await this.services.http.fetch(formatBaseUrl(this.address) + path, options);
+      return { status: response.status, text: await response.text() };
+    } catch (error) {
+      throw new ApiError('network', `${options.method} ${path} failed: ${String(error)}`);
+    }
+  }
+
+  private createHeaders<Result>(
+    { method, body }: ApiRequest<Result>,
+    token?: string,
+  ): Record<string, string> {
+    return {
+      Accept: 'application/json',
+      // expo/fetch ignores the `cache` option.
+      'Cache-Control': 'no-cache, no-store',
+      ...(body && { 'Content-Type': 'application/json' }),
+      ...(token !== undefined && { Authorization: `Bearer ${token}` }),
+      ...(method !== 'GET' && { 'Idempotency-Key': this.services.device.createUuid() }),
+    };
+  }
+}
+
+async function rejectOnTimeoutOrAbort(route: string, signal: AbortSignal): Promise<never> {
+  await waitForDelay(TIMEOUT_MS, signal);
+  throw signal.aborted
+    ? new ApiError('aborted', `${route} was aborted`)
+    : new ApiError('timeout', `${route} timed out after ${TIMEOUT_MS} ms`);
+}

@@ -1,0 +1,40 @@
+import { type ApiClient, type ApiRequest, formatRoute } from './ApiClient';
+import type { HttpClient } from './HttpClient';
+import { ApiError, getRefusal, type Refusal } from '../domain/ApiError';
+
+const UNAUTHORIZED_STATUS = 401;
+
+interface SessionClientOptions {
+  httpClient: HttpClient;
+  /** Aborts when the session ends. */
+  signal: AbortSignal;
+  getToken: () => string;
+  canWrite: () => boolean;
+  onUnauthorized: (refusal: Refusal) => void;
+}
+
+/** Sends the requests of one session: adds its token, and sends no write while its data is stale. */
+export class SessionClient implements ApiClient {
+  constructor(private readonly options: SessionClientOptions) {}
+
+  async sendRequest<Result>(request: ApiRequest<Result>): Promise<Result> {
+    const { httpClient, signal, getToken, canWrite, onUnauthorized } = this.options;
+    const canSend = (): boolean => !signal.aborted && (request.method === 'GET' || canWrite());
+    if (!canSend()) {
+      throw new ApiError('notSent', `${formatRoute(request)} needs a live session`);
+    }
+    try {
+      return await httpClient.sendRequest(request, {
+        token: getToken(),
+        signal,
+        canRetry: canSend,
+      });
+    } catch (error) {
+      const refusal = getRefusal(error);
+      if (refusal?.status === UNAUTHORIZED_STATUS) {
+        onUnauthorized(refusal);
+      }
+      throw error;
+    }
+  }
+}

@@ -1,0 +1,69 @@
+import { array, lazy, object, type Schema, string } from 'yup';
+
+import type { ApiClient } from './ApiClient';
+import {
+  ALARM_STATES,
+  CONTROL_MODES,
+  isParameterKey,
+  type Parameter,
+  PARAMETER_KEYS,
+  type ParameterKey,
+} from '../domain/parameter';
+import type { ParameterChange } from '../domain/parameterChange';
+import { finiteNumberSchema, ignoredBodySchema, timestampSchema } from '../domain/schemas';
+
+const parameterSchema: Schema<Parameter> = object({
+  key: string().required().oneOf(PARAMETER_KEYS),
+  label: string().required(),
+  unit: string().defined(),
+  value: finiteNumberSchema.nullable(),
+  setpoint: finiteNumberSchema,
+  min: finiteNumberSchema,
+  max: finiteNumberSchema,
+  mode: string().required().oneOf(CONTROL_MODES),
+  output: finiteNumberSchema,
+  outputLabel: string().defined(),
+  alarmState: string().required().oneOf(ALARM_STATES),
+  updatedAt: timestampSchema,
+  totalVolumeMl: finiteNumberSchema.optional(),
+}).required();
+
+/** Newer firmware may report more parameters; only their `key` is checked. */
+const unknownParameterSchema = object({ key: string().required() }).required();
+
+const parameterListSchema = array(
+  lazy((entry: { key?: unknown } | null) =>
+    isParameterKey(entry?.key) ? parameterSchema : unknownParameterSchema,
+  ),
+)
+  .required()
+  .min(1);
+
+/** Returns the parameters that the app knows, in display order. */
+export async function fetchParameters(
+  client: ApiClient,
+  signal: AbortSignal,
+): Promise<Parameter[]> {
+  const entries = await client.sendRequest({
+    method: 'GET',
+    path: '/parameters',
+    responseSchema: parameterListSchema,
+    signal,
+  });
+  return PARAMETER_KEYS.flatMap(
+    (key) => entries.find((entry): entry is Parameter => entry.key === key) ?? [],
+  );
+}
+
+export async function putParameterChange(
+  client: ApiClient,
+  key: ParameterKey,
+  { field, value }: ParameterChange,
+): Promise<void> {
+  await client.sendRequest({
+    method: 'PUT',
+    path: `/parameters/${key}`,
+    body: { [field]: value },
+    responseSchema: ignoredBodySchema,
+  });
+}

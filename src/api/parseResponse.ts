@@ -1,0 +1,47 @@
+import { object, type Schema, string, ValidationError } from 'yup';
+
+import { type ApiRequest, formatRoute } from './ApiClient';
+import { ApiError, type Refusal } from '../domain/ApiError';
+
+export interface RawResponse {
+  status: number;
+  text: string;
+}
+
+const errorBodySchema = object({ code: string(), message: string().min(1) }).required();
+
+export function isServerError({ status }: RawResponse): boolean {
+  return status >= 500;
+}
+
+/** Returns the validated body of `response`, or throws an `ApiError`. */
+export function parseResponse<Result>(request: ApiRequest<Result>, response: RawResponse): Result {
+  const summary = `${formatRoute(request)} returned HTTP ${response.status}`;
+  if (isServerError(response)) {
+    throw new ApiError('server', summary);
+  }
+  if (response.status >= 300) {
+    throw new ApiError('refused', summary, parseRefusal(response));
+  }
+  try {
+    return parseBody(response.text, request.responseSchema);
+  } catch (error) {
+    // The parser's and the validator's messages quote the body, which can contain a token.
+    const defect =
+      error instanceof ValidationError ? `is invalid at "${error.path ?? ''}"` : 'is not JSON';
+    throw new ApiError('invalidResponse', `${summary} with a body that ${defect}`);
+  }
+}
+
+function parseRefusal({ status, text }: RawResponse): Refusal {
+  try {
+    const { code = null, message = null } = parseBody(text, errorBodySchema);
+    return { status, code, message };
+  } catch {
+    return { status, code: null, message: null };
+  }
+}
+
+function parseBody<Result>(text: string, schema: Schema<Result>): Result {
+  return schema.validateSync(text === '' ? undefined : JSON.parse(text), { strict: true });
+}

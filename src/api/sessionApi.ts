@@ -1,0 +1,36 @@
+import { object, type Schema, string } from 'yup';
+
+import type { ApiClient } from './ApiClient';
+import type { HttpClient } from './HttpClient';
+import { ROLES } from '../domain/role';
+import { ignoredBodySchema, timestampSchema } from '../domain/schemas';
+import type { SessionGrant } from '../domain/session';
+
+const sessionGrantSchema: Schema<SessionGrant> = object({
+  // Visible ASCII only, because the token is sent back in a header.
+  token: string()
+    .required()
+    .matches(/^[!-~]+$/),
+  role: string().required().oneOf(ROLES),
+  expiresAt: timestampSchema,
+}).required();
+
+export function postLogin(
+  client: ApiClient,
+  userName: string,
+  password: string,
+): Promise<SessionGrant> {
+  return client.sendRequest({
+    method: 'POST',
+    path: '/login',
+    body: { user: userName, password },
+    responseSchema: sessionGrantSchema,
+  });
+}
+
+export async function postLogout(client: HttpClient, token: string): Promise<void> {
+  await client.sendRequest(
+    { method: 'POST', path: '/logout', responseSchema: ignoredBodySchema },
+    { token },
+  );
+}

@@ -1,0 +1,58 @@
+import type { ControlMode, Parameter, ParameterKey } from './parameter';
+import type { QuantityFormat, QuantityRange } from './quantity';
+import { SECOND_MS, type Timestamp } from './time';
+
+/** What is fixed about a parameter and is not reported by the controller. */
+interface ParameterTraits {
+  kind: 'pidLoop' | 'contactSensor' | 'substratePump';
+  /** The parameter's name in the middle of a sentence. */
+  noun: string;
+  decimalCount: number;
+  modes: readonly ControlMode[];
+}
+
+const BASIC_MODES = ['off', 'auto'] as const;
+const MODES_WITH_MANUAL = ['off', 'auto', 'manual'] as const;
+
+// Temperature and pH have no manual mode: one output cannot select heat or cool, acid or base.
+export const PARAMETER_TRAITS: Record<ParameterKey, ParameterTraits> = {
+  temp: { kind: 'pidLoop', noun: 'temperature', decimalCount: 1, modes: BASIC_MODES },
+  stirrer: { kind: 'pidLoop', noun: 'stirrer', decimalCount: 0, modes: MODES_WITH_MANUAL },
+  pH: { kind: 'pidLoop', noun: 'pH', decimalCount: 2, modes: BASIC_MODES },
+  DO: { kind: 'pidLoop', noun: 'DO', decimalCount: 1, modes: MODES_WITH_MANUAL },
+  gasFlow: { kind: 'pidLoop', noun: 'gas flow', decimalCount: 2, modes: MODES_WITH_MANUAL },
+  foam: { kind: 'contactSensor', noun: 'foam', decimalCount: 0, modes: BASIC_MODES },
+  level: { kind: 'contactSensor', noun: 'level', decimalCount: 0, modes: BASIC_MODES },
+  substrateA: {
+    kind: 'substratePump',
+    noun: 'substrate A',
+    decimalCount: 1,
+    modes: MODES_WITH_MANUAL,
+  },
+  substrateB: {
+    kind: 'substratePump',
+    noun: 'substrate B',
+    decimalCount: 1,
+    modes: MODES_WITH_MANUAL,
+  },
+};
+
+export const OUTPUT_RANGE: QuantityRange = { min: 0, max: 100, decimalCount: 0, unit: '%' };
+
+const MAX_VALUE_AGE_MS = 10 * SECOND_MS;
+
+export function isContactSensor(key: ParameterKey): boolean {
+  return PARAMETER_TRAITS[key].kind === 'contactSensor';
+}
+
+export function getValueFormat({ key, unit }: Pick<Parameter, 'key' | 'unit'>): QuantityFormat {
+  return { decimalCount: PARAMETER_TRAITS[key].decimalCount, unit };
+}
+
+export function getSetpointRange(parameter: Parameter): QuantityRange {
+  return { ...getValueFormat(parameter), min: parameter.min, max: parameter.max };
+}
+
+export function isParameterStale(parameter: Parameter, controllerTime: Timestamp): boolean {
+  return Date.parse(controllerTime) - Date.parse(parameter.updatedAt) > MAX_VALUE_AGE_MS;
+}

@@ -1,0 +1,40 @@
+import type { Refusal } from './ApiError';
+import type { Controller } from './controller';
+import type { UserMessage } from './errorMessage';
+
+/** Why the controller ended a session. */
+export type SessionEndReason = 'expired' | 'restarted' | 'revoked';
+
+/** What the Sign-in screen opens with. */
+export interface SignInPrompt {
+  controller: Controller;
+  /** The user to preselect. */
+  userName?: string;
+  reason?: SessionEndReason;
+}
+
+export const SESSION_END_MESSAGES: Record<SessionEndReason, UserMessage> = {
+  expired: {
+    title: 'Your session expired',
+    detail: 'A sign-in lasts 8 hours. Sign in again to keep monitoring.',
+  },
+  restarted: {
+    title: 'The controller restarted',
+    detail: 'Sign in again and check your control loops.',
+  },
+  revoked: {
+    title: 'The controller signed you out',
+    detail: 'Your account may have been changed. Sign in again to keep monitoring.',
+  },
+};
+
+export function getSessionEndReason({ code }: Refusal): SessionEndReason {
+  switch (code) {
+    case 'SESSION_EXPIRED':
+      return 'expired';
+    case 'UNKNOWN_TOKEN':
+      return 'restarted';
+    default:
+      return 'revoked';
+  }
+}

@@ -1,0 +1,49 @@
+import { appendUnit } from './quantity';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from './time';
+
+const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
+
+/** Formats as "42 s", "9 min" or "18 h 42 min". Cultures are timed in hours, never in days. */
+export function formatDuration(durationMs: number): string {
+  if (durationMs < MINUTE_MS) {
+    return appendUnit(Math.max(0, Math.floor(durationMs / SECOND_MS)), 's');
+  }
+  const hours = Math.floor(durationMs / HOUR_MS);
+  const minutes = Math.floor((durationMs % HOUR_MS) / MINUTE_MS);
+  if (hours === 0) {
+    return appendUnit(minutes, 'min');
+  }
+  return `${appendUnit(hours, 'h')} ${appendUnit(padToTwoDigits(minutes), 'min')}`;
+}
+
+/** Formats as "03:02" in the phone's time zone. */
+export function formatClockTime(timeMs: number): string {
+  const date = new Date(timeMs);
+  return `${padToTwoDigits(date.getHours())}:${padToTwoDigits(date.getMinutes())}`;
+}
+
+/** Formats as "7 Jan" in the phone's time zone. */
+export function formatDay(timeMs: number): string {
+  const date = new Date(timeMs);
+  return [date.getDate(), MONTH_NAMES[date.getMonth()]].join(' ');
+}
+
+/** Formats as "03:02", "Yesterday 22:38", "5 Jan 08:31" or "5 Jan 2026 08:31". */
+export function formatDateTime(timeMs: number, currentTimeMs: number): string {
+  const date = new Date(timeMs);
+  const today = new Date(currentTimeMs);
+  const yesterday = new Date(today.getFullYear(), today.getMonth(), today.getDate() - 1);
+  const clockTime = formatClockTime(timeMs);
+  if (date.toDateString() === today.toDateString()) {
+    return clockTime;
+  }
+  if (date.toDateString() === yesterday.toDateString()) {
+    return `Yesterday ${clockTime}`;
+  }
+  const yearSuffix = date.getFullYear() === today.getFullYear() ? '' : ` ${date.getFullYear()}`;
+  return `${formatDay(timeMs)}${yearSuffix} ${clockTime}`;
+}
+
+function padToTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}

@@ -1,0 +1,74 @@
+import { makeAutoObservable, observableShallow, runInAction } from 'mobx';
+
+import type { Poller } from './Poller';
+import type { ApiClient } from '../api/ApiClient';
+import { putParameterChange } from '../api/parametersApi';
+import { isWriteRejected } from '../domain/ApiError';
+import type { Parameter, ParameterKey } from '../domain/parameter';
+import {
+  isChangeApplied,
+  type ParameterChange,
+  type ParameterWrite,
+} from '../domain/parameterChange';
+import { SECOND_MS } from '../domain/time';
+import { waitForDelay } from '../domain/waitForDelay';
+
+/** Equal to the request timeout, so no retry is sent after it. */
+const ECHO_TIMEOUT_MS = 5 * SECOND_MS;
+
+/** Parameter changes from Confirm until the controller echoes them; at most one per parameter. */
+export class ParameterWriteStore {
+  private readonly writesByKey = new Map<ParameterKey, ParameterWrite>();
+
+  constructor(
+    private readonly client: ApiClient,
+    private readonly poller: Poller,
+    private readonly sessionSignal: AbortSignal,
+  ) {
+    makeAutoObservable<this, 'writesByKey'>(this, { writesByKey: observableShallow });
+  }
+
+  get hasPendingWrite(): boolean {
+    return [...this.writesByKey.values()].some((write) => write.status === 'pending');
+  }
+
+  findWrite(key: ParameterKey): ParameterWrite | undefined {
+    return this.writesByKey.get(key);
+  }
+
+  /** Rejects only if the change is known not to be applied. Otherwise the echo decides. */
+  async sendChange(key: ParameterKey, change: ParameterChange): Promise<void> {
+    const write: ParameterWrite = { change, status: 'pending' };
+    this.writesByKey.set(key, write);
+    void this.expireWrite(key, write);
+    try {
+      await putParameterChange(this.client, key, change);
+      this.poller.pollNow();
+    } catch (error) {
+      if (isWriteRejected(error)) {
+        this.removeWrite(key);
+        throw error;
+      }
+    }
+  }
+
+  removeEchoedWrites(parameters: readonly Parameter[]): void {
+    for (const parameter of parameters) {
+      const write = this.findWrite(parameter.key);
+      if (write && isChangeApplied(parameter, write.change)) {
+        this.removeWrite(parameter.key);
+      }
+    }
+  }
+
+  removeWrite(key: ParameterKey): void {
+    this.writesByKey.delete(key);
+  }
+
+  private async expireWrite(key: ParameterKey, write: ParameterWrite): Promise<void> {
+    await waitForDelay(ECHO_TIMEOUT_MS, this.sessionSignal);
+    if (this.findWrite(key) === write) {
+      runInAction(() => this.writesByKey.set(key, { ...write, status: 'unconfirmed' }));
+    }
+  }
+}

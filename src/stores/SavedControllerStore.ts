@@ -1,0 +1,56 @@
+import { makeAutoObservable, observableShallow, runInAction } from 'mobx';
+import { boolean, number, object, type Schema, string } from 'yup';
+
+import type { StorageStore } from './StorageStore';
+import type { Controller } from '../domain/controller';
+import { timestampSchema } from '../domain/schemas';
+
+const KEY_PREFIX = 'controller/';
+
+const controllerSchema: Schema<Controller> = object({
+  id: string().required(),
+  name: string().required(),
+  scheme: string()
+    .required()
+    .oneOf(['http', 'https'] as const),
+  host: string().required(),
+  port: number().required().integer(),
+  firmwareVersion: string().required(),
+  advancedLicensed: boolean().required(),
+  lastSeenAt: timestampSchema,
+  savedByUser: boolean().required(),
+}).required();
+
+export class SavedControllerStore {
+  private readonly controllersById = new Map<string, Controller>();
+
+  constructor(private readonly storageStore: StorageStore) {
+    makeAutoObservable<this, 'controllersById'>(this, { controllersById: observableShallow });
+  }
+
+  get controllers(): Controller[] {
+    return [...this.controllersById.values()].sort((first, second) =>
+      first.name.localeCompare(second.name),
+    );
+  }
+
+  async loadControllers(): Promise<void> {
+    const controllers = await this.storageStore.readEntries(KEY_PREFIX, controllerSchema);
+    runInAction(() => {
+      controllers.forEach((controller) => this.controllersById.set(controller.id, controller));
+    });
+  }
+
+  saveController(controller: Controller): void {
+    const savedController = { ...controller, savedByUser: true };
+    this.controllersById.set(controller.id, savedController);
+    void this.storageStore.writeEntry(KEY_PREFIX + controller.id, savedController);
+  }
+
+  /** A saved HTTPS address is kept: it is how the user reaches the controller from elsewhere. */
+  updateFromDiscovery(controller: Controller): void {
+    if (this.controllersById.get(controller.id)?.scheme === 'http') {
+      this.saveController(controller);
+    }
+  }
+}

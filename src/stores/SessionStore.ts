@@ -1,0 +1,86 @@
+import { makeAutoObservable, observableRef } from 'mobx';
+
+import { authenticateUser, fetchVerifiedInfo } from './authentication';
+import {
+  createSessionStores,
+  type SessionDependencies,
+  type SessionStores,
+} from './createSessionStores';
+import { Resource } from './Resource';
+import type { SavedControllerStore } from './SavedControllerStore';
+import { HttpClient } from '../api/HttpClient';
+import { postLogout } from '../api/sessionApi';
+import { type Controller, type ControllerInfo, createController } from '../domain/controller';
+import type { Credentials, Session } from '../domain/session';
+import { getSessionEndReason, type SignInPrompt } from '../domain/sessionEnd';
+import { toTimestamp } from '../domain/time';
+
+/** Signs in and out, and owns the stores of the current session. */
+export class SessionStore {
+  sessionStores: SessionStores | null = null;
+  /** The Sign-in screen to open after the last session; null opens Connect. */
+  signInPrompt: SignInPrompt | null = null;
+  private sessionLifetime = new AbortController();
+
+  constructor(
+    private readonly dependencies: SessionDependencies,
+    private readonly savedControllerStore: SavedControllerStore,
+  ) {
+    makeAutoObservable<this, 'dependencies'>(this, {
+      dependencies: false,
+      sessionStores: observableRef,
+      signInPrompt: observableRef,
+    });
+  }
+
+  createInfoResource(controller: Controller): Resource<ControllerInfo> {
+    return new Resource(() => fetchVerifiedInfo(this.createClient(controller), controller));
+  }
+
+  async signIn(controller: Controller, credentials: Credentials): Promise<void> {
+    const { session, info } = await authenticateUser(
+      this.createClient(controller),
+      controller,
+      credentials,
+    );
+    this.startSession(createController(controller, info, toTimestamp(Date.now())), session);
+  }
+
+  /** Ends the session at once, then revokes its token. */
+  async signOut(): Promise<void> {
+    if (this.sessionStores === null) {
+      return;
+    }
+    const { controller, session } = this.sessionStores;
+    this.endSession({ controller });
+    // If the controller is unreachable, the token expires there; the app has already discarded it.
+    await postLogout(this.createClient(controller), session.token).catch(() => undefined);
+  }
+
+  private startSession(controller: Controller, session: Session): void {
+    this.sessionLifetime.abort();
+    this.sessionLifetime = new AbortController();
+    this.savedControllerStore.saveController(controller);
+    this.sessionStores = createSessionStores(this.dependencies, {
+      controller,
+      session,
+      signal: this.sessionLifetime.signal,
+      onUnauthorized: (refusal) =>
+        this.endSession({
+          controller,
+          userName: session.userName,
+          reason: getSessionEndReason(refusal),
+        }),
+    });
+  }
+
+  private endSession(signInPrompt: SignInPrompt): void {
+    this.sessionLifetime.abort();
+    this.sessionStores = null;
+    this.signInPrompt = signInPrompt;
+  }
+
+  private createClient(controller: Controller): HttpClient {
+    return new HttpClient(controller, this.dependencies.services);
+  }
+}

@@ -1,0 +1,37 @@
+import { runInAction } from 'mobx';
+
+import type { ConnectionStore } from './ConnectionStore';
+import type { ParameterStore } from './ParameterStore';
+import type { ParameterWriteStore } from './ParameterWriteStore';
+import type { ApiClient } from '../api/ApiClient';
+import { fetchParameters } from '../api/parametersApi';
+import { fetchStatus } from '../api/statusApi';
+
+interface PolledStores {
+  connectionStore: ConnectionStore;
+  parameterStore: ParameterStore;
+  parameterWriteStore: ParameterWriteStore;
+}
+
+/** Runs one poll. The stores receive all of its responses in one action, or none of them. */
+export async function pollController(
+  client: ApiClient,
+  { connectionStore, parameterStore, parameterWriteStore }: PolledStores,
+  signal: AbortSignal,
+): Promise<void> {
+  const requests = [fetchStatus(client, signal), fetchParameters(client, signal)] as const;
+  const responses = await Promise.all(requests).catch(() => null);
+  if (signal.aborted) {
+    return;
+  }
+  if (responses === null) {
+    connectionStore.recordPollFailure();
+    return;
+  }
+  const [status, parameters] = responses;
+  runInAction(() => {
+    connectionStore.recordPollSuccess(status);
+    parameterStore.setParameters(parameters);
+    parameterWriteStore.removeEchoedWrites(parameters);
+  });
+}
