@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 const typescriptEslint = require('typescript-eslint');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'bench/**'];
@@ -35,9 +35,8 @@ module.exports = defineConfig([
       'import/order': [
         'error',
         {
-          groups: [['builtin', 'external']],
+          groups: [['builtin', 'external'], 'parent', 'sibling'],
           alphabetize: { order: 'asc', caseInsensitive: true },
-          'newlines-between': 'always',
         },
       ],
     },

@@ -1,5 +1,7 @@
 import type { Hono } from 'hono';
 
+import type { Parameter, ParameterKey } from '../../src/domain/parameter';
+import type { Role } from '../../src/domain/role';
 import { createRouter } from './createRouter';
 import { isStandInRoute } from './routes/standIn';
 import { advanceSimulation } from './simulation/advanceSimulation';
@@ -7,8 +9,6 @@ import { applyChange } from './simulation/applyChange';
 import type { ParameterChange } from './simulation/controlLoop';
 import { readParameter } from './simulation/readParameter';
 import { createInitialState, type ConnectionMode, type ControllerState } from './state';
-import type { Parameter, ParameterKey } from '../../src/domain/parameter';
-import type { Role } from '../../src/domain/role';
 
 interface StandInControllerOptions {
   id?: string;

@@ -1,8 +1,8 @@
+import type { ParameterKey } from '../../src/domain/parameter';
 import { ACCOUNTS, type Account } from './accounts';
 import type { ControlLoop, ParameterChange } from './simulation/controlLoop';
 import { createInitialControlLoops } from './simulation/initialControlLoops';
 import { HOUR_MS } from './time';
-import type { ParameterKey } from '../../src/domain/parameter';
 
 const INITIAL_RUN_DURATION_MS = 18 * HOUR_MS;
 const INITIAL_UPTIME_MS = INITIAL_RUN_DURATION_MS + 2 * HOUR_MS;

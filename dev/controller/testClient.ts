@@ -1,7 +1,7 @@
-import { ACCOUNTS } from './accounts';
-import type { StandInController } from './StandInController';
 import type { Role } from '../../src/domain/role';
 import type { SessionGrant } from '../../src/domain/session';
+import { ACCOUNTS } from './accounts';
+import type { StandInController } from './StandInController';
 
 interface TestRequestOptions {
   token?: string;

@@ -1,11 +1,11 @@
-import { type ApiClient, type ApiRequest, formatRoute } from './ApiClient';
-import { isServerError, parseResponse, type RawResponse } from './parseResponse';
 import { formatBaseUrl } from '../domain/address';
 import { ApiError } from '../domain/ApiError';
 import type { ControllerAddress } from '../domain/controller';
 import { waitForDelay } from '../domain/waitForDelay';
 import type { HttpRequestOptions } from '../services/HttpService';
 import type { Services } from '../services/Services';
+import { type ApiClient, type ApiRequest, formatRoute } from './ApiClient';
+import { isServerError, parseResponse, type RawResponse } from './parseResponse';
 
 /** Covers every attempt and the reading of the body. */
 const TIMEOUT_MS = 5000;

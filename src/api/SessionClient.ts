@@ -1,6 +1,6 @@
+import { ApiError, getRefusal, type Refusal } from '../domain/ApiError';
 import { type ApiClient, type ApiRequest, formatRoute } from './ApiClient';
 import type { HttpClient } from './HttpClient';
-import { ApiError, getRefusal, type Refusal } from '../domain/ApiError';
 
 const UNAUTHORIZED_STATUS = 401;
 

@@ -1,7 +1,7 @@
 import { array, boolean, object, type Schema, string } from 'yup';
 
-import type { ApiClient } from './ApiClient';
 import type { ControllerInfo } from '../domain/controller';
+import type { ApiClient } from './ApiClient';
 
 const infoSchema: Schema<ControllerInfo> = object({
   id: string().required(),

@@ -1,6 +1,5 @@
 import { array, lazy, object, type Schema, string } from 'yup';
 
-import type { ApiClient } from './ApiClient';
 import {
   ALARM_STATES,
   CONTROL_MODES,
@@ -11,6 +10,7 @@ import {
 } from '../domain/parameter';
 import type { ParameterChange } from '../domain/parameterChange';
 import { finiteNumberSchema, ignoredBodySchema, timestampSchema } from '../domain/schemas';
+import type { ApiClient } from './ApiClient';
 
 const parameterSchema: Schema<Parameter> = object({
   key: string().required().oneOf(PARAMETER_KEYS),

@@ -1,7 +1,7 @@
 import { object, type Schema, string, ValidationError } from 'yup';
 
-import { type ApiRequest, formatRoute } from './ApiClient';
 import { ApiError, type Refusal } from '../domain/ApiError';
+import { type ApiRequest, formatRoute } from './ApiClient';
 
 export interface RawResponse {
   status: number;

@@ -1,10 +1,10 @@
 import { object, type Schema, string } from 'yup';
 
-import type { ApiClient } from './ApiClient';
-import type { HttpClient } from './HttpClient';
 import { ROLES } from '../domain/role';
 import { ignoredBodySchema, timestampSchema } from '../domain/schemas';
 import type { SessionGrant } from '../domain/session';
+import type { ApiClient } from './ApiClient';
+import type { HttpClient } from './HttpClient';
 
 const sessionGrantSchema: Schema<SessionGrant> = object({
   // Visible ASCII only, because the token is sent back in a header.

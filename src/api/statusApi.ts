@@ -1,8 +1,8 @@
 import { object, type Schema, string } from 'yup';
 
-import type { ApiClient } from './ApiClient';
 import { timestampSchema } from '../domain/schemas';
 import { type ControllerStatus, RUN_STATES } from '../domain/status';
+import type { ApiClient } from './ApiClient';
 
 const statusSchema: Schema<ControllerStatus> = object({
   currentTime: timestampSchema,

@@ -1,4 +1,4 @@
-import { IPv4, IPv6, isValid as isIpAddress, process as parseIpAddress } from 'ipaddr.js';
+import ipaddr from 'ipaddr.js';
 
 import type { ControllerAddress } from './controller';
 import { acceptInput, type ParseResult, rejectInput } from './parseResult';
@@ -76,16 +76,16 @@ export function getImpliedPort(hostInput: HostInput): number {
 export function isValidHost(host: string): boolean {
   const lowerCaseHost = host.toLowerCase();
   if (host.includes(':')) {
-    return IPv6.isValid(host) && !host.includes('%');
+    return ipaddr.IPv6.isValid(host) && !host.includes('%');
   }
   if (NUMERIC_LAST_LABEL_PATTERN.test(lowerCaseHost)) {
-    return IPv4.isValidFourPartDecimal(host);
+    return ipaddr.IPv4.isValidFourPartDecimal(host);
   }
   return lowerCaseHost.split('.').every((label) => HOST_LABEL_PATTERN.test(label));
 }
 
 function splitAuthority(authority: string): { host: string; portText?: string } {
-  if (IPv6.isValid(authority)) {
+  if (ipaddr.IPv6.isValid(authority)) {
     return { host: authority };
   }
   const [, bracketedHost, plainHost = '', portText] = AUTHORITY_PATTERN.exec(authority) ?? [];
@@ -106,8 +106,8 @@ function getScheme({ scheme, host }: HostInput): ControllerAddress['scheme'] {
 }
 
 function isPrivateHost(host: string): boolean {
-  if (isIpAddress(host)) {
-    return PRIVATE_IP_RANGES.includes(parseIpAddress(host).range());
+  if (ipaddr.isValid(host)) {
+    return PRIVATE_IP_RANGES.includes(ipaddr.process(host).range());
   }
   return !host.includes('.') || PRIVATE_DOMAIN_SUFFIXES.some((suffix) => host.endsWith(suffix));
 }

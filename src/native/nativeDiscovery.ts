@@ -1,8 +1,8 @@
 import { Platform } from 'react-native';
 import Zeroconf, { type ScanOptions, type ZeroconfError } from 'react-native-zeroconf';
 
-import { selectServiceHost } from './selectServiceHost';
 import type { DiscoveryService, ScanListener } from '../services/DiscoveryService';
+import { selectServiceHost } from './selectServiceHost';
 
 /** iOS browses only the service types that `NSBonjourServices` in app.json lists. */
 const SCAN_OPTIONS: ScanOptions = { type: 'bioctl', protocol: 'tcp', domain: 'local.' };

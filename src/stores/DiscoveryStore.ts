@@ -1,6 +1,5 @@
 import { makeAutoObservable, observableShallow, runInAction } from 'mobx';
 
-import type { SavedControllerStore } from './SavedControllerStore';
 import { HttpClient } from '../api/HttpClient';
 import { fetchInfo } from '../api/infoApi';
 import { isValidHost } from '../domain/addressInput';
@@ -9,6 +8,7 @@ import { SECOND_MS, toTimestamp } from '../domain/time';
 import { waitForDelay } from '../domain/waitForDelay';
 import type { ScanFailure, ServiceRecord } from '../services/DiscoveryService';
 import type { Services } from '../services/Services';
+import type { SavedControllerStore } from './SavedControllerStore';
 
 const SEARCH_TIMEOUT_MS = 10 * SECOND_MS;
 const IDENTIFY_RETRY_DELAY_MS = 5 * SECOND_MS;

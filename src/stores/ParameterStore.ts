@@ -1,8 +1,8 @@
 import { makeAutoObservable, observableRef } from 'mobx';
 
-import type { ConnectionStore } from './ConnectionStore';
 import type { Parameter, ParameterKey } from '../domain/parameter';
 import { isParameterStale } from '../domain/parameterTraits';
+import type { ConnectionStore } from './ConnectionStore';
 
 /** The parameters exactly as the controller last reported them. */
 export class ParameterStore {

@@ -1,6 +1,5 @@
 import { makeAutoObservable, observableShallow, runInAction } from 'mobx';
 
-import type { Poller } from './Poller';
 import type { ApiClient } from '../api/ApiClient';
 import { putParameterChange } from '../api/parametersApi';
 import { isWriteRejected } from '../domain/ApiError';
@@ -12,6 +11,7 @@ import {
 } from '../domain/parameterChange';
 import { SECOND_MS } from '../domain/time';
 import { waitForDelay } from '../domain/waitForDelay';
+import type { Poller } from './Poller';
 
 /** Equal to the request timeout, so no retry is sent after it. */
 const ECHO_TIMEOUT_MS = 5 * SECOND_MS;

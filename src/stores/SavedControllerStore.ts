@@ -1,9 +1,9 @@
 import { makeAutoObservable, observableShallow, runInAction } from 'mobx';
 import { boolean, number, object, type Schema, string } from 'yup';
 
-import type { StorageStore } from './StorageStore';
 import type { Controller } from '../domain/controller';
 import { timestampSchema } from '../domain/schemas';
+import type { StorageStore } from './StorageStore';
 
 const KEY_PREFIX = 'controller/';
 

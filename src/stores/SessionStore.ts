@@ -1,5 +1,11 @@
 import { makeAutoObservable, observableRef } from 'mobx';
 
+import { HttpClient } from '../api/HttpClient';
+import { postLogout } from '../api/sessionApi';
+import { type Controller, type ControllerInfo, createController } from '../domain/controller';
+import type { Credentials, Session } from '../domain/session';
+import { getSessionEndReason, type SignInPrompt } from '../domain/sessionEnd';
+import { toTimestamp } from '../domain/time';
 import { authenticateUser, fetchVerifiedInfo } from './authentication';
 import {
   createSessionStores,
@@ -8,12 +14,6 @@ import {
 } from './createSessionStores';
 import { Resource } from './Resource';
 import type { SavedControllerStore } from './SavedControllerStore';
-import { HttpClient } from '../api/HttpClient';
-import { postLogout } from '../api/sessionApi';
-import { type Controller, type ControllerInfo, createController } from '../domain/controller';
-import type { Credentials, Session } from '../domain/session';
-import { getSessionEndReason, type SignInPrompt } from '../domain/sessionEnd';
-import { toTimestamp } from '../domain/time';
 
 /** Signs in and out, and owns the stores of the current session. */
 export class SessionStore {

@@ -1,9 +1,9 @@
+import type { Services } from '../services/Services';
 import { DeviceStore } from './DeviceStore';
 import { DiscoveryStore } from './DiscoveryStore';
 import { SavedControllerStore } from './SavedControllerStore';
 import { SessionStore } from './SessionStore';
 import { StorageStore } from './StorageStore';
-import type { Services } from '../services/Services';
 
 /** The stores that live as long as the app. */
 export interface AppStores {

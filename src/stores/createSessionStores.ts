@@ -1,11 +1,5 @@
 import { reaction } from 'mobx';
 
-import { ConnectionStore } from './ConnectionStore';
-import type { DeviceStore } from './DeviceStore';
-import { ParameterStore } from './ParameterStore';
-import { ParameterWriteStore } from './ParameterWriteStore';
-import { pollController } from './pollController';
-import { Poller } from './Poller';
 import { HttpClient } from '../api/HttpClient';
 import { SessionClient } from '../api/SessionClient';
 import type { Refusal } from '../domain/ApiError';
@@ -13,6 +7,12 @@ import { getPollIntervalMs } from '../domain/connection';
 import type { Controller } from '../domain/controller';
 import type { Session } from '../domain/session';
 import type { Services } from '../services/Services';
+import { ConnectionStore } from './ConnectionStore';
+import type { DeviceStore } from './DeviceStore';
+import { ParameterStore } from './ParameterStore';
+import { ParameterWriteStore } from './ParameterWriteStore';
+import { pollController } from './pollController';
+import { Poller } from './Poller';
 
 /** Created by sign-in and discarded by sign-out, so a late response cannot reach the next session. */
 export interface SessionStores {

@@ -1,11 +1,11 @@
 import { runInAction } from 'mobx';
 
-import type { ConnectionStore } from './ConnectionStore';
-import type { ParameterStore } from './ParameterStore';
-import type { ParameterWriteStore } from './ParameterWriteStore';
 import type { ApiClient } from '../api/ApiClient';
 import { fetchParameters } from '../api/parametersApi';
 import { fetchStatus } from '../api/statusApi';
+import type { ConnectionStore } from './ConnectionStore';
+import type { ParameterStore } from './ParameterStore';
+import type { ParameterWriteStore } from './ParameterWriteStore';
 
 interface PolledStores {
   connectionStore: ConnectionStore;

@@ -1,10 +1,10 @@
 import type { HonoRequest } from 'hono';
 import { number, object, string } from 'yup';
 
-import { parseBody } from './parseBody';
-import { RefusalError } from './RefusalError';
 import type { ControlLoop, ParameterChange } from '../simulation/controlLoop';
 import { PARAMETER_MODELS } from '../simulation/parameterModels';
+import { parseBody } from './parseBody';
+import { RefusalError } from './RefusalError';
 
 /** Returns the change in the request's body, if `controlLoop` accepts it in its current mode. */
 export async function parseParameterChange(

@@ -1,6 +1,6 @@
-import { RefusalError } from './RefusalError';
 import type { ParameterKey } from '../../../src/domain/parameter';
 import { PARAMETER_MODELS } from '../simulation/parameterModels';
+import { RefusalError } from './RefusalError';
 
 export function parseParameterKey(pathSegment: string): ParameterKey {
   if (!isParameterKey(pathSegment)) {

@@ -1,8 +1,8 @@
 import type { MiddlewareHandler } from 'hono';
 
-import { RefusalError } from './RefusalError';
 import type { Role } from '../../../src/domain/role';
 import type { ControllerState, Session } from '../state';
+import { RefusalError } from './RefusalError';
 
 const ROLE_RANKS: Record<Role, number> = { viewer: 0, operator: 1, admin: 2 };
 

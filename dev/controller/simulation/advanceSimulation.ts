@@ -1,10 +1,10 @@
+import type { ControllerState } from '../state';
+import { HOUR_MS, SECOND_MS } from '../time';
 import { applyChange } from './applyChange';
 import type { ControlLoop } from './controlLoop';
 import { calculateOutput } from './output';
 import { PARAMETER_MODELS } from './parameterModels';
 import { readSensor } from './sensor';
-import type { ControllerState } from '../state';
-import { HOUR_MS, SECOND_MS } from '../time';
 
 const PUMP_MAX_FLOW_ML_PER_HOUR = 100;
 

@@ -1,7 +1,7 @@
-import type { ParameterChange } from './controlLoop';
-import { readParameter } from './readParameter';
 import type { ParameterKey } from '../../../src/domain/parameter';
 import type { ControllerState } from '../state';
+import type { ParameterChange } from './controlLoop';
+import { readParameter } from './readParameter';
 
 export function applyChange(
   state: ControllerState,

@@ -1,7 +1,7 @@
-import type { ControlLoop } from './controlLoop';
 import type { ControlMode, ParameterKey } from '../../../src/domain/parameter';
 import type { Vessel } from '../../../src/domain/vessel';
 import vessels from '../../../src/domain/vessels.json';
+import type { ControlLoop } from './controlLoop';
 
 const INITIAL_VESSEL_ID = 'microbial-2l';
 

@@ -1,10 +1,10 @@
+import type { Parameter } from '../../../src/domain/parameter';
+import type { ControllerState } from '../state';
+import { formatTimestamp } from '../time';
 import type { ControlLoop } from './controlLoop';
 import { calculateOutput } from './output';
 import { PARAMETER_MODELS } from './parameterModels';
 import { readSensor } from './sensor';
-import type { Parameter } from '../../../src/domain/parameter';
-import type { ControllerState } from '../state';
-import { formatTimestamp } from '../time';
 
 /** Returns the control loop in the wire format. */
 export function readParameter(state: ControllerState, controlLoop: ControlLoop): Parameter {

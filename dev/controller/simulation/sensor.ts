@@ -1,8 +1,8 @@
+import type { ControllerState } from '../state';
+import { SECOND_MS } from '../time';
 import type { ControlLoop } from './controlLoop';
 import { calculateNoise } from './noise';
 import { PARAMETER_MODELS } from './parameterModels';
-import type { ControllerState } from '../state';
-import { SECOND_MS } from '../time';
 
 /** Returns the reading at `state.currentTimeMs`; null is a sensor fault. */
 export function readSensor(state: ControllerState, controlLoop: ControlLoop): number | null {

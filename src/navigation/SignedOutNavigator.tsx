@@ -1,0 +1,37 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+
+import type { SignInPrompt } from '../domain/sessionEnd';
+import { ConnectScreen } from '../screens/connect/ConnectScreen';
+import { ManualEntryScreen } from '../screens/manualEntry/ManualEntryScreen';
+import type { SignedOutRoutes } from '../screens/routes';
+import { SignInScreen } from '../screens/signIn/SignInScreen';
+import { STACK_SCREEN_OPTIONS, useNavigationTheme } from './navigationTheme';
+
+const Stack = createNativeStackNavigator<SignedOutRoutes>();
+
+export function SignedOutNavigator({
+  signInPrompt,
+}: {
+  signInPrompt: SignInPrompt | null;
+}): ReactNode {
+  const theme = useNavigationTheme();
+  const signInRoutes = signInPrompt ? [{ name: 'SignIn', params: signInPrompt }] : [];
+  return (
+    <NavigationContainer
+      theme={theme}
+      initialState={{ routes: [{ name: 'Connect' }, ...signInRoutes] }}
+    >
+      <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
+        <Stack.Screen name="Connect" component={ConnectScreen} />
+        <Stack.Screen
+          name="ManualEntry"
+          component={ManualEntryScreen}
+          options={{ title: 'Manual entry' }}
+        />
+        <Stack.Screen name="SignIn" component={SignInScreen} options={{ title: 'Sign in' }} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

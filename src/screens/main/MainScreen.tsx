@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+
+import { SessionScreen } from '../shared/SessionScreen';
+import { StorageNotice } from './StorageNotice';
+import { TileGrid } from './TileGrid';
+
+export function MainScreen(): ReactNode {
+  return (
+    <SessionScreen isFullWidth>
+      <StorageNotice />
+      <TileGrid />
+    </SessionScreen>
+  );
+}

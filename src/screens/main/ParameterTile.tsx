@@ -1,0 +1,78 @@
+import { memo } from 'react';
+import { Pressable } from 'react-native';
+
+import { getAlarmSeverity } from '../../domain/severity';
+import { IconLabel } from '../../ui/IconLabel';
+import { ModeTag } from '../../ui/ModeTag';
+import { ParameterReading } from '../../ui/ParameterReading';
+import { ProgressBar } from '../../ui/ProgressBar';
+import { Row } from '../../ui/Row';
+import { SEVERITY_ICONS } from '../../ui/severityIcons';
+import { Text } from '../../ui/Text';
+import { createThemedStyles, PRESSED_STYLE, RADII, SPACING } from '../../ui/theme';
+import { useSessionNavigation } from '../routes';
+import { getTileName, type TileContent, UNCONFIRMED_LABEL } from './tileContent';
+
+export const ParameterTile = memo(function ParameterTile(content: TileContent) {
+  const navigation = useSessionNavigation();
+  const styles = useStyles();
+  const { parameterKey, alarmState, writeStatus, isStale, isLive } = content;
+  const isPending = writeStatus === 'pending';
+  return (
+    <Pressable
+      role="button"
+      aria-label={getTileName(content)}
+      onPress={() => navigation.navigate('ParameterDetail', { parameterKey })}
+      style={({ pressed }) => [
+        styles.tile,
+        alarmState !== 'none' && styles[getAlarmSeverity(alarmState)],
+        (isStale || !isLive) && styles.greyed,
+        pressed && PRESSED_STYLE,
+      ]}
+    >
+      <Row>
+        <Text variant="label">{content.label}</Text>
+        <ModeTag mode={content.mode} />
+      </Row>
+      <ParameterReading
+        size="tile"
+        text={content.valueText}
+        unit={content.unit}
+        alarmState={alarmState}
+        isStale={isStale}
+        isLive={isLive}
+      />
+      {writeStatus === 'unconfirmed' && (
+        <IconLabel icon={SEVERITY_ICONS.critical} label={UNCONFIRMED_LABEL} color="critical" />
+      )}
+      <Row>
+        <Text
+          variant={isPending ? 'captionStrong' : 'caption'}
+          color={isPending ? 'accent' : 'secondaryText'}
+        >
+          {content.targetText}
+        </Text>
+        <Text variant="caption" color="secondaryText">
+          {content.outputText}
+        </Text>
+      </Row>
+      <ProgressBar percent={content.outputPercent} />
+    </Pressable>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  tile: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: SPACING.tiny,
+    padding: SPACING.medium,
+    borderRadius: RADII.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  critical: { borderColor: colors.critical, backgroundColor: colors.criticalBackground },
+  warning: { borderColor: colors.warning, backgroundColor: colors.warningBackground },
+  greyed: { borderColor: colors.border, backgroundColor: colors.background },
+}));

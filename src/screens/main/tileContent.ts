@@ -1,0 +1,91 @@
+import type { AlarmState, ControlMode, Parameter, ParameterKey } from '../../domain/parameter';
+import { formatChange, type ParameterWrite } from '../../domain/parameterChange';
+import {
+  ALARM_LABELS,
+  formatOutput,
+  formatReading,
+  formatVolume,
+  getDisplayedAlarmState,
+  MODE_LABELS,
+} from '../../domain/parameterFormat';
+import { isContactSensor, OUTPUT_RANGE, PARAMETER_TRAITS } from '../../domain/parameterTraits';
+import { appendUnit, formatNumber, formatQuantity } from '../../domain/quantity';
+
+export const UNCONFIRMED_LABEL = 'Change not confirmed';
+
+/** Exactly what a tile displays, as primitives, so that `memo` skips a tile that looks the same. */
+export interface TileContent {
+  parameterKey: ParameterKey;
+  label: string;
+  mode: ControlMode;
+  valueText: string;
+  unit: string;
+  /** The setpoint, the pending change, or the pump of a contact sensor. */
+  targetText: string;
+  outputText: string;
+  outputPercent: number;
+  alarmState: AlarmState;
+  writeStatus: ParameterWrite['status'] | undefined;
+  isStale: boolean;
+  isLive: boolean;
+}
+
+interface TileState {
+  write: ParameterWrite | undefined;
+  isStale: boolean;
+  isLive: boolean;
+}
+
+export function getTileContent(
+  parameter: Parameter,
+  { write, isStale, isLive }: TileState,
+): TileContent {
+  const reading = formatReading(parameter);
+  return {
+    parameterKey: parameter.key,
+    label: parameter.label,
+    mode: parameter.mode,
+    valueText: reading.text,
+    unit: reading.unit,
+    targetText: formatTarget(parameter, write),
+    outputText: isContactSensor(parameter.key)
+      ? formatQuantity(parameter.output, OUTPUT_RANGE)
+      : formatOutput(parameter),
+    outputPercent: Math.round(parameter.output),
+    alarmState: getDisplayedAlarmState(parameter),
+    writeStatus: write?.status,
+    isStale,
+    isLive,
+  };
+}
+
+export function getTileName(content: TileContent): string {
+  const { alarmState } = content;
+  return [
+    content.label,
+    appendUnit(content.valueText, content.unit),
+    (content.isStale || !content.isLive) && 'not up to date',
+    alarmState !== 'none' && alarmState !== 'sensorFault' && `${ALARM_LABELS[alarmState]} alarm`,
+    MODE_LABELS[content.mode],
+    content.targetText,
+    content.writeStatus === 'unconfirmed' && UNCONFIRMED_LABEL,
+    `output ${content.outputText}`,
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+function formatTarget(parameter: Parameter, write: ParameterWrite | undefined): string {
+  const { decimalCount } = PARAMETER_TRAITS[parameter.key];
+  if (write?.status === 'pending') {
+    const { change } = write;
+    return `${change.field === 'setpoint' ? formatNumber(change.value, decimalCount) : formatChange(parameter, change)} pending`;
+  }
+  if (isContactSensor(parameter.key)) {
+    return parameter.outputLabel;
+  }
+  const setpointText = `Set ${formatNumber(parameter.setpoint, decimalCount)}`;
+  return parameter.totalVolumeMl === undefined
+    ? setpointText
+    : `${setpointText} · ${formatVolume(parameter.totalVolumeMl)}`;
+}

@@ -1,0 +1,73 @@
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+
+import type { Parameter } from '../../domain/parameter';
+import {
+  getEditableFields,
+  type NumericField,
+  type ParameterChange,
+} from '../../domain/parameterChange';
+import { MODE_LABELS } from '../../domain/parameterFormat';
+import { PARAMETER_TRAITS } from '../../domain/parameterTraits';
+import { Card } from '../../ui/Card';
+import { RestrictionNote } from '../../ui/RestrictionNote';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { useSessionStores } from '../shared/storeContexts';
+import { UnsavedEditsGuard } from '../shared/UnsavedEditsGuard';
+import { useWriteRestriction } from '../shared/useWriteRestriction';
+import { NumericFieldEditor } from './NumericFieldEditor';
+import { ParameterChangeSheet } from './ParameterChangeSheet';
+
+export const ControlCard = observer(function ControlCard({ parameter }: { parameter: Parameter }) {
+  const { parameterWriteStore } = useSessionStores();
+  const [drafts, setDrafts] = useState<Partial<Record<NumericField, string>>>({});
+  const [proposedChange, setProposedChange] = useState<ParameterChange | null>(null);
+
+  const isPending = parameterWriteStore.findWrite(parameter.key)?.status === 'pending';
+  const restriction =
+    useWriteRestriction('operator') ??
+    (isPending ? 'Waiting for the controller to confirm.' : null);
+
+  async function sendChange(change: ParameterChange): Promise<void> {
+    await parameterWriteStore.sendChange(parameter.key, change);
+    setDrafts({ ...drafts, [change.field]: '' });
+  }
+
+  return (
+    <Card>
+      <SegmentedControl
+        accessibleName="Mode"
+        values={PARAMETER_TRAITS[parameter.key].modes}
+        labels={MODE_LABELS}
+        selectedValue={parameter.mode}
+        isDisabled={restriction !== null}
+        onSelect={(mode) =>
+          setProposedChange(mode === parameter.mode ? null : { field: 'mode', value: mode })
+        }
+      />
+      {getEditableFields(parameter).map((field) => (
+        <NumericFieldEditor
+          key={field}
+          parameter={parameter}
+          field={field}
+          text={drafts[field] ?? ''}
+          isDisabled={restriction !== null}
+          onChangeText={(text) => setDrafts({ ...drafts, [field]: text })}
+          onApply={setProposedChange}
+        />
+      ))}
+      <RestrictionNote restriction={restriction} />
+      {proposedChange && (
+        <ParameterChangeSheet
+          parameter={parameter}
+          change={proposedChange}
+          onConfirm={() => sendChange(proposedChange)}
+          onClose={() => setProposedChange(null)}
+        />
+      )}
+      <UnsavedEditsGuard
+        hasUnsavedEdits={getEditableFields(parameter).some((field) => drafts[field])}
+      />
+    </Card>
+  );
+});

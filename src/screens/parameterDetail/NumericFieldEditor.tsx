@@ -1,0 +1,80 @@
+import { type ReactNode, useState } from 'react';
+
+import type { Parameter } from '../../domain/parameter';
+import {
+  getFieldRange,
+  type NumericField,
+  type ParameterChange,
+  parseFieldChange,
+} from '../../domain/parameterChange';
+import { getInputError } from '../../domain/parseResult';
+import { formatNumber, formatRange } from '../../domain/quantity';
+import { Button } from '../../ui/Button';
+import { NumberField } from '../../ui/NumberField';
+
+const FIELD_TEXT: Record<NumericField, { label: string; buttonName: string; rangeNote: string }> = {
+  setpoint: { label: 'Setpoint', buttonName: 'Apply', rangeNote: 'for this vessel' },
+  output: {
+    label: 'Manual output',
+    buttonName: 'Apply output',
+    rangeNote: 'of full output; the setpoint has no effect in Manual',
+  },
+};
+
+interface NumericFieldEditorProps {
+  parameter: Parameter;
+  field: NumericField;
+  text: string;
+  isDisabled: boolean;
+  onChangeText: (text: string) => void;
+  /** Called only with a valid change. */
+  onApply: (change: ParameterChange) => void;
+}
+
+/** The reported value is only the placeholder, so a poll cannot overwrite what the user types. */
+export function NumericFieldEditor({
+  parameter,
+  field,
+  text,
+  isDisabled,
+  onChangeText,
+  onApply,
+}: NumericFieldEditorProps): ReactNode {
+  const [error, setError] = useState<string | null>(null);
+  const range = getFieldRange(parameter, field);
+  const { label, buttonName, rangeNote } = FIELD_TEXT[field];
+
+  function editText(newText: string): void {
+    setError(null);
+    onChangeText(newText);
+  }
+
+  function applyText(): void {
+    const change = parseFieldChange(text, parameter, field);
+    setError(getInputError(change));
+    if (change.isValid) {
+      onApply(change.value);
+    }
+  }
+
+  return (
+    <NumberField
+      label={label}
+      unit={range.unit}
+      hint={`${formatRange(range)} ${rangeNote}`}
+      placeholder={formatNumber(parameter[field], range.decimalCount)}
+      value={text}
+      error={error}
+      isDisabled={isDisabled}
+      onChangeText={editText}
+      accessory={
+        <Button
+          label="Apply"
+          accessibleName={buttonName}
+          isDisabled={isDisabled}
+          onPress={applyText}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { observer } from 'mobx-react-lite';
+
+import type { Parameter } from '../../domain/parameter';
+import { formatChange, formatField } from '../../domain/parameterChange';
+import { formatOutput, formatReading, getDisplayedAlarmState } from '../../domain/parameterFormat';
+import { isContactSensor } from '../../domain/parameterTraits';
+import { Card } from '../../ui/Card';
+import { ParameterReading } from '../../ui/ParameterReading';
+import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+import { useSessionStores } from '../shared/storeContexts';
+
+export const ReadingCard = observer(function ReadingCard({ parameter }: { parameter: Parameter }) {
+  const { connectionStore, parameterStore, parameterWriteStore } = useSessionStores();
+  const write = parameterWriteStore.findWrite(parameter.key);
+  return (
+    <Card>
+      <ParameterReading
+        size="detail"
+        {...formatReading(parameter)}
+        alarmState={getDisplayedAlarmState(parameter)}
+        isStale={parameterStore.isStale(parameter)}
+        isLive={connectionStore.isLive}
+      />
+      <Row>
+        {!isContactSensor(parameter.key) && (
+          <Text variant="detail" color="secondaryText">
+            Set {formatField(parameter, 'setpoint')}
+          </Text>
+        )}
+        {write?.status === 'pending' && (
+          <Text variant="label" color="accent">
+            {formatChange(parameter, write.change)} pending
+          </Text>
+        )}
+        <Text variant="detail" color="secondaryText">
+          {formatOutput({ ...parameter, outputLabel: parameter.outputLabel || 'Output' })}
+        </Text>
+      </Row>
+    </Card>
+  );
+});

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+import type { ParameterKey } from '../domain/parameter';
+import type { SignInPrompt } from '../domain/sessionEnd';
+
+export type SignedOutRoutes = {
+  Connect: undefined;
+  ManualEntry: undefined;
+  SignIn: SignInPrompt;
+};
+
+export type TabRoutes = {
+  MAIN: undefined;
+  TREND: undefined;
+  SETTINGS: undefined;
+  ALARM: undefined;
+};
+
+export type SessionRoutes = {
+  Tabs: undefined;
+  ParameterDetail: { parameterKey: ParameterKey };
+};
+
+export type SignedOutScreenProps<Name extends keyof SignedOutRoutes> = NativeStackScreenProps<
+  SignedOutRoutes,
+  Name
+>;
+
+export type SessionScreenProps<Name extends keyof SessionRoutes> = NativeStackScreenProps<
+  SessionRoutes,
+  Name
+>;
+
+export function useSessionNavigation(): NativeStackNavigationProp<SessionRoutes> {
+  return useNavigation();
+}

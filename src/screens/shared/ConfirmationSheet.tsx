@@ -1,0 +1,60 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+
+import { formatWriteErrorMessage } from '../../domain/errorMessage';
+import type { WriterRole } from '../../domain/writeRestriction';
+import { Button } from '../../ui/Button';
+import { ErrorBanner } from '../../ui/ErrorBanner';
+import { RestrictionNote } from '../../ui/RestrictionNote';
+import { Sheet } from '../../ui/Sheet';
+import { useSessionStores } from './storeContexts';
+import { useAsyncAction } from './useAsyncAction';
+import { useWriteRestriction } from './useWriteRestriction';
+
+interface ConfirmationSheetProps {
+  title: string;
+  requiredRole: WriterRole;
+  /** Sends the write. The sheet closes when it resolves, and shows the error when it rejects. */
+  onConfirm: () => Promise<void>;
+  onClose: () => void;
+  /** Describes the change, usually as old and new values. */
+  children: ReactNode;
+}
+
+/** The one way in which a change to the process or to controller settings is sent. */
+export const ConfirmationSheet = observer(function ConfirmationSheet({
+  title,
+  requiredRole,
+  onConfirm,
+  onClose,
+  children,
+}: ConfirmationSheetProps) {
+  const { controller } = useSessionStores();
+  const restriction = useWriteRestriction(requiredRole);
+  const write = useAsyncAction(async () => {
+    await onConfirm();
+    onClose();
+  });
+
+  // A request in flight cannot be recalled, so the sheet stays open to show its outcome.
+  function closeUnlessSending(): void {
+    if (!write.isRunning) {
+      onClose();
+    }
+  }
+
+  return (
+    <Sheet title={title} subtitle={controller.name} onClose={closeUnlessSending}>
+      {children}
+      {write.error !== null && <ErrorBanner message={formatWriteErrorMessage(write.error)} />}
+      <RestrictionNote restriction={restriction} />
+      <Button
+        label="Confirm"
+        isDisabled={restriction !== null}
+        isBusy={write.isRunning}
+        onPress={write.runAction}
+      />
+      <Button variant="secondary" label="Cancel" isDisabled={write.isRunning} onPress={onClose} />
+    </Sheet>
+  );
+});

@@ -1,0 +1,48 @@
+import { type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatAddress } from '../../domain/address';
+import { SESSION_END_MESSAGES } from '../../domain/sessionEnd';
+import { Banner } from '../../ui/Banner';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
+import type { SignedOutScreenProps } from '../routes';
+import { ResourceView } from '../shared/ResourceView';
+import { useAppStores } from '../shared/storeContexts';
+import { SignInForm } from './SignInForm';
+
+export function SignInScreen({ route }: SignedOutScreenProps<'SignIn'>): ReactNode {
+  const { controller, userName, reason } = route.params;
+  const { sessionStore } = useAppStores();
+  const infoResource = useMemo(
+    () => sessionStore.createInfoResource(controller),
+    [sessionStore, controller],
+  );
+  return (
+    <Screen>
+      <View style={styles.titles}>
+        <Text role="heading" variant="title">
+          {controller.name}
+        </Text>
+        <Text variant="detail" color="secondaryText">
+          {formatAddress(controller)}
+        </Text>
+      </View>
+      {reason && <Banner severity="warning" {...SESSION_END_MESSAGES[reason]} />}
+      <ResourceView resource={infoResource}>
+        {(info) => (
+          <SignInForm
+            controller={controller}
+            userNames={info.userNames}
+            initialUserName={userName}
+          />
+        )}
+      </ResourceView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  titles: { paddingHorizontal: SPACING.tiny },
+});

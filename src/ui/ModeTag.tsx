@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { ControlMode } from '../domain/parameter';
+import { MODE_LABELS } from '../domain/parameterFormat';
+import { Text } from './Text';
+import { createThemedStyles, RADII } from './theme';
+
+export function ModeTag({ mode }: { mode: ControlMode }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.tag, mode === 'off' && styles.off]}>
+      <Text variant="tag" color="secondaryText">
+        {MODE_LABELS[mode]}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  tag: {
+    paddingHorizontal: 6,
+    paddingVertical: 1,
+    borderRadius: RADII.tag,
+    borderWidth: 1,
+    borderColor: colors.background,
+    backgroundColor: colors.background,
+  },
+  off: {
+    borderStyle: 'dashed',
+    borderColor: colors.secondaryText,
+    backgroundColor: colors.surface,
+  },
+}));

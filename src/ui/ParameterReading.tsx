@@ -1,0 +1,51 @@
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactNode } from 'react';
+
+import type { AlarmState } from '../domain/parameter';
+import { ALARM_LABELS, type Reading } from '../domain/parameterFormat';
+import { getAlarmSeverity } from '../domain/severity';
+import { IconLabel } from './IconLabel';
+import { ReadingText } from './ReadingText';
+import { Row } from './Row';
+import { SEVERITY_ICONS } from './severityIcons';
+
+interface ParameterReadingProps extends Reading {
+  size: 'tile' | 'detail';
+  alarmState: AlarmState;
+  isStale: boolean;
+  isLive: boolean;
+}
+
+/** A measured value with its alarm and stale badges. */
+export function ParameterReading({
+  size,
+  text,
+  unit,
+  alarmState,
+  isStale,
+  isLive,
+}: ParameterReadingProps): ReactNode {
+  const severity = getAlarmSeverity(alarmState);
+  const hasSensorFault = alarmState === 'sensorFault';
+  return (
+    <Row>
+      {!hasSensorFault && (
+        <ReadingText
+          text={text}
+          unit={unit}
+          variant={size === 'tile' ? 'value' : 'largeValue'}
+          color={isLive && !isStale ? 'text' : 'secondaryText'}
+        />
+      )}
+      {alarmState !== 'none' && (
+        <IconLabel
+          icon={SEVERITY_ICONS[severity]}
+          label={ALARM_LABELS[alarmState]}
+          color={severity}
+          variant={hasSensorFault ? 'heading' : 'captionStrong'}
+        />
+      )}
+      {isStale && <IconLabel icon={Clock} label="Stale" color="warning" />}
+    </Row>
+  );
+}

@@ -1,0 +1,103 @@
+import { type ReactNode, useState } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+
+import { IconLabel } from './IconLabel';
+import { SEVERITY_ICONS } from './severityIcons';
+import { Text } from './Text';
+import { createThemedStyles, MIN_TOUCH_SIZE, RADII, SPACING, useColors } from './theme';
+import { useAnnouncement } from './useAnnouncement';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'editable'> {
+  label: string;
+  unit?: string;
+  hint?: string;
+  /** Replaces `hint`. */
+  error?: string | null;
+  isDisabled?: boolean;
+  /** A button beside the input. */
+  accessory?: ReactNode;
+}
+
+export function TextField({
+  label,
+  unit = '',
+  hint,
+  error = null,
+  isDisabled = false,
+  accessory,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const colors = useColors();
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
+  return (
+    <View style={styles.field}>
+      <Text variant="label">{label}</Text>
+      <View style={styles.row}>
+        <View
+          style={[
+            styles.box,
+            isFocused && styles.focused,
+            error !== null && styles.invalid,
+            isDisabled && styles.disabled,
+          ]}
+        >
+          <TextInput
+            aria-label={label}
+            accessibilityHint={error ?? hint}
+            autoCapitalize="none"
+            autoCorrect={false}
+            editable={!isDisabled}
+            placeholderTextColor={colors.secondaryText}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
+            style={styles.input}
+            {...inputProps}
+          />
+          {unit !== '' && (
+            <Text color="secondaryText" style={styles.unit}>
+              {unit}
+            </Text>
+          )}
+        </View>
+        {accessory}
+      </View>
+      {error !== null && (
+        <IconLabel icon={SEVERITY_ICONS.critical} label={error} color="critical" />
+      )}
+      {error === null && hint !== undefined && (
+        <Text variant="caption" color="secondaryText">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  field: { gap: SPACING.tiny },
+  row: { flexDirection: 'row', gap: SPACING.small },
+  box: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADII.control,
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
+    backgroundColor: colors.surface,
+  },
+  focused: { borderColor: colors.accent },
+  invalid: { borderColor: colors.critical },
+  disabled: { borderColor: colors.border, backgroundColor: colors.background },
+  input: {
+    flex: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: SPACING.medium,
+    paddingVertical: SPACING.small,
+    fontSize: 19,
+    color: colors.text,
+  },
+  unit: { flexShrink: 0, paddingRight: SPACING.medium },
+}));

@@ -1,0 +1,75 @@
+import { StyleSheet, type TextStyle, useColorScheme } from 'react-native';
+
+const LIGHT_COLORS = {
+  background: '#F2F4F7',
+  surface: '#FFFFFF',
+  border: '#DDE2EA',
+  fieldBorder: '#858FA0',
+  text: '#101828',
+  secondaryText: '#566073',
+  accent: '#0B6E75',
+  textOnAccent: '#FFFFFF',
+  critical: '#B42318',
+  criticalBackground: '#FEECEB',
+  warning: '#93500B',
+  warningBackground: '#FFF3DC',
+  backdrop: '#00000099',
+};
+
+export type Colors = typeof LIGHT_COLORS;
+export type ColorName = keyof Colors;
+
+const DARK_COLORS: Colors = {
+  background: '#0D1117',
+  surface: '#171D26',
+  border: '#2A3340',
+  fieldBorder: '#667286',
+  text: '#EDF1F7',
+  secondaryText: '#A3AEBF',
+  accent: '#4FC7CE',
+  textOnAccent: '#06282B',
+  critical: '#FF8A80',
+  criticalBackground: '#3A1715',
+  warning: '#F5BE62',
+  warningBackground: '#38290C',
+  backdrop: '#000000B3',
+};
+
+export const SPACING = { tiny: 4, small: 8, medium: 12, large: 16, huge: 24 };
+export const RADII = { tag: 8, control: 12, card: 14, sheet: 24 };
+/** Large enough for a gloved finger. */
+export const MIN_TOUCH_SIZE = 48;
+export const MAX_READABLE_WIDTH = 600;
+export const PRESSED_STYLE = { opacity: 0.6 };
+
+export const TEXT_STYLES = {
+  largeValue: { fontSize: 44, lineHeight: 52, fontWeight: '600' },
+  value: { fontSize: 30, lineHeight: 36, fontWeight: '600' },
+  title: { fontSize: 22, lineHeight: 28, fontWeight: '700' },
+  heading: { fontSize: 17, lineHeight: 22, fontWeight: '600' },
+  body: { fontSize: 16, lineHeight: 22, fontWeight: '400' },
+  label: { fontSize: 15, lineHeight: 20, fontWeight: '600' },
+  detail: { fontSize: 15, lineHeight: 20, fontWeight: '400' },
+  captionStrong: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
+  caption: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
+  tag: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+} satisfies Record<string, TextStyle>;
+
+export function useIsDarkMode(): boolean {
+  return useColorScheme() === 'dark';
+}
+
+export function useColors(): Colors {
+  return useIsDarkMode() ? DARK_COLORS : LIGHT_COLORS;
+}
+
+/** Builds the light and the dark style sheet once, and returns a hook that selects one. */
+export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  defineStyles: (colors: Colors) => Styles,
+): () => Styles {
+  const lightStyles = StyleSheet.create(defineStyles(LIGHT_COLORS));
+  const darkStyles = StyleSheet.create(defineStyles(DARK_COLORS));
+  return function useStyles() {
+    return useIsDarkMode() ? darkStyles : lightStyles;
+  };
+}
