@@ -1,0 +1,19 @@
+import { StandInController } from '../dev/controller/StandInController';
+import { FakeDevice } from './fakes/FakeDevice';
+import { FakeDiscovery } from './fakes/FakeDiscovery';
+import { FakeNetwork } from './fakes/FakeNetwork';
+import { FakeStorage } from './fakes/FakeStorage';
+
+export const CONTROLLER_RECORD = { name: 'Reactor-2', host: '10.0.0.42', port: 8080 };
+export const CONTROLLER_ORIGIN = 'http://10.0.0.42:8080';
+
+/** A fresh phone on a fake network where `controller` advertises itself. */
+export function createTestEnvironment(controller = new StandInController()) {
+  const discovery = new FakeDiscovery();
+  discovery.records = [CONTROLLER_RECORD];
+  const http = new FakeNetwork();
+  http.serversByOrigin.set(CONTROLLER_ORIGIN, controller);
+  return { controller, device: new FakeDevice(), discovery, http, storage: new FakeStorage() };
+}
+
+export type TestEnvironment = ReturnType<typeof createTestEnvironment>;

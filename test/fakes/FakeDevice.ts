@@ -1,0 +1,34 @@
+import type { AppState, DeviceService } from '../../src/services/DeviceService';
+
+export class FakeDevice implements DeviceService {
+  readonly announcements: string[] = [];
+  areAppSettingsOpen = false;
+  private appState: AppState = 'active';
+  private readonly listeners = new Set<(appState: AppState) => void>();
+
+  getAppState() {
+    return this.appState;
+  }
+
+  setAppState(appState: AppState) {
+    this.appState = appState;
+    this.listeners.forEach((listener) => listener(appState));
+  }
+
+  addAppStateListener(listener: (appState: AppState) => void) {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  async openAppSettings() {
+    this.areAppSettingsOpen = true;
+  }
+
+  announceToScreenReader(text: string) {
+    this.announcements.push(text);
+  }
+
+  createUuid() {
+    return crypto.randomUUID();
+  }
+}

@@ -1,0 +1,68 @@
+import type { HttpRequestOptions, HttpResponse, HttpService } from '../../src/services/HttpService';
+
+export interface RecordedRequest {
+  /** The method and the path without its query, such as `GET /status`. */
+  route: string;
+  url: URL;
+  options: HttpRequestOptions;
+}
+
+/** Replaces or delays a response. `forwardRequest` delivers the request to its server. */
+export type Interceptor = (
+  forwardRequest: () => Promise<HttpResponse>,
+) => HttpResponse | Promise<HttpResponse>;
+
+export function createResponse(status: number, body: string | object = ''): HttpResponse {
+  return { status, text: async () => (typeof body === 'string' ? body : JSON.stringify(body)) };
+}
+
+/** Routes requests to in-process servers by origin. No socket is opened. */
+export class FakeNetwork implements HttpService {
+  readonly serversByOrigin = new Map<string, HttpService>();
+  readonly interceptorsByRoute = new Map<string, Interceptor>();
+  requests: RecordedRequest[] = [];
+
+  async fetch(urlText: string, options: HttpRequestOptions) {
+    const url = new URL(urlText);
+    const route = `${options.method} ${url.pathname}`;
+    this.requests.push({ route, url, options });
+    const server = this.serversByOrigin.get(url.origin);
+    if (!server) {
+      throw new Error(`Connection to ${url.origin} refused`);
+    }
+    const forwardRequest = () => server.fetch(urlText, options);
+    return this.interceptorsByRoute.get(route)?.(forwardRequest) ?? forwardRequest();
+  }
+
+  interceptRoute(route: string, interceptor: Interceptor) {
+    this.interceptorsByRoute.set(route, interceptor);
+  }
+
+  /** The server handles the request at once; only its response is late. */
+  delayResponses(route: string, delayMs: number) {
+    this.interceptRoute(route, async (forwardRequest) => {
+      const response = await forwardRequest();
+      await new Promise((resolve) => setTimeout(resolve, delayMs));
+      return response;
+    });
+  }
+
+  editResponseBodies(route: string, editBody: (body: any) => object) {
+    this.interceptRoute(route, async (forwardRequest) => {
+      const response = await forwardRequest();
+      return createResponse(response.status, editBody(JSON.parse(await response.text())));
+    });
+  }
+
+  restoreRoute(route: string) {
+    this.interceptorsByRoute.delete(route);
+  }
+
+  getRequests(route: string) {
+    return this.requests.filter((request) => request.route === route);
+  }
+
+  clearRequests() {
+    this.requests = [];
+  }
+}

@@ -1,0 +1,37 @@
+import { act, render, screen } from '@testing-library/react-native';
+
+import { App } from '../src/App';
+import type { Role } from '../src/domain/role';
+import type { AppState } from '../src/services/DeviceService';
+import { flushPromises } from './advanceTime';
+import { createTestEnvironment } from './createTestEnvironment';
+import type { FakeDevice } from './fakes/FakeDevice';
+import { pressButton, signIn } from './userActions';
+
+export async function renderApp(environment = createTestEnvironment()) {
+  render(<App services={environment} />);
+  await flushPromises();
+  return environment;
+}
+
+/** Signs in through the screens, and ends on MAIN after the first poll. */
+export async function renderSignedInApp({
+  role = 'operator' as Role,
+  environment = createTestEnvironment(),
+} = {}) {
+  await renderApp(environment);
+  await pressButton(/^Reactor-2/);
+  await signIn(role, `${role}123`);
+  return environment;
+}
+
+/** Discards the app's memory and timers, as when its process is killed. */
+export function closeApp() {
+  screen.unmount();
+  jest.clearAllTimers();
+}
+
+export async function changeAppState(device: FakeDevice, appState: AppState) {
+  act(() => device.setAppState(appState));
+  await flushPromises();
+}

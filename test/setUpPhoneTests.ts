@@ -1,0 +1,19 @@
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+let consoleSpies: jest.SpyInstance[] = [];
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date('2027-01-07T17:00:00Z') });
+  consoleSpies = [jest.spyOn(console, 'warn'), jest.spyOn(console, 'error')];
+});
+
+// React and MobX report misuse on the console, so console output fails the test.
+afterEach(() => {
+  const consoleCalls = consoleSpies.flatMap((spy) => spy.mock.calls);
+  consoleSpies.forEach((spy) => spy.mockRestore());
+  jest.clearAllTimers();
+  expect(consoleCalls).toEqual([]);
+});

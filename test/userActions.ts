@@ -1,0 +1,55 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { flushPromises } from './advanceTime';
+
+type Name = string | RegExp;
+
+export function getButton(name: Name) {
+  return screen.getByRole('button', { name });
+}
+
+export async function pressButton(name: Name) {
+  await userEvent.press(getButton(name));
+  await flushPromises();
+}
+
+export async function selectRadio(name: Name) {
+  await userEvent.press(screen.getByRole('radio', { name }));
+  await flushPromises();
+}
+
+/** Queries by label, because a tab has the role `button` on iOS and `tab` on Android. */
+export async function openTab(name: string) {
+  await userEvent.press(screen.getByLabelText(name));
+  await flushPromises();
+}
+
+/** Replaces the field's text. */
+export async function fillField(label: Name, text: string) {
+  await userEvent.paste(screen.getByLabelText(label), text);
+}
+
+export async function signIn(userName: string, password: string) {
+  await selectRadio(userName);
+  await fillField('Password', password);
+  await pressButton('Sign in');
+}
+
+export async function signOut() {
+  await openTab('SETTINGS');
+  await pressButton('Sign out');
+  await pressButton('Confirm');
+}
+
+/** Ends on the confirmation sheet, or on the field's error. */
+export async function applySetpoint(text: string) {
+  await fillField('Setpoint', text);
+  await pressButton('Apply');
+}
+
+/** Sends the event that the native stack emits for its back button. */
+export async function goBack() {
+  const stackScreens = screen.UNSAFE_root.findAll((node) => node.props.onHeaderBackButtonClicked);
+  fireEvent(stackScreens.at(-1)!, 'headerBackButtonClicked');
+  await flushPromises();
+}
