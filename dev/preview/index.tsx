@@ -1,10 +1,10 @@
 import { registerRootComponent } from 'expo';
 
+import { App } from '../../src/App';
+import type { Services } from '../../src/services/Services';
 import { previewDevice } from './previewDevice';
 import { previewDiscovery } from './previewDiscovery';
 import { previewStorage } from './previewStorage';
-import { App } from '../../src/App';
-import type { Services } from '../../src/services/Services';
 
 const services: Services = {
   device: previewDevice,

@@ -21,11 +21,18 @@ const { result } = concurrently(
     {
       name: 'preview',
       command: 'expo start dev/preview --web --port 8082 --localhost',
-      env: EXPO_CLI_ENVIRONMENT,
+      env: {
+        ...EXPO_CLI_ENVIRONMENT,
+        BROWSER: 'none',
+        // Otherwise Expo CLI writes a second tsconfig.json into dev/preview.
+        EXPO_NO_TYPESCRIPT_SETUP: '1',
+        // Skips the download of React Native DevTools. On Metro it would disable the keys too.
+        EXPO_UNSTABLE_HEADLESS: '1',
+      },
     },
   ],
   // Expo reads Ctrl-C as a key and exits with code 0, so a successful exit must end the others too.
-  { killOthersOn: ['success', 'failure'] },
+  { killOthersOn: ['success', 'failure'], successCondition: 'first' },
 );
 
 result.catch(() => {
