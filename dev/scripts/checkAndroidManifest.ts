@@ -1,0 +1,36 @@
+import { AndroidConfig } from 'expo/config-plugins';
+import assert from 'node:assert/strict';
+
+const EXPECTED_SETTINGS = {
+  allowBackup: 'false',
+  // Debug builds always allow HTTP, so only a release build would show that this is missing.
+  usesCleartextTraffic: 'true',
+  // Gradle later merges in the permissions that libraries declare, such as those for mDNS.
+  requestedPermissions: ['android.permission.INTERNET', 'android.permission.VIBRATE'],
+  blockedPermissions: [
+    'android.permission.READ_EXTERNAL_STORAGE',
+    'android.permission.SYSTEM_ALERT_WINDOW',
+    'android.permission.WRITE_EXTERNAL_STORAGE',
+  ],
+};
+
+/** Asserts the AndroidManifest.xml that `expo prebuild` generated in `projectDirectory`. */
+export async function checkAndroidManifest(projectDirectory: string): Promise<void> {
+  const manifestPath = await AndroidConfig.Paths.getAndroidManifestAsync(projectDirectory);
+  const androidManifest = await AndroidConfig.Manifest.readAndroidManifestAsync(manifestPath);
+  const application = AndroidConfig.Manifest.getMainApplicationOrThrow(androidManifest);
+  const permissions = androidManifest.manifest['uses-permission'] ?? [];
+
+  const settings = {
+    allowBackup: application.$['android:allowBackup'],
+    usesCleartextTraffic: application.$['android:usesCleartextTraffic'],
+    requestedPermissions: permissions
+      .filter((permission) => permission.$['tools:node'] !== 'remove')
+      .map((permission) => permission.$['android:name']),
+    blockedPermissions: permissions
+      .filter((permission) => permission.$['tools:node'] === 'remove')
+      .map((permission) => permission.$['android:name']),
+  };
+  assert.deepEqual(settings, EXPECTED_SETTINGS);
+  console.log('AndroidManifest.xml has the expected settings');
+}
