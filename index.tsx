@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 
-import { App } from './src/App';
+import { createApp } from './src/createApp';
 import { nativeDevice } from './src/native/nativeDevice';
 import { nativeDiscovery } from './src/native/nativeDiscovery';
 import { nativeHttp } from './src/native/nativeHttp';
@@ -14,4 +14,4 @@ const services: Services = {
   storage: nativeStorage,
 };
 
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(createApp(services));

@@ -1,6 +1,6 @@
 import { act, render, screen } from '@testing-library/react-native';
 
-import { App } from '../src/App';
+import { createApp } from '../src/createApp';
 import type { Role } from '../src/domain/role';
 import type { AppState } from '../src/services/DeviceService';
 import { flushPromises } from './advanceTime';
@@ -9,7 +9,8 @@ import type { FakeDevice } from './fakes/FakeDevice';
 import { pressButton, signIn } from './userActions';
 
 export async function renderApp(environment = createTestEnvironment()) {
-  render(<App services={environment} />);
+  const Root = createApp(environment);
+  render(<Root />);
   await flushPromises();
   return environment;
 }

@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 
-import { App } from '../../src/App';
+import { createApp } from '../../src/createApp';
 import type { Services } from '../../src/services/Services';
 import { previewDevice } from './previewDevice';
 import { previewDiscovery } from './previewDiscovery';
@@ -13,4 +13,4 @@ const services: Services = {
   storage: previewStorage,
 };
 
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(createApp(services));

@@ -32,9 +32,11 @@ export class HttpClient implements ApiClient {
     request: ApiRequest<Result>,
     context: RequestContext = {},
   ): Promise<Result> {
-    const completion = new AbortController();
+    const abortController = new AbortController();
     const signal = AbortSignal.any(
-      [completion.signal, request.signal, context.signal].filter((source) => source !== undefined),
+      [abortController.signal, request.signal, context.signal].filter(
+        (source) => source !== undefined,
+      ),
     );
     try {
       const response = await Promise.race([
@@ -44,7 +46,7 @@ export class HttpClient implements ApiClient {
       return parseResponse(request, response);
     } finally {
       // Cancels whichever is still running: the timer or the fetch.
-      completion.abort();
+      abortController.abort();
     }
   }
 

@@ -33,13 +33,17 @@ const unknownParameterSchema = object({ key: string().required() }).required();
 
 const parameterListSchema = array(
   lazy((entry: { key?: unknown } | null) =>
-    isParameterKey(entry?.key) ? parameterSchema : unknownParameterSchema,
+    hasKnownKey(entry) ? parameterSchema : unknownParameterSchema,
   ),
 )
   .required()
-  .min(1);
+  .test({ name: 'hasKnownKey', skipAbsent: true, test: (entries) => entries.some(hasKnownKey) });
 
-/** Returns the parameters that the app knows, in display order. */
+function hasKnownKey(entry: { key?: unknown } | null): entry is Parameter {
+  return isParameterKey(entry?.key);
+}
+
+/** Returns the parameters that the app knows. */
 export async function fetchParameters(
   client: ApiClient,
   signal: AbortSignal,
@@ -50,9 +54,7 @@ export async function fetchParameters(
     responseSchema: parameterListSchema,
     signal,
   });
-  return PARAMETER_KEYS.flatMap(
-    (key) => entries.find((entry): entry is Parameter => entry.key === key) ?? [],
-  );
+  return entries.filter(hasKnownKey);
 }
 
 export async function putParameterChange(

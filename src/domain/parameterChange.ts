@@ -1,8 +1,6 @@
-import { parseQuantity } from './numberInput';
 import type { ControlMode, Parameter } from './parameter';
 import { MODE_LABELS } from './parameterFormat';
 import { getValueFormat, isContactSensor, OUTPUT_RANGE } from './parameterTraits';
-import { acceptInput, type ParseResult, rejectInput } from './parseResult';
 import { formatQuantity, type QuantityRange } from './quantity';
 
 export type NumericField = 'setpoint' | 'output';
@@ -17,12 +15,6 @@ export interface ParameterWrite {
   /** `unconfirmed` once the echo timeout has passed. */
   status: 'pending' | 'unconfirmed';
 }
-
-export const FIELD_NOUNS: Record<ParameterChange['field'], string> = {
-  setpoint: 'setpoint',
-  output: 'output',
-  mode: 'mode',
-};
 
 export function getEditableFields({ key, mode }: Parameter): NumericField[] {
   if (isContactSensor(key)) {
@@ -54,19 +46,4 @@ export function formatChange(parameter: Parameter, { field, value }: ParameterCh
 /** Compares as displayed, because a controller may echo 7.1 as the float32 7.099999904. */
 export function isChangeApplied(parameter: Parameter, change: ParameterChange): boolean {
   return formatField(parameter, change.field) === formatChange(parameter, change);
-}
-
-export function parseFieldChange(
-  text: string,
-  parameter: Parameter,
-  field: NumericField,
-): ParseResult<ParameterChange> {
-  const result = parseQuantity(text, getFieldRange(parameter, field));
-  if (!result.isValid) {
-    return result;
-  }
-  const change = { field, value: result.value };
-  return isChangeApplied(parameter, change)
-    ? rejectInput(`The ${FIELD_NOUNS[field]} is already ${formatField(parameter, field)}.`)
-    : acceptInput(change);
 }

@@ -49,10 +49,6 @@ export function getValueFormat({ key, unit }: Pick<Parameter, 'key' | 'unit'>): 
   return { decimalCount: PARAMETER_TRAITS[key].decimalCount, unit };
 }
 
-export function getSetpointRange(parameter: Parameter): QuantityRange {
-  return { ...getValueFormat(parameter), min: parameter.min, max: parameter.max };
-}
-
 export function isParameterStale(parameter: Parameter, controllerTime: Timestamp): boolean {
   return Date.parse(controllerTime) - Date.parse(parameter.updatedAt) > MAX_VALUE_AGE_MS;
 }

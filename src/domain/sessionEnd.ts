@@ -11,6 +11,8 @@ export interface SignInPrompt {
   /** The user to preselect. */
   userName?: string;
   reason?: SessionEndReason;
+  /** Whether the session ended before the controller had echoed a parameter change. */
+  hasUnconfirmedWrite?: boolean;
 }
 
 export const SESSION_END_MESSAGES: Record<SessionEndReason, UserMessage> = {

@@ -10,9 +10,11 @@ export class ConnectionStore {
   controllerStatus: ControllerStatus | null = null;
   /** When the last poll succeeded, on the phone's clock. */
   lastUpdateMs: number | null = null;
+  /** Why the last failed poll failed. */
+  pollError: unknown = null;
 
   constructor(private readonly deviceStore: DeviceStore) {
-    makeAutoObservable(this, { controllerStatus: observableRef });
+    makeAutoObservable(this, { controllerStatus: observableRef, pollError: observableRef });
   }
 
   get isLive(): boolean {
@@ -29,7 +31,8 @@ export class ConnectionStore {
     this.status = this.deviceStore.isForeground ? 'live' : 'connecting';
   }
 
-  recordPollFailure(): void {
+  recordPollFailure(error: unknown): void {
+    this.pollError = error;
     if (this.status !== 'lost') {
       this.deviceStore.announceToScreenReader(CONNECTION_LOST_TITLE);
     }

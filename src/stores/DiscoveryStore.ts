@@ -21,7 +21,7 @@ export class DiscoveryStore {
   scanStatus: ScanStatus = 'searching';
   private readonly recordsByName = new Map<string, ServiceRecord>();
   private readonly controllersByRecordName = new Map<string, Controller>();
-  private scan = new AbortController();
+  private scanAbortController = new AbortController();
 
   constructor(
     private readonly services: Pick<Services, 'device' | 'discovery' | 'http'>,
@@ -41,8 +41,8 @@ export class DiscoveryStore {
   /** Replaces a running scan and its results. */
   startScan(): void {
     this.stopScan();
-    this.scan = new AbortController();
-    const { signal } = this.scan;
+    this.scanAbortController = new AbortController();
+    const { signal } = this.scanAbortController;
     this.scanStatus = 'searching';
     this.recordsByName.clear();
     this.controllersByRecordName.clear();
@@ -63,7 +63,7 @@ export class DiscoveryStore {
   }
 
   stopScan(): void {
-    this.scan.abort();
+    this.scanAbortController.abort();
   }
 
   async identifyController(address: ControllerAddress, signal?: AbortSignal): Promise<Controller> {

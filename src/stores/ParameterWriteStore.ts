@@ -1,8 +1,8 @@
-import { makeAutoObservable, observableShallow, runInAction } from 'mobx';
+import { makeAutoObservable, observableShallow, runInAction, when } from 'mobx';
 
 import type { ApiClient } from '../api/ApiClient';
 import { putParameterChange } from '../api/parametersApi';
-import { isWriteRejected } from '../domain/ApiError';
+import { isApiError, isWriteRejected } from '../domain/ApiError';
 import type { Parameter, ParameterKey } from '../domain/parameter';
 import {
   isChangeApplied,
@@ -28,6 +28,11 @@ export class ParameterWriteStore {
     makeAutoObservable<this, 'writesByKey'>(this, { writesByKey: observableShallow });
   }
 
+  /** Whether any change is pending or unconfirmed. */
+  get hasWrite(): boolean {
+    return this.writesByKey.size > 0;
+  }
+
   get hasPendingWrite(): boolean {
     return [...this.writesByKey.values()].some((write) => write.status === 'pending');
   }
@@ -38,6 +43,7 @@ export class ParameterWriteStore {
 
   /** Rejects only if the change is known not to be applied. Otherwise the echo decides. */
   async sendChange(key: ParameterKey, change: ParameterChange): Promise<void> {
+    const previousWrite = this.findWrite(key);
     const write: ParameterWrite = { change, status: 'pending' };
     this.writesByKey.set(key, write);
     void this.expireWrite(key, write);
@@ -46,10 +52,20 @@ export class ParameterWriteStore {
       this.poller.pollNow();
     } catch (error) {
       if (isWriteRejected(error)) {
-        this.removeWrite(key);
+        this.restoreWrite(key, previousWrite);
         throw error;
       }
+      // After a timeout, restarting the poll would only delay the connection banner.
+      if (!isApiError(error, 'timeout')) {
+        this.poller.pollNow();
+      }
     }
+  }
+
+  /** Resolves with whether the pending change of `key` was echoed within the echo timeout. */
+  async waitForEcho(key: ParameterKey): Promise<boolean> {
+    await when(() => this.findWrite(key)?.status !== 'pending');
+    return this.findWrite(key) === undefined;
   }
 
   removeEchoedWrites(parameters: readonly Parameter[]): void {
@@ -63,6 +79,14 @@ export class ParameterWriteStore {
 
   removeWrite(key: ParameterKey): void {
     this.writesByKey.delete(key);
+  }
+
+  private restoreWrite(key: ParameterKey, previousWrite: ParameterWrite | undefined): void {
+    if (previousWrite) {
+      this.writesByKey.set(key, { ...previousWrite, status: 'unconfirmed' });
+    } else {
+      this.removeWrite(key);
+    }
   }
 
   private async expireWrite(key: ParameterKey, write: ParameterWrite): Promise<void> {

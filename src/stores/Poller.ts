@@ -11,10 +11,10 @@ interface PollerOptions {
 
 /** Runs `poll` repeatedly, never twice at the same time. */
 export class Poller {
-  private loop = new AbortController();
+  private loopAbortController = new AbortController();
 
   constructor(private readonly options: PollerOptions) {
-    options.signal.addEventListener('abort', () => this.loop.abort());
+    options.signal.addEventListener('abort', () => this.loopAbortController.abort());
   }
 
   /** Aborts a poll in flight, because its response may predate the caller's reason to poll. */
@@ -22,9 +22,9 @@ export class Poller {
     if (this.options.signal.aborted) {
       return;
     }
-    this.loop.abort();
-    this.loop = new AbortController();
-    void this.runLoop(this.loop.signal);
+    this.loopAbortController.abort();
+    this.loopAbortController = new AbortController();
+    void this.runLoop(this.loopAbortController.signal);
   }
 
   private async runLoop(signal: AbortSignal): Promise<void> {

@@ -20,7 +20,7 @@ export class SessionStore {
   sessionStores: SessionStores | null = null;
   /** The Sign-in screen to open after the last session; null opens Connect. */
   signInPrompt: SignInPrompt | null = null;
-  private sessionLifetime = new AbortController();
+  private sessionAbortController = new AbortController();
 
   constructor(
     private readonly dependencies: SessionDependencies,
@@ -37,13 +37,22 @@ export class SessionStore {
     return new Resource(() => fetchVerifiedInfo(this.createClient(controller), controller));
   }
 
-  async signIn(controller: Controller, credentials: Credentials): Promise<void> {
+  /** Starts no session if `isCancelled` returns true by the time the controller has answered. */
+  async signIn(
+    controller: Controller,
+    credentials: Credentials,
+    isCancelled: () => boolean,
+  ): Promise<void> {
     const { session, info } = await authenticateUser(
       this.createClient(controller),
       controller,
       credentials,
     );
-    this.startSession(createController(controller, info, toTimestamp(Date.now())), session);
+    if (isCancelled()) {
+      await this.revokeToken(controller, session.token);
+    } else {
+      this.startSession(createController(controller, info, toTimestamp(Date.now())), session);
+    }
   }
 
   /** Ends the session at once, then revokes its token. */
@@ -53,18 +62,22 @@ export class SessionStore {
     }
     const { controller, session } = this.sessionStores;
     this.endSession({ controller });
-    // If the controller is unreachable, the token expires there; the app has already discarded it.
-    await postLogout(this.createClient(controller), session.token).catch(() => undefined);
+    await this.revokeToken(controller, session.token);
+  }
+
+  /** If the controller is unreachable, the token expires there; the app has already discarded it. */
+  private async revokeToken(controller: Controller, token: string): Promise<void> {
+    await postLogout(this.createClient(controller), token).catch(() => undefined);
   }
 
   private startSession(controller: Controller, session: Session): void {
-    this.sessionLifetime.abort();
-    this.sessionLifetime = new AbortController();
+    this.sessionAbortController.abort();
+    this.sessionAbortController = new AbortController();
     this.savedControllerStore.saveController(controller);
     this.sessionStores = createSessionStores(this.dependencies, {
       controller,
       session,
-      signal: this.sessionLifetime.signal,
+      signal: this.sessionAbortController.signal,
       onUnauthorized: (refusal) =>
         this.endSession({
           controller,
@@ -75,9 +88,10 @@ export class SessionStore {
   }
 
   private endSession(signInPrompt: SignInPrompt): void {
-    this.sessionLifetime.abort();
+    this.sessionAbortController.abort();
+    const hasUnconfirmedWrite = this.sessionStores?.parameterWriteStore.hasWrite;
+    this.signInPrompt = { ...signInPrompt, hasUnconfirmedWrite };
     this.sessionStores = null;
-    this.signInPrompt = signInPrompt;
   }
 
   private createClient(controller: Controller): HttpClient {

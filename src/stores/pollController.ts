@@ -20,15 +20,15 @@ export async function pollController(
   signal: AbortSignal,
 ): Promise<void> {
   const requests = [fetchStatus(client, signal), fetchParameters(client, signal)] as const;
-  const responses = await Promise.all(requests).catch(() => null);
+  const [result] = await Promise.allSettled([Promise.all(requests)]);
   if (signal.aborted) {
     return;
   }
-  if (responses === null) {
-    connectionStore.recordPollFailure();
+  if (result.status === 'rejected') {
+    connectionStore.recordPollFailure(result.reason);
     return;
   }
-  const [status, parameters] = responses;
+  const [status, parameters] = result.value;
   runInAction(() => {
     connectionStore.recordPollSuccess(status);
     parameterStore.setParameters(parameters);

@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { getRowName, ListRowContent, type RowText } from './ListRowContent';
+import { getRowAccessibleName, ListRowContent, type RowText } from './ListRowContent';
 import { PRESSED_STYLE, useColors } from './theme';
 
 interface ListRowProps extends RowText {
@@ -14,7 +14,7 @@ export function ListRow({ onPress, ...text }: ListRowProps): ReactNode {
   const colors = useColors();
   if (!onPress) {
     return (
-      <View accessible aria-label={getRowName(text)}>
+      <View accessible aria-label={getRowAccessibleName(text)}>
         <ListRowContent {...text} />
       </View>
     );
@@ -22,7 +22,7 @@ export function ListRow({ onPress, ...text }: ListRowProps): ReactNode {
   return (
     <Pressable
       role="button"
-      aria-label={getRowName(text)}
+      aria-label={getRowAccessibleName(text)}
       onPress={() => onPress()}
       style={({ pressed }) => pressed && PRESSED_STYLE}
     >

@@ -16,7 +16,7 @@ export interface RowText {
   warning?: string;
 }
 
-export function getRowName({ title, value, detail, warning }: RowText): string {
+export function getRowAccessibleName({ title, value, detail, warning }: RowText): string {
   return [title, value, detail, warning].filter(Boolean).join(', ');
 }
 

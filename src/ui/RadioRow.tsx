@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 
-import { getRowName, ListRowContent, type RowText } from './ListRowContent';
+import { getRowAccessibleName, ListRowContent, type RowText } from './ListRowContent';
 import { PRESSED_STYLE, useColors } from './theme';
 
 interface RadioRowProps extends RowText {
@@ -21,7 +21,7 @@ export function RadioRow({ isSelected, onSelect, ...text }: RadioRowProps): Reac
   return (
     <Pressable
       role="radio"
-      aria-label={getRowName(text)}
+      aria-label={getRowAccessibleName(text)}
       aria-checked={isSelected}
       onPress={() => onSelect()}
       style={({ pressed }) => pressed && PRESSED_STYLE}

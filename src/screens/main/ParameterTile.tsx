@@ -11,7 +11,7 @@ import { SEVERITY_ICONS } from '../../ui/severityIcons';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, PRESSED_STYLE, RADII, SPACING } from '../../ui/theme';
 import { useSessionNavigation } from '../routes';
-import { getTileName, type TileContent, UNCONFIRMED_LABEL } from './tileContent';
+import { getTileAccessibleName, type TileContent, UNCONFIRMED_LABEL } from './tileContent';
 
 export const ParameterTile = memo(function ParameterTile(content: TileContent) {
   const navigation = useSessionNavigation();
@@ -21,7 +21,7 @@ export const ParameterTile = memo(function ParameterTile(content: TileContent) {
   return (
     <Pressable
       role="button"
-      aria-label={getTileName(content)}
+      aria-label={getTileAccessibleName(content)}
       onPress={() => navigation.navigate('ParameterDetail', { parameterKey })}
       style={({ pressed }) => [
         styles.tile,

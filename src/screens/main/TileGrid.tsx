@@ -1,8 +1,10 @@
 import { observer } from 'mobx-react-lite';
 
+import { PARAMETER_KEYS } from '../../domain/parameter';
 import { Grid } from '../../ui/Grid';
 import { LoadingIndicator } from '../../ui/LoadingIndicator';
 import { useSessionStores } from '../shared/storeContexts';
+import { MissingParameterTile } from './MissingParameterTile';
 import { ParameterTile } from './ParameterTile';
 import { getTileContent } from './tileContent';
 
@@ -13,16 +15,18 @@ export const TileGrid = observer(function TileGrid() {
   }
   return (
     <Grid>
-      {parameterStore.parameters.map((parameter) => (
-        <ParameterTile
-          key={parameter.key}
-          {...getTileContent(parameter, {
-            write: parameterWriteStore.findWrite(parameter.key),
-            isStale: parameterStore.isStale(parameter),
-            isLive: connectionStore.isLive,
-          })}
-        />
-      ))}
+      {PARAMETER_KEYS.map((key) => {
+        const parameter = parameterStore.findParameter(key);
+        if (!parameter) {
+          return <MissingParameterTile key={key} parameterKey={key} />;
+        }
+        const content = getTileContent(parameter, {
+          write: parameterWriteStore.findWrite(key),
+          isStale: parameterStore.isStale(parameter),
+          isLive: connectionStore.isLive,
+        });
+        return <ParameterTile key={key} {...content} />;
+      })}
     </Grid>
   );
 });

@@ -59,7 +59,7 @@ export function getTileContent(
   };
 }
 
-export function getTileName(content: TileContent): string {
+export function getTileAccessibleName(content: TileContent): string {
   const { alarmState } = content;
   return [
     content.label,

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 
-import type { Parameter } from '../../domain/parameter';
+import type { ControlMode, Parameter } from '../../domain/parameter';
 import {
   getEditableFields,
   type NumericField,
@@ -23,14 +23,26 @@ export const ControlCard = observer(function ControlCard({ parameter }: { parame
   const [drafts, setDrafts] = useState<Partial<Record<NumericField, string>>>({});
   const [proposedChange, setProposedChange] = useState<ParameterChange | null>(null);
 
-  const isPending = parameterWriteStore.findWrite(parameter.key)?.status === 'pending';
+  const write = parameterWriteStore.findWrite(parameter.key);
+  const isPending = write?.status === 'pending';
   const restriction =
     useWriteRestriction('operator') ??
     (isPending ? 'Waiting for the controller to confirm.' : null);
 
   async function sendChange(change: ParameterChange): Promise<void> {
     await parameterWriteStore.sendChange(parameter.key, change);
-    setDrafts({ ...drafts, [change.field]: '' });
+    void parameterWriteStore.waitForEcho(parameter.key).then((isEchoed) => {
+      if (isEchoed) {
+        setDrafts({ ...drafts, [change.field]: '' });
+      }
+    });
+  }
+
+  // Sending the reported mode again reverses an unconfirmed change that may still be applied.
+  function selectMode(mode: ControlMode): void {
+    if (mode !== parameter.mode || write?.change.field === 'mode') {
+      setProposedChange({ field: 'mode', value: mode });
+    }
   }
 
   return (
@@ -41,9 +53,7 @@ export const ControlCard = observer(function ControlCard({ parameter }: { parame
         labels={MODE_LABELS}
         selectedValue={parameter.mode}
         isDisabled={restriction !== null}
-        onSelect={(mode) =>
-          setProposedChange(mode === parameter.mode ? null : { field: 'mode', value: mode })
-        }
+        onSelect={selectMode}
       />
       {getEditableFields(parameter).map((field) => (
         <NumericFieldEditor
@@ -66,7 +76,7 @@ export const ControlCard = observer(function ControlCard({ parameter }: { parame
         />
       )}
       <UnsavedEditsGuard
-        hasUnsavedEdits={getEditableFields(parameter).some((field) => drafts[field])}
+        hasUnsavedEdits={!write && getEditableFields(parameter).some((field) => drafts[field])}
       />
     </Card>
   );

@@ -1,14 +1,14 @@
 import { type ReactNode, useState } from 'react';
 
+import { parseQuantity } from '../../domain/numberInput';
 import type { Parameter } from '../../domain/parameter';
 import {
   getFieldRange,
   type NumericField,
   type ParameterChange,
-  parseFieldChange,
 } from '../../domain/parameterChange';
 import { getInputError } from '../../domain/parseResult';
-import { formatNumber, formatRange } from '../../domain/quantity';
+import { formatRange } from '../../domain/quantity';
 import { Button } from '../../ui/Button';
 import { NumberField } from '../../ui/NumberField';
 
@@ -17,7 +17,7 @@ const FIELD_TEXT: Record<NumericField, { label: string; buttonName: string; rang
   output: {
     label: 'Manual output',
     buttonName: 'Apply output',
-    rangeNote: 'of full output; the setpoint has no effect in Manual',
+    rangeNote: 'of full output',
   },
 };
 
@@ -31,7 +31,7 @@ interface NumericFieldEditorProps {
   onApply: (change: ParameterChange) => void;
 }
 
-/** The reported value is only the placeholder, so a poll cannot overwrite what the user types. */
+/** The field never holds the reported value, so a poll cannot overwrite what the user types. */
 export function NumericFieldEditor({
   parameter,
   field,
@@ -50,10 +50,10 @@ export function NumericFieldEditor({
   }
 
   function applyText(): void {
-    const change = parseFieldChange(text, parameter, field);
-    setError(getInputError(change));
-    if (change.isValid) {
-      onApply(change.value);
+    const result = parseQuantity(text, range);
+    setError(getInputError(result));
+    if (result.isValid) {
+      onApply({ field, value: result.value });
     }
   }
 
@@ -62,7 +62,7 @@ export function NumericFieldEditor({
       label={label}
       unit={range.unit}
       hint={`${formatRange(range)} ${rangeNote}`}
-      placeholder={formatNumber(parameter[field], range.decimalCount)}
+      placeholder="New value"
       value={text}
       error={error}
       isDisabled={isDisabled}

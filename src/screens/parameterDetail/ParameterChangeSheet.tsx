@@ -1,13 +1,9 @@
 import type { ReactNode } from 'react';
 
 import type { Parameter } from '../../domain/parameter';
-import {
-  FIELD_NOUNS,
-  formatChange,
-  formatField,
-  type ParameterChange,
-} from '../../domain/parameterChange';
+import { formatChange, formatField, type ParameterChange } from '../../domain/parameterChange';
 import { PARAMETER_TRAITS } from '../../domain/parameterTraits';
+import { Text } from '../../ui/Text';
 import { ValueChange } from '../../ui/ValueChange';
 import { ConfirmationSheet } from '../shared/ConfirmationSheet';
 
@@ -27,7 +23,7 @@ export function ParameterChangeSheet({
 }: ParameterChangeSheetProps): ReactNode {
   return (
     <ConfirmationSheet
-      title={`Change ${PARAMETER_TRAITS[parameter.key].noun} ${FIELD_NOUNS[change.field]}?`}
+      title={`Change ${PARAMETER_TRAITS[parameter.key].noun} ${change.field}?`}
       requiredRole="operator"
       onConfirm={onConfirm}
       onClose={onClose}
@@ -36,6 +32,9 @@ export function ParameterChangeSheet({
         oldValue={formatField(parameter, change.field)}
         newValue={formatChange(parameter, change)}
       />
+      {change.field === 'setpoint' && parameter.mode !== 'auto' && (
+        <Text color="secondaryText">The setpoint has no effect until the mode is Auto.</Text>
+      )}
     </ConfirmationSheet>
   );
 }

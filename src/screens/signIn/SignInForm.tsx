@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
 import type { Controller } from '../../domain/controller';
@@ -20,12 +21,13 @@ interface SignInFormProps {
 }
 
 export function SignInForm({ controller, userNames, initialUserName }: SignInFormProps): ReactNode {
+  const navigation = useNavigation();
   const { sessionStore } = useAppStores();
   const [userName, setUserName] = useState(userNames.find((name) => name === initialUserName));
   const [password, setPassword] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
   const signIn = useAsyncAction((credentials: Credentials) =>
-    sessionStore.signIn(controller, credentials),
+    sessionStore.signIn(controller, credentials, () => !navigation.isFocused()),
   );
 
   function selectUser(name: string): void {

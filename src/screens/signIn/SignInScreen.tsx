@@ -13,7 +13,7 @@ import { useAppStores } from '../shared/storeContexts';
 import { SignInForm } from './SignInForm';
 
 export function SignInScreen({ route }: SignedOutScreenProps<'SignIn'>): ReactNode {
-  const { controller, userName, reason } = route.params;
+  const { controller, userName, reason, hasUnconfirmedWrite } = route.params;
   const { sessionStore } = useAppStores();
   const infoResource = useMemo(
     () => sessionStore.createInfoResource(controller),
@@ -30,6 +30,13 @@ export function SignInScreen({ route }: SignedOutScreenProps<'SignIn'>): ReactNo
         </Text>
       </View>
       {reason && <Banner severity="warning" {...SESSION_END_MESSAGES[reason]} />}
+      {hasUnconfirmedWrite && (
+        <Banner
+          severity="critical"
+          title="Your last change was not confirmed"
+          detail="Sign in and check it."
+        />
+      )}
       <ResourceView resource={infoResource}>
         {(info) => (
           <SignInForm
