@@ -2,14 +2,18 @@ import { registerRootComponent } from 'expo';
 
 import { createApp } from '../../src/createApp';
 import type { Services } from '../../src/services/Services';
+import { previewBackground } from './previewBackground';
 import { previewDevice } from './previewDevice';
 import { previewDiscovery } from './previewDiscovery';
+import { previewNotifications } from './previewNotifications';
 import { previewStorage } from './previewStorage';
 
 const services: Services = {
+  background: previewBackground,
   device: previewDevice,
   discovery: previewDiscovery,
   http: { fetch: (url, options) => fetch(url, options) },
+  notifications: previewNotifications,
   storage: previewStorage,
 };
 

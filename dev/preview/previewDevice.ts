@@ -15,6 +15,10 @@ export const previewDevice: DeviceService = {
     console.info('openAppSettings has no effect in the preview');
     return Promise.resolve();
   },
+  keepScreenOn: () => {
+    console.info('keepScreenOn has no effect in the preview');
+    return () => undefined;
+  },
   announceToScreenReader: (text) => console.info(`Screen reader announcement: ${text}`),
   createUuid: () => crypto.randomUUID(),
 };
