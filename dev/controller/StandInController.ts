@@ -15,6 +15,8 @@ interface StandInControllerOptions {
   name?: string;
   /** The controller's clock is `Date.now()` plus this offset. */
   clockOffsetMs?: number;
+  /** The number of cleared and acknowledged alarms in the initial history. */
+  pastAlarmCount?: number;
 }
 
 /**
@@ -30,9 +32,10 @@ export class StandInController {
     id = 'stand-in-reactor-2',
     name = 'Reactor-2',
     clockOffsetMs = 0,
+    pastAlarmCount = 3,
   }: StandInControllerOptions = {}) {
     this.clockOffsetMs = clockOffsetMs;
-    this.state = createInitialState(id, name, Date.now() + clockOffsetMs);
+    this.state = createInitialState(id, name, Date.now() + clockOffsetMs, pastAlarmCount);
     this.router = createRouter(this.state, this);
   }
 
@@ -78,6 +81,25 @@ export class StandInController {
   releaseValue(key: ParameterKey): void {
     this.advanceToCurrentTime();
     this.state.controlLoops[key].readingOverride = null;
+  }
+
+  /** Acknowledges every open alarm, as `userName` would on another phone. */
+  acknowledgeAlarms(userName: string): void {
+    this.advanceToCurrentTime();
+    const { alarmLog, currentTimeMs } = this.state;
+    for (const alarm of alarmLog.listOpenAlarms()) {
+      alarmLog.acknowledgeAlarm(alarm, userName, currentTimeMs);
+    }
+  }
+
+  /** Also switches every control loop off. */
+  endRun(): void {
+    this.advanceToCurrentTime();
+    this.state.run.state = 'idle';
+    this.state.run.endedAtMs = this.state.currentTimeMs;
+    for (const { key } of Object.values(this.state.controlLoops)) {
+      applyChange(this.state, key, { mode: 'off' });
+    }
   }
 
   setConnectionMode(mode: ConnectionMode): void {

@@ -3,6 +3,8 @@ import { Hono, type Context } from 'hono';
 import { allowLoopbackOrigins } from './http/allowLoopbackOrigins';
 import { deduplicateWrites } from './http/deduplicateWrites';
 import { RefusalError } from './http/RefusalError';
+import { createAlarmLimitRoutes } from './routes/alarmLimits';
+import { createAlarmRoutes } from './routes/alarms';
 import { createInfoRoutes } from './routes/info';
 import { createParameterRoutes } from './routes/parameters';
 import { createSessionRoutes } from './routes/session';
@@ -18,6 +20,8 @@ export function createRouter(state: ControllerState, testControls: TestControls)
   router.route('/', createSessionRoutes(state));
   router.route('/', createStatusRoutes(state));
   router.route('/', createParameterRoutes(state));
+  router.route('/', createAlarmRoutes(state));
+  router.route('/', createAlarmLimitRoutes(state));
   router.route('/', createStandInRoutes(testControls));
 
   router.notFound(({ req: { method, path } }) => {

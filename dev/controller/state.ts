@@ -1,5 +1,8 @@
 import type { ParameterKey } from '../../src/domain/parameter';
+import type { Run } from '../../src/domain/status';
 import { ACCOUNTS, type Account } from './accounts';
+import type { AlarmLog } from './alarms/AlarmLog';
+import { createInitialAlarmLog } from './alarms/initialAlarmLog';
 import type { ControlLoop, ParameterChange } from './simulation/controlLoop';
 import { createInitialControlLoops } from './simulation/initialControlLoops';
 import { HOUR_MS } from './time';
@@ -30,6 +33,13 @@ interface PendingWrite {
   dueAtMs: number;
 }
 
+/** The current run, or the last one while `state` is idle. */
+interface RunRecord {
+  state: Run['state'];
+  startedAtMs: number;
+  endedAtMs: number | null;
+}
+
 /** All times are epoch milliseconds on the controller's clock. */
 export interface ControllerState {
   id: string;
@@ -40,19 +50,22 @@ export interface ControllerState {
   /** The time to which the simulation has advanced. */
   currentTimeMs: number;
   bootedAtMs: number;
-  runStartedAtMs: number;
+  run: RunRecord;
   users: User[];
   sessionsByToken: Map<string, Session>;
   controlLoops: Record<ParameterKey, ControlLoop>;
   writeDelayMs: number;
   pendingWrites: PendingWrite[];
+  alarmLog: AlarmLog;
 }
 
 export function createInitialState(
   id: string,
   name: string,
   currentTimeMs: number,
+  pastAlarmCount: number,
 ): ControllerState {
+  const runStartedAtMs = currentTimeMs - INITIAL_RUN_DURATION_MS;
   return {
     id,
     name,
@@ -61,11 +74,12 @@ export function createInitialState(
     connectionMode: 'online',
     currentTimeMs,
     bootedAtMs: currentTimeMs - INITIAL_UPTIME_MS,
-    runStartedAtMs: currentTimeMs - INITIAL_RUN_DURATION_MS,
+    run: { state: 'running', startedAtMs: runStartedAtMs, endedAtMs: null },
     users: ACCOUNTS.map((account) => ({ ...account, failedLoginCount: 0 })),
     sessionsByToken: new Map(),
     controlLoops: createInitialControlLoops(),
     writeDelayMs: DEFAULT_WRITE_DELAY_MS,
     pendingWrites: [],
+    alarmLog: createInitialAlarmLog(pastAlarmCount, runStartedAtMs, currentTimeMs),
   };
 }

@@ -1,3 +1,4 @@
+import type { Alarm, AlarmChanges } from '../../src/domain/alarm';
 import type { Role } from '../../src/domain/role';
 import type { SessionGrant } from '../../src/domain/session';
 import { ACCOUNTS } from './accounts';
@@ -41,4 +42,11 @@ export async function createToken(controller: StandInController, role: Role): Pr
     body: { user: account?.name, password: account?.password },
   });
   return (body as SessionGrant).token;
+}
+
+/** Logs in and returns the open alarms, oldest first. */
+export async function fetchOpenAlarms(controller: StandInController): Promise<Alarm[]> {
+  const token = await createToken(controller, 'viewer');
+  const { body } = await sendRequest(controller, 'GET', '/alarms', { token });
+  return (body as AlarmChanges).alarms;
 }

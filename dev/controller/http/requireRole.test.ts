@@ -10,6 +10,11 @@ test.each([
   ['GET', '/status'],
   ['GET', '/parameters'],
   ['PUT', '/parameters/temp'],
+  ['GET', '/alarms'],
+  ['GET', '/alarms/history'],
+  ['POST', '/alarms/1/ack'],
+  ['GET', '/alarm-limits'],
+  ['PUT', '/alarm-limits/temp'],
   ['POST', '/logout'],
 ])('refuses %s %s without a token', async (method, path) => {
   const controller = new StandInController();
@@ -53,6 +58,18 @@ test.each([
   });
 
   expect(response.status).toBe(expectedStatus);
+});
+
+test.each([
+  ['POST', '/alarms/1/ack'],
+  ['PUT', '/alarm-limits/temp'],
+])('refuses %s %s by a viewer', async (method, path) => {
+  const controller = new StandInController();
+  const token = await createToken(controller, 'viewer');
+
+  const response = await sendRequest(controller, method, path, { token });
+
+  expect(response).toMatchObject({ status: 403, body: { code: 'NOT_PERMITTED' } });
 });
 
 test('checks the current role of the user, not the role at login', async () => {

@@ -3,7 +3,7 @@ import { Hono } from 'hono';
 import type { ControllerStatus } from '../../../src/domain/status';
 import { requireRole } from '../http/requireRole';
 import type { ControllerState } from '../state';
-import { formatTimestamp } from '../time';
+import { formatOptionalTimestamp, formatTimestamp } from '../time';
 
 export function createStatusRoutes(state: ControllerState): Hono {
   const routes = new Hono();
@@ -12,7 +12,11 @@ export function createStatusRoutes(state: ControllerState): Hono {
     const status: ControllerStatus = {
       currentTime: formatTimestamp(state.currentTimeMs),
       bootedAt: formatTimestamp(state.bootedAtMs),
-      run: { state: 'running', startedAt: formatTimestamp(state.runStartedAtMs), endedAt: null },
+      run: {
+        state: state.run.state,
+        startedAt: formatTimestamp(state.run.startedAtMs),
+        endedAt: formatOptionalTimestamp(state.run.endedAtMs),
+      },
     };
     return context.json(status);
   });

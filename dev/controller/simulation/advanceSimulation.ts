@@ -1,12 +1,11 @@
+import { getNextAlarmDueAtMs, updateAlarms } from '../alarms/updateAlarms';
 import type { ControllerState } from '../state';
-import { HOUR_MS, SECOND_MS } from '../time';
+import { SECOND_MS } from '../time';
 import { applyChange } from './applyChange';
-import type { ControlLoop } from './controlLoop';
-import { calculateOutput } from './output';
-import { PARAMETER_MODELS } from './parameterModels';
-import { readSensor } from './sensor';
+import { advanceControlLoop, isInSteadyState } from './processResponse';
 
-const PUMP_MAX_FLOW_ML_PER_HOUR = 100;
+/** The resolution of an alarm's times while a value is changing. */
+const TRANSIENT_STEP_MS = SECOND_MS;
 
 /** Advances the state to `timeMs`, applying each pending write at the time it is due. */
 export function advanceSimulation(state: ControllerState, timeMs: number): void {
@@ -23,34 +22,26 @@ export function advanceSimulation(state: ControllerState, timeMs: number): void 
 }
 
 function advanceProcess(state: ControllerState, timeMs: number): void {
+  // A write or a test control may have changed the state since the last step, at that step's time.
+  updateAlarms(state);
+  while (state.currentTimeMs !== timeMs) {
+    runStep(state, Math.min(getNextStepTimeMs(state), timeMs));
+  }
+}
+
+/** Returns the next time at which an alarm can be raised or cleared; `Infinity` if there is none. */
+function getNextStepTimeMs(state: ControllerState): number {
+  const isSteady = Object.values(state.controlLoops).every(isInSteadyState);
+  const maxStepMs = isSteady ? Infinity : TRANSIENT_STEP_MS;
+  return Math.min(state.currentTimeMs + maxStepMs, getNextAlarmDueAtMs(state));
+}
+
+function runStep(state: ControllerState, timeMs: number): void {
   // The system clock can be set back; a negative interval would make the response diverge.
   const elapsedMs = Math.max(timeMs - state.currentTimeMs, 0);
   for (const controlLoop of Object.values(state.controlLoops)) {
-    advanceControlLoop(controlLoop, readSensor(state, controlLoop), elapsedMs);
+    advanceControlLoop(controlLoop, elapsedMs);
   }
   state.currentTimeMs = timeMs;
-}
-
-/** Uses the closed form of the first-order response, so the cost is independent of `elapsedMs`. */
-function advanceControlLoop(
-  controlLoop: ControlLoop,
-  reading: number | null,
-  elapsedMs: number,
-): void {
-  const model = PARAMETER_MODELS[controlLoop.key];
-  if (model.kind === 'contact') {
-    return;
-  }
-
-  const outputFraction = calculateOutput(controlLoop, reading).percent / 100;
-  const isClosedLoop = controlLoop.mode === 'auto' && reading !== null;
-  const targetValue = isClosedLoop
-    ? controlLoop.setpoint
-    : model.idleValue + outputFraction * (controlLoop.max - model.idleValue);
-  const decayFactor = Math.exp(-elapsedMs / (model.timeConstantSec * SECOND_MS));
-  controlLoop.processValue = targetValue + (controlLoop.processValue - targetValue) * decayFactor;
-
-  if (controlLoop.totalVolumeMl !== undefined) {
-    controlLoop.totalVolumeMl += outputFraction * PUMP_MAX_FLOW_ML_PER_HOUR * (elapsedMs / HOUR_MS);
-  }
+  updateAlarms(state);
 }

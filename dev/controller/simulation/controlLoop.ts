@@ -1,4 +1,6 @@
+import type { AlarmLimit } from '../../../src/domain/alarmLimit';
 import type { ControlMode, ParameterKey } from '../../../src/domain/parameter';
+import type { AlarmMonitor } from '../alarms/alarmMonitor';
 
 export type ParameterChange = { setpoint: number } | { mode: ControlMode } | { output: number };
 
@@ -21,6 +23,9 @@ export interface ControlLoop {
   /** The simulated quantity, without sensor noise. */
   processValue: number;
   readingOverride: ReadingOverride | null;
+  alarmLimit: AlarmLimit;
+  /** One for each alarm type, most severe first. */
+  alarmMonitors: AlarmMonitor[];
   /** Substrate pumps only. */
   totalVolumeMl?: number;
 }

@@ -1,6 +1,8 @@
 import type { ControlMode, ParameterKey } from '../../../src/domain/parameter';
 import type { Vessel } from '../../../src/domain/vessel';
 import vessels from '../../../src/domain/vessels.json';
+import { createAlarmMonitors } from '../alarms/alarmMonitor';
+import { INITIAL_ALARM_LIMITS } from '../alarms/initialAlarmLimits';
 import type { ControlLoop } from './controlLoop';
 
 const INITIAL_VESSEL_ID = 'microbial-2l';
@@ -31,6 +33,8 @@ function createControlLoop(key: ParameterKey, mode: ControlMode, setpoint: numbe
     manualOutput: 0,
     processValue: setpoint,
     readingOverride: null,
+    alarmLimit: { parameterKey: key, ...INITIAL_ALARM_LIMITS[key] },
+    alarmMonitors: createAlarmMonitors(),
   };
 }
 

@@ -1,4 +1,4 @@
-import type { Parameter } from '../../../src/domain/parameter';
+import type { AlarmState, Parameter } from '../../../src/domain/parameter';
 import type { ControllerState } from '../state';
 import { formatTimestamp } from '../time';
 import type { ControlLoop } from './controlLoop';
@@ -23,8 +23,13 @@ export function readParameter(state: ControllerState, controlLoop: ControlLoop):
     mode,
     output: output.percent,
     outputLabel: output.label,
-    alarmState: value === null ? 'sensorFault' : 'none',
+    // A sensor fault is reported even when the parameter is not monitored and has no alarm.
+    alarmState: value === null ? 'sensorFault' : getMostSevereAlarmState(controlLoop),
     updatedAt: formatTimestamp(readingOverride?.frozenAtMs ?? state.currentTimeMs),
     totalVolumeMl,
   };
+}
+
+function getMostSevereAlarmState({ alarmMonitors }: ControlLoop): AlarmState {
+  return alarmMonitors.find(({ activeAlarm }) => activeAlarm !== null)?.type ?? 'none';
 }

@@ -14,7 +14,12 @@ export function readSensor(state: ControllerState, controlLoop: ControlLoop): nu
   if (model.kind === 'contact') {
     return processValue;
   }
-  const runElapsedSec = Math.floor((state.currentTimeMs - state.runStartedAtMs) / SECOND_MS);
+  const runElapsedSec = Math.floor((state.currentTimeMs - state.run.startedAtMs) / SECOND_MS);
   const noise = calculateNoise(`${runElapsedSec}:${key}`);
   return processValue * (1 + model.noiseFraction * noise);
+}
+
+export function readSensorWithoutNoise(controlLoop: ControlLoop): number | null {
+  const { processValue, readingOverride } = controlLoop;
+  return readingOverride ? readingOverride.value : processValue;
 }

@@ -1,0 +1,49 @@
+import { MINUTE_MS } from '../time';
+import { AlarmLog } from './AlarmLog';
+import type { AlarmCause } from './alarmRecord';
+
+interface AlarmTemplate {
+  cause: AlarmCause;
+  durationMs: number;
+  acknowledgedBy: string;
+}
+
+/** Newest first. A longer history repeats them. */
+const ALARM_TEMPLATES: readonly AlarmTemplate[] = [
+  {
+    cause: { parameterKey: 'temp', type: 'overshoot', value: 37.7, limit: 37.5 },
+    durationMs: 12 * MINUTE_MS,
+    acknowledgedBy: 'operator',
+  },
+  {
+    cause: { parameterKey: 'DO', type: 'low', value: 14.2, limit: 15 },
+    durationMs: 4 * MINUTE_MS,
+    acknowledgedBy: 'admin',
+  },
+  {
+    cause: { parameterKey: 'foam', type: 'high', value: 1, limit: 1 },
+    durationMs: 2 * MINUTE_MS,
+    acknowledgedBy: 'operator',
+  },
+  {
+    cause: { parameterKey: 'pH', type: 'sensorFault', value: null, limit: null },
+    durationMs: 6 * MINUTE_MS,
+    acknowledgedBy: 'admin',
+  },
+];
+
+/** Returns a log of cleared and acknowledged alarms, evenly spaced between `fromMs` and `toMs`. */
+export function createInitialAlarmLog(alarmCount: number, fromMs: number, toMs: number): AlarmLog {
+  const alarmLog = new AlarmLog();
+  const intervalMs = Math.floor((toMs - fromMs) / (alarmCount + 1));
+  for (let historyIndex = alarmCount - 1; historyIndex >= 0; historyIndex -= 1) {
+    const template = ALARM_TEMPLATES[historyIndex % ALARM_TEMPLATES.length] as AlarmTemplate;
+    const raisedAtMs = toMs - (historyIndex + 1) * intervalMs;
+    // In a dense history, the full duration would overlap the next alarm or end after `toMs`.
+    const clearedAtMs = raisedAtMs + Math.min(template.durationMs, intervalMs);
+    const alarm = alarmLog.raiseAlarm(template.cause, raisedAtMs);
+    alarmLog.clearAlarm(alarm, clearedAtMs);
+    alarmLog.acknowledgeAlarm(alarm, template.acknowledgedBy, clearedAtMs);
+  }
+  return alarmLog;
+}

@@ -1,0 +1,43 @@
+import { Hono } from 'hono';
+
+import type { AlarmChanges } from '../../../src/domain/alarm';
+import { serializeAlarm } from '../alarms/alarmRecord';
+import { parseHistoryQuery, parseSinceRevision } from '../http/parseAlarmQuery';
+import { RefusalError } from '../http/RefusalError';
+import { requireRole } from '../http/requireRole';
+import type { ControllerState } from '../state';
+
+export function createAlarmRoutes(state: ControllerState): Hono {
+  const routes = new Hono();
+  const { alarmLog } = state;
+
+  routes.get('/alarms', requireRole(state, 'viewer'), async (context) => {
+    const sinceRevision = await parseSinceRevision(context.req);
+    const alarms =
+      sinceRevision === null
+        ? alarmLog.listOpenAlarms()
+        : alarmLog.listAlarmsChangedSince(sinceRevision);
+    const changes: AlarmChanges = {
+      alarms: alarms.map(serializeAlarm),
+      revision: alarmLog.revision,
+    };
+    return context.json(changes);
+  });
+
+  routes.get('/alarms/history', requireRole(state, 'viewer'), async (context) => {
+    const { alarms, hasMore } = alarmLog.getHistoryPage(await parseHistoryQuery(context.req));
+    return context.json({ alarms: alarms.map(serializeAlarm), hasMore });
+  });
+
+  routes.post('/alarms/:id/ack', requireRole(state, 'operator'), (context) => {
+    const id = context.req.param('id');
+    const alarm = alarmLog.findAlarm(Number(id));
+    if (!alarm) {
+      throw new RefusalError('NOT_FOUND', `This controller has no alarm "${id}".`);
+    }
+    alarmLog.acknowledgeAlarm(alarm, context.var.session.user.name, state.currentTimeMs);
+    return context.json(serializeAlarm(alarm));
+  });
+
+  return routes;
+}

@@ -1,0 +1,47 @@
+import { HOUR_MS, SECOND_MS } from '../time';
+import type { ControlLoop } from './controlLoop';
+import { calculateOutput } from './output';
+import { PARAMETER_MODELS, type ContinuousModel } from './parameterModels';
+import { readSensorWithoutNoise } from './sensor';
+
+const PUMP_MAX_FLOW_ML_PER_HOUR = 100;
+/** In the parameter's unit; a tenth of the finest displayed digit. */
+const STEADY_STATE_TOLERANCE = 0.001;
+
+/** Uses the closed form of the first-order response, so the cost is independent of `elapsedMs`. */
+export function advanceControlLoop(controlLoop: ControlLoop, elapsedMs: number): void {
+  const model = PARAMETER_MODELS[controlLoop.key];
+  if (model.kind === 'contact') {
+    return;
+  }
+
+  const targetValue = calculateTargetValue(controlLoop, model);
+  const decayFactor = Math.exp(-elapsedMs / (model.timeConstantSec * SECOND_MS));
+  const deviation = (controlLoop.processValue - targetValue) * decayFactor;
+  controlLoop.processValue =
+    Math.abs(deviation) < STEADY_STATE_TOLERANCE ? targetValue : targetValue + deviation;
+
+  if (controlLoop.totalVolumeMl !== undefined) {
+    const flowMlPerHour = calculateOutputFraction(controlLoop) * PUMP_MAX_FLOW_ML_PER_HOUR;
+    controlLoop.totalVolumeMl += flowMlPerHour * (elapsedMs / HOUR_MS);
+  }
+}
+
+export function isInSteadyState(controlLoop: ControlLoop): boolean {
+  const model = PARAMETER_MODELS[controlLoop.key];
+  return (
+    model.kind === 'contact' ||
+    controlLoop.processValue === calculateTargetValue(controlLoop, model)
+  );
+}
+
+function calculateTargetValue(controlLoop: ControlLoop, { idleValue }: ContinuousModel): number {
+  const isClosedLoop = controlLoop.mode === 'auto' && readSensorWithoutNoise(controlLoop) !== null;
+  return isClosedLoop
+    ? controlLoop.setpoint
+    : idleValue + calculateOutputFraction(controlLoop) * (controlLoop.max - idleValue);
+}
+
+function calculateOutputFraction(controlLoop: ControlLoop): number {
+  return calculateOutput(controlLoop, readSensorWithoutNoise(controlLoop)).percent / 100;
+}
