@@ -1,5 +1,5 @@
 import { StandInController } from './StandInController';
-import { sendRequest } from './testClient';
+import { fetchOpenAlarms, sendRequest } from './testClient';
 
 const INFO_URL = 'http://localhost/info';
 
@@ -71,4 +71,26 @@ test('setUserRole throws for an unknown user', () => {
   expect(() => controller.setUserRole('unknown', 'viewer')).toThrow(
     'userName must name an existing user, got "unknown"',
   );
+});
+
+test('acknowledgeAlarms acknowledges every open alarm', async () => {
+  const controller = new StandInController();
+  controller.holdValue('DO', 10);
+  controller.holdValue('pH', null);
+
+  controller.acknowledgeAlarms('admin');
+
+  expect(await fetchOpenAlarms(controller)).toMatchObject([
+    { acknowledgedBy: 'admin' },
+    { acknowledgedBy: 'admin' },
+  ]);
+});
+
+test('endRun switches every control loop off', () => {
+  const controller = new StandInController();
+
+  controller.endRun();
+
+  const modes = Object.values(controller.state.controlLoops).map(({ mode }) => mode);
+  expect(new Set(modes)).toEqual(new Set(['off']));
 });

@@ -38,3 +38,20 @@ test('reports the time of the last reboot', async () => {
 
   expect(response.body).toMatchObject({ bootedAt: '2027-01-07T12:00:05.000Z' });
 });
+
+test('reports an ended run as idle', async () => {
+  const controller = new StandInController();
+  const token = await createToken(controller, 'viewer');
+  controller.endRun();
+  jest.advanceTimersByTime(5000);
+
+  const response = await sendRequest(controller, 'GET', '/status', { token });
+
+  expect(response.body).toMatchObject({
+    run: {
+      state: 'idle',
+      startedAt: '2027-01-06T18:00:00.000Z',
+      endedAt: '2027-01-07T12:00:00.000Z',
+    },
+  });
+});

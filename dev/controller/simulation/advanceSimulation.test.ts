@@ -1,4 +1,5 @@
 import { StandInController } from '../StandInController';
+import { fetchOpenAlarms } from '../testClient';
 import { HOUR_MS } from '../time';
 
 beforeEach(() => {
@@ -14,7 +15,7 @@ test('covers 63 % of a setpoint step in one time constant', () => {
   expect(controller.getParameter('gasFlow').value).toBeCloseTo(2.63, 1);
 });
 
-test('is at the setpoint after a single step of 24 h', () => {
+test('is at the setpoint after a jump of 24 h', () => {
   const controller = new StandInController();
 
   controller.changeParameter('temp', { setpoint: 30 });
@@ -67,4 +68,42 @@ test('adds volume only until a delayed write switches the pump off', () => {
   jest.advanceTimersByTime(24 * HOUR_MS);
 
   expect(controller.getParameter('substrateA').totalVolumeMl).toBe(128);
+});
+
+describe('after 24 h without a request', () => {
+  test('raisedAt is within 1 s of the limit crossing', async () => {
+    const controller = new StandInController();
+
+    // DO falls from 30 toward 2 % and crosses 15 % after 30 s * ln(28 / 13) = 23.02 s.
+    controller.changeParameter('DO', { mode: 'off' });
+    jest.advanceTimersByTime(24 * HOUR_MS);
+
+    expect(await fetchOpenAlarms(controller)).toMatchObject([
+      { raisedAt: '2027-01-07T12:00:24.000Z' },
+    ]);
+  });
+
+  test('clearedAt is within 1 s of the return to the overshoot band', async () => {
+    const controller = new StandInController();
+
+    // The deviation falls from 0.8 to the band of 0.2 in 60 s * ln(4) = 83.2 s.
+    controller.changeParameter('pH', { setpoint: 7.8 });
+    jest.advanceTimersByTime(24 * HOUR_MS);
+
+    expect(await fetchOpenAlarms(controller)).toMatchObject([
+      { clearedAt: '2027-01-07T12:01:24.000Z' },
+    ]);
+  });
+
+  test('the overshoot delay of a held value is exact to the millisecond', async () => {
+    const controller = new StandInController();
+    jest.advanceTimersByTime(250);
+
+    controller.holdValue('pH', 7.5);
+    jest.advanceTimersByTime(24 * HOUR_MS);
+
+    expect(await fetchOpenAlarms(controller)).toMatchObject([
+      { raisedAt: '2027-01-07T12:01:00.250Z' },
+    ]);
+  });
 });

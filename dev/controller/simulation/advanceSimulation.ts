@@ -29,7 +29,7 @@ function advanceProcess(state: ControllerState, timeMs: number): void {
   }
 }
 
-/** Returns the next time at which an alarm can be raised or cleared; `Infinity` if there is none. */
+/** Returns the next time at which an alarm can be raised or cleared; `Infinity` is never. */
 function getNextStepTimeMs(state: ControllerState): number {
   const isSteady = Object.values(state.controlLoops).every(isInSteadyState);
   const maxStepMs = isSteady ? Infinity : TRANSIENT_STEP_MS;

@@ -68,3 +68,27 @@ test('releasing a frozen parameter resumes its updates', () => {
 
   expect(controller.getParameter('temp').updatedAt).toBe('2027-01-07T12:01:00.000Z');
 });
+
+test.each([
+  [7.5, 'overshoot'],
+  [5, 'low'],
+  [9, 'high'],
+  [null, 'sensorFault'],
+])('with an active overshoot alarm, pH %p has the alarmState %s', (value, expectedAlarmState) => {
+  const controller = new StandInController();
+  controller.holdValue('pH', 7.5);
+  jest.advanceTimersByTime(60_000);
+
+  controller.holdValue('pH', value);
+
+  expect(controller.getParameter('pH').alarmState).toBe(expectedAlarmState);
+});
+
+test('alarmState reports a sensor fault without a run', () => {
+  const controller = new StandInController();
+  controller.endRun();
+
+  controller.holdValue('pH', null);
+
+  expect(controller.getParameter('pH').alarmState).toBe('sensorFault');
+});

@@ -1,0 +1,29 @@
+import { serializeAlarm } from './alarmRecord';
+import { createInitialAlarmLog } from './initialAlarmLog';
+
+const FROM_MS = Date.parse('2027-01-07T08:00:00Z');
+const TO_MS = Date.parse('2027-01-07T12:00:00Z');
+
+test('spaces three different alarms evenly', () => {
+  const alarmLog = createInitialAlarmLog(3, FROM_MS, TO_MS);
+
+  const alarms = alarmLog.getHistoryPage({}).alarms.map(serializeAlarm);
+
+  expect(alarms).toMatchObject([
+    { parameterKey: 'temp', type: 'overshoot', raisedAt: '2027-01-07T11:00:00.000Z' },
+    { parameterKey: 'DO', type: 'low', raisedAt: '2027-01-07T10:00:00.000Z' },
+    { parameterKey: 'foam', type: 'high', raisedAt: '2027-01-07T09:00:00.000Z' },
+  ]);
+});
+
+test('leaves no alarm open', () => {
+  const alarmLog = createInitialAlarmLog(3, FROM_MS, TO_MS);
+
+  expect(alarmLog.listOpenAlarms()).toEqual([]);
+});
+
+test('clears the newest of 50,000 alarms no later than toMs', () => {
+  const alarmLog = createInitialAlarmLog(50_000, FROM_MS, TO_MS);
+
+  expect(alarmLog.findAlarm(50_000)?.clearedAtMs).toBeLessThanOrEqual(TO_MS);
+});
