@@ -1,7 +1,11 @@
+import { Platform } from 'react-native';
+
 import { StandInController } from '../dev/controller/StandInController';
+import { FakeBackground } from './fakes/FakeBackground';
 import { FakeDevice } from './fakes/FakeDevice';
 import { FakeDiscovery } from './fakes/FakeDiscovery';
 import { FakeNetwork } from './fakes/FakeNetwork';
+import { FakeNotifications } from './fakes/FakeNotifications';
 import { FakeStorage } from './fakes/FakeStorage';
 
 export const CONTROLLER_RECORD = { name: 'Reactor-2', host: '10.0.0.42', port: 8080 };
@@ -13,7 +17,15 @@ export function createTestEnvironment(controller = new StandInController()) {
   discovery.records = [CONTROLLER_RECORD];
   const http = new FakeNetwork();
   http.serversByOrigin.set(CONTROLLER_ORIGIN, controller);
-  return { controller, device: new FakeDevice(), discovery, http, storage: new FakeStorage() };
+  return {
+    controller,
+    background: Platform.OS === 'android' ? new FakeBackground() : null,
+    device: new FakeDevice(),
+    discovery,
+    http,
+    notifications: new FakeNotifications(),
+    storage: new FakeStorage(),
+  };
 }
 
 export type TestEnvironment = ReturnType<typeof createTestEnvironment>;

@@ -1,5 +1,6 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
+import { FlatList } from 'react-native';
 import { flushPromises } from './advanceTime';
 
 type Name = string | RegExp;
@@ -51,5 +52,26 @@ export async function applySetpoint(text: string) {
 export async function goBack() {
   const stackScreens = screen.UNSAFE_root.findAll((node) => node.props.onHeaderBackButtonClicked);
   fireEvent(stackScreens.at(-1)!, 'headerBackButtonClicked');
+  await flushPromises();
+}
+
+export async function toggleSwitch(name: Name) {
+  await userEvent.press(screen.getByRole('switch', { name }));
+  await flushPromises();
+}
+
+export async function saveAndConfirm() {
+  await pressButton('Save');
+  await pressButton('Confirm');
+}
+
+export async function openSetting(title: string) {
+  await openTab('SETTINGS');
+  await pressButton(new RegExp(`^${title},`));
+}
+
+/** The test renderer has no layout, so the list cannot detect its end by itself. */
+export async function scrollToEnd() {
+  fireEvent(screen.UNSAFE_getAllByType(FlatList).at(-1)!, 'endReached');
   await flushPromises();
 }

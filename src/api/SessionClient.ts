@@ -23,15 +23,17 @@ export class SessionClient implements ApiClient {
     if (!canSend()) {
       throw new ApiError('notSent', `${formatRoute(request)} needs a live session`);
     }
+    const token = getToken();
     try {
       return await httpClient.sendRequest(request, {
-        token: getToken(),
+        token,
         signal,
         canRetry: canSend,
       });
     } catch (error) {
       const refusal = getRefusal(error);
-      if (refusal?.status === UNAUTHORIZED_STATUS) {
+      // A token that a renewal has replaced may expire while its request is in flight.
+      if (refusal?.status === UNAUTHORIZED_STATUS && token === getToken()) {
         onUnauthorized(refusal);
       }
       throw error;

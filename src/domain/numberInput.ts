@@ -1,7 +1,7 @@
 import { number } from 'yup';
 
 import { acceptInput, type ParseResult, rejectInput, validateInput } from './parseResult';
-import { formatRange, type QuantityRange, roundNumber } from './quantity';
+import { formatExactNumber, formatRange, type QuantityRange, roundNumber } from './quantity';
 
 const MAX_TEXT_LENGTH = 20;
 const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
@@ -50,6 +50,17 @@ export function parseQuantity(input: string, range: QuantityRange): ParseResult<
       (value) => roundNumber(value, range.decimalCount) === value,
     );
   return validateInput(schema, result.value);
+}
+
+/** For a prefilled field: unchanged text keeps `savedValue`, even if it could not be typed. */
+export function parseEditedQuantity(
+  input: string,
+  savedValue: number,
+  range: QuantityRange,
+): ParseResult<number> {
+  return input === formatExactNumber(savedValue, range.decimalCount)
+    ? acceptInput(savedValue)
+    : parseQuantity(input, range);
 }
 
 function describeMalformedNumber(text: string): string {

@@ -40,6 +40,9 @@ export interface Parameter {
   totalVolumeMl?: number;
 }
 
+/** The fields of a parameter that do not change between polls. */
+export type ParameterDescriptor = Pick<Parameter, 'key' | 'label' | 'unit'>;
+
 export function isParameterKey(key: unknown): key is ParameterKey {
   return PARAMETER_KEYS.some((knownKey) => knownKey === key);
 }

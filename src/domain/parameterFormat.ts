@@ -1,6 +1,6 @@
 import type { AlarmState, ControlMode, Parameter } from './parameter';
 import { getValueFormat, OUTPUT_RANGE } from './parameterTraits';
-import { formatNumber, formatQuantity } from './quantity';
+import { appendUnit, formatNumber, formatQuantity } from './quantity';
 
 export const MODE_LABELS: Record<ControlMode, string> = {
   off: 'Off',
@@ -37,6 +37,13 @@ export function formatReading({
     return { text: value === 0 ? 'Normal' : 'Reached', unit: '' };
   }
   return { text: formatNumber(value, getValueFormat({ key, unit }).decimalCount), unit };
+}
+
+export function formatReadingWithUnit(
+  parameter: Pick<Parameter, 'key' | 'unit' | 'value'>,
+): string {
+  const { text, unit } = formatReading(parameter);
+  return appendUnit(text, unit);
 }
 
 /** A faulty sensor raises no alarm while the controller is idle, but is always shown as faulty. */

@@ -1,6 +1,6 @@
 import type { ControlMode, Parameter, ParameterKey } from './parameter';
 import type { QuantityFormat, QuantityRange } from './quantity';
-import { SECOND_MS, type Timestamp } from './time';
+import { SECOND_MS } from './time';
 
 /** What is fixed about a parameter and is not reported by the controller. */
 interface ParameterTraits {
@@ -8,6 +8,8 @@ interface ParameterTraits {
   /** The parameter's name in the middle of a sentence. */
   noun: string;
   decimalCount: number;
+  /** The highest value that the sensor can report. */
+  maxAlarmLimit: number;
   modes: readonly ControlMode[];
 }
 
@@ -16,22 +18,60 @@ const MODES_WITH_MANUAL = ['off', 'auto', 'manual'] as const;
 
 // Temperature and pH have no manual mode: one output cannot select heat or cool, acid or base.
 export const PARAMETER_TRAITS: Record<ParameterKey, ParameterTraits> = {
-  temp: { kind: 'pidLoop', noun: 'temperature', decimalCount: 1, modes: BASIC_MODES },
-  stirrer: { kind: 'pidLoop', noun: 'stirrer', decimalCount: 0, modes: MODES_WITH_MANUAL },
-  pH: { kind: 'pidLoop', noun: 'pH', decimalCount: 2, modes: BASIC_MODES },
-  DO: { kind: 'pidLoop', noun: 'DO', decimalCount: 1, modes: MODES_WITH_MANUAL },
-  gasFlow: { kind: 'pidLoop', noun: 'gas flow', decimalCount: 2, modes: MODES_WITH_MANUAL },
-  foam: { kind: 'contactSensor', noun: 'foam', decimalCount: 0, modes: BASIC_MODES },
-  level: { kind: 'contactSensor', noun: 'level', decimalCount: 0, modes: BASIC_MODES },
+  temp: {
+    kind: 'pidLoop',
+    noun: 'temperature',
+    maxAlarmLimit: 150,
+    decimalCount: 1,
+    modes: BASIC_MODES,
+  },
+  stirrer: {
+    kind: 'pidLoop',
+    noun: 'stirrer',
+    maxAlarmLimit: 2000,
+    decimalCount: 0,
+    modes: MODES_WITH_MANUAL,
+  },
+  pH: { kind: 'pidLoop', noun: 'pH', maxAlarmLimit: 14, decimalCount: 2, modes: BASIC_MODES },
+  DO: {
+    kind: 'pidLoop',
+    noun: 'DO',
+    maxAlarmLimit: 200,
+    decimalCount: 1,
+    modes: MODES_WITH_MANUAL,
+  },
+  gasFlow: {
+    kind: 'pidLoop',
+    noun: 'gas flow',
+    maxAlarmLimit: 20,
+    decimalCount: 2,
+    modes: MODES_WITH_MANUAL,
+  },
+  foam: {
+    kind: 'contactSensor',
+    noun: 'foam',
+    maxAlarmLimit: 1,
+    decimalCount: 0,
+    modes: BASIC_MODES,
+  },
+  level: {
+    kind: 'contactSensor',
+    noun: 'level',
+    maxAlarmLimit: 1,
+    decimalCount: 0,
+    modes: BASIC_MODES,
+  },
   substrateA: {
     kind: 'substratePump',
     noun: 'substrate A',
+    maxAlarmLimit: 100,
     decimalCount: 1,
     modes: MODES_WITH_MANUAL,
   },
   substrateB: {
     kind: 'substratePump',
     noun: 'substrate B',
+    maxAlarmLimit: 100,
     decimalCount: 1,
     modes: MODES_WITH_MANUAL,
   },
@@ -49,6 +89,6 @@ export function getValueFormat({ key, unit }: Pick<Parameter, 'key' | 'unit'>): 
   return { decimalCount: PARAMETER_TRAITS[key].decimalCount, unit };
 }
 
-export function isParameterStale(parameter: Parameter, controllerTime: Timestamp): boolean {
-  return Date.parse(controllerTime) - Date.parse(parameter.updatedAt) > MAX_VALUE_AGE_MS;
+export function isParameterStale(parameter: Parameter, controllerTimeMs: number): boolean {
+  return controllerTimeMs - Date.parse(parameter.updatedAt) > MAX_VALUE_AGE_MS;
 }

@@ -15,7 +15,7 @@ export interface SignInPrompt {
   hasUnconfirmedWrite?: boolean;
 }
 
-export const SESSION_END_MESSAGES: Record<SessionEndReason, UserMessage> = {
+export const SESSION_END_MESSAGES: Record<SessionEndReason, Required<UserMessage>> = {
   expired: {
     title: 'Your session expired',
     detail: 'A sign-in lasts 8 hours. Sign in again to keep monitoring.',

@@ -1,5 +1,10 @@
 export type Severity = 'critical' | 'warning';
 
+export const SEVERITY_LABELS: Record<Severity, string> = {
+  critical: 'Critical',
+  warning: 'Warning',
+};
+
 /** An unknown `alarmType` is critical, because the app cannot tell that it is harmless. */
 export function getAlarmSeverity(alarmType: string): Severity {
   return alarmType === 'overshoot' ? 'warning' : 'critical';

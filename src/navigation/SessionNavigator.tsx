@@ -1,18 +1,25 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import { observer } from 'mobx-react-lite';
 
+import type { ParameterKey } from '../domain/parameter';
+import { AlarmLimitsScreen } from '../screens/alarmLimits/AlarmLimitsScreen';
+import { AppSettingsScreen } from '../screens/appSettings/AppSettingsScreen';
 import { ParameterDetailScreen } from '../screens/parameterDetail/ParameterDetailScreen';
 import type { SessionRoutes } from '../screens/routes';
-import { useSessionStores } from '../screens/shared/storeContexts';
+import { useAppStores, useSessionStores } from '../screens/shared/storeContexts';
+import { useKeepScreenOn } from '../screens/shared/useKeepScreenOn';
 import { STACK_SCREEN_OPTIONS, useNavigationTheme } from './navigationTheme';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<SessionRoutes>();
 
-export function SessionNavigator(): ReactNode {
+export const SessionNavigator = observer(function SessionNavigator() {
   const theme = useNavigationTheme();
   const { parameterStore } = useSessionStores();
+  useKeepScreenOn(useAppStores().preferenceStore.preferences.isScreenKeptOn);
+  const getLabel = ({ parameterKey }: { parameterKey: ParameterKey }): string =>
+    parameterStore.getLabel(parameterKey);
   return (
     <NavigationContainer theme={theme}>
       <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
@@ -24,11 +31,15 @@ export function SessionNavigator(): ReactNode {
         <Stack.Screen
           name="ParameterDetail"
           component={ParameterDetailScreen}
-          options={({ route }) => ({
-            title: parameterStore.findParameter(route.params.parameterKey)?.label,
-          })}
+          options={({ route }) => ({ title: getLabel(route.params) })}
         />
+        <Stack.Screen
+          name="AlarmLimits"
+          component={AlarmLimitsScreen}
+          options={({ route }) => ({ title: `${getLabel(route.params)} alarm limits` })}
+        />
+        <Stack.Screen name="AppSettings" component={AppSettingsScreen} options={{ title: 'App' }} />
       </Stack.Navigator>
     </NavigationContainer>
   );
-}
+});

@@ -7,11 +7,14 @@ import Bell from 'lucide-react-native/icons/bell';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Settings from 'lucide-react-native/icons/settings';
-import type { ReactNode } from 'react';
+import { observer } from 'mobx-react-lite';
+import { useEffect } from 'react';
 
+import { AlarmScreen } from '../screens/alarm/AlarmScreen';
 import { MainScreen } from '../screens/main/MainScreen';
-import type { TabRoutes } from '../screens/routes';
+import type { SessionScreenProps, TabRoutes } from '../screens/routes';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { useAppStores, useSessionStores } from '../screens/shared/storeContexts';
 import { TabHeader } from '../screens/shared/TabHeader';
 import { UnavailableScreen } from '../screens/unavailable/UnavailableScreen';
 import { type Colors, useColors } from '../ui/theme';
@@ -25,16 +28,41 @@ const TAB_ICONS: Record<keyof TabRoutes, LucideIcon> = {
   ALARM: Bell,
 };
 
-export function TabNavigator(): ReactNode {
+const MAX_BADGE_COUNT = 99;
+
+export const TabNavigator = observer(function TabNavigator({
+  navigation,
+}: SessionScreenProps<'Tabs'>) {
   const colors = useColors();
+  const { notificationStore } = useAppStores();
+  const { alarmStore } = useSessionStores();
+
+  const { hasUnhandledTap } = notificationStore;
+  useEffect(() => {
+    if (hasUnhandledTap) {
+      notificationStore.setHasUnhandledTap(false);
+      navigation.navigate('Tabs', { screen: 'ALARM' }, { pop: true });
+    }
+  }, [hasUnhandledTap, navigation, notificationStore]);
   return (
     <Tab.Navigator screenOptions={({ route }) => getTabOptions(route.name, colors)}>
       <Tab.Screen name="MAIN" component={MainScreen} />
       <Tab.Screen name="TREND" component={UnavailableScreen} />
       <Tab.Screen name="SETTINGS" component={SettingsScreen} />
-      <Tab.Screen name="ALARM" component={UnavailableScreen} />
+      <Tab.Screen
+        name="ALARM"
+        component={AlarmScreen}
+        options={{ tabBarBadge: formatBadge(alarmStore.unacknowledgedAlarms.length) }}
+      />
     </Tab.Navigator>
   );
+});
+
+function formatBadge(count: number): string | undefined {
+  if (count === 0) {
+    return undefined;
+  }
+  return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
 }
 
 function getTabOptions(tabName: keyof TabRoutes, colors: Colors): BottomTabNavigationOptions {

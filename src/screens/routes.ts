@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
@@ -21,8 +21,10 @@ export type TabRoutes = {
 };
 
 export type SessionRoutes = {
-  Tabs: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   ParameterDetail: { parameterKey: ParameterKey };
+  AlarmLimits: { parameterKey: ParameterKey };
+  AppSettings: undefined;
 };
 
 export type SignedOutScreenProps<Name extends keyof SignedOutRoutes> = NativeStackScreenProps<

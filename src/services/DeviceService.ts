@@ -7,6 +7,8 @@ export interface DeviceService {
   addAppStateListener: (listener: (appState: AppState) => void) => () => void;
   /** Opens this app's page in the system settings. */
   openAppSettings: () => Promise<void>;
+  /** Keeps the screen on until the returned function is called. Calls can overlap. */
+  keepScreenOn: () => () => void;
   announceToScreenReader: (text: string) => void;
   createUuid: () => string;
 }

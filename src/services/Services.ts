@@ -1,12 +1,17 @@
+import type { BackgroundService } from './BackgroundService';
 import type { DeviceService } from './DeviceService';
 import type { DiscoveryService } from './DiscoveryService';
 import type { HttpService } from './HttpService';
+import type { NotificationService } from './NotificationService';
 import type { StorageService } from './StorageService';
 
 /** Everything that the app needs from the phone. Each entry point provides its own. */
 export interface Services {
+  /** Null on iOS, which suspends an app in the background. */
+  background: BackgroundService | null;
   device: DeviceService;
   discovery: DiscoveryService;
   http: HttpService;
+  notifications: NotificationService;
   storage: StorageService;
 }

@@ -12,6 +12,8 @@ export class ConnectionStore {
   lastUpdateMs: number | null = null;
   /** Why the last failed poll failed. */
   pollError: unknown = null;
+  /** When a poll last reported a new `currentTime`, on the phone's clock. */
+  private lastClockChangeMs = 0;
 
   constructor(private readonly deviceStore: DeviceStore) {
     makeAutoObservable(this, { controllerStatus: observableRef, pollError: observableRef });
@@ -21,12 +23,34 @@ export class ConnectionStore {
     return this.status === 'live';
   }
 
+  /** How long the controller, or a cache before it, has been repeating one `currentTime`. */
+  get clockStallMs(): number {
+    return Math.max(0, (this.lastUpdateMs ?? 0) - this.lastClockChangeMs);
+  }
+
+  get isRunInProgress(): boolean {
+    return this.controllerStatus?.run.state === 'running';
+  }
+
+  /** The controller's time at the last poll; before the first poll, the phone's. */
+  get controllerTimeMs(): number {
+    return this.controllerStatus ? Date.parse(this.controllerStatus.currentTime) : Date.now();
+  }
+
+  /** Enough to format "Yesterday", without re-rendering on each poll. */
+  get startOfTodayMs(): number {
+    return new Date(this.controllerTimeMs).setHours(0, 0, 0, 0);
+  }
+
   recordPollSuccess(controllerStatus: ControllerStatus): void {
     if (this.status === 'lost') {
       this.deviceStore.announceToScreenReader('Connection restored');
     }
-    this.controllerStatus = controllerStatus;
     this.lastUpdateMs = Date.now();
+    if (controllerStatus.currentTime !== this.controllerStatus?.currentTime) {
+      this.lastClockChangeMs = this.lastUpdateMs;
+    }
+    this.controllerStatus = controllerStatus;
     // The last frame drawn in the background is the first one seen on return, possibly hours later.
     this.status = this.deviceStore.isForeground ? 'live' : 'connecting';
   }

@@ -20,6 +20,11 @@ export class DeviceStore {
     return this.device.openAppSettings();
   }
 
+  /** Keeps the screen on until the returned function is called. */
+  keepScreenOn(): () => void {
+    return this.device.keepScreenOn();
+  }
+
   announceToScreenReader(text: string): void {
     this.device.announceToScreenReader(text);
   }

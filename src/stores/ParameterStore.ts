@@ -1,6 +1,6 @@
-import { makeAutoObservable, observableRef } from 'mobx';
+import { computedStruct, makeAutoObservable, observableRef } from 'mobx';
 
-import type { Parameter, ParameterKey } from '../domain/parameter';
+import type { Parameter, ParameterDescriptor, ParameterKey } from '../domain/parameter';
 import { isParameterStale } from '../domain/parameterTraits';
 import type { ConnectionStore } from './ConnectionStore';
 
@@ -10,17 +10,45 @@ export class ParameterStore {
   parameters: readonly Parameter[] = [];
 
   constructor(private readonly connectionStore: ConnectionStore) {
-    makeAutoObservable(this, { parameters: observableRef });
+    makeAutoObservable(this, { parameters: observableRef, descriptors: computedStruct });
   }
 
-  findParameter(key: ParameterKey): Parameter | undefined {
+  /** Observing these, unlike `parameters`, does not re-render a component on each poll. */
+  get descriptors(): ParameterDescriptor[] {
+    return this.parameters.map(({ key, label, unit }) => ({ key, label, unit }));
+  }
+
+  /** Whether a run is in progress or any control loop is on. */
+  get isProcessActive(): boolean {
+    return (
+      this.connectionStore.isRunInProgress || this.parameters.some(({ mode }) => mode !== 'off')
+    );
+  }
+
+  get hasFreshValue(): boolean {
+    return this.parameters.some((parameter) => !this.isStale(parameter));
+  }
+
+  findDescriptor(key: string): ParameterDescriptor | undefined {
+    return this.descriptors.find((descriptor) => descriptor.key === key);
+  }
+
+  getLabel(key: ParameterKey): string {
+    return this.findDescriptor(key)?.label ?? key;
+  }
+
+  findParameter(key: string): Parameter | undefined {
     return this.parameters.find((parameter) => parameter.key === key);
   }
 
   /** Returns whether the controller answers polls but no longer updates `parameter`. */
   isStale(parameter: Parameter): boolean {
-    const { controllerStatus } = this.connectionStore;
-    return controllerStatus !== null && isParameterStale(parameter, controllerStatus.currentTime);
+    const { controllerTimeMs, clockStallMs } = this.connectionStore;
+    return isParameterStale(parameter, controllerTimeMs + clockStallMs);
+  }
+
+  isCurrent(parameter: Parameter): boolean {
+    return this.connectionStore.isLive && !this.isStale(parameter);
   }
 
   setParameters(parameters: readonly Parameter[]): void {

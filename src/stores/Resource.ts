@@ -6,28 +6,40 @@ export class Resource<Value> {
   value: Value | null = null;
   /** The failure of the last load; null while loading and after success. */
   error: unknown = null;
-  private latestLoadId = 0;
+  private pendingLoad: Promise<Value> | null = null;
 
   constructor(private readonly fetchValue: () => Promise<Value>) {
     makeAutoObservable(this, { value: observableRef, error: observableRef });
   }
 
-  /** Never rejects. When loads overlap, the one started last decides. */
+  get isLoading(): boolean {
+    return this.pendingLoad !== null;
+  }
+
+  /** Supersedes a load in flight. Never rejects. */
   async loadValue(): Promise<void> {
-    this.latestLoadId += 1;
-    const loadId = this.latestLoadId;
+    const load = this.fetchValue();
+    this.pendingLoad = load;
     this.error = null;
-    try {
-      this.finishLoad(loadId, await this.fetchValue(), null);
-    } catch (error) {
-      this.finishLoad(loadId, this.value, error);
+    const [result] = await Promise.allSettled([load]);
+    if (this.pendingLoad !== load) {
+      return;
+    }
+    if (result.status === 'fulfilled') {
+      this.setValue(result.value);
+    } else {
+      this.setError(result.reason);
     }
   }
 
-  private finishLoad(loadId: number, value: Value | null, error: unknown): void {
-    if (loadId === this.latestLoadId) {
-      this.value = value;
-      this.error = error;
-    }
+  /** Supersedes a load in flight, which may predate the write that returned `value`. */
+  setValue(value: Value): void {
+    this.value = value;
+    this.setError(null);
+  }
+
+  private setError(error: unknown): void {
+    this.error = error;
+    this.pendingLoad = null;
   }
 }

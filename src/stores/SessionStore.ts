@@ -60,9 +60,9 @@ export class SessionStore {
     if (this.sessionStores === null) {
       return;
     }
-    const { controller, session } = this.sessionStores;
+    const { controller, accountStore } = this.sessionStores;
     this.endSession({ controller });
-    await this.revokeToken(controller, session.token);
+    await this.revokeToken(controller, accountStore.session.token);
   }
 
   /** If the controller is unreachable, the token expires there; the app has already discarded it. */
@@ -89,6 +89,7 @@ export class SessionStore {
 
   private endSession(signInPrompt: SignInPrompt): void {
     this.sessionAbortController.abort();
+    void this.sessionStores?.alertStore.stopAlerts(signInPrompt.reason);
     const hasUnconfirmedWrite = this.sessionStores?.parameterWriteStore.hasWrite;
     this.signInPrompt = { ...signInPrompt, hasUnconfirmedWrite };
     this.sessionStores = null;

@@ -1,14 +1,22 @@
+import { reaction } from 'mobx';
+
 import type { Services } from '../services/Services';
+import { BackgroundStore } from './BackgroundStore';
 import { DeviceStore } from './DeviceStore';
 import { DiscoveryStore } from './DiscoveryStore';
+import { NotificationStore } from './NotificationStore';
+import { PreferenceStore } from './PreferenceStore';
 import { SavedControllerStore } from './SavedControllerStore';
 import { SessionStore } from './SessionStore';
 import { StorageStore } from './StorageStore';
 
 /** The stores that live as long as the app. */
 export interface AppStores {
+  backgroundStore: BackgroundStore;
   deviceStore: DeviceStore;
   discoveryStore: DiscoveryStore;
+  notificationStore: NotificationStore;
+  preferenceStore: PreferenceStore;
   savedControllerStore: SavedControllerStore;
   sessionStore: SessionStore;
   storageStore: StorageStore;
@@ -16,15 +24,34 @@ export interface AppStores {
 
 /** Resolves once the data stored on the phone is loaded. */
 export async function createAppStores(services: Services): Promise<AppStores> {
-  const deviceStore = new DeviceStore(services.device);
   const storageStore = new StorageStore(services.storage);
   const savedControllerStore = new SavedControllerStore(storageStore);
-  await savedControllerStore.loadControllers();
-  return {
-    deviceStore,
+  const stores = {
+    backgroundStore: new BackgroundStore(services.background),
+    deviceStore: new DeviceStore(services.device),
     discoveryStore: new DiscoveryStore(services, savedControllerStore),
+    notificationStore: new NotificationStore(services.notifications),
+    preferenceStore: new PreferenceStore(storageStore),
     savedControllerStore,
-    sessionStore: new SessionStore({ services, deviceStore }, savedControllerStore),
     storageStore,
+  };
+
+  // The user changes these in the system settings, outside the app.
+  reaction(
+    () => stores.deviceStore.appState,
+    () => {
+      void stores.notificationStore.refreshPermission();
+      void stores.backgroundStore.refreshBatteryRestriction();
+    },
+    { fireImmediately: true },
+  );
+
+  await Promise.all([
+    savedControllerStore.loadControllers(),
+    stores.preferenceStore.loadPreferences(),
+  ]);
+  return {
+    ...stores,
+    sessionStore: new SessionStore({ ...stores, services }, savedControllerStore),
   };
 }

@@ -7,8 +7,13 @@ import { getPollIntervalMs } from '../domain/connection';
 import type { Controller } from '../domain/controller';
 import type { Session } from '../domain/session';
 import type { Services } from '../services/Services';
+import { AccountStore } from './AccountStore';
+import { AlarmHistoryStore } from './AlarmHistoryStore';
+import { AlarmLimitStore } from './AlarmLimitStore';
+import { AlarmStore } from './AlarmStore';
+import { type AlertDependencies, AlertStore } from './alerts/AlertStore';
+import { announceNewAlarms } from './alerts/announceNewAlarms';
 import { ConnectionStore } from './ConnectionStore';
-import type { DeviceStore } from './DeviceStore';
 import { ParameterStore } from './ParameterStore';
 import { ParameterWriteStore } from './ParameterWriteStore';
 import { pollController } from './pollController';
@@ -17,16 +22,19 @@ import { Poller } from './Poller';
 /** Created by sign-in and discarded by sign-out, so a late response cannot reach the next session. */
 export interface SessionStores {
   controller: Controller;
-  session: Session;
+  accountStore: AccountStore;
+  alarmHistoryStore: AlarmHistoryStore;
+  alarmLimitStore: AlarmLimitStore;
+  alarmStore: AlarmStore;
+  alertStore: AlertStore;
   connectionStore: ConnectionStore;
   parameterStore: ParameterStore;
   parameterWriteStore: ParameterWriteStore;
 }
 
 /** What a session uses of the app that outlives it. */
-export interface SessionDependencies {
+export interface SessionDependencies extends AlertDependencies {
   services: Services;
-  deviceStore: DeviceStore;
 }
 
 interface SessionOptions {
@@ -37,16 +45,18 @@ interface SessionOptions {
   onUnauthorized: (refusal: Refusal) => void;
 }
 
-/** Creates the stores of one session and starts polling. */
+/** Creates the stores of one session, and starts its polls and alerts. */
 export function createSessionStores(
-  { services, deviceStore }: SessionDependencies,
+  dependencies: SessionDependencies,
   { controller, session, signal, onUnauthorized }: SessionOptions,
 ): SessionStores {
+  const { services, deviceStore } = dependencies;
   const connectionStore = new ConnectionStore(deviceStore);
+  const httpClient = new HttpClient(controller, services);
   const client = new SessionClient({
-    httpClient: new HttpClient(controller, services),
+    httpClient,
     signal,
-    getToken: () => session.token,
+    getToken: () => stores.accountStore.session.token,
     canWrite: () => connectionStore.isLive,
     onUnauthorized,
   });
@@ -60,14 +70,27 @@ export function createSessionStores(
       }),
     signal,
   });
+
+  const accountStore = new AccountStore(session, controller, httpClient, connectionStore, poller);
+  const alarmStore = new AlarmStore(client, poller);
+  const parameterStore = new ParameterStore(connectionStore);
   const stores: SessionStores = {
     controller,
-    session,
+    accountStore,
+    alarmHistoryStore: new AlarmHistoryStore(client),
+    alarmLimitStore: new AlarmLimitStore(client),
+    alarmStore,
+    alertStore: new AlertStore(
+      { controller, accountStore, alarmStore, connectionStore, parameterStore },
+      dependencies,
+    ),
     connectionStore,
-    parameterStore: new ParameterStore(connectionStore),
+    parameterStore,
     parameterWriteStore: new ParameterWriteStore(client, poller, signal),
   };
 
+  stores.alertStore.startAlerts(signal);
+  announceNewAlarms(stores, deviceStore, signal);
   reaction(
     () => deviceStore.isForeground,
     () => {

@@ -1,13 +1,18 @@
 import { runInAction } from 'mobx';
 
+import { fetchAlarmChanges } from '../api/alarmsApi';
 import type { ApiClient } from '../api/ApiClient';
 import { fetchParameters } from '../api/parametersApi';
 import { fetchStatus } from '../api/statusApi';
+import type { AlarmHistoryStore } from './AlarmHistoryStore';
+import type { AlarmStore } from './AlarmStore';
 import type { ConnectionStore } from './ConnectionStore';
 import type { ParameterStore } from './ParameterStore';
 import type { ParameterWriteStore } from './ParameterWriteStore';
 
 interface PolledStores {
+  alarmHistoryStore: AlarmHistoryStore;
+  alarmStore: AlarmStore;
   connectionStore: ConnectionStore;
   parameterStore: ParameterStore;
   parameterWriteStore: ParameterWriteStore;
@@ -16,10 +21,20 @@ interface PolledStores {
 /** Runs one poll. The stores receive all of its responses in one action, or none of them. */
 export async function pollController(
   client: ApiClient,
-  { connectionStore, parameterStore, parameterWriteStore }: PolledStores,
+  {
+    alarmHistoryStore,
+    alarmStore,
+    connectionStore,
+    parameterStore,
+    parameterWriteStore,
+  }: PolledStores,
   signal: AbortSignal,
 ): Promise<void> {
-  const requests = [fetchStatus(client, signal), fetchParameters(client, signal)] as const;
+  const requests = [
+    fetchStatus(client, signal),
+    fetchParameters(client, signal),
+    fetchAlarmChanges(client, alarmStore.revision, signal),
+  ] as const;
   const [result] = await Promise.allSettled([Promise.all(requests)]);
   if (signal.aborted) {
     return;
@@ -28,10 +43,12 @@ export async function pollController(
     connectionStore.recordPollFailure(result.reason);
     return;
   }
-  const [status, parameters] = result.value;
+  const [status, parameters, alarmChanges] = result.value;
   runInAction(() => {
     connectionStore.recordPollSuccess(status);
     parameterStore.setParameters(parameters);
     parameterWriteStore.removeEchoedWrites(parameters);
+    alarmStore.mergeChanges(alarmChanges);
+    alarmHistoryStore.mergePolledAlarms(alarmChanges.alarms);
   });
 }

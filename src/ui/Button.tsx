@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 
@@ -22,6 +23,8 @@ interface ButtonProps {
   accessibleName?: string;
   onPress: () => void;
   variant?: ButtonVariant;
+  /** Shown after the label. */
+  icon?: LucideIcon;
   isDisabled?: boolean;
   isBusy?: boolean;
 }
@@ -31,6 +34,7 @@ export function Button({
   accessibleName = label,
   onPress,
   variant = 'primary',
+  icon: Icon,
   isDisabled = false,
   isBusy = false,
 }: ButtonProps): ReactNode {
@@ -53,6 +57,7 @@ export function Button({
       <Text variant="heading" color={colorNames.label} style={styles.label}>
         {label}
       </Text>
+      {Icon && <Icon size={18} color={colors[colorNames.label]} />}
     </Pressable>
   );
 }

@@ -1,11 +1,18 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { Severity } from '../domain/severity';
 import { createThemedStyles, RADII, SPACING } from './theme';
 
-export function Card({ children }: { children: ReactNode }): ReactNode {
+interface CardProps {
+  /** Colours the border. */
+  severity?: Severity;
+  children: ReactNode;
+}
+
+export function Card({ severity, children }: CardProps): ReactNode {
   const styles = useStyles();
-  return <View style={styles.card}>{children}</View>;
+  return <View style={[styles.card, severity && styles[severity]]}>{children}</View>;
 }
 
 const useStyles = createThemedStyles((colors) => ({
@@ -17,4 +24,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  critical: { borderColor: colors.critical },
+  warning: { borderColor: colors.warning },
 }));

@@ -14,6 +14,7 @@ const LIGHT_COLORS = {
   warning: '#93500B',
   warningBackground: '#FFF3DC',
   backdrop: '#00000099',
+  switchThumb: '#FFFFFF',
 };
 
 export type Colors = typeof LIGHT_COLORS;
@@ -33,6 +34,7 @@ const DARK_COLORS: Colors = {
   warning: '#F5BE62',
   warningBackground: '#38290C',
   backdrop: '#000000B3',
+  switchThumb: '#EDF1F7',
 };
 
 export const SPACING = { tiny: 4, small: 8, medium: 12, large: 16, huge: 24 };

@@ -4,7 +4,7 @@ import { StandInController } from '../../dev/controller/StandInController';
 import { advanceTime, skipTime } from '../advanceTime';
 import { CONTROLLER_ORIGIN } from '../createTestEnvironment';
 import { renderApp, renderSignedInApp } from '../renderApp';
-import { getButton, goBack, pressButton, signIn, signOut } from '../userActions';
+import { fillField, getButton, goBack, pressButton, signIn, signOut } from '../userActions';
 
 async function renderSignInScreen() {
   const environment = await renderApp();
@@ -53,6 +53,7 @@ test('does not send an empty password', async () => {
 
 test('asks for a user when none is selected', async () => {
   await renderSignInScreen();
+  await fillField('Password', 'operator123');
 
   await pressButton('Sign in');
 

@@ -3,6 +3,7 @@ import type { AppState, DeviceService } from '../../src/services/DeviceService';
 export class FakeDevice implements DeviceService {
   readonly announcements: string[] = [];
   areAppSettingsOpen = false;
+  private keepScreenOnCount = 0;
   private appState: AppState = 'active';
   private readonly listeners = new Set<(appState: AppState) => void>();
 
@@ -22,6 +23,17 @@ export class FakeDevice implements DeviceService {
 
   async openAppSettings() {
     this.areAppSettingsOpen = true;
+  }
+
+  get isScreenKeptOn() {
+    return this.keepScreenOnCount > 0;
+  }
+
+  keepScreenOn() {
+    this.keepScreenOnCount += 1;
+    return () => {
+      this.keepScreenOnCount -= 1;
+    };
   }
 
   announceToScreenReader(text: string) {

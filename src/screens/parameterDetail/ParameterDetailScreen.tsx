@@ -1,32 +1,29 @@
-import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
 
-import { Banner } from '../../ui/Banner';
+import { List } from '../../ui/List';
 import { SectionTitle } from '../../ui/SectionTitle';
 import type { SessionScreenProps } from '../routes';
-import { SessionScreen } from '../shared/SessionScreen';
-import { useSessionStores } from '../shared/storeContexts';
+import { ParameterScreen } from '../shared/ParameterScreen';
+import { AlarmLimitsRow } from './AlarmLimitsRow';
 import { ControlCard } from './ControlCard';
 import { ReadingCard } from './ReadingCard';
 import { UnconfirmedWriteBanner } from './UnconfirmedWriteBanner';
 
-export const ParameterDetailScreen = observer(function ParameterDetailScreen({
-  route,
-}: SessionScreenProps<'ParameterDetail'>) {
-  const { parameterStore } = useSessionStores();
-  const parameter = parameterStore.findParameter(route.params.parameterKey);
-  if (!parameter) {
-    return (
-      <SessionScreen>
-        <Banner severity="warning" title="The controller no longer reports this parameter." />
-      </SessionScreen>
-    );
-  }
+export function ParameterDetailScreen({ route }: SessionScreenProps<'ParameterDetail'>): ReactNode {
   return (
-    <SessionScreen>
-      <ReadingCard parameter={parameter} />
-      <SectionTitle title="Control" />
-      <UnconfirmedWriteBanner parameter={parameter} />
-      <ControlCard parameter={parameter} />
-    </SessionScreen>
+    <ParameterScreen parameterKey={route.params.parameterKey}>
+      {(parameter) => (
+        <>
+          <ReadingCard parameter={parameter} />
+          <SectionTitle title="Control" />
+          <UnconfirmedWriteBanner parameter={parameter} />
+          <ControlCard parameter={parameter} />
+          <SectionTitle title="More" />
+          <List>
+            <AlarmLimitsRow parameter={parameter} />
+          </List>
+        </>
+      )}
+    </ParameterScreen>
   );
-});
+}

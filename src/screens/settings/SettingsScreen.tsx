@@ -5,16 +5,26 @@ import { Button } from '../../ui/Button';
 import { List } from '../../ui/List';
 import { ListRow } from '../../ui/ListRow';
 import { SectionTitle } from '../../ui/SectionTitle';
+import { useSessionNavigation } from '../routes';
 import { SessionScreen } from '../shared/SessionScreen';
 import { useSessionStores } from '../shared/storeContexts';
 import { SignOutSheet } from './SignOutSheet';
 
 export function SettingsScreen(): ReactNode {
-  const { session } = useSessionStores();
+  const navigation = useSessionNavigation();
+  const { session } = useSessionStores().accountStore;
   const [isSignOutSheetOpen, setIsSignOutSheetOpen] = useState(false);
   return (
     <SessionScreen>
-      <SectionTitle title="App" />
+      <SectionTitle title="This phone" />
+      <List>
+        <ListRow
+          title="App"
+          detail="Alerts and screen"
+          onPress={() => navigation.navigate('AppSettings')}
+        />
+      </List>
+      <SectionTitle title="Account" />
       <List>
         <ListRow title="Signed in as" value={session.userName} />
         <ListRow title="Role" value={ROLE_LABELS[session.role]} />

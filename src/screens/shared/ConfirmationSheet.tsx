@@ -1,12 +1,14 @@
 import { observer } from 'mobx-react-lite';
-import type { ReactNode } from 'react';
+import { type ReactNode, useLayoutEffect } from 'react';
 
 import { formatWriteErrorMessage } from '../../domain/errorMessage';
 import type { WriterRole } from '../../domain/writeRestriction';
+import type { Resource } from '../../stores/Resource';
 import { Button } from '../../ui/Button';
 import { ErrorBanner } from '../../ui/ErrorBanner';
 import { RestrictionNote } from '../../ui/RestrictionNote';
 import { Sheet } from '../../ui/Sheet';
+import { LoadStatus } from './LoadStatus';
 import { useSessionStores } from './storeContexts';
 import { useAsyncAction } from './useAsyncAction';
 import { useWriteRestriction } from './useWriteRestriction';
@@ -14,6 +16,8 @@ import { useWriteRestriction } from './useWriteRestriction';
 interface ConfirmationSheetProps {
   title: string;
   requiredRole: WriterRole;
+  /** The source of old values that polls do not update. Confirm waits until it is reloaded. */
+  resource?: Resource<unknown>;
   /** Sends the write. The sheet closes when it resolves, and shows the error when it rejects. */
   onConfirm: () => Promise<void>;
   onClose: () => void;
@@ -25,6 +29,7 @@ interface ConfirmationSheetProps {
 export const ConfirmationSheet = observer(function ConfirmationSheet({
   title,
   requiredRole,
+  resource,
   onConfirm,
   onClose,
   children,
@@ -36,6 +41,14 @@ export const ConfirmationSheet = observer(function ConfirmationSheet({
     onClose();
   });
 
+  useLayoutEffect(() => {
+    if (restriction === null) {
+      void resource?.loadValue();
+    }
+  }, [resource, restriction]);
+  const isResourceOutdated =
+    resource !== undefined && (resource.isLoading || resource.error !== null);
+
   // A request in flight cannot be recalled, so the sheet stays open to show its outcome.
   function closeUnlessSending(): void {
     if (!write.isRunning) {
@@ -46,11 +59,18 @@ export const ConfirmationSheet = observer(function ConfirmationSheet({
   return (
     <Sheet title={title} subtitle={controller.name} onClose={closeUnlessSending}>
       {children}
+      {resource && (
+        <LoadStatus
+          isIncomplete={resource.isLoading}
+          error={resource.error}
+          onRetry={() => resource.loadValue()}
+        />
+      )}
       {write.error !== null && <ErrorBanner message={formatWriteErrorMessage(write.error)} />}
       <RestrictionNote restriction={restriction} />
       <Button
         label="Confirm"
-        isDisabled={restriction !== null}
+        isDisabled={restriction !== null || isResourceOutdated}
         isBusy={write.isRunning}
         onPress={write.runAction}
       />

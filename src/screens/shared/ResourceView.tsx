@@ -1,35 +1,29 @@
 import { observer } from 'mobx-react-lite';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 
-import { formatErrorMessage } from '../../domain/errorMessage';
 import type { Resource } from '../../stores/Resource';
-import { Button } from '../../ui/Button';
-import { ErrorBanner } from '../../ui/ErrorBanner';
-import { LoadingIndicator } from '../../ui/LoadingIndicator';
+import { LoadStatus } from './LoadStatus';
+import { useReloadWhenLive } from './useReloadWhenLive';
 
 interface ResourceViewProps<Value> {
   resource: Resource<Value>;
   children: (value: Value) => ReactNode;
 }
 
-/** Loads `resource`, and shows its progress, its error with Retry, and its value. */
+/** Keeps a session's `resource` loaded, and shows its progress, its error with Retry, and its value. */
 export const ResourceView = observer(function ResourceView<Value>({
   resource,
   children,
 }: ResourceViewProps<Value>) {
-  useEffect(() => {
-    void resource.loadValue();
-  }, [resource]);
-
+  useReloadWhenLive(resource);
   const { value, error } = resource;
   return (
     <>
-      {error !== null && (
-        <ErrorBanner message={formatErrorMessage(error)}>
-          <Button variant="secondary" label="Retry" onPress={() => void resource.loadValue()} />
-        </ErrorBanner>
-      )}
-      {value === null && error === null && <LoadingIndicator />}
+      <LoadStatus
+        isIncomplete={value === null}
+        error={error}
+        onRetry={() => resource.loadValue()}
+      />
       {value !== null && children(value)}
     </>
   );

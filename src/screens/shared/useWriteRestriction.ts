@@ -3,6 +3,6 @@ import { useSessionStores } from './storeContexts';
 
 /** Returns why the user cannot write now, or null. The calling component must be an observer. */
 export function useWriteRestriction(requiredRole: WriterRole): string | null {
-  const { session, connectionStore } = useSessionStores();
-  return getWriteRestriction(session.role, requiredRole, connectionStore.status);
+  const { accountStore, connectionStore } = useSessionStores();
+  return getWriteRestriction(accountStore.session.role, requiredRole, connectionStore.status);
 }

@@ -1,4 +1,5 @@
-import { type ReactNode, useMemo } from 'react';
+import { observer } from 'mobx-react-lite';
+import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatAddress } from '../../domain/address';
@@ -8,17 +9,24 @@ import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import type { SignedOutScreenProps } from '../routes';
-import { ResourceView } from '../shared/ResourceView';
+import { LoadStatus } from '../shared/LoadStatus';
 import { useAppStores } from '../shared/storeContexts';
 import { SignInForm } from './SignInForm';
 
-export function SignInScreen({ route }: SignedOutScreenProps<'SignIn'>): ReactNode {
+export const SignInScreen = observer(function SignInScreen({
+  route,
+}: SignedOutScreenProps<'SignIn'>) {
   const { controller, userName, reason, hasUnconfirmedWrite } = route.params;
   const { sessionStore } = useAppStores();
   const infoResource = useMemo(
     () => sessionStore.createInfoResource(controller),
     [sessionStore, controller],
   );
+  useEffect(() => {
+    void infoResource.loadValue();
+  }, [infoResource]);
+
+  const { value: info, error } = infoResource;
   return (
     <Screen>
       <View style={styles.titles}>
@@ -37,18 +45,17 @@ export function SignInScreen({ route }: SignedOutScreenProps<'SignIn'>): ReactNo
           detail="Sign in and check it."
         />
       )}
-      <ResourceView resource={infoResource}>
-        {(info) => (
-          <SignInForm
-            controller={controller}
-            userNames={info.userNames}
-            initialUserName={userName}
-          />
-        )}
-      </ResourceView>
+      <LoadStatus
+        isIncomplete={info === null}
+        error={error}
+        onRetry={() => infoResource.loadValue()}
+      />
+      {info && (
+        <SignInForm controller={controller} userNames={info.userNames} initialUserName={userName} />
+      )}
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({
   titles: { paddingHorizontal: SPACING.tiny },

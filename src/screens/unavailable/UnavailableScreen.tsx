@@ -10,7 +10,7 @@ export function UnavailableScreen(): ReactNode {
       <EmptyState
         icon={Construction}
         title="Not available in this version"
-        detail="Use the controller’s own display for trends and alarms."
+        detail="Use the controller’s own display for trends."
       />
     </SessionScreen>
   );

@@ -1,0 +1,27 @@
+import type { ParseResult } from './parseResult';
+
+/** The outcome of reading a form. `errors` holds text for the user, by field name. */
+export type FormResult<Value> =
+  { isValid: true; value: Value } | { isValid: false; errors: Partial<Record<string, string>> };
+
+export function rejectField(fieldName: string, message: string): FormResult<never> {
+  return { isValid: false, errors: { [fieldName]: message } };
+}
+
+/** Returns the values of all `fields`, or the errors of all invalid ones. */
+export function combineFields<Value extends object>(fields: {
+  [Name in keyof Value]: ParseResult<Value[Name]>;
+}): FormResult<Value> {
+  const values: Record<string, unknown> = {};
+  const errors: Record<string, string> = {};
+  for (const [name, result] of Object.entries<ParseResult<unknown>>(fields)) {
+    if (result.isValid) {
+      values[name] = result.value;
+    } else {
+      errors[name] = result.message;
+    }
+  }
+  return Object.keys(errors).length === 0
+    ? { isValid: true, value: values as Value }
+    : { isValid: false, errors };
+}

@@ -1,0 +1,5 @@
+/** One page of a list that the controller serves newest first. */
+export interface Page<Item> {
+  items: Item[];
+  hasMore: boolean;
+}

@@ -1,0 +1,28 @@
+import { observer } from 'mobx-react-lite';
+
+import { List } from '../../ui/List';
+import { ListRow } from '../../ui/ListRow';
+import { SectionTitle } from '../../ui/SectionTitle';
+import { useSessionNavigation } from '../routes';
+import { AlertStatusCard } from '../shared/AlertStatusCard';
+import { useSessionStores } from '../shared/storeContexts';
+
+export const ActiveHeader = observer(function ActiveHeader() {
+  const navigation = useSessionNavigation();
+  const { alarmStore, connectionStore } = useSessionStores();
+  return (
+    <>
+      <AlertStatusCard onFixSettings={() => navigation.navigate('AppSettings')} />
+      <SectionTitle title="Active" />
+      {alarmStore.openAlarms.length === 0 && (
+        <List>
+          <ListRow
+            title={
+              connectionStore.isLive ? 'No active alarms' : 'Unknown until the controller answers'
+            }
+          />
+        </List>
+      )}
+    </>
+  );
+});

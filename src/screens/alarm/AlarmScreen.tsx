@@ -1,0 +1,21 @@
+import { observer } from 'mobx-react-lite';
+
+import { PagedListScreen } from '../shared/PagedListScreen';
+import { useSessionStores } from '../shared/storeContexts';
+import { ActiveHeader } from './ActiveHeader';
+import { AlarmCard } from './AlarmCard';
+import { HistoryHeader } from './HistoryHeader';
+import { HistoryRow } from './HistoryRow';
+
+export const AlarmScreen = observer(function AlarmScreen() {
+  const { alarmHistoryStore, alarmStore } = useSessionStores();
+  const rows = [
+    <ActiveHeader key="active" />,
+    ...alarmStore.openAlarms.map((alarm) => <AlarmCard key={`active/${alarm.id}`} alarm={alarm} />),
+    <HistoryHeader key="history" />,
+    ...alarmHistoryStore.alarms.map((alarm) => (
+      <HistoryRow key={`history/${alarm.id}`} alarm={alarm} />
+    )),
+  ];
+  return <PagedListScreen pages={alarmHistoryStore.pages} rows={rows} />;
+});

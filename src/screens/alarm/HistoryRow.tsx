@@ -1,0 +1,27 @@
+import { observer } from 'mobx-react-lite';
+
+import type { Alarm } from '../../domain/alarm';
+import {
+  formatAcknowledgement,
+  formatAlarmDuration,
+  formatAlarmTitle,
+} from '../../domain/alarmFormat';
+import { formatDateTime } from '../../domain/timeFormat';
+import { List } from '../../ui/List';
+import { ListRow } from '../../ui/ListRow';
+import { useSessionStores } from '../shared/storeContexts';
+
+/** Observes nothing that changes with each poll, because a hundred of these can be mounted. */
+export const HistoryRow = observer(function HistoryRow({ alarm }: { alarm: Alarm }) {
+  const { connectionStore, parameterStore } = useSessionStores();
+  const { startOfTodayMs } = connectionStore;
+  return (
+    <List>
+      <ListRow
+        title={formatAlarmTitle(alarm, parameterStore.findDescriptor(alarm.parameterKey))}
+        value={formatDateTime(Date.parse(alarm.raisedAt), startOfTodayMs)}
+        detail={`${formatAlarmDuration(alarm)} · ${formatAcknowledgement(alarm, startOfTodayMs)}`}
+      />
+    </List>
+  );
+});

@@ -1,0 +1,34 @@
+import { observer } from 'mobx-react-lite';
+
+import { summarizeAlarmLimit } from '../../domain/alarmLimitForm';
+import type { Parameter } from '../../domain/parameter';
+import { getValueFormat } from '../../domain/parameterTraits';
+import { formatExactQuantity } from '../../domain/quantity';
+import { ListRow } from '../../ui/ListRow';
+import { useSessionNavigation } from '../routes';
+import { useSessionStores } from '../shared/storeContexts';
+import { useReloadWhenLive } from '../shared/useReloadWhenLive';
+
+export const AlarmLimitsRow = observer(function AlarmLimitsRow({
+  parameter,
+}: {
+  parameter: Parameter;
+}) {
+  const navigation = useSessionNavigation();
+  const { alarmLimitStore } = useSessionStores();
+  useReloadWhenLive(alarmLimitStore.limits);
+  const limit = alarmLimitStore.findLimit(parameter.key);
+  const overshootBand = limit?.overshootBand ?? 0;
+  return (
+    <ListRow
+      title="Alarm limits"
+      value={limit && summarizeAlarmLimit(limit, parameter)}
+      detail={
+        overshootBand > 0
+          ? `Overshoot beyond ±${formatExactQuantity(overshootBand, getValueFormat(parameter))}`
+          : undefined
+      }
+      onPress={() => navigation.navigate('AlarmLimits', { parameterKey: parameter.key })}
+    />
+  );
+});

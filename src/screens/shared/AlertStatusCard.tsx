@@ -1,0 +1,40 @@
+import { observer } from 'mobx-react-lite';
+
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
+import { List } from '../../ui/List';
+import { ListRowContent } from '../../ui/ListRowContent';
+import { RenewButton } from './RenewButton';
+import { useSessionStores } from './storeContexts';
+
+interface AlertStatusCardProps {
+  /** Omitted on the screen that has the settings. */
+  onFixSettings?: () => void;
+}
+
+export const AlertStatusCard = observer(function AlertStatusCard({
+  onFixSettings,
+}: AlertStatusCardProps) {
+  const { accountStore, alertStore } = useSessionStores();
+  const { problem, ...message } = alertStore.status;
+  // Shortly before expiry, the banner above this card has the button.
+  const renewButton = problem !== 'connection' && !accountStore.isExpiringSoon && <RenewButton />;
+  if (problem === 'settings') {
+    return (
+      <Banner severity="warning" {...message}>
+        <ButtonRow>
+          {onFixSettings && (
+            <Button variant="secondary" label="Alert settings" onPress={onFixSettings} />
+          )}
+          {renewButton}
+        </ButtonRow>
+      </Banner>
+    );
+  }
+  return (
+    <List>
+      <ListRowContent {...message} accessory={renewButton} />
+    </List>
+  );
+});

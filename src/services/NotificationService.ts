@@ -1,0 +1,34 @@
+export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
+
+export interface LocalNotification {
+  /** A notification replaces the one with the same `id`. */
+  id: string;
+  /** `title` and `body` are plain text. */
+  title: string;
+  body: string;
+  /** `status` notifications say whether the phone is still monitoring. */
+  category: 'alarm' | 'status';
+}
+
+/** Calls that show, schedule or cancel take effect in the order in which they were made. */
+export interface NotificationService {
+  /** `denied` also when the user has blocked only one of the app's categories. */
+  getPermission: () => Promise<NotificationPermission>;
+  /** Shows the system prompt, unless the user has already decided. */
+  requestPermission: () => Promise<void>;
+  /** A tap does not dismiss the notification. With `isSilent` it neither sounds nor pops up. */
+  showNotification: (
+    notification: LocalNotification,
+    options: { isSilent: boolean },
+  ) => Promise<void>;
+  /**
+   * Shows `notification` with sound after `delayMs`, even if the app is suspended or closed by then.
+   * Removes a displayed or scheduled notification with the same `id`.
+   */
+  scheduleNotification: (notification: LocalNotification, delayMs: number) => Promise<void>;
+  /** Removes the notification, whether displayed or scheduled. */
+  cancelNotification: (id: string) => Promise<void>;
+  cancelAllNotifications: () => Promise<void>;
+  /** Calls `listener` for every tap on a notification, including one that launched the app. */
+  setTapListener: (listener: () => void) => void;
+}

@@ -1,0 +1,44 @@
+import { makeAutoObservable, observableRef, observableShallow } from 'mobx';
+
+import { fetchAlarmHistory } from '../api/alarmsApi';
+import type { ApiClient } from '../api/ApiClient';
+import type { Alarm } from '../domain/alarm';
+import { type AlarmFilter, matchesAlarmFilter, mergeAlarmHistory } from '../domain/alarmList';
+import { PagedList } from './PagedList';
+
+/** The filtered alarm history: pages from the controller, kept current by polls. */
+export class AlarmHistoryStore {
+  filter: AlarmFilter = {};
+  pages: PagedList<Alarm>;
+  /** These override the pages, so a page that arrives late cannot undo a poll. */
+  private readonly polledAlarmsById = new Map<string, Alarm>();
+
+  constructor(private readonly client: ApiClient) {
+    this.pages = this.createPages(this.filter);
+    makeAutoObservable<this, 'polledAlarmsById'>(this, {
+      filter: observableRef,
+      pages: observableRef,
+      polledAlarmsById: observableShallow,
+    });
+  }
+
+  get alarms(): Alarm[] {
+    const polledAlarms = [...this.polledAlarmsById.values()].filter((alarm) =>
+      matchesAlarmFilter(alarm, this.filter),
+    );
+    return mergeAlarmHistory(this.pages, polledAlarms);
+  }
+
+  setFilter(filter: AlarmFilter): void {
+    this.filter = filter;
+    this.pages = this.createPages(filter);
+  }
+
+  mergePolledAlarms(alarms: readonly Alarm[]): void {
+    alarms.forEach((alarm) => this.polledAlarmsById.set(alarm.id, alarm));
+  }
+
+  private createPages(filter: AlarmFilter): PagedList<Alarm> {
+    return new PagedList((beforeId) => fetchAlarmHistory(this.client, filter, beforeId));
+  }
+}
