@@ -5,12 +5,26 @@ const EXPECTED_SETTINGS = {
   allowBackup: 'false',
   // Debug builds always allow HTTP, so only a release build would show that this is missing.
   usesCleartextTraffic: 'true',
-  // Gradle later merges in the permissions that libraries declare, such as those for mDNS.
-  requestedPermissions: ['android.permission.INTERNET', 'android.permission.VIBRATE'],
+  // Gradle later merges in the permissions that libraries declare, such as POST_NOTIFICATIONS.
+  requestedPermissions: [
+    'android.permission.CHANGE_WIFI_MULTICAST_STATE',
+    'android.permission.FOREGROUND_SERVICE_CONNECTED_DEVICE',
+    'android.permission.INTERNET',
+    'android.permission.USE_EXACT_ALARM',
+    'android.permission.VIBRATE',
+    'android.permission.WAKE_LOCK',
+  ],
   blockedPermissions: [
     'android.permission.READ_EXTERNAL_STORAGE',
     'android.permission.SYSTEM_ALERT_WINDOW',
     'android.permission.WRITE_EXTERNAL_STORAGE',
+  ],
+  // Without android:stopWithTask, the service keeps running when the user swipes the app away.
+  services: [
+    {
+      'android:name': 'com.asterinet.react.bgactions.RNBackgroundActionsTask',
+      'android:foregroundServiceType': 'connectedDevice',
+    },
   ],
 };
 
@@ -30,6 +44,7 @@ export async function checkAndroidManifest(projectDirectory: string): Promise<vo
     blockedPermissions: permissions
       .filter((permission) => permission.$['tools:node'] === 'remove')
       .map((permission) => permission.$['android:name']),
+    services: application.service?.map((service) => service.$),
   };
   assert.deepEqual(settings, EXPECTED_SETTINGS);
   console.log('AndroidManifest.xml has the expected settings');

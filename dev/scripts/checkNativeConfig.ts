@@ -3,10 +3,12 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { checkAndroidManifest } from './checkAndroidManifest';
+import { checkEntitlements } from './checkEntitlements';
 import { checkInfoPlist } from './checkInfoPlist';
+import { checkNotificationIcon } from './checkNotificationIcon';
 import { runExpoCli } from './expoCli';
 
-const PREBUILD_INPUT_PATHS = ['app.json', 'assets', 'package.json'];
+const PREBUILD_INPUT_PATHS = ['app.json', 'assets', 'package.json', 'plugins'];
 
 function copyProject(targetDirectory: string): void {
   for (const inputPath of PREBUILD_INPUT_PATHS) {
@@ -23,7 +25,9 @@ async function checkNativeConfig(): Promise<void> {
     copyProject(projectDirectory);
     runExpoCli(projectDirectory, ['prebuild', '--no-install']);
     checkInfoPlist(projectDirectory);
+    checkEntitlements(projectDirectory);
     await checkAndroidManifest(projectDirectory);
+    checkNotificationIcon(projectDirectory);
   } finally {
     rmSync(projectDirectory, { recursive: true });
   }
