@@ -1,16 +1,20 @@
 import { registerRootComponent } from 'expo';
 
 import { createApp } from './src/createApp';
+import { nativeBackground } from './src/native/nativeBackground';
 import { nativeDevice } from './src/native/nativeDevice';
 import { nativeDiscovery } from './src/native/nativeDiscovery';
 import { nativeHttp } from './src/native/nativeHttp';
+import { NativeNotifications } from './src/native/NativeNotifications';
 import { nativeStorage } from './src/native/nativeStorage';
 import type { Services } from './src/services/Services';
 
 const services: Services = {
+  background: nativeBackground,
   device: nativeDevice,
   discovery: nativeDiscovery,
   http: nativeHttp,
+  notifications: new NativeNotifications(),
   storage: nativeStorage,
 };
 

@@ -7,6 +7,7 @@ import {
 } from 'react-native';
 
 import type { AppState, DeviceService } from '../services/DeviceService';
+import { keepScreenOn } from './keepScreenOn';
 
 /** iOS can also report `unknown` and `extension`; both count as `inactive`. */
 function convertAppState(status: AppStateStatus): AppState {
@@ -22,6 +23,7 @@ export const nativeDevice: DeviceService = {
     return () => subscription.remove();
   },
   openAppSettings: () => Linking.openSettings(),
+  keepScreenOn,
   announceToScreenReader: (text) => AccessibilityInfo.announceForAccessibility(text),
   createUuid: randomUUID,
 };
