@@ -4,7 +4,8 @@ import type { BackgroundService } from '../services/BackgroundService';
 
 /** Android's foreground service. On iOS `background` is null and the methods do nothing. */
 export class BackgroundStore {
-  status: 'stopped' | 'running' | 'failed' = 'stopped';
+  /** Whether the last start failed. */
+  hasFailure = false;
   isBatteryRestricted = false;
 
   constructor(private readonly background: BackgroundService | null) {
@@ -15,25 +16,22 @@ export class BackgroundStore {
     return this.background !== null;
   }
 
+  /** Can be repeated, which restarts a service that Android has stopped. */
   async startExecution(controllerName: string): Promise<void> {
-    if (this.background === null || this.status === 'running') {
-      return;
-    }
-    this.status = 'running';
+    this.hasFailure = false;
     try {
-      await this.background.startExecution(
+      await this.background?.startExecution(
         `Signed in to ${controllerName}`,
         'This phone checks for alarms while it is connected.',
       );
     } catch {
       runInAction(() => {
-        this.status = 'failed';
+        this.hasFailure = true;
       });
     }
   }
 
   async stopExecution(): Promise<void> {
-    this.status = 'stopped';
     await this.background?.stopExecution();
   }
 

@@ -153,7 +153,7 @@ describe('the background service', () => {
     environment.background.hasBatteryRestriction = true;
     await renderAppSettings(environment);
 
-    await pressButton(/^Battery use, Restricted/);
+    await pressButton(/^Battery use, Optimised/);
 
     expect(environment.background.areBatterySettingsOpen).toBe(true);
   });

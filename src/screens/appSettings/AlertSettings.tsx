@@ -43,7 +43,7 @@ export const AlertSettings = observer(function AlertSettings() {
         {backgroundStore.isSupported && (
           <ListRow
             title="Battery use"
-            value={backgroundStore.isBatteryRestricted ? 'Restricted' : 'Unrestricted'}
+            value={backgroundStore.isBatteryRestricted ? 'Optimised' : 'Unrestricted'}
             warning={
               backgroundStore.isBatteryRestricted
                 ? 'Tap, find Bioreactor and choose Unrestricted'

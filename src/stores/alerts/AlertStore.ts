@@ -33,7 +33,7 @@ export class AlertStore {
     return getAlertStatus({
       areNotificationsEnabled: this.isEnabled,
       isPermissionGranted: notificationStore.permission === 'granted',
-      hasFailure: notificationStore.hasFailure || backgroundStore.status === 'failed',
+      hasFailure: notificationStore.hasFailure || backgroundStore.hasFailure,
       canRunInBackground: backgroundStore.isSupported,
       isBatteryRestricted: backgroundStore.isBatteryRestricted,
       isConnectionLost: this.sources.connectionStore.status === 'lost',
