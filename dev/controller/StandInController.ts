@@ -2,21 +2,22 @@ import type { Hono } from 'hono';
 
 import type { Parameter, ParameterKey } from '../../src/domain/parameter';
 import type { Role } from '../../src/domain/role';
+import type { TimeRange } from '../../src/domain/trend';
 import { createRouter } from './createRouter';
+import { recordReading } from './history/recordReading';
 import { isStandInRoute } from './routes/standIn';
+import { createScenario, type ScenarioOptions } from './scenarios';
 import { advanceSimulation } from './simulation/advanceSimulation';
 import { applyChange } from './simulation/applyChange';
-import type { ParameterChange } from './simulation/controlLoop';
+import type { ParameterChange, ReadingOverride } from './simulation/controlLoop';
 import { readParameter } from './simulation/readParameter';
 import { createInitialState, type ConnectionMode, type ControllerState } from './state';
 
-interface StandInControllerOptions {
+interface StandInControllerOptions extends ScenarioOptions {
   id?: string;
   name?: string;
   /** The controller's clock is `Date.now()` plus this offset. */
   clockOffsetMs?: number;
-  /** The number of cleared and acknowledged alarms in the initial history. */
-  pastAlarmCount?: number;
 }
 
 /**
@@ -32,10 +33,12 @@ export class StandInController {
     id = 'stand-in-reactor-2',
     name = 'Reactor-2',
     clockOffsetMs = 0,
-    pastAlarmCount = 3,
+    ...scenarioOptions
   }: StandInControllerOptions = {}) {
     this.clockOffsetMs = clockOffsetMs;
-    this.state = createInitialState(id, name, Date.now() + clockOffsetMs, pastAlarmCount);
+    const currentTimeMs = Date.now() + clockOffsetMs;
+    const scenario = createScenario(currentTimeMs, scenarioOptions);
+    this.state = createInitialState(id, name, currentTimeMs, scenario);
     this.router = createRouter(this.state, this);
   }
 
@@ -69,18 +72,23 @@ export class StandInController {
   /** Reports exactly `value` until `releaseValue`; null is a sensor fault. */
   holdValue(key: ParameterKey, value: number | null): void {
     this.advanceToCurrentTime();
-    this.state.controlLoops[key].readingOverride = { value };
+    this.setReadingOverride(key, { value });
   }
 
   /** Stops the parameter's `value` and `updatedAt` until `releaseValue`. */
   freezeParameter(key: ParameterKey): void {
     const { value, updatedAt } = this.getParameter(key);
-    this.state.controlLoops[key].readingOverride = { value, frozenAtMs: Date.parse(updatedAt) };
+    this.setReadingOverride(key, { value, frozenAtMs: Date.parse(updatedAt) });
   }
 
   releaseValue(key: ParameterKey): void {
     this.advanceToCurrentTime();
-    this.state.controlLoops[key].readingOverride = null;
+    this.setReadingOverride(key, null);
+  }
+
+  /** Replaces all samples from `fromMs` until before `toMs` with a gap, as after a power outage. */
+  removeHistory(range: TimeRange): void {
+    this.state.history.removeRange(range);
   }
 
   /** Acknowledges every open alarm, as `userName` would on another phone. */
@@ -129,6 +137,12 @@ export class StandInController {
       throw new Error(`userName must name an existing user, got "${userName}"`);
     }
     user.role = role;
+  }
+
+  private setReadingOverride(key: ParameterKey, readingOverride: ReadingOverride | null): void {
+    const controlLoop = this.state.controlLoops[key];
+    controlLoop.readingOverride = readingOverride;
+    recordReading(this.state, controlLoop);
   }
 
   /** Must precede everything that reads or changes the process or the time. */

@@ -10,6 +10,7 @@ import { createParameterRoutes } from './routes/parameters';
 import { createSessionRoutes } from './routes/session';
 import { createStandInRoutes, type TestControls } from './routes/standIn';
 import { createStatusRoutes } from './routes/status';
+import { createTrendRoutes } from './routes/trend';
 import type { ControllerState } from './state';
 
 export function createRouter(state: ControllerState, testControls: TestControls): Hono {
@@ -20,6 +21,7 @@ export function createRouter(state: ControllerState, testControls: TestControls)
   router.route('/', createSessionRoutes(state));
   router.route('/', createStatusRoutes(state));
   router.route('/', createParameterRoutes(state));
+  router.route('/', createTrendRoutes(state));
   router.route('/', createAlarmRoutes(state));
   router.route('/', createAlarmLimitRoutes(state));
   router.route('/', createStandInRoutes(testControls));

@@ -1,10 +1,13 @@
 import { parseArgs } from 'node:util';
 
 const MAX_PORT = 65535;
+const MAX_RUN_HOURS = 336;
 
 interface ServerOptions {
   port: number;
   isLanEnabled: boolean;
+  runHours?: number;
+  replayPath?: string;
 }
 
 export function parseServerOptions(args: string[]): ServerOptions {
@@ -13,9 +16,20 @@ export function parseServerOptions(args: string[]): ServerOptions {
     options: {
       port: { type: 'string', default: '8080' },
       lan: { type: 'boolean', default: false },
+      'run-hours': { type: 'string' },
+      replay: { type: 'string' },
     },
   });
-  return { port: parsePort(values.port), isLanEnabled: values.lan };
+  const { port, lan, 'run-hours': runHours, replay } = values;
+  if (runHours !== undefined && replay !== undefined) {
+    throw new Error("--run-hours cannot be combined with --replay, which sets the run's duration");
+  }
+  return {
+    port: parsePort(port),
+    isLanEnabled: lan,
+    runHours: runHours === undefined ? undefined : parseRunHours(runHours),
+    replayPath: replay,
+  };
 }
 
 function parsePort(text: string): number {
@@ -24,4 +38,12 @@ function parsePort(text: string): number {
     throw new Error(`--port must be an integer from 1 to ${MAX_PORT}, got "${text}"`);
   }
   return port;
+}
+
+function parseRunHours(text: string): number {
+  const runHours = Number(text);
+  if (!/^\d+(\.\d+)?$/.test(text) || runHours > MAX_RUN_HOURS) {
+    throw new Error(`--run-hours must be a number from 0 to ${MAX_RUN_HOURS}, got "${text}"`);
+  }
+  return runHours;
 }

@@ -1,7 +1,9 @@
+import { readFileSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 
 import { ACCOUNTS } from './accounts';
 import { advertiseController } from './advertiseController';
+import { parseLoggerCsv } from './history/parseLoggerCsv';
 import { parseServerOptions } from './parseServerOptions';
 import { StandInController } from './StandInController';
 import { startServer } from './startServer';
@@ -10,8 +12,10 @@ const LOOPBACK_ADDRESS = '127.0.0.1';
 const WILDCARD_ADDRESS = '0.0.0.0';
 
 async function runServer(): Promise<void> {
-  const { port, isLanEnabled } = parseServerOptions(process.argv.slice(2));
-  const controller = new StandInController();
+  const { port, isLanEnabled, runHours, replayPath } = parseServerOptions(process.argv.slice(2));
+  const replayRows =
+    replayPath === undefined ? undefined : parseLoggerCsv(readFileSync(replayPath, 'utf8'));
+  const controller = new StandInController({ runHours, replayRows });
   const hostname = isLanEnabled ? WILDCARD_ADDRESS : LOOPBACK_ADDRESS;
   const server = await startServer(controller, { hostname, port });
   const advertisement = isLanEnabled ? advertiseController(controller.state, port) : null;

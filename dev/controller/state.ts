@@ -2,13 +2,10 @@ import type { ParameterKey } from '../../src/domain/parameter';
 import type { Run } from '../../src/domain/status';
 import { ACCOUNTS, type Account } from './accounts';
 import type { AlarmLog } from './alarms/AlarmLog';
-import { createInitialAlarmLog } from './alarms/initialAlarmLog';
+import { recordReading } from './history/recordReading';
+import type { SampleHistory } from './history/SampleHistory';
 import type { ControlLoop, ParameterChange } from './simulation/controlLoop';
-import { createInitialControlLoops } from './simulation/initialControlLoops';
-import { HOUR_MS } from './time';
 
-const INITIAL_RUN_DURATION_MS = 18 * HOUR_MS;
-const INITIAL_UPTIME_MS = INITIAL_RUN_DURATION_MS + 2 * HOUR_MS;
 const DEFAULT_WRITE_DELAY_MS = 800;
 
 export const CONNECTION_MODES = ['online', 'dropped', 'unresponsive'] as const;
@@ -36,7 +33,8 @@ interface PendingWrite {
 /** The current run, or the last one while `state` is idle. */
 interface RunRecord {
   state: Run['state'];
-  startedAtMs: number;
+  /** Null before the first run. */
+  startedAtMs: number | null;
   endedAtMs: number | null;
 }
 
@@ -47,6 +45,8 @@ export interface ControllerState {
   firmwareVersion: string;
   isLicensed: boolean;
   connectionMode: ConnectionMode;
+  /** The time at which the simulation started. */
+  createdAtMs: number;
   /** The time to which the simulation has advanced. */
   currentTimeMs: number;
   bootedAtMs: number;
@@ -57,29 +57,37 @@ export interface ControllerState {
   writeDelayMs: number;
   pendingWrites: PendingWrite[];
   alarmLog: AlarmLog;
+  history: SampleHistory;
 }
+
+/** The part of the initial state that depends on what happened before `createdAtMs`. */
+export type Scenario = Pick<
+  ControllerState,
+  'bootedAtMs' | 'run' | 'controlLoops' | 'alarmLog' | 'history'
+>;
 
 export function createInitialState(
   id: string,
   name: string,
   currentTimeMs: number,
-  pastAlarmCount: number,
+  scenario: Scenario,
 ): ControllerState {
-  const runStartedAtMs = currentTimeMs - INITIAL_RUN_DURATION_MS;
-  return {
+  const state: ControllerState = {
+    ...scenario,
     id,
     name,
     firmwareVersion: '2.1',
     isLicensed: true,
     connectionMode: 'online',
+    createdAtMs: currentTimeMs,
     currentTimeMs,
-    bootedAtMs: currentTimeMs - INITIAL_UPTIME_MS,
-    run: { state: 'running', startedAtMs: runStartedAtMs, endedAtMs: null },
     users: ACCOUNTS.map((account) => ({ ...account, failedLoginCount: 0 })),
     sessionsByToken: new Map(),
-    controlLoops: createInitialControlLoops(),
     writeDelayMs: DEFAULT_WRITE_DELAY_MS,
     pendingWrites: [],
-    alarmLog: createInitialAlarmLog(pastAlarmCount, runStartedAtMs, currentTimeMs),
   };
+  for (const controlLoop of Object.values(state.controlLoops)) {
+    recordReading(state, controlLoop);
+  }
+  return state;
 }

@@ -3,13 +3,9 @@ import { object, string } from 'yup';
 
 import type { HistoryQuery } from '../alarms/AlarmLog';
 import { ALARM_TYPES } from '../alarms/alarmMonitor';
-import { PARAMETER_MODELS } from '../simulation/parameterModels';
+import { PARAMETER_KEYS } from '../simulation/parameterModels';
+import { integerSchema } from './integerSchema';
 import { validateFields } from './validateFields';
-
-const integerSchema = string().matches(
-  /^\d+$/,
-  '${path} must be a non-negative integer, got "${value}"',
-);
 
 // `datetime` alone accepts an empty string and out-of-range fields, such as month 13.
 const timestampSchema = string()
@@ -23,7 +19,7 @@ const timestampSchema = string()
 const changesQuerySchema = object({ since: integerSchema });
 
 const historyQuerySchema = object({
-  parameterKey: string().oneOf(Object.keys(PARAMETER_MODELS)),
+  parameterKey: string().oneOf(PARAMETER_KEYS),
   type: string().oneOf(ALARM_TYPES),
   from: timestampSchema,
   to: timestampSchema,

@@ -1,5 +1,5 @@
 import type { ParameterKey } from '../../../src/domain/parameter';
-import { PARAMETER_MODELS } from '../simulation/parameterModels';
+import { isParameterKey } from '../simulation/parameterModels';
 import { RefusalError } from './RefusalError';
 
 export function parseParameterKey(pathSegment: string): ParameterKey {
@@ -7,8 +7,4 @@ export function parseParameterKey(pathSegment: string): ParameterKey {
     throw new RefusalError('NOT_FOUND', `This controller has no parameter "${pathSegment}".`);
   }
   return pathSegment;
-}
-
-function isParameterKey(text: string): text is ParameterKey {
-  return Object.hasOwn(PARAMETER_MODELS, text);
 }

@@ -14,7 +14,7 @@ export function createStatusRoutes(state: ControllerState): Hono {
       bootedAt: formatTimestamp(state.bootedAtMs),
       run: {
         state: state.run.state,
-        startedAt: formatTimestamp(state.run.startedAtMs),
+        startedAt: formatOptionalTimestamp(state.run.startedAtMs),
         endedAt: formatOptionalTimestamp(state.run.endedAtMs),
       },
     };

@@ -1,10 +1,12 @@
 import { getNextAlarmDueAtMs, updateAlarms } from '../alarms/updateAlarms';
+import { recordReading } from '../history/recordReading';
 import type { ControllerState } from '../state';
 import { SECOND_MS } from '../time';
 import { applyChange } from './applyChange';
 import { advanceControlLoop, isInSteadyState } from './processResponse';
+import { readSensorWithoutNoise } from './sensor';
 
-/** The resolution of an alarm's times while a value is changing. */
+/** The resolution of the history and of an alarm's times while a value is changing. */
 const TRANSIENT_STEP_MS = SECOND_MS;
 
 /** Advances the state to `timeMs`, applying each pending write at the time it is due. */
@@ -39,9 +41,13 @@ function getNextStepTimeMs(state: ControllerState): number {
 function runStep(state: ControllerState, timeMs: number): void {
   // The system clock can be set back; a negative interval would make the response diverge.
   const elapsedMs = Math.max(timeMs - state.currentTimeMs, 0);
-  for (const controlLoop of Object.values(state.controlLoops)) {
-    advanceControlLoop(controlLoop, elapsedMs);
-  }
   state.currentTimeMs = timeMs;
+  for (const controlLoop of Object.values(state.controlLoops)) {
+    const previousReading = readSensorWithoutNoise(controlLoop);
+    advanceControlLoop(controlLoop, elapsedMs);
+    if (readSensorWithoutNoise(controlLoop) !== previousReading) {
+      recordReading(state, controlLoop);
+    }
+  }
   updateAlarms(state);
 }

@@ -5,7 +5,7 @@ import type { AlarmMonitor } from '../alarms/alarmMonitor';
 export type ParameterChange = { setpoint: number } | { mode: ControlMode } | { output: number };
 
 /** Replaces the sensor's reading. The simulated process continues underneath. */
-interface ReadingOverride {
+export interface ReadingOverride {
   /** Null is a sensor fault. */
   value: number | null;
   /** If set, `updatedAt` stays at this time. */

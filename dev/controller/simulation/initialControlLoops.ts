@@ -4,11 +4,12 @@ import vessels from '../../../src/domain/vessels.json';
 import { createAlarmMonitors } from '../alarms/alarmMonitor';
 import { INITIAL_ALARM_LIMITS } from '../alarms/initialAlarmLimits';
 import type { ControlLoop } from './controlLoop';
+import { getIdleValue } from './parameterModels';
 
 const INITIAL_VESSEL_ID = 'microbial-2l';
 
 /** Returns the control loops of a fed-batch run in steady state. */
-export function createInitialControlLoops(): Record<ParameterKey, ControlLoop> {
+export function createRunningControlLoops(): Record<ParameterKey, ControlLoop> {
   return {
     temp: createControlLoop('temp', 'auto', 37),
     stirrer: createControlLoop('stirrer', 'auto', 800),
@@ -20,6 +21,17 @@ export function createInitialControlLoops(): Record<ParameterKey, ControlLoop> {
     substrateB: { ...createControlLoop('substrateB', 'off', 0), totalVolumeMl: 0 },
     level: createControlLoop('level', 'off', 0),
   };
+}
+
+/** Returns control loops that are off and have dosed nothing, with the setpoints of a run. */
+export function createIdleControlLoops(): Record<ParameterKey, ControlLoop> {
+  const controlLoops = createRunningControlLoops();
+  for (const controlLoop of Object.values(controlLoops)) {
+    controlLoop.mode = 'off';
+    controlLoop.processValue = getIdleValue(controlLoop.key);
+  }
+  controlLoops.substrateA.totalVolumeMl = 0;
+  return controlLoops;
 }
 
 function createControlLoop(key: ParameterKey, mode: ControlMode, setpoint: number): ControlLoop {

@@ -1,15 +1,33 @@
+import type { ParameterKey } from '../../../src/domain/parameter';
+import { SECOND_MS } from '../time';
+import { PARAMETER_KEYS, PARAMETER_MODELS } from './parameterModels';
+
 /** 2^32 divided by the golden ratio, the usual multiplier of a multiplicative hash. */
 const HASH_MULTIPLIER = 0x9e3779b1;
+const HASH_ROUND_COUNT = 3;
+
+/**
+ * Returns `value` with the sensor's noise, which changes every second. `elapsedMs` counts from the
+ * controller's construction, so that the noise does not depend on the date.
+ */
+export function addNoise(key: ParameterKey, value: number, elapsedMs: number): number {
+  const model = PARAMETER_MODELS[key];
+  if (model.kind === 'contact') {
+    return value;
+  }
+  const elapsedSec = Math.floor(elapsedMs / SECOND_MS);
+  const seed = elapsedSec * PARAMETER_KEYS.length + PARAMETER_KEYS.indexOf(key);
+  return value * (1 + model.noiseFraction * calculateNoise(seed));
+}
 
 /**
  * Returns a pseudo-random number from -1 to 1 that depends only on `seed`. With a stateful
  * generator, a reading would depend on how many requests came before it.
  */
-export function calculateNoise(seed: string): number {
-  let hash = 0;
-  for (const character of seed) {
-    hash = Math.imul(hash ^ character.charCodeAt(0), HASH_MULTIPLIER);
-    hash ^= hash >>> 15;
+function calculateNoise(seed: number): number {
+  let hash = seed;
+  for (let round = 0; round < HASH_ROUND_COUNT; round += 1) {
+    hash = Math.imul(hash ^ (hash >>> 15), HASH_MULTIPLIER);
   }
   return hash / 2 ** 31;
 }

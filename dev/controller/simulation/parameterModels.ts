@@ -115,3 +115,15 @@ export const PARAMETER_MODELS: Record<ParameterKey, ParameterModel> = {
     outputLabel: 'Harvest pump',
   },
 };
+
+export const PARAMETER_KEYS = Object.keys(PARAMETER_MODELS) as readonly ParameterKey[];
+
+export function isParameterKey(text: string): text is ParameterKey {
+  return Object.hasOwn(PARAMETER_MODELS, text);
+}
+
+/** Returns the value at which the parameter settles while its control loop is off. */
+export function getIdleValue(key: ParameterKey): number {
+  const model = PARAMETER_MODELS[key];
+  return model.kind === 'contact' ? 0 : model.idleValue;
+}

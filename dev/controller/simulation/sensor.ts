@@ -1,8 +1,6 @@
 import type { ControllerState } from '../state';
-import { SECOND_MS } from '../time';
 import type { ControlLoop } from './controlLoop';
-import { calculateNoise } from './noise';
-import { PARAMETER_MODELS } from './parameterModels';
+import { addNoise } from './noise';
 
 /** Returns the reading at `state.currentTimeMs`; null is a sensor fault. */
 export function readSensor(state: ControllerState, controlLoop: ControlLoop): number | null {
@@ -10,13 +8,7 @@ export function readSensor(state: ControllerState, controlLoop: ControlLoop): nu
   if (readingOverride) {
     return readingOverride.value;
   }
-  const model = PARAMETER_MODELS[key];
-  if (model.kind === 'contact') {
-    return processValue;
-  }
-  const runElapsedSec = Math.floor((state.currentTimeMs - state.run.startedAtMs) / SECOND_MS);
-  const noise = calculateNoise(`${runElapsedSec}:${key}`);
-  return processValue * (1 + model.noiseFraction * noise);
+  return addNoise(key, processValue, state.currentTimeMs - state.createdAtMs);
 }
 
 export function readSensorWithoutNoise(controlLoop: ControlLoop): number | null {

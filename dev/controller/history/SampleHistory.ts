@@ -1,0 +1,70 @@
+import type { ParameterKey } from '../../../src/domain/parameter';
+import type { TimeRange } from '../../../src/domain/trend';
+import { visitSegmentSamples, type SampleVisitor, type Segment } from './segment';
+
+/** The samples and gaps of every parameter. A parameter's last segment has no end. */
+export class SampleHistory {
+  private readonly segmentsByKey = new Map<ParameterKey, Segment[]>();
+  private readonly removedRanges: TimeRange[] = [];
+
+  /** Ends the parameter's previous segment at `segment.startMs`. */
+  appendSegment(key: ParameterKey, segment: Segment): void {
+    const segments = this.getSegments(key);
+    // The system clock can be set back; discarding the later segments keeps the order.
+    const index = segments.findLastIndex(({ startMs }) => startMs <= segment.startMs) + 1;
+    segments.splice(index, Infinity, segment);
+    this.segmentsByKey.set(key, segments);
+  }
+
+  /** Replaces every parameter's samples from `fromMs` until before `toMs` with a gap. */
+  removeRange(range: TimeRange): void {
+    this.removedRanges.push(range);
+  }
+
+  /** Visits the samples within `range`, which includes both ends, in ascending order. */
+  visitSamples(key: ParameterKey, range: TimeRange, visitSample: SampleVisitor): void {
+    const segments = this.getSegments(key);
+    segments.forEach((segment, index) => {
+      visitSegmentSamples(segment, getEndMs(segments, index), range, (timeMs, value) => {
+        if (!this.isRemoved(timeMs)) {
+          visitSample(timeMs, value);
+        }
+      });
+    });
+  }
+
+  /** Returns disjoint gaps in ascending order. An ongoing sensor fault ends at `Infinity`. */
+  listGaps(key: ParameterKey): TimeRange[] {
+    const segments = this.getSegments(key);
+    const faultRanges = segments.flatMap(({ kind, startMs }, index) =>
+      kind === 'sensorFault' ? [{ fromMs: startMs, toMs: getEndMs(segments, index) }] : [],
+    );
+    return mergeRanges([...faultRanges, ...this.removedRanges]);
+  }
+
+  private getSegments(key: ParameterKey): Segment[] {
+    return this.segmentsByKey.get(key) ?? [];
+  }
+
+  private isRemoved(timeMs: number): boolean {
+    return this.removedRanges.some(({ fromMs, toMs }) => timeMs >= fromMs && timeMs < toMs);
+  }
+}
+
+function getEndMs(segments: readonly Segment[], index: number): number {
+  return segments[index + 1]?.startMs ?? Infinity;
+}
+
+/** Sorts `ranges` and merges those that overlap or are adjacent. */
+function mergeRanges(ranges: readonly TimeRange[]): TimeRange[] {
+  const mergedRanges: TimeRange[] = [];
+  for (const range of ranges.toSorted((first, second) => first.fromMs - second.fromMs)) {
+    const previousRange = mergedRanges.at(-1);
+    if (previousRange && range.fromMs <= previousRange.toMs) {
+      previousRange.toMs = Math.max(previousRange.toMs, range.toMs);
+    } else {
+      mergedRanges.push({ ...range });
+    }
+  }
+  return mergedRanges;
+}
