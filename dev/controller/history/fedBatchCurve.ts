@@ -23,17 +23,16 @@ export function createFedBatchCurve(
   const [newestAlarm] = alarmLog.getHistoryPage({ parameterKey: key }).alarms;
   return (timeMs) => {
     const progress = (timeMs - runRange.fromMs) / (runRange.toMs - runRange.fromMs);
-    const value = calculateProfileValue(Math.max(progress, 0));
+    const value = calculateProfileValue(progress < 0 ? 0 : progress);
     return newestAlarm ? addExcursion(value, newestAlarm, timeMs) : value;
   };
 }
 
 /** The result reaches the alarm's value at `raisedAtMs`, and `baseValue` again at `clearedAtMs`. */
 function addExcursion(baseValue: number, alarm: AlarmRecord, timeMs: number): number {
-  const { cause, raisedAtMs, clearedAtMs } = alarm;
+  const { cause, raisedAtMs, clearedAtMs: endMs } = alarm;
   const startMs = raisedAtMs - EXCURSION_RAMP_MS;
-  const endMs = clearedAtMs ?? Infinity;
-  if (cause.value === null || timeMs < startMs || timeMs >= endMs) {
+  if (cause.value === null || endMs === null || timeMs < startMs || timeMs >= endMs) {
     return baseValue;
   }
   if (PARAMETER_MODELS[cause.parameterKey].kind === 'contact') {

@@ -2,6 +2,9 @@ import type { ParameterKey } from '../../../src/domain/parameter';
 import type { TimeRange, TrendSeries } from '../../../src/domain/trend';
 import type { ControllerState } from '../state';
 
+// Called for every sample or bucket, and each lookup of the global `Math` is slow in Jest's sandbox.
+const { max, min, round } = Math;
+
 /** Three decimals, one more than the finest displayed digit. */
 const ROUNDING_FACTOR = 1000;
 
@@ -39,8 +42,8 @@ function readBuckets(
   history.visitSamples(key, truncateRange(range, currentTimeMs), (timeMs, value) => {
     const bucket = buckets.at(-1);
     if (bucket && timeMs < bucket.startMs + bucketMs) {
-      bucket.minValue = Math.min(bucket.minValue, value);
-      bucket.maxValue = Math.max(bucket.maxValue, value);
+      bucket.minValue = min(bucket.minValue, value);
+      bucket.maxValue = max(bucket.maxValue, value);
       bucket.lastValue = value;
     } else {
       const startMs = timeMs - (timeMs % bucketMs);
@@ -63,9 +66,9 @@ function readGaps(
 }
 
 function truncateRange({ fromMs, toMs }: TimeRange, maxTimeMs: number): TimeRange {
-  return { fromMs, toMs: Math.min(toMs, maxTimeMs) };
+  return { fromMs, toMs: min(toMs, maxTimeMs) };
 }
 
 function roundValue(value: number): number {
-  return Math.round(value * ROUNDING_FACTOR) / ROUNDING_FACTOR;
+  return round(value * ROUNDING_FACTOR) / ROUNDING_FACTOR;
 }

@@ -2,6 +2,9 @@ import type { ParameterKey } from '../../../src/domain/parameter';
 import { SECOND_MS } from '../time';
 import { PARAMETER_KEYS, PARAMETER_MODELS } from './parameterModels';
 
+// Called for every sample, and each lookup of the global `Math` is slow in Jest's sandbox.
+const { floor, imul } = Math;
+
 /** 2^32 divided by the golden ratio, the usual multiplier of a multiplicative hash. */
 const HASH_MULTIPLIER = 0x9e3779b1;
 const HASH_ROUND_COUNT = 3;
@@ -15,7 +18,7 @@ export function addNoise(key: ParameterKey, value: number, elapsedMs: number): n
   if (model.kind === 'contact') {
     return value;
   }
-  const elapsedSec = Math.floor(elapsedMs / SECOND_MS);
+  const elapsedSec = floor(elapsedMs / SECOND_MS);
   const seed = elapsedSec * PARAMETER_KEYS.length + PARAMETER_KEYS.indexOf(key);
   return value * (1 + model.noiseFraction * calculateNoise(seed));
 }
@@ -27,7 +30,7 @@ export function addNoise(key: ParameterKey, value: number, elapsedMs: number): n
 function calculateNoise(seed: number): number {
   let hash = seed;
   for (let round = 0; round < HASH_ROUND_COUNT; round += 1) {
-    hash = Math.imul(hash ^ (hash >>> 15), HASH_MULTIPLIER);
+    hash = imul(hash ^ (hash >>> 15), HASH_MULTIPLIER);
   }
   return hash / 2 ** 31;
 }
