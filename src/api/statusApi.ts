@@ -14,7 +14,7 @@ const statusSchema: Schema<ControllerStatus> = object({
   }).required(),
 }).required();
 
-export function fetchStatus(client: ApiClient, signal: AbortSignal): Promise<ControllerStatus> {
+export function fetchStatus(client: ApiClient, signal?: AbortSignal): Promise<ControllerStatus> {
   return client.sendRequest({
     method: 'GET',
     path: '/status',

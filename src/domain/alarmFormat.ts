@@ -38,7 +38,11 @@ export function formatAlarmCause(
     return 'The sensor had contact for a minute or more.';
   }
   const format = getValueFormat(parameter);
-  return `${formatQuantity(value, format)} crossed the limit of ${formatExactQuantity(limit, format)}.`;
+  const valueText = formatQuantity(value, format);
+  const limitText = formatExactQuantity(limit, format);
+  return valueText === limitText
+    ? `The value went just past the limit of ${limitText}.`
+    : `${valueText} crossed the limit of ${limitText}.`;
 }
 
 export function formatAlarmDuration({ raisedAt, clearedAt }: Alarm): string {

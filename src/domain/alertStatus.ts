@@ -9,13 +9,15 @@ interface AlertConditions {
   canRunInBackground: boolean;
   isBatteryRestricted: boolean;
   isConnectionLost: boolean;
+  /** The parameters that the controller no longer updates. */
+  staleLabels: readonly string[];
   expiresAtMs: number;
 }
 
 /** The answer to "will this phone alert me?" */
 export interface AlertStatus extends UserMessage {
   /** What prevents or endangers alerts; `settings` can be fixed in the app's settings. */
-  problem: 'settings' | 'connection' | null;
+  problem: 'settings' | 'connection' | 'staleValues' | null;
 }
 
 export function getAlertStatus(conditions: AlertConditions): AlertStatus {
@@ -48,6 +50,13 @@ export function getAlertStatus(conditions: AlertConditions): AlertStatus {
       problem: 'connection',
       title: 'No alerts while offline',
       detail: 'Missed alarms arrive when the connection is back.',
+    };
+  }
+  if (conditions.staleLabels.length > 0) {
+    return {
+      problem: 'staleValues',
+      title: `No alerts for ${conditions.staleLabels.join(', ')}`,
+      detail: 'The controller has stopped updating the values. Check the controller.',
     };
   }
   if (conditions.isBatteryRestricted) {

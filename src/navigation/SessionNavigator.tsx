@@ -3,10 +3,12 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { observer } from 'mobx-react-lite';
 
 import type { ParameterKey } from '../domain/parameter';
+import { AlarmScreen } from '../screens/alarm/AlarmScreen';
 import { AlarmLimitsScreen } from '../screens/alarmLimits/AlarmLimitsScreen';
 import { AppSettingsScreen } from '../screens/appSettings/AppSettingsScreen';
 import { ParameterDetailScreen } from '../screens/parameterDetail/ParameterDetailScreen';
 import type { SessionRoutes } from '../screens/routes';
+import { RenewSheet } from '../screens/shared/RenewSheet';
 import { useAppStores, useSessionStores } from '../screens/shared/storeContexts';
 import { useKeepScreenOn } from '../screens/shared/useKeepScreenOn';
 import { STACK_SCREEN_OPTIONS, useNavigationTheme } from './navigationTheme';
@@ -16,7 +18,7 @@ const Stack = createNativeStackNavigator<SessionRoutes>();
 
 export const SessionNavigator = observer(function SessionNavigator() {
   const theme = useNavigationTheme();
-  const { parameterStore } = useSessionStores();
+  const { accountStore, parameterStore } = useSessionStores();
   useKeepScreenOn(useAppStores().preferenceStore.preferences.isScreenKeptOn);
   const getLabel = ({ parameterKey }: { parameterKey: ParameterKey }): string =>
     parameterStore.getLabel(parameterKey);
@@ -39,7 +41,9 @@ export const SessionNavigator = observer(function SessionNavigator() {
           options={({ route }) => ({ title: `${getLabel(route.params)} alarm limits` })}
         />
         <Stack.Screen name="AppSettings" component={AppSettingsScreen} options={{ title: 'App' }} />
+        <Stack.Screen name="Alarms" component={AlarmScreen} options={{ title: 'ALARM' }} />
       </Stack.Navigator>
+      {accountStore.isRenewing && <RenewSheet />}
     </NavigationContainer>
   );
 });

@@ -39,9 +39,14 @@ export const TabNavigator = observer(function TabNavigator({
 
   const { hasUnhandledTap } = notificationStore;
   useEffect(() => {
-    if (hasUnhandledTap) {
-      notificationStore.setHasUnhandledTap(false);
-      navigation.navigate('Tabs', { screen: 'ALARM' }, { pop: true });
+    if (!hasUnhandledTap) {
+      return;
+    }
+    notificationStore.setHasUnhandledTap(false);
+    if (navigation.isFocused()) {
+      navigation.navigate('Tabs', { screen: 'ALARM' });
+    } else {
+      navigation.navigate('Alarms', undefined, { pop: true });
     }
   }, [hasUnhandledTap, navigation, notificationStore]);
   return (

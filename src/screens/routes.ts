@@ -24,6 +24,8 @@ export type SessionRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   ParameterDetail: { parameterKey: ParameterKey };
   AlarmLimits: { parameterKey: ParameterKey };
+  /** The ALARM tab's content above another screen, whose edits are kept. */
+  Alarms: undefined;
   AppSettings: undefined;
 };
 

@@ -1,6 +1,8 @@
 import { makeAutoObservable, observableRef, runInAction } from 'mobx';
 
+import type { ApiClient } from '../api/ApiClient';
 import type { HttpClient } from '../api/HttpClient';
+import { fetchStatus } from '../api/statusApi';
 import type { Controller } from '../domain/controller';
 import type { Session } from '../domain/session';
 import { MINUTE_MS } from '../domain/time';
@@ -10,42 +12,62 @@ import type { Poller } from './Poller';
 
 const EXPIRY_WARNING_MS = 15 * MINUTE_MS;
 
+interface AccountDependencies {
+  controller: Controller;
+  httpClient: HttpClient;
+  client: ApiClient;
+  connectionStore: ConnectionStore;
+  poller: Poller;
+}
+
 /** Who is signed in, and until when. */
 export class AccountStore {
+  /** On the phone's clock. */
+  readonly signedInAtMs = Date.now();
+  /** Whether the user is being asked for the password. */
+  isRenewing = false;
+
   constructor(
     public session: Session,
-    private readonly controller: Controller,
-    private readonly httpClient: HttpClient,
-    private readonly connectionStore: ConnectionStore,
-    private readonly poller: Poller,
+    private readonly dependencies: AccountDependencies,
   ) {
-    makeAutoObservable<this, 'controller'>(this, { session: observableRef, controller: false });
+    makeAutoObservable<this, 'dependencies'>(this, { session: observableRef, dependencies: false });
   }
 
-  /** On the controller's clock. */
+  /** On the phone's clock, by which the user plans. Rounding keeps latency from changing it. */
   get expiresAtMs(): number {
-    return Date.parse(this.session.expiresAt);
+    const offsetMinutes = Math.round(this.dependencies.connectionStore.clockOffsetMs / MINUTE_MS);
+    return Date.parse(this.session.expiresAt) - offsetMinutes * MINUTE_MS;
   }
 
   /** Null until a poll has reported the controller's time. */
   get timeUntilExpiryWarningMs(): number | null {
-    const { controllerStatus, controllerTimeMs } = this.connectionStore;
-    return controllerStatus && this.expiresAtMs - EXPIRY_WARNING_MS - controllerTimeMs;
+    const { controllerStatus, controllerTimeMs } = this.dependencies.connectionStore;
+    return (
+      controllerStatus && Date.parse(this.session.expiresAt) - EXPIRY_WARNING_MS - controllerTimeMs
+    );
   }
 
   get isExpiringSoon(): boolean {
     return this.timeUntilExpiryWarningMs !== null && this.timeUntilExpiryWarningMs <= 0;
   }
 
-  /** Bypasses the session's client, so that the 401 for a wrong password ends nothing. */
+  setIsRenewing(isRenewing: boolean): void {
+    this.isRenewing = isRenewing;
+  }
+
   async renewSession(password: string): Promise<void> {
-    const { session } = await authenticateUser(this.httpClient, this.controller, {
+    const { controller, httpClient, client, poller } = this.dependencies;
+    // Bypasses the session's client, so that the 401 for a wrong password ends nothing.
+    const { session } = await authenticateUser(httpClient, controller, {
       userName: this.session.userName,
       password,
     });
+    // Uses the old token once more, so that the new one cannot hide a reboot since the last poll.
+    await fetchStatus(client);
     runInAction(() => {
       this.session = { ...this.session, token: session.token, expiresAt: session.expiresAt };
     });
-    this.poller.pollNow();
+    poller.pollNow();
   }
 }

@@ -37,6 +37,11 @@ export class ConnectionStore {
     return this.controllerStatus ? Date.parse(this.controllerStatus.currentTime) : Date.now();
   }
 
+  /** How far the controller's clock is ahead of the phone's. */
+  get clockOffsetMs(): number {
+    return this.lastUpdateMs === null ? 0 : this.controllerTimeMs - this.lastUpdateMs;
+  }
+
   /** Enough to format "Yesterday", without re-rendering on each poll. */
   get startOfTodayMs(): number {
     return new Date(this.controllerTimeMs).setHours(0, 0, 0, 0);

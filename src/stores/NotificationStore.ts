@@ -1,4 +1,4 @@
-import { makeAutoObservable, runInAction } from 'mobx';
+import { makeAutoObservable, observableShallow, runInAction } from 'mobx';
 
 import type {
   LocalNotification,
@@ -13,17 +13,29 @@ const TEST_NOTIFICATION: LocalNotification = {
   body: 'Alarms will look and sound like this.',
 };
 
-/** The phone's notifications. No method rejects; a refusal by the phone sets `hasFailure`. */
+/** The latest request to show or schedule one notification. */
+interface Delivery {
+  sendRequest: () => Promise<void>;
+  hasFailed: boolean;
+}
+
+/** The phone's notifications. No method rejects; a delivery that the phone refused can be retried. */
 export class NotificationStore {
   permission: NotificationPermission = 'undetermined';
-  /** Whether the phone refused a call since the notifications were last cleared. */
-  hasFailure = false;
   /** Stays set while signed out, so that the next session opens on ALARM. */
   hasUnhandledTap = false;
+  private readonly deliveriesById = new Map<string, Delivery>();
 
   constructor(private readonly notifications: NotificationService) {
-    makeAutoObservable<this, 'notifications'>(this, { notifications: false });
+    makeAutoObservable<this, 'notifications' | 'deliveriesById'>(this, {
+      notifications: false,
+      deliveriesById: observableShallow,
+    });
     notifications.setTapListener(() => this.setHasUnhandledTap(true));
+  }
+
+  get hasFailure(): boolean {
+    return [...this.deliveriesById.values()].some((delivery) => delivery.hasFailed);
   }
 
   setHasUnhandledTap(hasUnhandledTap: boolean): void {
@@ -40,12 +52,18 @@ export class NotificationStore {
   }
 
   async requestPermission(): Promise<void> {
-    await this.recordFailure(this.notifications.requestPermission());
+    await this.notifications.requestPermission();
     await this.refreshPermission();
   }
 
-  showNotification(notification: LocalNotification, options = { isSilent: false }): Promise<void> {
-    return this.recordFailure(this.notifications.showNotification(notification, options));
+  /** Resolves with whether the phone accepted `notification`. */
+  showNotification(
+    notification: LocalNotification,
+    options = { isSilent: false },
+  ): Promise<boolean> {
+    return this.deliverNotification(notification.id, () =>
+      this.notifications.showNotification(notification, options),
+    );
   }
 
   showTestNotification(): void {
@@ -53,25 +71,44 @@ export class NotificationStore {
   }
 
   scheduleNotification(notification: LocalNotification, delayMs: number): void {
-    void this.recordFailure(this.notifications.scheduleNotification(notification, delayMs));
+    const dueAtMs = Date.now() + delayMs;
+    void this.deliverNotification(notification.id, () =>
+      this.notifications.scheduleNotification(notification, dueAtMs - Date.now()),
+    );
   }
 
   cancelNotification(id: string): void {
-    void this.recordFailure(this.notifications.cancelNotification(id));
+    this.deliveriesById.delete(id);
+    void this.notifications.cancelNotification(id);
   }
 
   cancelAllNotifications(): void {
-    this.hasFailure = false;
-    void this.recordFailure(this.notifications.cancelAllNotifications());
+    this.deliveriesById.clear();
+    void this.notifications.cancelAllNotifications();
   }
 
-  private async recordFailure(call: Promise<void>): Promise<void> {
+  retryFailedDeliveries(): void {
+    for (const [id, { sendRequest, hasFailed }] of this.deliveriesById) {
+      if (hasFailed) {
+        void this.deliverNotification(id, sendRequest);
+      }
+    }
+  }
+
+  private async deliverNotification(
+    id: string,
+    sendRequest: () => Promise<void>,
+  ): Promise<boolean> {
+    const delivery = { sendRequest, hasFailed: false };
+    this.deliveriesById.set(id, delivery);
     try {
-      await call;
+      await sendRequest();
+      return true;
     } catch {
-      runInAction(() => {
-        this.hasFailure = true;
-      });
+      if (this.deliveriesById.get(id) === delivery) {
+        runInAction(() => this.deliveriesById.set(id, { sendRequest, hasFailed: true }));
+      }
+      return false;
     }
   }
 }

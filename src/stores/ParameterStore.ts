@@ -10,7 +10,11 @@ export class ParameterStore {
   parameters: readonly Parameter[] = [];
 
   constructor(private readonly connectionStore: ConnectionStore) {
-    makeAutoObservable(this, { parameters: observableRef, descriptors: computedStruct });
+    makeAutoObservable(this, {
+      parameters: observableRef,
+      descriptors: computedStruct,
+      staleLabels: computedStruct,
+    });
   }
 
   /** Observing these, unlike `parameters`, does not re-render a component on each poll. */
@@ -25,8 +29,12 @@ export class ParameterStore {
     );
   }
 
+  get staleLabels(): string[] {
+    return this.parameters.filter((parameter) => this.isStale(parameter)).map(({ label }) => label);
+  }
+
   get hasFreshValue(): boolean {
-    return this.parameters.some((parameter) => !this.isStale(parameter));
+    return this.staleLabels.length < this.parameters.length;
   }
 
   findDescriptor(key: string): ParameterDescriptor | undefined {

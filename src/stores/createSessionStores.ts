@@ -71,8 +71,14 @@ export function createSessionStores(
     signal,
   });
 
-  const accountStore = new AccountStore(session, controller, httpClient, connectionStore, poller);
-  const alarmStore = new AlarmStore(client, poller);
+  const accountStore = new AccountStore(session, {
+    controller,
+    httpClient,
+    client,
+    connectionStore,
+    poller,
+  });
+  const alarmStore = new AlarmStore(client, poller, signal);
   const parameterStore = new ParameterStore(connectionStore);
   const stores: SessionStores = {
     controller,

@@ -1,4 +1,5 @@
-import { type ReactNode, useEffect } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { type ReactNode, use, useEffect } from 'react';
 import {
   Keyboard,
   KeyboardAvoidingView,
@@ -24,7 +25,10 @@ interface SheetProps {
 export function Sheet({ title, subtitle, onClose, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const navigation = use(NavigationContext);
   useEffect(() => Keyboard.dismiss(), []);
+  // A tapped notification can open another screen, which the sheet must not cover.
+  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
   return (
     <Modal
       transparent

@@ -27,7 +27,7 @@ export const AlarmCard = observer(function AlarmCard({ alarm }: { alarm: Alarm }
           )}
           <Button
             label="Acknowledge"
-            isDisabled={restriction !== null}
+            isDisabled={restriction !== null || alarmStore.isAcknowledgeDebounced}
             isBusy={acknowledgement.isRunning}
             onPress={acknowledgement.runAction}
           />

@@ -5,7 +5,6 @@ import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { List } from '../../ui/List';
 import { ListRowContent } from '../../ui/ListRowContent';
-import { RenewButton } from './RenewButton';
 import { useSessionStores } from './storeContexts';
 
 interface AlertStatusCardProps {
@@ -19,12 +18,14 @@ export const AlertStatusCard = observer(function AlertStatusCard({
   const { accountStore, alertStore } = useSessionStores();
   const { problem, ...message } = alertStore.status;
   // Shortly before expiry, the banner above this card has the button.
-  const renewButton = problem !== 'connection' && !accountStore.isExpiringSoon && <RenewButton />;
-  if (problem === 'settings') {
+  const renewButton = problem !== 'connection' && !accountStore.isExpiringSoon && (
+    <Button variant="secondary" label="Renew" onPress={() => accountStore.setIsRenewing(true)} />
+  );
+  if (problem === 'settings' || problem === 'staleValues') {
     return (
       <Banner severity="warning" {...message}>
         <ButtonRow>
-          {onFixSettings && (
+          {problem === 'settings' && onFixSettings && (
             <Button variant="secondary" label="Alert settings" onPress={onFixSettings} />
           )}
           {renewButton}

@@ -6,22 +6,21 @@ import { Text } from '../../ui/Text';
 import { PasswordForm } from './PasswordForm';
 import { useSessionStores } from './storeContexts';
 
-export const RenewSheet = observer(function RenewSheet({ onClose }: { onClose: () => void }) {
+export const RenewSheet = observer(function RenewSheet() {
   const { accountStore, controller } = useSessionStores();
-
-  async function renewSession(password: string): Promise<void> {
-    await accountStore.renewSession(password);
-    onClose();
-  }
+  const closeSheet = (): void => accountStore.setIsRenewing(false);
 
   return (
-    <Sheet title="Renew your sign-in" subtitle={controller.name} onClose={onClose}>
+    <Sheet title="Renew your sign-in" subtitle={controller.name} onClose={closeSheet}>
       <Text>
         Enter the password of {accountStore.session.userName} to stay signed in for 8 hours from
         now.
       </Text>
-      <PasswordForm submitLabel="Confirm" onSubmit={renewSession} />
-      <Button variant="secondary" label="Cancel" onPress={onClose} />
+      <PasswordForm
+        submitLabel="Confirm"
+        onSubmit={(password) => accountStore.renewSession(password).then(closeSheet)}
+      />
+      <Button variant="secondary" label="Cancel" onPress={closeSheet} />
     </Sheet>
   );
 });

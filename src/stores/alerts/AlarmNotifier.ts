@@ -13,7 +13,6 @@ interface NotifiedGroup {
 /** Keeps one notification for each group of unacknowledged alarms. */
 export class AlarmNotifier {
   private readonly notifiedGroupsById = new Map<string, NotifiedGroup>();
-  /** The user sees the alarms of the first update in the app, so they are not notified. */
   private isFirstUpdate = true;
 
   constructor(
@@ -28,8 +27,7 @@ export class AlarmNotifier {
     }
     const groups = alarmStore.unacknowledgedGroups;
     this.cancelAcknowledgedGroups(groups);
-    const isSeenInApp = this.isFirstUpdate && connectionStore.isLive;
-    groups.forEach((group) => this.updateGroup(group, isSeenInApp));
+    groups.forEach((group) => this.updateGroup(group));
     this.isFirstUpdate = false;
   }
 
@@ -42,7 +40,16 @@ export class AlarmNotifier {
     }
   }
 
-  private updateGroup(group: AlarmGroup, isSeenInApp: boolean): void {
+  /** Only the first update compares the times, so that a later clock change silences nothing. */
+  private wasOpenAtSignIn({ newestAlarm }: AlarmGroup): boolean {
+    const { accountStore, connectionStore } = this.sources;
+    return (
+      this.isFirstUpdate &&
+      Date.parse(newestAlarm.raisedAt) <= accountStore.signedInAtMs + connectionStore.clockOffsetMs
+    );
+  }
+
+  private updateGroup(group: AlarmGroup): void {
     const timeMs = this.sources.connectionStore.controllerTimeMs;
     const notification = this.createNotification(group);
     const notifiedGroup = this.notifiedGroupsById.get(group.id);
@@ -50,7 +57,7 @@ export class AlarmNotifier {
     if (!notifiedGroup || isSoundDue(group, notifiedGroup.lastSound, timeMs)) {
       const lastSound = { alarmId: group.newestAlarm.id, timeMs };
       this.notifiedGroupsById.set(group.id, { lastSound, body: notification.body });
-      if (!isSeenInApp) {
+      if (!this.wasOpenAtSignIn(group)) {
         void this.notificationStore.showNotification(notification);
       }
     } else if (notification.body !== notifiedGroup.body) {

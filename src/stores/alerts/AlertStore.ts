@@ -37,6 +37,7 @@ export class AlertStore {
       canRunInBackground: backgroundStore.isSupported,
       isBatteryRestricted: backgroundStore.isBatteryRestricted,
       isConnectionLost: this.sources.connectionStore.status === 'lost',
+      staleLabels: this.sources.parameterStore.staleLabels,
       expiresAtMs: this.sources.accountStore.expiresAtMs,
     });
   }
@@ -72,16 +73,18 @@ export class AlertStore {
     const { controller } = this.sources;
     if (reason !== undefined && this.isEnabled) {
       // Alarm notifications stay, because the user may not have seen them yet.
-      notificationStore.cancelNotification(WATCHDOG_NOTIFICATION_ID);
       notificationStore.cancelNotification(EXPIRY_NOTIFICATION_ID);
       const { title, detail } = SESSION_END_MESSAGES[reason];
       // Awaited, because Android can freeze the process once the background service has stopped.
-      await notificationStore.showNotification({
+      const isShown = await notificationStore.showNotification({
         id: 'sessionEnded',
         category: 'status',
         title: `${controller.name} is no longer being monitored`,
         body: `${title}. ${detail}`,
       });
+      if (isShown) {
+        notificationStore.cancelNotification(WATCHDOG_NOTIFICATION_ID);
+      }
     } else {
       notificationStore.cancelAllNotifications();
     }
@@ -109,6 +112,7 @@ export class AlertStore {
 
   private updateNotifications(): void {
     this.notifiers.forEach((notifier) => notifier.updateNotifications());
+    this.dependencies.notificationStore.retryFailedDeliveries();
   }
 
   /** Android refuses to start the service from the background, so that start is deferred. */

@@ -13,7 +13,7 @@ const MIN_RESCHEDULE_INTERVAL_MS = 30 * SECOND_MS;
  */
 export class WatchdogNotifier {
   /** On the phone's clock; null while nothing is scheduled. */
-  private scheduledAtMs: number | null = null;
+  private lastRescheduleMs: number | null = null;
 
   constructor(
     private readonly sources: AlertSources,
@@ -32,15 +32,17 @@ export class WatchdogNotifier {
   }
 
   private isRescheduleDue(hasFreshValue: boolean): boolean {
-    if (this.scheduledAtMs === null) {
+    if (this.lastRescheduleMs === null) {
       return true;
     }
     // The absolute difference covers a phone clock that was set back.
-    return hasFreshValue && Math.abs(Date.now() - this.scheduledAtMs) >= MIN_RESCHEDULE_INTERVAL_MS;
+    return (
+      hasFreshValue && Math.abs(Date.now() - this.lastRescheduleMs) >= MIN_RESCHEDULE_INTERVAL_MS
+    );
   }
 
   private scheduleNotification(): void {
-    this.scheduledAtMs = Date.now();
+    this.lastRescheduleMs = Date.now();
     this.notificationStore.scheduleNotification(
       {
         id: WATCHDOG_NOTIFICATION_ID,
@@ -53,8 +55,8 @@ export class WatchdogNotifier {
   }
 
   private cancelNotification(): void {
-    if (this.scheduledAtMs !== null) {
-      this.scheduledAtMs = null;
+    if (this.lastRescheduleMs !== null) {
+      this.lastRescheduleMs = null;
       this.notificationStore.cancelNotification(WATCHDOG_NOTIFICATION_ID);
     }
   }

@@ -1,0 +1,27 @@
+import type { ParameterKey } from './parameter';
+
+/** Epoch milliseconds on the controller's clock. */
+export interface TimeRange {
+  fromMs: number;
+  toMs: number;
+}
+
+/** Columns of equal length, with one entry per bucket that holds a sample, in ascending order. */
+export interface TrendSeries {
+  bucketStartsMs: number[];
+  minValues: number[];
+  maxValues: number[];
+  lastValues: number[];
+  /** When the controller was off or the sensor was faulty, in ascending order. */
+  gaps: TimeRange[];
+}
+
+export type SeriesByKey = Partial<Record<ParameterKey, TrendSeries>>;
+
+export const EMPTY_SERIES: TrendSeries = {
+  bucketStartsMs: [],
+  minValues: [],
+  maxValues: [],
+  lastValues: [],
+  gaps: [],
+};
