@@ -1,6 +1,8 @@
 import type { Alarm, AlarmChanges } from '../../src/domain/alarm';
+import type { ParameterKey } from '../../src/domain/parameter';
 import type { Role } from '../../src/domain/role';
 import type { SessionGrant } from '../../src/domain/session';
+import type { TimeRange, TrendSeries } from '../../src/domain/trend';
 import { ACCOUNTS } from './accounts';
 import type { StandInController } from './StandInController';
 
@@ -49,4 +51,17 @@ export async function fetchOpenAlarms(controller: StandInController): Promise<Al
   const token = await createToken(controller, 'viewer');
   const { body } = await sendRequest(controller, 'GET', '/alarms', { token });
   return (body as AlarmChanges).alarms;
+}
+
+/** Logs in and returns one parameter's history. */
+export async function fetchSeries(
+  controller: StandInController,
+  key: ParameterKey,
+  { fromMs, toMs }: TimeRange,
+  bucketMs: number,
+): Promise<TrendSeries> {
+  const token = await createToken(controller, 'viewer');
+  const path = `/trend?keys=${key}&from=${fromMs}&to=${toMs}&bucketMs=${bucketMs}`;
+  const { body } = await sendRequest(controller, 'GET', path, { token });
+  return (body as { series: Record<ParameterKey, TrendSeries> }).series[key];
 }
