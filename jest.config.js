@@ -3,6 +3,8 @@ const TRANSFORMED_PACKAGES = [
   '@?react-native',
   '@?expo',
   '@react-navigation',
+  'd3-',
+  'internmap',
   'lucide-react-native',
   'mobx',
   'react-error-boundary',
@@ -17,6 +19,8 @@ function createPhoneProject(platform) {
     testMatch: ['<rootDir>/{src,test/acceptance}/**/*.test.{ts,tsx}'],
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setUpPhoneTests.ts'],
   };
 }

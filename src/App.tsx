@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { RootNavigator } from './navigation/RootNavigator';
@@ -23,7 +24,9 @@ export function App({ storesPromise }: { storesPromise: Promise<AppStores> }): R
       <SafeAreaProvider>
         <StatusBar />
         <ErrorBoundary FallbackComponent={RenderErrorScreen}>
-          <RootNavigator />
+          <GestureHandlerRootView>
+            <RootNavigator />
+          </GestureHandlerRootView>
         </ErrorBoundary>
       </SafeAreaProvider>
     </AppStoresContext>

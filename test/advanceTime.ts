@@ -13,6 +13,8 @@ function toMilliseconds({ hours = 0, minutes = 0, seconds = 0 }: Duration) {
 /** Moves the clock and runs every timer that falls due. */
 export async function advanceTime(duration: Duration) {
   await act(() => jest.advanceTimersByTimeAsync(toMilliseconds(duration)));
+  // React runs effects when `act` ends, and they can start further requests.
+  await act(() => jest.advanceTimersByTimeAsync(0));
 }
 
 /** Completes the requests that need no time. */

@@ -3,6 +3,9 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// React's development build captures a stack for every element, which is slow at Jest's depth of 100.
+Error.stackTraceLimit = 8;
+
 let consoleSpies: jest.SpyInstance[] = [];
 
 beforeEach(() => {

@@ -60,6 +60,11 @@ export async function toggleSwitch(name: Name) {
   await flushPromises();
 }
 
+export async function toggleCheckbox(name: Name) {
+  await userEvent.press(screen.getByRole('checkbox', { name }));
+  await flushPromises();
+}
+
 export async function saveAndConfirm() {
   await pressButton('Save');
   await pressButton('Confirm');

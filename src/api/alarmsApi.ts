@@ -3,7 +3,10 @@ import { array, boolean, object, type Schema, string } from 'yup';
 import type { Alarm, AlarmChanges } from '../domain/alarm';
 import type { AlarmFilter } from '../domain/alarmList';
 import type { Page } from '../domain/page';
+import type { ParameterKey } from '../domain/parameter';
 import { finiteNumberSchema, timestampSchema } from '../domain/schemas';
+import { toTimestamp } from '../domain/time';
+import type { TimeRange } from '../domain/trend';
 import type { ApiClient } from './ApiClient';
 import { formatQuery } from './formatQuery';
 
@@ -54,6 +57,27 @@ export async function fetchAlarmHistory(
     responseSchema: alarmPageSchema,
   });
   return { items: alarms, hasMore };
+}
+
+/** Returns the newest page of alarms raised in `range`. */
+export async function fetchAlarmsInRange(
+  client: ApiClient,
+  parameterKey: ParameterKey | undefined,
+  range: TimeRange,
+  signal: AbortSignal,
+): Promise<Alarm[]> {
+  const query = formatQuery({
+    parameterKey,
+    from: toTimestamp(range.fromMs),
+    to: toTimestamp(range.toMs),
+  });
+  const { alarms } = await client.sendRequest({
+    method: 'GET',
+    path: `/alarms/history${query}`,
+    responseSchema: alarmPageSchema,
+    signal,
+  });
+  return alarms;
 }
 
 export async function postAcknowledgement(client: ApiClient, alarmId: string): Promise<void> {

@@ -3,6 +3,8 @@ import type { Page } from './page';
 import type { ParameterKey } from './parameter';
 import { getAlarmSeverity } from './severity';
 
+const MAX_MARKED_ALARM_COUNT = 100;
+
 export interface AlarmFilter {
   parameterKey?: ParameterKey;
   type?: AlarmType;
@@ -41,4 +43,17 @@ export function mergeAlarmHistory(history: Page<Alarm>, polledAlarms: Iterable<A
     }
   }
   return [...alarmsById.values()].sort(compareNewestFirst);
+}
+
+/** Returns the newest alarms for a chart of `keys`, after a poll has reported `openAlarms`. */
+export function addMarkedAlarms(
+  markedAlarms: readonly Alarm[],
+  openAlarms: readonly Alarm[],
+  keys: readonly string[],
+): Alarm[] {
+  const alarmsById = new Map([...markedAlarms, ...openAlarms].map((alarm) => [alarm.id, alarm]));
+  return [...alarmsById.values()]
+    .filter((alarm) => keys.includes(alarm.parameterKey))
+    .sort(compareNewestFirst)
+    .slice(0, MAX_MARKED_ALARM_COUNT);
 }

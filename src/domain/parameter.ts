@@ -41,7 +41,7 @@ export interface Parameter {
 }
 
 /** The fields of a parameter that do not change between polls. */
-export type ParameterDescriptor = Pick<Parameter, 'key' | 'label' | 'unit'>;
+export type ParameterDescriptor = Pick<Parameter, 'key' | 'label' | 'unit' | 'max'>;
 
 export function isParameterKey(key: unknown): key is ParameterKey {
   return PARAMETER_KEYS.some((knownKey) => knownKey === key);

@@ -89,6 +89,22 @@ export function getValueFormat({ key, unit }: Pick<Parameter, 'key' | 'unit'>): 
   return { decimalCount: PARAMETER_TRAITS[key].decimalCount, unit };
 }
 
+/** Returns the smallest range of a chart's scale, at which sensor noise still looks flat. */
+export function getMinChartSpan({ key, max }: Pick<Parameter, 'key' | 'max'>): number {
+  const spans = {
+    temp: 1,
+    stirrer: 50,
+    pH: 0.2,
+    DO: 10,
+    gasFlow: max / 10,
+    foam: 1,
+    level: 1,
+    substrateA: 5,
+    substrateB: 5,
+  };
+  return spans[key];
+}
+
 export function isParameterStale(parameter: Parameter, controllerTimeMs: number): boolean {
   return controllerTimeMs - Date.parse(parameter.updatedAt) > MAX_VALUE_AGE_MS;
 }

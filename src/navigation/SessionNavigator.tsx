@@ -4,6 +4,7 @@ import { observer } from 'mobx-react-lite';
 
 import type { ParameterKey } from '../domain/parameter';
 import { AlarmScreen } from '../screens/alarm/AlarmScreen';
+import { AlarmDetailScreen } from '../screens/alarmDetail/AlarmDetailScreen';
 import { AlarmLimitsScreen } from '../screens/alarmLimits/AlarmLimitsScreen';
 import { AppSettingsScreen } from '../screens/appSettings/AppSettingsScreen';
 import { ParameterDetailScreen } from '../screens/parameterDetail/ParameterDetailScreen';
@@ -42,6 +43,11 @@ export const SessionNavigator = observer(function SessionNavigator() {
         />
         <Stack.Screen name="AppSettings" component={AppSettingsScreen} options={{ title: 'App' }} />
         <Stack.Screen name="Alarms" component={AlarmScreen} options={{ title: 'ALARM' }} />
+        <Stack.Screen
+          name="AlarmDetail"
+          component={AlarmDetailScreen}
+          options={{ title: 'Alarm' }}
+        />
       </Stack.Navigator>
       {accountStore.isRenewing && <RenewSheet />}
     </NavigationContainer>

@@ -16,7 +16,7 @@ import type { SessionScreenProps, TabRoutes } from '../screens/routes';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { useAppStores, useSessionStores } from '../screens/shared/storeContexts';
 import { TabHeader } from '../screens/shared/TabHeader';
-import { UnavailableScreen } from '../screens/unavailable/UnavailableScreen';
+import { TrendScreen } from '../screens/trend/TrendScreen';
 import { type Colors, useColors } from '../ui/theme';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -52,7 +52,7 @@ export const TabNavigator = observer(function TabNavigator({
   return (
     <Tab.Navigator screenOptions={({ route }) => getTabOptions(route.name, colors)}>
       <Tab.Screen name="MAIN" component={MainScreen} />
-      <Tab.Screen name="TREND" component={UnavailableScreen} />
+      <Tab.Screen name="TREND" component={TrendScreen} />
       <Tab.Screen name="SETTINGS" component={SettingsScreen} />
       <Tab.Screen
         name="ALARM"

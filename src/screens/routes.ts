@@ -4,6 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { Alarm } from '../domain/alarm';
 import type { ParameterKey } from '../domain/parameter';
 import type { SignInPrompt } from '../domain/sessionEnd';
 
@@ -26,6 +27,7 @@ export type SessionRoutes = {
   AlarmLimits: { parameterKey: ParameterKey };
   /** The ALARM tab's content above another screen, whose edits are kept. */
   Alarms: undefined;
+  AlarmDetail: { alarm: Alarm };
   AppSettings: undefined;
 };
 

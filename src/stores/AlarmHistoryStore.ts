@@ -29,6 +29,10 @@ export class AlarmHistoryStore {
     return mergeAlarmHistory(this.pages, polledAlarms);
   }
 
+  getLatestState(alarm: Alarm): Alarm {
+    return this.polledAlarmsById.get(alarm.id) ?? alarm;
+  }
+
   setFilter(filter: AlarmFilter): void {
     this.filter = filter;
     this.pages = this.createPages(filter);

@@ -1,7 +1,7 @@
-import { makeAutoObservable, observableRef } from 'mobx';
+import { computedStruct, makeAutoObservable, observableRef } from 'mobx';
 
 import { CONNECTION_LOST_TITLE, type ConnectionStatus } from '../domain/connection';
-import type { ControllerStatus } from '../domain/status';
+import type { ControllerStatus, Run } from '../domain/status';
 import type { DeviceStore } from './DeviceStore';
 
 /** Whether the polled data is current, and the controller's status from the last poll. */
@@ -16,7 +16,11 @@ export class ConnectionStore {
   private lastClockChangeMs = 0;
 
   constructor(private readonly deviceStore: DeviceStore) {
-    makeAutoObservable(this, { controllerStatus: observableRef, pollError: observableRef });
+    makeAutoObservable(this, {
+      controllerStatus: observableRef,
+      pollError: observableRef,
+      run: computedStruct,
+    });
   }
 
   get isLive(): boolean {
@@ -28,8 +32,12 @@ export class ConnectionStore {
     return Math.max(0, (this.lastUpdateMs ?? 0) - this.lastClockChangeMs);
   }
 
+  get run(): Run | undefined {
+    return this.controllerStatus?.run;
+  }
+
   get isRunInProgress(): boolean {
-    return this.controllerStatus?.run.state === 'running';
+    return this.run?.state === 'running';
   }
 
   /** The controller's time at the last poll; before the first poll, the phone's. */

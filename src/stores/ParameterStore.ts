@@ -19,7 +19,7 @@ export class ParameterStore {
 
   /** Observing these, unlike `parameters`, does not re-render a component on each poll. */
   get descriptors(): ParameterDescriptor[] {
-    return this.parameters.map(({ key, label, unit }) => ({ key, label, unit }));
+    return this.parameters.map(({ key, label, unit, max }) => ({ key, label, unit, max }));
   }
 
   /** Whether a run is in progress or any control loop is on. */

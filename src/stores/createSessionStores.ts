@@ -13,11 +13,14 @@ import { AlarmLimitStore } from './AlarmLimitStore';
 import { AlarmStore } from './AlarmStore';
 import { type AlertDependencies, AlertStore } from './alerts/AlertStore';
 import { announceNewAlarms } from './alerts/announceNewAlarms';
+import { ChartStore } from './ChartStore';
 import { ConnectionStore } from './ConnectionStore';
 import { ParameterStore } from './ParameterStore';
 import { ParameterWriteStore } from './ParameterWriteStore';
 import { pollController } from './pollController';
 import { Poller } from './Poller';
+import type { StorageStore } from './StorageStore';
+import { TrendSelectionStore } from './TrendSelectionStore';
 
 /** Created by sign-in and discarded by sign-out, so a late response cannot reach the next session. */
 export interface SessionStores {
@@ -30,11 +33,14 @@ export interface SessionStores {
   connectionStore: ConnectionStore;
   parameterStore: ParameterStore;
   parameterWriteStore: ParameterWriteStore;
+  trendSelectionStore: TrendSelectionStore;
+  createChartStore: () => ChartStore;
 }
 
 /** What a session uses of the app that outlives it. */
 export interface SessionDependencies extends AlertDependencies {
   services: Services;
+  storageStore: StorageStore;
 }
 
 interface SessionOptions {
@@ -50,7 +56,7 @@ export function createSessionStores(
   dependencies: SessionDependencies,
   { controller, session, signal, onUnauthorized }: SessionOptions,
 ): SessionStores {
-  const { services, deviceStore } = dependencies;
+  const { services, deviceStore, storageStore } = dependencies;
   const connectionStore = new ConnectionStore(deviceStore);
   const httpClient = new HttpClient(controller, services);
   const client = new SessionClient({
@@ -93,7 +99,11 @@ export function createSessionStores(
     connectionStore,
     parameterStore,
     parameterWriteStore: new ParameterWriteStore(client, poller, signal),
+    trendSelectionStore: new TrendSelectionStore(controller.id, storageStore),
+    createChartStore: () => new ChartStore({ client, alarmStore, connectionStore, parameterStore }),
   };
+
+  void stores.trendSelectionStore.loadSelection();
 
   stores.alertStore.startAlerts(signal);
   announceNewAlarms(stores, deviceStore, signal);

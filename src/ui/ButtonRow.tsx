@@ -6,6 +6,9 @@ import { SPACING } from './theme';
 /** Buttons that share a line, or stack when they do not fit. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
   const buttons = Children.toArray(children).filter(isValidElement);
+  if (buttons.length === 0) {
+    return null;
+  }
   return (
     <View style={styles.row}>
       {buttons.map((button) => (

@@ -37,6 +37,9 @@ const DARK_COLORS: Colors = {
   switchThumb: '#EDF1F7',
 };
 
+const LIGHT_SERIES_COLORS = ['#1F6FEB', '#8250DF', '#0B8A8F', '#BF3989', '#4C8A1E', '#7A6248'];
+const DARK_SERIES_COLORS = ['#6CAEFF', '#C09BFF', '#3FD0D4', '#FF8CCB', '#9AD65C', '#CDB79E'];
+
 export const SPACING = { tiny: 4, small: 8, medium: 12, large: 16, huge: 24 };
 export const RADII = { tag: 8, control: 12, card: 14, sheet: 24 };
 /** Large enough for a gloved finger. */
@@ -55,6 +58,7 @@ export const TEXT_STYLES = {
   captionStrong: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
   caption: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
   tag: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+  axis: { fontSize: 11, lineHeight: 14, fontWeight: '400' },
 } satisfies Record<string, TextStyle>;
 
 export function useIsDarkMode(): boolean {
@@ -63,6 +67,16 @@ export function useIsDarkMode(): boolean {
 
 export function useColors(): Colors {
   return useIsDarkMode() ? DARK_COLORS : LIGHT_COLORS;
+}
+
+export function useSeriesColor(colorIndex: number): string {
+  const color = (useIsDarkMode() ? DARK_SERIES_COLORS : LIGHT_SERIES_COLORS)[colorIndex];
+  if (color === undefined) {
+    throw new RangeError(
+      `colorIndex must be 0 to ${LIGHT_SERIES_COLORS.length - 1}, got ${colorIndex}`,
+    );
+  }
+  return color;
 }
 
 /** Builds the light and the dark style sheet once, and returns a hook that selects one. */

@@ -1,17 +1,25 @@
 import { observer } from 'mobx-react-lite';
 
+import { useSessionNavigation } from '../routes';
+import { AlarmCard } from '../shared/AlarmCard';
 import { PagedListScreen } from '../shared/PagedListScreen';
 import { useSessionStores } from '../shared/storeContexts';
 import { ActiveHeader } from './ActiveHeader';
-import { AlarmCard } from './AlarmCard';
 import { HistoryHeader } from './HistoryHeader';
 import { HistoryRow } from './HistoryRow';
 
 export const AlarmScreen = observer(function AlarmScreen() {
+  const navigation = useSessionNavigation();
   const { alarmHistoryStore, alarmStore } = useSessionStores();
   const rows = [
     <ActiveHeader key="active" />,
-    ...alarmStore.openAlarms.map((alarm) => <AlarmCard key={`active/${alarm.id}`} alarm={alarm} />),
+    ...alarmStore.openAlarms.map((alarm) => (
+      <AlarmCard
+        key={`active/${alarm.id}`}
+        alarm={alarm}
+        onOpenDetails={() => navigation.navigate('AlarmDetail', { alarm })}
+      />
+    )),
     <HistoryHeader key="history" />,
     ...alarmHistoryStore.alarms.map((alarm) => (
       <HistoryRow key={`history/${alarm.id}`} alarm={alarm} />

@@ -9,10 +9,12 @@ import {
 import { formatDateTime } from '../../domain/timeFormat';
 import { List } from '../../ui/List';
 import { ListRow } from '../../ui/ListRow';
+import { useSessionNavigation } from '../routes';
 import { useSessionStores } from '../shared/storeContexts';
 
 /** Observes nothing that changes with each poll, because a hundred of these can be mounted. */
 export const HistoryRow = observer(function HistoryRow({ alarm }: { alarm: Alarm }) {
+  const navigation = useSessionNavigation();
   const { connectionStore, parameterStore } = useSessionStores();
   const { startOfTodayMs } = connectionStore;
   return (
@@ -21,6 +23,7 @@ export const HistoryRow = observer(function HistoryRow({ alarm }: { alarm: Alarm
         title={formatAlarmTitle(alarm, parameterStore.findDescriptor(alarm.parameterKey))}
         value={formatDateTime(Date.parse(alarm.raisedAt), startOfTodayMs)}
         detail={`${formatAlarmDuration(alarm)} · ${formatAcknowledgement(alarm, startOfTodayMs)}`}
+        onPress={() => navigation.navigate('AlarmDetail', { alarm })}
       />
     </List>
   );

@@ -9,6 +9,7 @@ import { ParameterReading } from '../../ui/ParameterReading';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { useSessionStores } from '../shared/storeContexts';
+import { LastHourChart } from './LastHourChart';
 
 export const ReadingCard = observer(function ReadingCard({ parameter }: { parameter: Parameter }) {
   const { connectionStore, parameterStore, parameterWriteStore } = useSessionStores();
@@ -37,6 +38,7 @@ export const ReadingCard = observer(function ReadingCard({ parameter }: { parame
           {formatOutput({ ...parameter, outputLabel: parameter.outputLabel || 'Output' })}
         </Text>
       </Row>
+      <LastHourChart parameterKey={parameter.key} setpoint={parameter.setpoint} />
     </Card>
   );
 });

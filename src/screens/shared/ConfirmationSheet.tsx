@@ -63,7 +63,7 @@ export const ConfirmationSheet = observer(function ConfirmationSheet({
         <LoadStatus
           isIncomplete={resource.isLoading}
           error={resource.error}
-          onRetry={() => resource.loadValue()}
+          onRetry={() => void resource.loadValue()}
         />
       )}
       {write.error !== null && <ErrorBanner message={formatWriteErrorMessage(write.error)} />}

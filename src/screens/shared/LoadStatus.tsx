@@ -9,7 +9,7 @@ interface LoadStatusProps {
   /** Whether data is still to come. */
   isIncomplete: boolean;
   error: unknown;
-  onRetry: () => Promise<void>;
+  onRetry: () => void;
 }
 
 export function LoadStatus({ isIncomplete, error, onRetry }: LoadStatusProps): ReactNode {
@@ -18,7 +18,7 @@ export function LoadStatus({ isIncomplete, error, onRetry }: LoadStatusProps): R
   }
   return (
     <ErrorBanner message={formatErrorMessage(error)}>
-      <Button variant="secondary" label="Retry" onPress={() => void onRetry()} />
+      <Button variant="secondary" label="Retry" onPress={onRetry} />
     </ErrorBanner>
   );
 }

@@ -39,7 +39,11 @@ export const PagedListScreen = observer(function PagedListScreen<Item extends { 
           // After a failure the changing footer would trigger this again, in an endless loop.
           onEndReached={error === null ? () => void pages.loadNextPage() : null}
           ListFooterComponent={
-            <LoadStatus isIncomplete={hasMore} error={error} onRetry={() => pages.loadNextPage()} />
+            <LoadStatus
+              isIncomplete={hasMore}
+              error={error}
+              onRetry={() => void pages.loadNextPage()}
+            />
           }
         />
       )}

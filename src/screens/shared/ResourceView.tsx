@@ -22,7 +22,7 @@ export const ResourceView = observer(function ResourceView<Value>({
       <LoadStatus
         isIncomplete={value === null}
         error={error}
-        onRetry={() => resource.loadValue()}
+        onRetry={() => void resource.loadValue()}
       />
       {value !== null && children(value)}
     </>

@@ -48,7 +48,7 @@ export const SignInScreen = observer(function SignInScreen({
       <LoadStatus
         isIncomplete={info === null}
         error={error}
-        onRetry={() => infoResource.loadValue()}
+        onRetry={() => void infoResource.loadValue()}
       />
       {info && (
         <SignInForm controller={controller} userNames={info.userNames} initialUserName={userName} />

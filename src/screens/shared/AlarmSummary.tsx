@@ -15,7 +15,7 @@ import { IconLabel } from '../../ui/IconLabel';
 import { Row } from '../../ui/Row';
 import { SEVERITY_ICONS } from '../../ui/severityIcons';
 import { Text } from '../../ui/Text';
-import { useSessionStores } from '../shared/storeContexts';
+import { useSessionStores } from './storeContexts';
 
 export const AlarmSummary = observer(function AlarmSummary({ alarm }: { alarm: Alarm }) {
   const { connectionStore, parameterStore } = useSessionStores();

@@ -4,15 +4,22 @@ import type { Alarm } from '../../domain/alarm';
 import { formatErrorMessage } from '../../domain/errorMessage';
 import { getAlarmSeverity } from '../../domain/severity';
 import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { Card } from '../../ui/Card';
 import { ErrorBanner } from '../../ui/ErrorBanner';
 import { RestrictionNote } from '../../ui/RestrictionNote';
-import { useSessionStores } from '../shared/storeContexts';
-import { useAsyncAction } from '../shared/useAsyncAction';
-import { useWriteRestriction } from '../shared/useWriteRestriction';
 import { AlarmSummary } from './AlarmSummary';
+import { useSessionStores } from './storeContexts';
+import { useAsyncAction } from './useAsyncAction';
+import { useWriteRestriction } from './useWriteRestriction';
 
-export const AlarmCard = observer(function AlarmCard({ alarm }: { alarm: Alarm }) {
+interface AlarmCardProps {
+  alarm: Alarm;
+  /** Omitted on the detail screen. */
+  onOpenDetails?: () => void;
+}
+
+export const AlarmCard = observer(function AlarmCard({ alarm, onOpenDetails }: AlarmCardProps) {
   const { alarmStore } = useSessionStores();
   const restriction = useWriteRestriction('operator');
   const acknowledgement = useAsyncAction(() => alarmStore.acknowledgeAlarm(alarm.id));
@@ -20,20 +27,22 @@ export const AlarmCard = observer(function AlarmCard({ alarm }: { alarm: Alarm }
   return (
     <Card severity={isUnacknowledged ? getAlarmSeverity(alarm.type) : undefined}>
       <AlarmSummary alarm={alarm} />
-      {isUnacknowledged && (
-        <>
-          {acknowledgement.error !== null && (
-            <ErrorBanner message={formatErrorMessage(acknowledgement.error)} />
-          )}
+
+      {acknowledgement.error !== null && (
+        <ErrorBanner message={formatErrorMessage(acknowledgement.error)} />
+      )}
+      <ButtonRow>
+        {onOpenDetails && <Button variant="secondary" label="Details" onPress={onOpenDetails} />}
+        {isUnacknowledged && (
           <Button
             label="Acknowledge"
             isDisabled={restriction !== null || alarmStore.isAcknowledgeDebounced}
             isBusy={acknowledgement.isRunning}
             onPress={acknowledgement.runAction}
           />
-          <RestrictionNote restriction={restriction} />
-        </>
-      )}
+        )}
+      </ButtonRow>
+      {isUnacknowledged && <RestrictionNote restriction={restriction} />}
     </Card>
   );
 });

@@ -1,0 +1,35 @@
+import { observer } from 'mobx-react-lite';
+
+import { isParameterKey } from '../../domain/parameter';
+import { List } from '../../ui/List';
+import { ListRow } from '../../ui/ListRow';
+import type { SessionScreenProps } from '../routes';
+import { AlarmCard } from '../shared/AlarmCard';
+import { SessionScreen } from '../shared/SessionScreen';
+import { useSessionStores } from '../shared/storeContexts';
+import { AlarmChart } from './AlarmChart';
+
+export const AlarmDetailScreen = observer(function AlarmDetailScreen({
+  navigation,
+  route,
+}: SessionScreenProps<'AlarmDetail'>) {
+  const { alarmHistoryStore, parameterStore } = useSessionStores();
+  const alarm = alarmHistoryStore.getLatestState(route.params.alarm);
+  const { parameterKey } = alarm;
+  return (
+    <SessionScreen>
+      <AlarmCard alarm={alarm} />
+      {isParameterKey(parameterKey) && (
+        <>
+          <AlarmChart alarm={alarm} parameterKey={parameterKey} />
+          <List>
+            <ListRow
+              title={`${parameterStore.getLabel(parameterKey)} control`}
+              onPress={() => navigation.navigate('ParameterDetail', { parameterKey })}
+            />
+          </List>
+        </>
+      )}
+    </SessionScreen>
+  );
+});

@@ -1,0 +1,110 @@
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { ParameterKey } from '../../../domain/parameter';
+import type { TimeRange } from '../../../domain/trend';
+import type { TrendSelection } from '../../../domain/trendSelection';
+import { createViewFromRange, getVisibleRange, type TrendView } from '../../../domain/trendView';
+import { Button } from '../../../ui/Button';
+import { Chart } from '../../../ui/chart/Chart';
+import type { ReferenceLine } from '../../../ui/chart/chartModel';
+import { Column } from '../../../ui/Column';
+import { Text } from '../../../ui/Text';
+import { LoadStatus } from '../LoadStatus';
+import { useSessionStores } from '../storeContexts';
+import { useIsScreenLive } from '../useReloadWhenLive';
+import { formatCrosshairCaption, formatRangeCaption } from './chartCaption';
+import { createSubplotModel } from './subplotModel';
+import { useChartStore } from './useChartStore';
+
+/** What the user has done to the chart since it was given `baseView`. */
+interface Exploration {
+  baseView: TrendView;
+  view: TrendView;
+  selectedTimeMs: number | null;
+}
+
+interface HistoryChartProps {
+  /** `keys` and `baseView` must keep their identity between renders. */
+  keys: readonly ParameterKey[];
+  baseView: TrendView;
+  plotHeight: number;
+  colors?: TrendSelection['colors'];
+  referenceLines?: readonly ReferenceLine[];
+}
+
+/** The recorded values of parameters. It does no work while its screen is hidden. */
+export const HistoryChart = observer(function HistoryChart({
+  keys,
+  baseView,
+  plotHeight,
+  colors,
+  referenceLines,
+}: HistoryChartProps) {
+  const { connectionStore, parameterStore } = useSessionStores();
+  const [exploration, setExploration] = useState<Exploration | null>(null);
+  const isExploring = exploration?.baseView === baseView;
+  const { view, selectedTimeMs } = isExploring
+    ? exploration
+    : { view: baseView, selectedTimeMs: null };
+
+  const isScreenLive = useIsScreenLive();
+  const { chartStore, retryLoad } = useChartStore(keys, view, isScreenLive);
+  const { data, alarms, currentTimeMs, isLoading, error } = chartStore;
+  const range = getVisibleRange(view, currentTimeMs);
+  const crosshairMs =
+    selectedTimeMs !== null && selectedTimeMs >= range.fromMs ? selectedTimeMs : null;
+  const chartState = { data, alarms, range, crosshairMs, isLoaded: !isLoading && error === null };
+  const subplots = keys
+    .flatMap((key) => parameterStore.findDescriptor(key) ?? [])
+    .map((parameter) => ({
+      ...createSubplotModel(parameter, colors?.[parameter.key] ?? 0, chartState),
+      referenceLines,
+    }));
+
+  const interaction = {
+    currentTimeMs,
+    onRangeChange: (newRange: TimeRange) =>
+      setExploration({
+        baseView,
+        view: createViewFromRange(newRange, currentTimeMs),
+        selectedTimeMs: null,
+      }),
+    onSelectTime: (timeMs: number) => setExploration({ baseView, view, selectedTimeMs: timeMs }),
+  };
+
+  return (
+    <>
+      <LoadStatus isIncomplete={false} error={error} onRetry={retryLoad} />
+      <Column gap="tiny">
+        <Text variant="caption" color="secondaryText" style={styles.caption}>
+          {crosshairMs === null
+            ? formatRangeCaption(
+                range,
+                isScreenLive && error === null && view.type !== 'fixed',
+                currentTimeMs,
+              )
+            : formatCrosshairCaption(crosshairMs, connectionStore.run, currentTimeMs)}
+        </Text>
+        <Chart
+          subplots={subplots}
+          range={range}
+          plotHeight={plotHeight}
+          crosshairMs={crosshairMs}
+          interaction={interaction}
+        />
+      </Column>
+      {isExploring && (
+        <Button
+          label={baseView.type === 'fixed' ? 'Reset view' : 'Back to live'}
+          onPress={() => setExploration(null)}
+        />
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  caption: { textAlign: 'center' },
+});

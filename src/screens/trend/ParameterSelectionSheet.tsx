@@ -1,0 +1,53 @@
+import { observer } from 'mobx-react-lite';
+
+import { PARAMETER_KEYS } from '../../domain/parameter';
+import {
+  addKey,
+  MAX_SERIES_COUNT,
+  removeKey,
+  type TrendSelection,
+} from '../../domain/trendSelection';
+import { Button } from '../../ui/Button';
+import { CheckboxRow } from '../../ui/CheckboxRow';
+import { List } from '../../ui/List';
+import { Sheet } from '../../ui/Sheet';
+import { useSessionStores } from '../shared/storeContexts';
+
+interface ParameterSelectionSheetProps {
+  selection: TrendSelection;
+  onClose: () => void;
+}
+
+export const ParameterSelectionSheet = observer(function ParameterSelectionSheet({
+  selection,
+  onClose,
+}: ParameterSelectionSheetProps) {
+  const { parameterStore, trendSelectionStore } = useSessionStores();
+  const isFull = selection.keys.length === MAX_SERIES_COUNT;
+  const subtitle = isFull
+    ? 'The chart holds six. Remove one to add another.'
+    : `${selection.keys.length} of ${MAX_SERIES_COUNT} selected`;
+  return (
+    <Sheet title="Select parameters" subtitle={subtitle} onClose={onClose}>
+      <List>
+        {PARAMETER_KEYS.map((key) => {
+          const isChecked = selection.keys.includes(key);
+          return (
+            <CheckboxRow
+              key={key}
+              title={parameterStore.getLabel(key)}
+              isChecked={isChecked}
+              restriction={isFull && !isChecked ? 'Chart is full' : null}
+              onToggle={() =>
+                trendSelectionStore.saveSelection(
+                  isChecked ? removeKey(selection, key) : addKey(selection, key),
+                )
+              }
+            />
+          );
+        })}
+      </List>
+      <Button label="Done" onPress={onClose} />
+    </Sheet>
+  );
+});

@@ -1,0 +1,67 @@
+import { bisectRight, pairs } from 'd3-array';
+
+import type { TimeRange, TrendSeries } from '../../domain/trend';
+
+/** Maps times and values to device pixels, with y growing downward. */
+export interface PixelMapping {
+  range: TimeRange;
+  leftX: number;
+  rightX: number;
+  minValue: number;
+  maxValue: number;
+  bottomY: number;
+  topY: number;
+  strokeWidth: number;
+}
+
+/** Returns an SVG path through every bucket's minimum and maximum, interrupted at gaps. */
+export function buildLinePath(series: TrendSeries, mapping: PixelMapping): string {
+  const { bucketStartsMs, gaps } = series;
+  const breakIndexes = gaps.map((gap) => bisectRight(bucketStartsMs, gap.fromMs));
+  return pairs([0, ...breakIndexes, bucketStartsMs.length])
+    .filter(([startIndex, endIndex]) => startIndex < endIndex)
+    .map(([startIndex, endIndex]) => buildSegment(series, startIndex, endIndex, mapping))
+    .join('');
+}
+
+/**
+ * Draws one minimum and one maximum per column of buckets; the stroke covers the others.
+ * This loop dominates a redraw, so it calls no scale and formats only integers.
+ */
+function buildSegment(
+  { bucketStartsMs, minValues, maxValues, lastValues }: TrendSeries,
+  startIndex: number,
+  endIndex: number,
+  { range, leftX, rightX, minValue, maxValue, bottomY, topY, strokeWidth }: PixelMapping,
+): string {
+  const pixelsPerMs = (rightX - leftX) / (range.toMs - range.fromMs);
+  const pixelsPerUnit = (topY - bottomY) / (maxValue - minValue);
+  const columnMs = strokeWidth / 2 / pixelsPerMs;
+  // Adding 0.5 makes the truncation by `| 0` round to the nearest pixel.
+  const xOffset = leftX - range.fromMs * pixelsPerMs + 0.5;
+  const yOffset = bottomY - minValue * pixelsPerUnit + 0.5;
+
+  let path = '';
+  let index = startIndex;
+  while (index < endIndex) {
+    const columnStartMs = bucketStartsMs[index] ?? NaN;
+    const columnEndMs = columnStartMs + columnMs;
+    let min = Infinity;
+    let max = -Infinity;
+    do {
+      const bucketMin = minValues[index] ?? NaN;
+      const bucketMax = maxValues[index] ?? NaN;
+      min = bucketMin < min ? bucketMin : min;
+      max = bucketMax > max ? bucketMax : max;
+      index += 1;
+    } while (index < endIndex && (bucketStartsMs[index] ?? NaN) < columnEndMs);
+
+    const x = (xOffset + columnStartMs * pixelsPerMs) | 0;
+    const minY = (yOffset + min * pixelsPerUnit) | 0;
+    const maxY = (yOffset + max * pixelsPerUnit) | 0;
+    // The line leaves the column from the extreme that is nearer to its last value.
+    const endsNearMin = 2 * (lastValues[index - 1] ?? NaN) < min + max;
+    path += endsNearMin ? `L${x} ${maxY}V${minY}` : `L${x} ${minY}V${maxY}`;
+  }
+  return `M${path.slice(1)}`;
+}

@@ -1,0 +1,102 @@
+import { useEffect, useState } from 'react';
+import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import type { TimeRange } from '../../domain/trend';
+import { panRange, zoomRange } from '../../domain/trendView';
+import { VALUE_AXIS_WIDTH } from './chartModel';
+import { getTimeAtX } from './subplotGeometry';
+
+/** The movement in points that distinguishes a pan from a tap, and from scrolling the screen. */
+const TOUCH_SLOP = 10;
+
+export interface ChartInteraction {
+  /** The latest time to which the chart can be moved. */
+  currentTimeMs: number;
+  onRangeChange: (range: TimeRange) => void;
+  onSelectTime: (timeMs: number) => void;
+}
+
+interface ChartGestures {
+  gesture: ComposedGesture;
+  gestureRange: SharedValue<TimeRange | null>;
+  completedGestureCount: number;
+}
+
+/** Pan and pinch change only `gestureRange`, on the UI thread. React renders once, when both end. */
+export function useChartGestures(
+  range: TimeRange,
+  width: number,
+  interaction: ChartInteraction | undefined,
+): ChartGestures {
+  const gestureRange = useSharedValue<TimeRange | null>(null);
+  const activeGestureCount = useSharedValue(0);
+  const [completedGestureCount, setCompletedGestureCount] = useState(0);
+  const isEnabled = interaction !== undefined;
+  const currentTimeMs = interaction?.currentTimeMs ?? range.toMs;
+
+  useEffect(() => {
+    if (activeGestureCount.get() === 0) {
+      gestureRange.set(null);
+    }
+  }, [activeGestureCount, completedGestureCount, gestureRange]);
+
+  const commitRange = (newRange: TimeRange): void => {
+    interaction?.onRangeChange(newRange);
+    setCompletedGestureCount((count) => count + 1);
+  };
+  const selectTimeAt = (x: number): void =>
+    interaction?.onSelectTime(getTimeAtX(x - VALUE_AXIS_WIDTH, range, width));
+
+  const startGesture = (): void => {
+    'worklet';
+    activeGestureCount.set(activeGestureCount.get() + 1);
+  };
+  const endGesture = (): void => {
+    'worklet';
+    activeGestureCount.set(activeGestureCount.get() - 1);
+    const newRange = gestureRange.get();
+    if (activeGestureCount.get() === 0 && newRange !== null) {
+      scheduleOnRN(commitRange, newRange);
+    }
+  };
+
+  const pan = Gesture.Pan()
+    .withTestId('chartPan')
+    .enabled(isEnabled)
+    .averageTouches(true)
+    .activeOffsetX([-TOUCH_SLOP, TOUCH_SLOP])
+    .failOffsetY([-TOUCH_SLOP, TOUCH_SLOP])
+    .onStart(startGesture)
+    .onChange(({ changeX }) => {
+      gestureRange.set(panRange(gestureRange.get() ?? range, -changeX / width, currentTimeMs));
+    })
+    .onEnd(endGesture);
+  const pinch = Gesture.Pinch()
+    .withTestId('chartPinch')
+    .enabled(isEnabled)
+    .onStart(startGesture)
+    .onChange(({ scaleChange, focalX }) => {
+      gestureRange.set(
+        zoomRange(
+          gestureRange.get() ?? range,
+          scaleChange,
+          (focalX - VALUE_AXIS_WIDTH) / width,
+          currentTimeMs,
+        ),
+      );
+    })
+    .onEnd(endGesture);
+  const tap = Gesture.Tap()
+    .withTestId('chartTap')
+    .enabled(isEnabled)
+    .maxDistance(TOUCH_SLOP)
+    .onStart(({ x }) => scheduleOnRN(selectTimeAt, x));
+
+  return {
+    gesture: Gesture.Race(Gesture.Simultaneous(pan, pinch), tap),
+    gestureRange,
+    completedGestureCount,
+  };
+}

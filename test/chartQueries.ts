@@ -1,0 +1,53 @@
+import { act, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { Path } from 'react-native-svg';
+
+import { VALUE_AXIS_WIDTH } from '../src/ui/chart/chartModel';
+import { flushPromises } from './advanceTime';
+
+/** In Jest's window, which is 750 points wide. */
+const PLOT_WIDTH = 656;
+
+export function getSubplot(label: string) {
+  return screen.getByLabelText(new RegExp(`^${label}, (latest|selected|not loaded)`), {
+    includeHiddenElements: true,
+  });
+}
+
+export function getLineProps(label: string) {
+  return getSubplot(label).findAllByType(Path).at(-1)!.props;
+}
+
+export function countLineSegments(label: string) {
+  return getLineProps(label).d.split('M').length - 1;
+}
+
+async function fireGesture(testId: string, events: object[]) {
+  act(() => fireGestureHandler(getByGestureTestId(testId), events));
+  await flushPromises();
+}
+
+/** A positive `widthFraction` drags to the right, toward earlier times. */
+export function panChart(widthFraction: number) {
+  return fireGesture('chartPan', [
+    { state: State.ACTIVE, translationX: 0 },
+    { translationX: widthFraction * PLOT_WIDTH },
+    { state: State.END },
+  ]);
+}
+
+export function pinchChart(scale: number, focalFraction: number) {
+  const focalX = VALUE_AXIS_WIDTH + focalFraction * PLOT_WIDTH;
+  return fireGesture('chartPinch', [
+    { state: State.ACTIVE, scale: 1, focalX },
+    { scale, focalX },
+    { state: State.END },
+  ]);
+}
+
+export function tapChart(widthFraction: number) {
+  return fireGesture('chartTap', [
+    { state: State.ACTIVE, x: VALUE_AXIS_WIDTH + widthFraction * PLOT_WIDTH },
+  ]);
+}
