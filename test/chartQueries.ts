@@ -16,7 +16,13 @@ export function getSubplot(label: string) {
 }
 
 export function getLineProps(label: string) {
-  return getSubplot(label).findAllByType(Path).at(-1)!.props;
+  return getSubplot(label).findAllByType(Path)[0].props;
+}
+
+export function countMarkers(label: string) {
+  return getSubplot(label)
+    .findAllByType(Path)
+    .flatMap(({ props }) => props.d.match(/z/g) ?? []).length;
 }
 
 export function countLineSegments(label: string) {

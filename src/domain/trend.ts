@@ -25,3 +25,7 @@ export const EMPTY_SERIES: TrendSeries = {
   lastValues: [],
   gaps: [],
 };
+
+export function isInRange(timeMs: number, { fromMs, toMs }: TimeRange): boolean {
+  return fromMs <= timeMs && timeMs <= toMs;
+}

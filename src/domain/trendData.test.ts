@@ -72,3 +72,16 @@ test('holds at most 2,000 buckets', () => {
 test('keeps a spike when it reduces the resolution', () => {
   expect(appendLongRun().minValues).toContain(4);
 });
+
+test('starts a gap after a sample that is newer than its poll', () => {
+  const parameter = { key: 'pH', value: 7, updatedAt: toTimestamp(2010) } as const;
+  const data = appendPoll(EMPTY_DATA, { timeMs: 1990, parameters: [parameter] }, 0);
+
+  const { seriesByKey } = appendPoll(
+    data,
+    { timeMs: 4000, parameters: [{ ...parameter, value: null }] },
+    0,
+  );
+
+  expect(seriesByKey.pH!.gaps).toEqual([{ fromMs: 2000, toMs: 4000 }]);
+});

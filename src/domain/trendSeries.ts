@@ -1,7 +1,7 @@
 import { bisectLeft, bisectRight } from 'd3-array';
 
 import { SECOND_MS } from './time';
-import type { TimeRange, TrendSeries } from './trend';
+import { isInRange, type TimeRange, type TrendSeries } from './trend';
 
 /** How long after the last bucket its value still counts as the value at that time. */
 const MAX_EXTRAPOLATION_MS = 10 * SECOND_MS;
@@ -46,6 +46,17 @@ export function sliceSeries(
   };
 }
 
+export function calculateExtent(
+  series: TrendSeries,
+  bucketMs: number,
+  range: TimeRange,
+): { min: number; max: number } | null {
+  const { minValues, maxValues } = sliceSeries(series, bucketMs, range, 0);
+  return minValues.length === 0
+    ? null
+    : { min: Math.min(...minValues), max: Math.max(...maxValues) };
+}
+
 /** Merges a sample into its bucket, so a repeated or late sample keeps the series ordered. */
 export function addSample(
   series: TrendSeries,
@@ -81,7 +92,9 @@ export function appendGap(series: TrendSeries, gap: TimeRange): TrendSeries {
     const extendedGap = { fromMs: lastGap.fromMs, toMs: Math.max(lastGap.toMs, gap.toMs) };
     return { ...series, gaps: [...series.gaps.slice(0, -1), extendedGap] };
   }
-  return { ...series, gaps: [...series.gaps, gap] };
+  // A poll's sample can be newer than its time, and the line must break after that sample.
+  const fromMs = Math.max(gap.fromMs, series.bucketStartsMs.at(-1) ?? -Infinity);
+  return { ...series, gaps: [...series.gaps, { ...gap, fromMs }] };
 }
 
 /** `bucketMs` must be a multiple of the series' present bucket duration. */
@@ -117,7 +130,7 @@ export function findBucketAt(
 ): Bucket | undefined {
   const lastStartMs = series.bucketStartsMs.at(-1) ?? -Infinity;
   const isAfterData = timeMs > lastStartMs + bucketMs + MAX_EXTRAPOLATION_MS;
-  const isInGap = series.gaps.some(({ fromMs, toMs }) => fromMs <= timeMs && timeMs <= toMs);
+  const isInGap = series.gaps.some((gap) => isInRange(timeMs, gap));
   return isAfterData || isInGap
     ? undefined
     : getBucket(series, bisectRight(series.bucketStartsMs, timeMs) - 1);

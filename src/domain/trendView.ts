@@ -7,6 +7,8 @@ const MAX_VIEW_DURATION_MS = 365 * 24 * HOUR_MS;
 const VISIBLE_BUCKET_COUNT = 800;
 /** Lets a line reach the chart's edge even when samples are 5 min apart. */
 const MIN_MARGIN_MS = 6 * MINUTE_MS;
+/** The share of a chart's width that a finger cannot resolve. */
+const TOUCH_TOLERANCE_FRACTION = 0.02;
 const ALARM_CONTEXT_MS = 30 * MINUTE_MS;
 
 /** Which times a chart shows. `trailing` and `growing` end now and follow live values. */
@@ -47,8 +49,14 @@ export function createTrendQuery({ fromMs, toMs }: TimeRange, currentTimeMs: num
 /** A gesture that ends at the right edge of the data keeps following live values. */
 export function createViewFromRange(range: TimeRange, currentTimeMs: number): TrendView {
   const durationMs = range.toMs - range.fromMs;
-  const endsNow = currentTimeMs - range.toMs <= 0.01 * durationMs;
+  const endsNow = currentTimeMs - range.toMs <= TOUCH_TOLERANCE_FRACTION * durationMs;
   return endsNow ? { type: 'trailing', durationMs } : { type: 'fixed', ...range };
+}
+
+/** Returns the times that a tap at `crosshairMs` may have aimed at. */
+export function getCrosshairRange(crosshairMs: number, { fromMs, toMs }: TimeRange): TimeRange {
+  const toleranceMs = TOUCH_TOLERANCE_FRACTION * (toMs - fromMs);
+  return { fromMs: crosshairMs - toleranceMs, toMs: crosshairMs + toleranceMs };
 }
 
 export function createViewAroundTime(timeMs: number, currentTimeMs: number): TrendView {

@@ -8,6 +8,8 @@ export const STACK_SCREEN_OPTIONS: NativeStackNavigationOptions = {
   // The iOS back menu can remove several screens at once, which bypasses usePreventRemove.
   headerBackButtonMenuEnabled: false,
   headerShadowVisible: false,
+  // On iOS 26 a swipe anywhere would go back, including one that pans a chart.
+  fullScreenGestureEnabled: false,
   headerTitleAlign: 'center',
   headerTitleStyle: TEXT_STYLES.heading,
 };

@@ -1,4 +1,4 @@
-import { makeAutoObservable, observableRef, reaction, runInAction, untracked } from 'mobx';
+import { makeAutoObservable, reaction, runInAction, untracked } from 'mobx';
 
 import { fetchAlarmsInRange } from '../api/alarmsApi';
 import type { ApiClient } from '../api/ApiClient';
@@ -19,74 +19,82 @@ interface ChartDependencies {
   parameterStore: ParameterStore;
 }
 
+export interface ChartRequest {
+  keys: readonly ParameterKey[];
+  view: TrendView;
+}
+
 /** The data of one chart. It changes only between `startUpdates` and the call that stops them. */
 export class ChartStore {
   /** The previous data stays while other data loads. */
   data: TrendData | null = null;
+  /** The request that `data` answers; null while loading and after a failure. */
+  loadedRequest: ChartRequest | null = null;
   /** The newest alarms in the visible range. */
   alarms: readonly Alarm[] = [];
+  staleKeys: readonly ParameterKey[] = [];
   currentTimeMs: number;
-  isLoading = true;
+  /** The failure of the series or of the markers; the other continues. */
   error: unknown = null;
 
   constructor(private readonly dependencies: ChartDependencies) {
     this.currentTimeMs = untracked(() => dependencies.connectionStore.controllerTimeMs);
-    makeAutoObservable<this, 'dependencies'>(this, {
-      dependencies: false,
-      data: observableRef,
-      alarms: observableRef,
-      error: observableRef,
-    });
+    makeAutoObservable<this, 'dependencies'>(this, { dependencies: false }, { deep: false });
   }
 
-  /** Loads `view` and appends each poll, until a failure or a call of the returned function. */
-  startUpdates(keys: readonly ParameterKey[], view: TrendView): () => void {
+  /** Loads `request` and appends each poll, until the returned function is called. */
+  startUpdates(request: ChartRequest): () => void {
     const abortController = new AbortController();
     const { signal } = abortController;
     this.currentTimeMs = this.dependencies.connectionStore.controllerTimeMs;
-    this.isLoading = true;
+    this.loadedRequest = null;
     this.error = null;
     Promise.all([
-      this.followSeries(keys, view, signal),
-      this.followAlarms(keys, view, signal),
+      this.subscribeToSeries(request, signal),
+      this.subscribeToAlarms(request, signal),
     ]).catch((error: unknown) => {
       if (!signal.aborted) {
-        abortController.abort();
-        this.setError(error);
+        runInAction(() => (this.error = error));
       }
     });
     return () => abortController.abort();
   }
 
-  private async followSeries(
-    keys: readonly ParameterKey[],
-    view: TrendView,
-    signal: AbortSignal,
-  ): Promise<void> {
+  private async subscribeToSeries(request: ChartRequest, signal: AbortSignal): Promise<void> {
     const { client, connectionStore, parameterStore } = this.dependencies;
     // Appending these to the previous data would draw a line across time that is not loaded yet.
     const queuedPolls: PollSnapshot[] = [];
-    reaction(
+    const unsubscribe = reaction(
       () => parameterStore.parameters,
       (parameters) => {
+        this.staleKeys = parameters
+          .filter((parameter) => parameterStore.isStale(parameter))
+          .map(({ key }) => key);
         queuedPolls.push({ timeMs: connectionStore.controllerTimeMs, parameters });
-        if (!this.isLoading) {
-          this.appendPolls(queuedPolls.splice(0), view);
+        if (this.loadedRequest) {
+          this.appendPolls(queuedPolls.splice(0), request.view);
         }
       },
       { signal, fireImmediately: true },
     );
 
-    const query = createTrendQuery(getVisibleRange(view, this.currentTimeMs), this.currentTimeMs);
-    const seriesByKey = await fetchTrend(client, keys, query, signal);
-    if (signal.aborted) {
-      return;
+    const query = createTrendQuery(
+      getVisibleRange(request.view, this.currentTimeMs),
+      this.currentTimeMs,
+    );
+    const seriesByKey = await fetchTrend(client, request.keys, query, signal).catch(
+      (error: unknown) => {
+        unsubscribe();
+        throw error;
+      },
+    );
+    if (!signal.aborted) {
+      runInAction(() => {
+        this.data = { seriesByKey, bucketMs: query.bucketMs, endMs: query.toMs };
+        this.loadedRequest = request;
+        this.appendPolls(queuedPolls.splice(0), request.view);
+      });
     }
-    runInAction(() => {
-      this.data = { seriesByKey, bucketMs: query.bucketMs, endMs: query.toMs };
-      this.isLoading = false;
-      this.appendPolls(queuedPolls.splice(0), view);
-    });
   }
 
   private appendPolls(polls: readonly PollSnapshot[], view: TrendView): void {
@@ -98,14 +106,13 @@ export class ChartStore {
     }
   }
 
-  private async followAlarms(
-    keys: readonly ParameterKey[],
-    view: TrendView,
+  private async subscribeToAlarms(
+    { keys, view }: ChartRequest,
     signal: AbortSignal,
   ): Promise<void> {
     const { client, alarmStore } = this.dependencies;
     const parameterKey = keys.length === 1 ? keys[0] : undefined;
-    let alarms: readonly Alarm[] = await fetchAlarmsInRange(
+    let alarms = await fetchAlarmsInRange(
       client,
       parameterKey,
       getVisibleRange(view, this.currentTimeMs),
@@ -119,10 +126,5 @@ export class ChartStore {
       },
       { signal, fireImmediately: true },
     );
-  }
-
-  private setError(error: unknown): void {
-    this.error = error;
-    this.isLoading = false;
   }
 }

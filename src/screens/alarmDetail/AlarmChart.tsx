@@ -25,7 +25,9 @@ export function AlarmChart({
         keys={keys}
         baseView={view}
         plotHeight={140}
-        referenceLines={alarm.limit === null ? [] : [{ kind: 'limit', value: alarm.limit }]}
+        referenceLines={
+          alarm.limit === null ? [] : [{ kind: 'limit', value: alarm.limit, label: 'Alarm limit' }]
+        }
       />
     </Card>
   );

@@ -3,7 +3,8 @@ import { useMemo } from 'react';
 
 import type { AlarmLimit } from '../../domain/alarmLimit';
 import type { ParameterKey } from '../../domain/parameter';
-import { isContactSensor } from '../../domain/parameterTraits';
+import { isContactSensor, PARAMETER_TRAITS } from '../../domain/parameterTraits';
+import { formatExactNumber } from '../../domain/quantity';
 import { HOUR_MS } from '../../domain/time';
 import type { TrendView } from '../../domain/trendView';
 import type { ReferenceLine } from '../../ui/chart/chartModel';
@@ -22,7 +23,9 @@ export const LastHourChart = observer(function LastHourChart({
 }) {
   const limit = useSessionStores().alarmLimitStore.findLimit(parameterKey);
   const keys = useMemo(() => [parameterKey], [parameterKey]);
-  const referenceLines = isContactSensor(parameterKey) ? [] : listReferenceLines(setpoint, limit);
+  const referenceLines = isContactSensor(parameterKey)
+    ? []
+    : listReferenceLines(parameterKey, setpoint, limit);
   return (
     <HistoryChart
       keys={keys}
@@ -33,13 +36,21 @@ export const LastHourChart = observer(function LastHourChart({
   );
 });
 
-function listReferenceLines(setpoint: number, limit: AlarmLimit | undefined): ReferenceLine[] {
-  const lines: ReferenceLine[] = [{ kind: 'setpoint', value: setpoint }];
+function listReferenceLines(
+  key: ParameterKey,
+  setpoint: number,
+  limit: AlarmLimit | undefined,
+): ReferenceLine[] {
+  const formatValue = (value: number): string =>
+    formatExactNumber(value, PARAMETER_TRAITS[key].decimalCount);
+  const lines: ReferenceLine[] = [
+    { kind: 'setpoint', value: setpoint, label: `Setpoint ${formatValue(setpoint)}` },
+  ];
   if (limit?.lowEnabled) {
-    lines.push({ kind: 'limit', value: limit.low });
+    lines.push({ kind: 'limit', value: limit.low, label: `Low ${formatValue(limit.low)}` });
   }
   if (limit?.highEnabled) {
-    lines.push({ kind: 'limit', value: limit.high });
+    lines.push({ kind: 'limit', value: limit.high, label: `High ${formatValue(limit.high)}` });
   }
   return lines;
 }

@@ -6,6 +6,7 @@ import type { TimeRange } from '../../domain/trend';
 import { Text } from '../Text';
 import { SPACING, TEXT_STYLES } from '../theme';
 import { type SubplotModel, VALUE_AXIS_WIDTH } from './chartModel';
+import { ReferenceLegend } from './ReferenceLegend';
 import { Subplot } from './Subplot';
 import { TimeAnchor } from './TimeAnchor';
 import { calculateTimeTicks } from './timeTicks';
@@ -66,6 +67,7 @@ export function Chart({
             ))}
           </View>
         </View>
+        <ReferenceLegend lines={subplots.flatMap(({ referenceLines = [] }) => referenceLines)} />
       </View>
     </GestureDetector>
   );

@@ -36,9 +36,9 @@ export function Plot({
 
   return (
     <Svg width={width} height={height}>
-      {referenceLines.map(({ kind, value }) => (
+      {referenceLines.map(({ kind, value, label }) => (
         <Line
-          key={`${kind} ${value}`}
+          key={label}
           x2={width}
           y1={geometry.getY(value)}
           y2={geometry.getY(value)}
@@ -46,8 +46,7 @@ export function Plot({
           strokeDasharray={kind === 'setpoint' ? [6, 4] : [2, 4]}
         />
       ))}
-      <Path d={buildMarkerPath('warning')} fill={colors.warning} />
-      <Path d={buildMarkerPath('critical')} fill={colors.critical} />
+
       <Path
         d={geometry.path}
         transform={`scale(${1 / pixelRatio})`}
@@ -57,6 +56,8 @@ export function Plot({
         strokeLinecap="round"
         strokeLinejoin="round"
       />
+      <Path d={buildMarkerPath('warning')} fill={colors.warning} />
+      <Path d={buildMarkerPath('critical')} fill={colors.critical} />
     </Svg>
   );
 }

@@ -9,6 +9,7 @@ export const VALUE_AXIS_WIDTH = 36;
 export interface ReferenceLine {
   kind: 'setpoint' | 'limit';
   value: number;
+  label: string;
 }
 
 export interface Marker {

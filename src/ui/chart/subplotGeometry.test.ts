@@ -8,7 +8,7 @@ const INPUT = {
   range: { fromMs: 0, toMs: 100_000 },
   minSpan: 1,
   referenceValues: [],
-  width: 104,
+  width: 108,
   height: 54,
   pixelRatio: 3,
 };
@@ -83,14 +83,14 @@ test('leaves a break as wide as the gap', () => {
   const series = createSeries({ 0: 0, 25: 0, 75: 0, 100: 0 }, [{ fromMs: 25_000, toMs: 75_000 }]);
 
   expect(calculateSubplotGeometry({ ...INPUT, series }).path).toBe(
-    'M6 156V156L81 156V156M231 156V156L306 156V156',
+    'M12 150V150L87 150V150M237 150V150L312 150V150',
   );
 });
 
 test('continues the line to a sample outside the range', () => {
   const series = createSeries({ 50: 0, 300: 0, 600: 0 });
 
-  expect(calculateSubplotGeometry({ ...INPUT, series }).path).toBe('M156 156V156L906 156V156');
+  expect(calculateSubplotGeometry({ ...INPUT, series }).path).toBe('M162 150V150L912 150V150');
 });
 
 test('widens the scale around noise to the smallest range', () => {
@@ -106,4 +106,8 @@ test('includes the reference values in the scale', () => {
     '36',
     '38',
   ]);
+});
+
+test('does not scale to a sample outside the range', () => {
+  expect(getTickLabels({ series: createSeries({ 50: 37, 300: 121 }) })).toEqual(['36.5', '37.5']);
 });

@@ -1,14 +1,15 @@
 import { scaleLinear } from 'd3-scale';
 
 import type { TimeRange, TrendSeries } from '../../domain/trend';
-import { sliceSeries } from '../../domain/trendSeries';
+import { calculateExtent, sliceSeries } from '../../domain/trendSeries';
 import { buildLinePath } from './linePath';
 
 export const LINE_WIDTH = 1.5;
 
-/** Keeps a line on the edge of the scale from being clipped. */
-const PLOT_PADDING = 2;
+/** Keeps a line on the edge, and a bucket that starts just before the range, from being clipped. */
+const PLOT_PADDING = 4;
 const MIN_TICK_SPACING = 36;
+const ALL_TIME = { fromMs: -Infinity, toMs: Infinity };
 
 export interface SubplotInput {
   series: TrendSeries;
@@ -33,11 +34,15 @@ export interface SubplotGeometry {
 
 export function calculateSubplotGeometry(input: SubplotInput): SubplotGeometry {
   const { bucketMs, range, minSpan, referenceValues, width, height, pixelRatio } = input;
-  const series = moveEdgeBucket(sliceSeries(input.series, bucketMs, range, 1), bucketMs, range);
+  const series = sliceSeries(input.series, bucketMs, range, 1);
+  // The buckets outside the range count only if the line between them is all there is to see.
+  const extent =
+    calculateExtent(series, bucketMs, range) ?? calculateExtent(series, bucketMs, ALL_TIME);
+  const valuesToShow = extent ? [extent.min, extent.max, ...referenceValues] : referenceValues;
   const tickCount = Math.floor(height / MIN_TICK_SPACING);
   // A low plot is labelled at its ends only, so these can be rounded more finely.
   const hasInnerTicks = tickCount >= 3;
-  const scale = scaleLinear(calculateDomain(series, referenceValues, minSpan), [
+  const scale = scaleLinear(calculateDomain(valuesToShow, minSpan), [
     height - PLOT_PADDING,
     PLOT_PADDING,
   ]).nice(hasInnerTicks ? tickCount : undefined);
@@ -70,24 +75,12 @@ export function getTimeAtX(x: number, { fromMs, toMs }: TimeRange, width: number
   return scaleLinear([PLOT_PADDING, width - PLOT_PADDING], [fromMs, toMs]).clamp(true)(x);
 }
 
-/** Moves a bucket that straddles the start of `range` onto it, so that its extremes stay visible. */
-function moveEdgeBucket(series: TrendSeries, bucketMs: number, { fromMs }: TimeRange): TrendSeries {
-  const index = series.bucketStartsMs.indexOf(fromMs - (fromMs % bucketMs));
-  return index === -1
-    ? series
-    : { ...series, bucketStartsMs: series.bucketStartsMs.with(index, fromMs) };
-}
-
-function calculateDomain(
-  series: TrendSeries,
-  referenceValues: readonly number[],
-  minSpan: number,
-): [number, number] {
-  const min = Math.min(...series.minValues.concat(referenceValues));
-  const max = Math.max(...series.maxValues.concat(referenceValues));
-  if (min > max) {
+function calculateDomain(values: readonly number[], minSpan: number): [number, number] {
+  if (values.length === 0) {
     return [0, minSpan];
   }
+  const min = Math.min(...values);
+  const max = Math.max(...values);
   if (max - min >= minSpan) {
     return [min, max];
   }

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ParameterKey } from '../../../domain/parameter';
@@ -19,7 +19,7 @@ import { createSubplotModel } from './subplotModel';
 import { useChartStore } from './useChartStore';
 
 /** What the user has done to the chart since it was given `baseView`. */
-interface Exploration {
+interface ViewOverride {
   baseView: TrendView;
   view: TrendView;
   selectedTimeMs: number | null;
@@ -43,19 +43,22 @@ export const HistoryChart = observer(function HistoryChart({
   referenceLines,
 }: HistoryChartProps) {
   const { connectionStore, parameterStore } = useSessionStores();
-  const [exploration, setExploration] = useState<Exploration | null>(null);
-  const isExploring = exploration?.baseView === baseView;
-  const { view, selectedTimeMs } = isExploring
-    ? exploration
+  const [viewOverride, setViewOverride] = useState<ViewOverride | null>(null);
+  const hasViewOverride = viewOverride?.baseView === baseView;
+  const { view, selectedTimeMs } = hasViewOverride
+    ? viewOverride
     : { view: baseView, selectedTimeMs: null };
 
   const isScreenLive = useIsScreenLive();
-  const { chartStore, retryLoad } = useChartStore(keys, view, isScreenLive);
-  const { data, alarms, currentTimeMs, isLoading, error } = chartStore;
+  const request = useMemo(() => ({ keys, view }), [keys, view]);
+  const { chartStore, retryLoad } = useChartStore(request, isScreenLive);
+  const { data, alarms, staleKeys, currentTimeMs, error } = chartStore;
+  const isLoaded = chartStore.loadedRequest === request;
+  const isFollowingLive = isScreenLive && view.type !== 'fixed';
   const range = getVisibleRange(view, currentTimeMs);
   const crosshairMs =
     selectedTimeMs !== null && selectedTimeMs >= range.fromMs ? selectedTimeMs : null;
-  const chartState = { data, alarms, range, crosshairMs, isLoaded: !isLoading && error === null };
+  const chartState = { data, alarms, staleKeys, range, crosshairMs, isLoaded, isFollowingLive };
   const subplots = keys
     .flatMap((key) => parameterStore.findDescriptor(key) ?? [])
     .map((parameter) => ({
@@ -66,12 +69,12 @@ export const HistoryChart = observer(function HistoryChart({
   const interaction = {
     currentTimeMs,
     onRangeChange: (newRange: TimeRange) =>
-      setExploration({
+      setViewOverride({
         baseView,
         view: createViewFromRange(newRange, currentTimeMs),
         selectedTimeMs: null,
       }),
-    onSelectTime: (timeMs: number) => setExploration({ baseView, view, selectedTimeMs: timeMs }),
+    onSelectTime: (timeMs: number) => setViewOverride({ baseView, view, selectedTimeMs: timeMs }),
   };
 
   return (
@@ -80,12 +83,9 @@ export const HistoryChart = observer(function HistoryChart({
       <Column gap="tiny">
         <Text variant="caption" color="secondaryText" style={styles.caption}>
           {crosshairMs === null
-            ? formatRangeCaption(
-                range,
-                isScreenLive && error === null && view.type !== 'fixed',
-                currentTimeMs,
-              )
+            ? formatRangeCaption(range, isFollowingLive, currentTimeMs)
             : formatCrosshairCaption(crosshairMs, connectionStore.run, currentTimeMs)}
+          {!isLoaded && ' · not loaded yet'}
         </Text>
         <Chart
           subplots={subplots}
@@ -95,10 +95,10 @@ export const HistoryChart = observer(function HistoryChart({
           interaction={interaction}
         />
       </Column>
-      {isExploring && (
+      {hasViewOverride && (
         <Button
           label={baseView.type === 'fixed' ? 'Reset view' : 'Back to live'}
-          onPress={() => setExploration(null)}
+          onPress={() => setViewOverride(null)}
         />
       )}
     </>

@@ -1,23 +1,27 @@
 import type { Alarm } from '../../../domain/alarm';
-import type { ParameterDescriptor } from '../../../domain/parameter';
+import type { ParameterDescriptor, ParameterKey } from '../../../domain/parameter';
 import { formatReading, formatReadingWithUnit } from '../../../domain/parameterFormat';
 import { getMinChartSpan } from '../../../domain/parameterTraits';
 import { getAlarmSeverity } from '../../../domain/severity';
-import { EMPTY_SERIES, type TimeRange, type TrendSeries } from '../../../domain/trend';
+import { formatClockTime } from '../../../domain/timeFormat';
+import { EMPTY_SERIES, isInRange, type TimeRange, type TrendSeries } from '../../../domain/trend';
 import type { TrendData } from '../../../domain/trendData';
-import { type Bucket, findBucketAt, sliceSeries } from '../../../domain/trendSeries';
+import { calculateExtent, findBucketAt } from '../../../domain/trendSeries';
+import { getCrosshairRange } from '../../../domain/trendView';
 import type { Marker, SubplotModel } from '../../../ui/chart/chartModel';
 
-/** The share of the scale from which a bucket's minimum and maximum look different. */
-const VISIBLE_SPREAD_FRACTION = 0.2;
+/** The share of the scale from which a minimum and a maximum look different. */
+const VISIBLE_SPREAD_FRACTION = 0.1;
 
 export interface ChartState {
   data: TrendData | null;
   alarms: readonly Alarm[];
+  staleKeys: readonly ParameterKey[];
   range: TimeRange;
   crosshairMs: number | null;
   /** False while `data` is still that of another range, or of an earlier visit. */
   isLoaded: boolean;
+  isFollowingLive: boolean;
 }
 
 export function createSubplotModel(
@@ -25,61 +29,71 @@ export function createSubplotModel(
   colorIndex: number,
   state: ChartState,
 ): SubplotModel {
-  const { data, range, crosshairMs, isLoaded } = state;
-  const series = data?.seriesByKey[parameter.key] ?? EMPTY_SERIES;
-  const bucketMs = data?.bucketMs ?? 1;
-  const minSpan = getMinChartSpan(parameter);
-  const extent = calculateExtent(sliceSeries(series, bucketMs, range, 0));
-  const bucket = findBucketAt(series, bucketMs, crosshairMs ?? range.toMs);
-  const markers = listMarkers(parameter, state);
-
-  const formatValue = (value: number): string => formatReadingWithUnit({ ...parameter, value });
-  let valueText = bucket ? formatValue(bucket.last) : 'No data';
-  if (
-    bucket &&
-    extent &&
-    crosshairMs !== null &&
-    bucket.max - bucket.min > VISIBLE_SPREAD_FRACTION * Math.max(minSpan, extent.max - extent.min)
-  ) {
-    valueText += ` (${formatSpread(parameter, bucket)})`;
+  const { label, key } = parameter;
+  const series = state.data?.seriesByKey[key] ?? EMPTY_SERIES;
+  const bucketMs = state.data?.bucketMs ?? 1;
+  const markers = listMarkers(key, state);
+  const model = {
+    label,
+    colorIndex,
+    series,
+    bucketMs,
+    markers,
+    minSpan: getMinChartSpan(parameter),
+  };
+  if (!state.isLoaded) {
+    return { ...model, valueText: '…', accessibleName: `${label}, not loaded` };
   }
 
-  const summary = [parameter.label, `${crosshairMs === null ? 'latest' : 'selected'} ${valueText}`];
+  const valueText = formatLegendValue(parameter, series, bucketMs, state);
+  const summary = [label, `${state.crosshairMs === null ? 'latest' : 'selected'} ${valueText}`];
+  const extent = calculateExtent(series, bucketMs, state.range);
   if (extent) {
-    summary.push(`minimum ${formatValue(extent.min)}`, `maximum ${formatValue(extent.max)}`);
+    summary.push(
+      `minimum ${formatReadingWithUnit({ ...parameter, value: extent.min })}`,
+      `maximum ${formatReadingWithUnit({ ...parameter, value: extent.max })}`,
+    );
   }
   if (markers.length > 0) {
     summary.push(`alarms marked: ${markers.length}`);
   }
-
-  return {
-    label: parameter.label,
-    valueText: isLoaded ? valueText : '…',
-    accessibleName: isLoaded ? summary.join(', ') : `${parameter.label}, not loaded`,
-    colorIndex,
-    series,
-    bucketMs,
-    minSpan,
-    markers,
-  };
+  return { ...model, valueText, accessibleName: summary.join(', ') };
 }
 
-function calculateExtent({
-  minValues,
-  maxValues,
-}: TrendSeries): { min: number; max: number } | null {
-  return minValues.length === 0
-    ? null
-    : { min: Math.min(...minValues), max: Math.max(...maxValues) };
+function formatLegendValue(
+  parameter: ParameterDescriptor,
+  series: TrendSeries,
+  bucketMs: number,
+  state: ChartState,
+): string {
+  const { range, crosshairMs, isFollowingLive, staleKeys } = state;
+  const bucket = findBucketAt(series, bucketMs, crosshairMs ?? range.toMs);
+  if (!bucket) {
+    return 'No data';
+  }
+  const valueText = formatReadingWithUnit({ ...parameter, value: bucket.last });
+  if (crosshairMs === null && isFollowingLive) {
+    return staleKeys.includes(parameter.key) ? 'Stale' : valueText;
+  }
+  if (crosshairMs === null) {
+    return `${valueText} at ${formatClockTime(range.toMs)}`;
+  }
+
+  const { min, max } =
+    calculateExtent(series, bucketMs, getCrosshairRange(crosshairMs, range)) ?? bucket;
+  const visibleExtent = calculateExtent(series, bucketMs, range) ?? bucket;
+  const scaleSpan = Math.max(getMinChartSpan(parameter), visibleExtent.max - visibleExtent.min);
+  const spreadText = [min, max]
+    .map((value) => formatReading({ ...parameter, value }).text)
+    .join(' to ');
+  return max - min > VISIBLE_SPREAD_FRACTION * scaleSpan
+    ? `${valueText} (${spreadText})`
+    : valueText;
 }
 
-function formatSpread(parameter: ParameterDescriptor, { min, max }: Bucket): string {
-  return [min, max].map((value) => formatReading({ ...parameter, value }).text).join(' to ');
-}
-
-function listMarkers({ key }: ParameterDescriptor, { alarms, range }: ChartState): Marker[] {
+function listMarkers(key: ParameterKey, { alarms, range }: ChartState): Marker[] {
   return alarms
     .filter((alarm) => alarm.parameterKey === key)
     .map((alarm) => ({ timeMs: Date.parse(alarm.raisedAt), kind: getAlarmSeverity(alarm.type) }))
-    .filter(({ timeMs }) => range.fromMs <= timeMs && timeMs <= range.toMs);
+    .filter(({ timeMs }) => isInRange(timeMs, range));
 }
