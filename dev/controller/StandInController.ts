@@ -3,13 +3,19 @@ import type { Hono } from 'hono';
 import type { Parameter, ParameterKey } from '../../src/domain/parameter';
 import type { Role } from '../../src/domain/role';
 import type { TimeRange } from '../../src/domain/trend';
+import { endCalibration } from './calibration/lifecycle';
+import { isProbeKey, PROBE_KEYS } from './calibration/probe';
+import type { SensorKey } from './calibration/probeModels';
+import { readProbe } from './calibration/readProbe';
 import { createRouter } from './createRouter';
 import { recordReading } from './history/recordReading';
+import { stopDose } from './pumps/dose';
 import { isStandInRoute } from './routes/standIn';
 import { createScenario, type ScenarioOptions } from './scenarios';
 import { advanceSimulation } from './simulation/advanceSimulation';
 import { applyChange } from './simulation/applyChange';
 import type { ParameterChange, ReadingOverride } from './simulation/controlLoop';
+import { PUMP_KEYS } from './simulation/parameterModels';
 import { readParameter } from './simulation/readParameter';
 import { createInitialState, type ConnectionMode, type ControllerState } from './state';
 
@@ -75,14 +81,25 @@ export class StandInController {
     this.setReadingOverride(key, { value });
   }
 
-  /** Stops the parameter's `value` and `updatedAt` until `releaseValue`. */
+  /** Reports exactly `raw` as the probe's raw reading until `releaseValue`. */
+  holdRawReading(probeKey: SensorKey, raw: number): void {
+    this.state.probes[probeKey].heldRaw = raw;
+  }
+
+  /** Stops `value`, `updatedAt`, the raw reading and its `measuredAt` until `releaseValue`. */
   freezeParameter(key: ParameterKey): void {
     const { value, updatedAt } = this.getParameter(key);
+    if (isProbeKey(key)) {
+      this.state.probes[key].heldRaw = readProbe(this.state, key).reading?.raw ?? null;
+    }
     this.setReadingOverride(key, { value, frozenAtMs: Date.parse(updatedAt) });
   }
 
   releaseValue(key: ParameterKey): void {
     this.advanceToCurrentTime();
+    if (isProbeKey(key)) {
+      this.state.probes[key].heldRaw = null;
+    }
     this.setReadingOverride(key, null);
   }
 
@@ -114,11 +131,13 @@ export class StandInController {
     this.state.connectionMode = mode;
   }
 
-  /** Ends all sessions and keeps everything else. */
+  /** Ends all sessions, doses and calibrations in progress, and keeps everything else. */
   reboot(): void {
     this.advanceToCurrentTime();
     this.state.bootedAtMs = this.state.currentTimeMs;
     this.state.sessionsByToken.clear();
+    PUMP_KEYS.forEach((key) => stopDose(this.state, key));
+    PROBE_KEYS.forEach((key) => endCalibration(this.state, key));
   }
 
   setLicensed(isLicensed: boolean): void {

@@ -2,6 +2,7 @@ import type { ParameterKey } from '../../src/domain/parameter';
 import type { TimeRange } from '../../src/domain/trend';
 import { AlarmLog } from './alarms/AlarmLog';
 import { createInitialAlarmLog } from './alarms/initialAlarmLog';
+import { createCalibratedProbes, createUncalibratedProbes } from './calibration/initialProbes';
 import { createFedBatchCurve } from './history/fedBatchCurve';
 import type { LoggerRow } from './history/parseLoggerCsv';
 import { SampleHistory } from './history/SampleHistory';
@@ -51,6 +52,7 @@ function createFedBatchScenario(
     bootedAtMs,
     run: { state: 'running', startedAtMs, endedAtMs: null },
     controlLoops: createRunningControlLoops(),
+    probes: createCalibratedProbes(startedAtMs),
     alarmLog,
     history: generateHistory({ fromMs: bootedAtMs, toMs: currentTimeMs }, (key) =>
       createFedBatchCurve(key, { fromMs: startedAtMs, toMs: currentTimeMs }, alarmLog),
@@ -64,6 +66,7 @@ function createIdleScenario(currentTimeMs: number): Scenario {
     bootedAtMs,
     run: { state: 'idle', startedAtMs: null, endedAtMs: null },
     controlLoops: createIdleControlLoops(),
+    probes: createUncalibratedProbes(),
     alarmLog: new AlarmLog(),
     history: generateHistory({ fromMs: bootedAtMs, toMs: currentTimeMs }, createIdleCurve),
   };
@@ -92,6 +95,7 @@ function createReplayScenario(currentTimeMs: number, rows: readonly LoggerRow[])
     bootedAtMs: startedAtMs - UPTIME_BEFORE_RUN_MS,
     run: { state: 'running', startedAtMs, endedAtMs: null },
     controlLoops: createRunningControlLoops(),
+    probes: createCalibratedProbes(startedAtMs),
     alarmLog: new AlarmLog(),
     history,
   };

@@ -1,10 +1,12 @@
+import type { ProbeKey } from '../../src/domain/calibration';
 import type { ParameterKey } from '../../src/domain/parameter';
 import type { Run } from '../../src/domain/status';
 import { ACCOUNTS, type Account } from './accounts';
 import type { AlarmLog } from './alarms/AlarmLog';
+import type { Probe } from './calibration/probe';
 import { recordReading } from './history/recordReading';
 import type { SampleHistory } from './history/SampleHistory';
-import type { ControlLoop, ParameterChange } from './simulation/controlLoop';
+import type { ControlLoops, ParameterChange } from './simulation/controlLoop';
 
 const DEFAULT_WRITE_DELAY_MS = 800;
 
@@ -53,7 +55,8 @@ export interface ControllerState {
   run: RunRecord;
   users: User[];
   sessionsByToken: Map<string, Session>;
-  controlLoops: Record<ParameterKey, ControlLoop>;
+  controlLoops: ControlLoops;
+  probes: Record<ProbeKey, Probe>;
   writeDelayMs: number;
   pendingWrites: PendingWrite[];
   alarmLog: AlarmLog;
@@ -63,7 +66,7 @@ export interface ControllerState {
 /** The part of the initial state that depends on what happened before `createdAtMs`. */
 export type Scenario = Pick<
   ControllerState,
-  'bootedAtMs' | 'run' | 'controlLoops' | 'alarmLog' | 'history'
+  'bootedAtMs' | 'run' | 'controlLoops' | 'probes' | 'alarmLog' | 'history'
 >;
 
 export function createInitialState(

@@ -8,8 +8,12 @@ export async function parseBody<BodySchema extends AnyObjectSchema>(
   request: HonoRequest,
   schema: BodySchema,
 ): Promise<InferType<BodySchema>> {
+  return validateFields('body', await readJsonBody(request), schema);
+}
+
+export async function readJsonBody(request: HonoRequest): Promise<unknown> {
   try {
-    return await validateFields('body', await request.json<unknown>(), schema);
+    return await request.json<unknown>();
   } catch (error) {
     if (error instanceof SyntaxError) {
       throw new RefusalError('INVALID_REQUEST', 'body must be valid JSON');

@@ -16,17 +16,21 @@ export async function parseParameterChange(
     setpoint: number().min(controlLoop.min).max(controlLoop.max),
     mode: string().oneOf(modes),
     output: number().min(0).max(100),
+    doseTimeSec: number().integer().min(1).max(60),
   });
   const body = await parseBody(request, changeSchema);
 
   if (Object.keys(body).length !== 1) {
     throw new RefusalError(
       'INVALID_REQUEST',
-      'body must have exactly one of setpoint, mode, output',
+      'body must have exactly one of setpoint, mode, output, doseTimeSec',
     );
   }
   if ('setpoint' in body && kind === 'contact') {
     throw new RefusalError('INVALID_REQUEST', `${label} has no setpoint.`);
+  }
+  if ('doseTimeSec' in body && kind !== 'contact') {
+    throw new RefusalError('INVALID_REQUEST', `${label} has no dose time.`);
   }
   if ('output' in body && controlLoop.mode !== 'manual') {
     throw new RefusalError('INVALID_REQUEST', `${label} is not in manual mode.`);

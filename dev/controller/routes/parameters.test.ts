@@ -96,16 +96,16 @@ describe('PUT /parameters/{key}', () => {
     ['temp', { setpoint: 60.1 }, 'setpoint must be less than or equal to 60'],
     ['foam', { setpoint: 1 }, 'Foam has no setpoint.'],
     ['temp', { mode: 'manual' }, 'mode must be one of the following values: off, auto'],
-    [
-      'substrateA',
-      { mode: 'profile' },
-      'mode must be one of the following values: off, auto, manual',
-    ],
+    ['stirrer', { mode: 'profile' }, 'mode must be one of the following values: off, auto, manual'],
     ['stirrer', { output: -1 }, 'output must be greater than or equal to 0'],
     ['stirrer', { output: 101 }, 'output must be less than or equal to 100'],
     ['stirrer', { output: 50 }, 'Stirrer is not in manual mode.'],
-    ['temp', {}, 'body must have exactly one of setpoint, mode, output'],
-    ['temp', { setpoint: 30, mode: 'off' }, 'body must have exactly one of setpoint, mode, output'],
+    ['temp', {}, 'body must have exactly one of setpoint, mode, output, doseTimeSec'],
+    [
+      'temp',
+      { setpoint: 30, mode: 'off' },
+      'body must have exactly one of setpoint, mode, output, doseTimeSec',
+    ],
   ])('refuses %s %j', async (key, body, message) => {
     const controller = new StandInController();
 

@@ -1,5 +1,6 @@
 import { Hono } from 'hono';
 
+import { assertModeAllowed } from '../http/interlocks';
 import { parseParameterChange } from '../http/parseParameterChange';
 import { parseParameterKey } from '../http/parseParameterKey';
 import { requireRole } from '../http/requireRole';
@@ -17,6 +18,9 @@ export function createParameterRoutes(state: ControllerState): Hono {
   routes.put('/parameters/:key', requireRole(state, 'operator'), async (context) => {
     const key = parseParameterKey(context.req.param('key'));
     const change = await parseParameterChange(context.req, state.controlLoops[key]);
+    if ('mode' in change) {
+      assertModeAllowed(state, key, change.mode);
+    }
     state.pendingWrites.push({ key, change, dueAtMs: state.currentTimeMs + state.writeDelayMs });
     return context.body(null, 202);
   });

@@ -2,6 +2,7 @@ import { Hono } from 'hono';
 import { object, string } from 'yup';
 
 import type { SessionGrant } from '../../../src/domain/session';
+import { endUserCalibrations } from '../calibration/lifecycle';
 import { parseBody } from '../http/parseBody';
 import { RefusalError } from '../http/RefusalError';
 import { requireRole } from '../http/requireRole';
@@ -27,6 +28,7 @@ export function createSessionRoutes(state: ControllerState): Hono {
 
   routes.post('/logout', requireRole(state, 'viewer'), (context) => {
     context.var.session.isRevoked = true;
+    endUserCalibrations(state, context.var.session.user.name);
     return context.body(null, 204);
   });
 

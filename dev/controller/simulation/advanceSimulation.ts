@@ -1,5 +1,8 @@
 import { getNextAlarmDueAtMs, updateAlarms } from '../alarms/updateAlarms';
+import { endExpiredCalibrations, getNextCalibrationExpiryMs } from '../calibration/lifecycle';
 import { recordReading } from '../history/recordReading';
+import { getNextDoseEndMs, stopCompletedDoses } from '../pumps/dose';
+import { getNextFeedStepTimeMs } from '../pumps/feedProfile';
 import type { ControllerState } from '../state';
 import { SECOND_MS } from '../time';
 import { applyChange } from './applyChange';
@@ -31,11 +34,17 @@ function advanceProcess(state: ControllerState, timeMs: number): void {
   }
 }
 
-/** Returns the next time at which an alarm can be raised or cleared; `Infinity` is never. */
+/** Returns the next time at which an alarm, an output or a calibration can change; `Infinity` is never. */
 function getNextStepTimeMs(state: ControllerState): number {
   const isSteady = Object.values(state.controlLoops).every(isInSteadyState);
   const maxStepMs = isSteady ? Infinity : TRANSIENT_STEP_MS;
-  return Math.min(state.currentTimeMs + maxStepMs, getNextAlarmDueAtMs(state));
+  return Math.min(
+    state.currentTimeMs + maxStepMs,
+    getNextAlarmDueAtMs(state),
+    getNextDoseEndMs(state),
+    getNextFeedStepTimeMs(state),
+    getNextCalibrationExpiryMs(state),
+  );
 }
 
 function runStep(state: ControllerState, timeMs: number): void {
@@ -49,5 +58,7 @@ function runStep(state: ControllerState, timeMs: number): void {
       recordReading(state, controlLoop);
     }
   }
+  stopCompletedDoses(state);
+  endExpiredCalibrations(state);
   updateAlarms(state);
 }

@@ -13,6 +13,8 @@ export function applyChange(
     controlLoop.setpoint = change.setpoint;
   } else if ('output' in change) {
     controlLoop.manualOutput = change.output;
+  } else if ('doseTimeSec' in change) {
+    controlLoop.doseTimeSec = change.doseTimeSec;
   } else {
     // Bumpless transfer: manual mode starts from the output of the previous mode.
     controlLoop.manualOutput = readParameter(state, controlLoop).output;

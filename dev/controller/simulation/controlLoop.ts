@@ -1,8 +1,11 @@
 import type { AlarmLimit } from '../../../src/domain/alarmLimit';
-import type { ControlMode, ParameterKey } from '../../../src/domain/parameter';
+import type { ControlMode, ParameterKey, PumpKey } from '../../../src/domain/parameter';
+import type { PidSettings } from '../../../src/domain/pid';
 import type { AlarmMonitor } from '../alarms/alarmMonitor';
+import type { PumpState } from '../pumps/pump';
 
-export type ParameterChange = { setpoint: number } | { mode: ControlMode } | { output: number };
+export type ParameterChange =
+  { setpoint: number } | { mode: ControlMode } | { output: number } | { doseTimeSec: number };
 
 /** Replaces the sensor's reading. The simulated process continues underneath. */
 export interface ReadingOverride {
@@ -26,6 +29,18 @@ export interface ControlLoop {
   alarmLimit: AlarmLimit;
   /** One for each alarm type, most severe first. */
   alarmMonitors: AlarmMonitor[];
+  /** Absent for foam, level and the substrate pumps. The simulation ignores it. */
+  pidSettings?: PidSettings;
+  /** Foam and level only. The simulation ignores it. */
+  doseTimeSec?: number;
   /** Substrate pumps only. */
-  totalVolumeMl?: number;
+  pump?: PumpState;
 }
+
+export interface PumpControlLoop extends ControlLoop {
+  pump: PumpState;
+}
+
+export type ControlLoops = {
+  [Key in ParameterKey]: Key extends PumpKey ? PumpControlLoop : ControlLoop;
+};

@@ -3,35 +3,45 @@ import type { Vessel } from '../../../src/domain/vessel';
 import vessels from '../../../src/domain/vessels.json';
 import { createAlarmMonitors } from '../alarms/alarmMonitor';
 import { INITIAL_ALARM_LIMITS } from '../alarms/initialAlarmLimits';
-import type { ControlLoop } from './controlLoop';
+import { createPumpState } from '../pumps/pump';
+import type { ControlLoop, ControlLoops } from './controlLoop';
 import { getIdleValue } from './parameterModels';
 
 const INITIAL_VESSEL_ID = 'microbial-2l';
+const DEFAULT_PID_TERMS = { p: 25, i: 600, d: 0, deadband: 0 };
+const DEFAULT_DOSE_TIME_SEC = 5;
 
 /** Returns the control loops of a fed-batch run in steady state. */
-export function createRunningControlLoops(): Record<ParameterKey, ControlLoop> {
+export function createRunningControlLoops(): ControlLoops {
   return {
-    temp: createControlLoop('temp', 'auto', 37),
-    stirrer: createControlLoop('stirrer', 'auto', 800),
-    pH: createControlLoop('pH', 'auto', 7),
-    DO: createControlLoop('DO', 'auto', 30),
-    gasFlow: createControlLoop('gasFlow', 'auto', 2),
-    foam: createControlLoop('foam', 'auto', 0),
-    substrateA: { ...createControlLoop('substrateA', 'auto', 20), totalVolumeMl: 118 },
-    substrateB: { ...createControlLoop('substrateB', 'off', 0), totalVolumeMl: 0 },
-    level: createControlLoop('level', 'off', 0),
+    temp: createPidControlLoop('temp', 37),
+    stirrer: createPidControlLoop('stirrer', 800),
+    pH: createPidControlLoop('pH', 7),
+    DO: createPidControlLoop('DO', 30),
+    gasFlow: createPidControlLoop('gasFlow', 2),
+    foam: { ...createControlLoop('foam', 'auto', 0), doseTimeSec: DEFAULT_DOSE_TIME_SEC },
+    substrateA: { ...createControlLoop('substrateA', 'auto', 20), pump: createPumpState(118) },
+    substrateB: { ...createControlLoop('substrateB', 'off', 0), pump: createPumpState(0) },
+    level: { ...createControlLoop('level', 'off', 0), doseTimeSec: DEFAULT_DOSE_TIME_SEC },
   };
 }
 
 /** Returns control loops that are off and have dosed nothing, with the setpoints of a run. */
-export function createIdleControlLoops(): Record<ParameterKey, ControlLoop> {
+export function createIdleControlLoops(): ControlLoops {
   const controlLoops = createRunningControlLoops();
   for (const controlLoop of Object.values(controlLoops)) {
     controlLoop.mode = 'off';
     controlLoop.processValue = getIdleValue(controlLoop.key);
   }
-  controlLoops.substrateA.totalVolumeMl = 0;
+  controlLoops.substrateA.pump.totalVolumeMl = 0;
   return controlLoops;
+}
+
+function createPidControlLoop(key: ParameterKey, setpoint: number): ControlLoop {
+  return {
+    ...createControlLoop(key, 'auto', setpoint),
+    pidSettings: { parameterKey: key, ...DEFAULT_PID_TERMS },
+  };
 }
 
 function createControlLoop(key: ParameterKey, mode: ControlMode, setpoint: number): ControlLoop {

@@ -1,3 +1,5 @@
+import { DOSE_RATE_PERCENT } from '../pumps/dose';
+import { getProfileRatePercent } from '../pumps/feedProfile';
 import type { ControlLoop } from './controlLoop';
 import { PARAMETER_MODELS, type ContinuousModel } from './parameterModels';
 
@@ -10,10 +12,17 @@ interface Output {
 /** Returns what the control loop drives at `reading`; a null reading is a sensor fault. */
 export function calculateOutput(controlLoop: ControlLoop, reading: number | null): Output {
   const model = PARAMETER_MODELS[controlLoop.key];
-  if (reading === null || controlLoop.mode === 'off') {
+  const { mode, pump } = controlLoop;
+  if (reading === null) {
     return { percent: 0, label: model.outputLabel };
   }
-  if (controlLoop.mode === 'manual') {
+  if (mode === 'off') {
+    return { percent: pump?.lastDose?.isRunning ? DOSE_RATE_PERCENT : 0, label: model.outputLabel };
+  }
+  if (mode === 'profile' && pump) {
+    return { percent: getProfileRatePercent(pump), label: model.outputLabel };
+  }
+  if (mode === 'manual') {
     return { percent: controlLoop.manualOutput, label: model.outputLabel };
   }
   if (model.kind === 'contact') {

@@ -1,4 +1,4 @@
-import type { ControlMode, ParameterKey } from '../../../src/domain/parameter';
+import type { ControlMode, ParameterKey, PumpKey } from '../../../src/domain/parameter';
 
 interface BaseModel {
   label: string;
@@ -31,7 +31,7 @@ export type ParameterModel = ContinuousModel | ContactModel;
 const SUBSTRATE_PUMP_MODEL: Omit<ContinuousModel, 'label'> = {
   kind: 'continuous',
   unit: '%',
-  modes: ['off', 'auto', 'manual'],
+  modes: ['off', 'auto', 'manual', 'profile'],
   outputLabel: '',
   idleValue: 0,
   timeConstantSec: 0.2,
@@ -117,9 +117,14 @@ export const PARAMETER_MODELS: Record<ParameterKey, ParameterModel> = {
 };
 
 export const PARAMETER_KEYS = Object.keys(PARAMETER_MODELS) as readonly ParameterKey[];
+export const PUMP_KEYS: readonly PumpKey[] = ['substrateA', 'substrateB'];
 
 export function isParameterKey(text: string): text is ParameterKey {
   return Object.hasOwn(PARAMETER_MODELS, text);
+}
+
+export function isPumpKey(text: string): text is PumpKey {
+  return PUMP_KEYS.some((key) => key === text);
 }
 
 /** Returns the value at which the parameter settles while its control loop is off. */

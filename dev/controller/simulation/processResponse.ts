@@ -1,10 +1,10 @@
-import { HOUR_MS, SECOND_MS } from '../time';
+import { addDosedVolume } from '../pumps/pump';
+import { SECOND_MS } from '../time';
 import type { ControlLoop } from './controlLoop';
 import { calculateOutput } from './output';
 import { PARAMETER_MODELS, type ContinuousModel } from './parameterModels';
 import { readSensorWithoutNoise } from './sensor';
 
-const PUMP_MAX_FLOW_ML_PER_HOUR = 100;
 /** In the parameter's unit; a tenth of the finest displayed digit. */
 const STEADY_STATE_TOLERANCE = 0.001;
 
@@ -21,9 +21,13 @@ export function advanceControlLoop(controlLoop: ControlLoop, elapsedMs: number):
   controlLoop.processValue =
     Math.abs(deviation) < STEADY_STATE_TOLERANCE ? targetValue : targetValue + deviation;
 
-  if (controlLoop.totalVolumeMl !== undefined) {
-    const flowMlPerHour = calculateOutputFraction(controlLoop) * PUMP_MAX_FLOW_ML_PER_HOUR;
-    controlLoop.totalVolumeMl += flowMlPerHour * (elapsedMs / HOUR_MS);
+  const { pump, mode } = controlLoop;
+  if (pump) {
+    // The volume comes first, because advancing the profile time can change the output.
+    addDosedVolume(pump, calculateOutputFraction(controlLoop), elapsedMs);
+    if (mode === 'profile') {
+      pump.profileElapsedMs += elapsedMs;
+    }
   }
 }
 

@@ -1,4 +1,5 @@
 import type { AlarmState, Parameter } from '../../../src/domain/parameter';
+import { readPumpFields } from '../pumps/readPumpFields';
 import type { ControllerState } from '../state';
 import { formatTimestamp } from '../time';
 import type { ControlLoop } from './controlLoop';
@@ -8,7 +9,7 @@ import { readSensor } from './sensor';
 
 /** Returns the control loop in the wire format. */
 export function readParameter(state: ControllerState, controlLoop: ControlLoop): Parameter {
-  const { key, setpoint, min, max, mode, readingOverride, totalVolumeMl } = controlLoop;
+  const { key, setpoint, min, max, mode, readingOverride, doseTimeSec, pump } = controlLoop;
   const { label, unit } = PARAMETER_MODELS[key];
   const value = readSensor(state, controlLoop);
   const output = calculateOutput(controlLoop, value);
@@ -26,7 +27,8 @@ export function readParameter(state: ControllerState, controlLoop: ControlLoop):
     // A sensor fault is reported even when the parameter is not monitored and has no alarm.
     alarmState: value === null ? 'sensorFault' : getMostSevereAlarmState(controlLoop),
     updatedAt: formatTimestamp(readingOverride?.frozenAtMs ?? state.currentTimeMs),
-    totalVolumeMl,
+    doseTimeSec,
+    ...(pump && readPumpFields(pump)),
   };
 }
 

@@ -1,0 +1,26 @@
+import { Hono } from 'hono';
+
+import { assertFeedProfileAllowed } from '../http/interlocks';
+import { parseFeedProfile } from '../http/parseFeedProfile';
+import { parsePumpKey } from '../http/parsePumpKey';
+import { requireRole } from '../http/requireRole';
+import type { ControllerState } from '../state';
+
+export function createFeedProfileRoutes(state: ControllerState): Hono {
+  const routes = new Hono();
+
+  routes.get('/feed-profiles/:key', requireRole(state, 'viewer'), (context) => {
+    const key = parsePumpKey(context.req.param('key'));
+    return context.json({ pumpKey: key, steps: state.controlLoops[key].pump.feedSteps });
+  });
+
+  routes.put('/feed-profiles/:key', requireRole(state, 'operator'), async (context) => {
+    const key = parsePumpKey(context.req.param('key'));
+    const feedProfile = await parseFeedProfile(context.req, key);
+    assertFeedProfileAllowed(state, feedProfile);
+    state.controlLoops[key].pump.feedSteps = feedProfile.steps;
+    return context.json(feedProfile);
+  });
+
+  return routes;
+}

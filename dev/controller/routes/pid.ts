@@ -1,0 +1,35 @@
+import { Hono } from 'hono';
+
+import type { ParameterKey } from '../../../src/domain/parameter';
+import { parseParameterKey } from '../http/parseParameterKey';
+import { parsePidSettings } from '../http/parsePidSettings';
+import { RefusalError } from '../http/RefusalError';
+import { requireRole } from '../http/requireRole';
+import { PARAMETER_MODELS } from '../simulation/parameterModels';
+import type { ControllerState } from '../state';
+
+export function createPidRoutes(state: ControllerState): Hono {
+  const routes = new Hono();
+
+  routes.get('/pid/:key', requireRole(state, 'operator'), (context) => {
+    const key = parsePidKey(state, context.req.param('key'));
+    return context.json(state.controlLoops[key].pidSettings);
+  });
+
+  routes.put('/pid/:key', requireRole(state, 'admin'), async (context) => {
+    const key = parsePidKey(state, context.req.param('key'));
+    const pidSettings = await parsePidSettings(context.req, key);
+    state.controlLoops[key].pidSettings = pidSettings;
+    return context.json(pidSettings);
+  });
+
+  return routes;
+}
+
+function parsePidKey(state: ControllerState, pathSegment: string): ParameterKey {
+  const key = parseParameterKey(pathSegment);
+  if (!state.controlLoops[key].pidSettings) {
+    throw new RefusalError('NOT_FOUND', `${PARAMETER_MODELS[key].label} has no PID settings.`);
+  }
+  return key;
+}
