@@ -1,3 +1,4 @@
+import { getCalibratingUserName } from '../calibration/probe';
 import type { ControlLoop } from '../simulation/controlLoop';
 import type { ControllerState } from '../state';
 import type { AlarmMonitor } from './alarmMonitor';
@@ -6,7 +7,8 @@ import { getAlarmCause, getAlarmDelayMs, isAlarmConditionMet, isAlarmEnabled } f
 /** Raises and clears alarms at `state.currentTimeMs`. */
 export function updateAlarms(state: ControllerState): void {
   for (const controlLoop of Object.values(state.controlLoops)) {
-    const isMonitored = state.run.state === 'running' || controlLoop.mode !== 'off';
+    const isInUse = state.run.state === 'running' || controlLoop.mode !== 'off';
+    const isMonitored = isInUse && getCalibratingUserName(state, controlLoop.key) === null;
     for (const monitor of controlLoop.alarmMonitors) {
       const isEnabled = isMonitored && isAlarmEnabled(controlLoop, monitor.type);
       if (isEnabled && isAlarmConditionMet(controlLoop, monitor)) {
