@@ -1,4 +1,5 @@
 import type { Alarm, AlarmChanges } from '../../src/domain/alarm';
+import type { ProbeKey, ProbeState } from '../../src/domain/calibration';
 import type { ParameterKey } from '../../src/domain/parameter';
 import type { Role } from '../../src/domain/role';
 import type { SessionGrant } from '../../src/domain/session';
@@ -46,10 +47,39 @@ export async function createToken(controller: StandInController, role: Role): Pr
   return (body as SessionGrant).token;
 }
 
+/** Sends a request in a new session of the account that has `role`. */
+export async function sendRequestAs(
+  controller: StandInController,
+  role: Role,
+  method: string,
+  path: string,
+  body?: unknown,
+): Promise<TestResponse> {
+  const token = await createToken(controller, role);
+  return sendRequest(controller, method, path, { token, body });
+}
+
+/** Writes as the operator. */
+export function writeCalibration(
+  controller: StandInController,
+  key: ProbeKey,
+  body: unknown,
+): Promise<TestResponse> {
+  return sendRequestAs(controller, 'operator', 'PUT', `/calibration/${key}`, body);
+}
+
+/** Reads as the viewer, so that the timeout of a calibration in progress does not restart. */
+export async function fetchProbe(
+  controller: StandInController,
+  key: ProbeKey,
+): Promise<ProbeState> {
+  const { body } = await sendRequestAs(controller, 'viewer', 'GET', `/calibration/${key}`);
+  return body as ProbeState;
+}
+
 /** Logs in and returns the open alarms, oldest first. */
 export async function fetchOpenAlarms(controller: StandInController): Promise<Alarm[]> {
-  const token = await createToken(controller, 'viewer');
-  const { body } = await sendRequest(controller, 'GET', '/alarms', { token });
+  const { body } = await sendRequestAs(controller, 'viewer', 'GET', '/alarms');
   return (body as AlarmChanges).alarms;
 }
 
@@ -60,8 +90,7 @@ export async function fetchSeries(
   { fromMs, toMs }: TimeRange,
   bucketMs: number,
 ): Promise<TrendSeries> {
-  const token = await createToken(controller, 'viewer');
   const path = `/trend?keys=${key}&from=${fromMs}&to=${toMs}&bucketMs=${bucketMs}`;
-  const { body } = await sendRequest(controller, 'GET', path, { token });
+  const { body } = await sendRequestAs(controller, 'viewer', 'GET', path);
   return (body as { series: Record<ParameterKey, TrendSeries> }).series[key];
 }

@@ -15,6 +15,14 @@ test.each([
   ['POST', '/alarms/1/ack'],
   ['GET', '/alarm-limits'],
   ['PUT', '/alarm-limits/temp'],
+  ['GET', '/pid/temp'],
+  ['PUT', '/pid/temp'],
+  ['POST', '/parameters/substrateB/dose'],
+  ['DELETE', '/parameters/substrateB/dose'],
+  ['PUT', '/feed-profiles/substrateB'],
+  ['PUT', '/calibration/pH'],
+  ['GET', '/feed-profiles/substrateB'],
+  ['GET', '/calibration/pH'],
   ['POST', '/logout'],
 ])('refuses %s %s without a token', async (method, path) => {
   const controller = new StandInController();
@@ -63,6 +71,12 @@ test.each([
 test.each([
   ['POST', '/alarms/1/ack'],
   ['PUT', '/alarm-limits/temp'],
+  ['GET', '/pid/temp'],
+  ['PUT', '/pid/temp'],
+  ['POST', '/parameters/substrateB/dose'],
+  ['DELETE', '/parameters/substrateB/dose'],
+  ['PUT', '/feed-profiles/substrateB'],
+  ['PUT', '/calibration/pH'],
 ])('refuses %s %s by a viewer', async (method, path) => {
   const controller = new StandInController();
   const token = await createToken(controller, 'viewer');

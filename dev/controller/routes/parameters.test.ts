@@ -23,10 +23,10 @@ describe('GET /parameters', () => {
       { key: 'pH', label: 'pH', mode: 'auto', setpoint: 7, min: 2, max: 12 },
       { key: 'DO', label: 'DO', mode: 'auto', setpoint: 30, min: 0, max: 100 },
       { key: 'gasFlow', label: 'Gas flow', mode: 'auto', setpoint: 2, min: 0, max: 4 },
-      { key: 'foam', label: 'Foam', mode: 'auto', value: 0 },
+      { key: 'foam', label: 'Foam', mode: 'auto', value: 0, doseTimeSec: 5 },
       { key: 'substrateA', label: 'Substrate A', mode: 'auto', setpoint: 20, totalVolumeMl: 118 },
       { key: 'substrateB', label: 'Substrate B', mode: 'off', setpoint: 0, totalVolumeMl: 0 },
-      { key: 'level', label: 'Level', mode: 'off', value: 0 },
+      { key: 'level', label: 'Level', mode: 'off', value: 0, doseTimeSec: 5 },
     ]);
   });
 });
@@ -91,6 +91,15 @@ describe('PUT /parameters/{key}', () => {
     expect(controller.getParameter('stirrer').output).toBe(25);
   });
 
+  test('changes the dose time', async () => {
+    const controller = new StandInController();
+
+    await writeParameter(controller, 'foam', { doseTimeSec: 12 });
+    jest.advanceTimersByTime(800);
+
+    expect(controller.getParameter('foam').doseTimeSec).toBe(12);
+  });
+
   test.each([
     ['temp', { setpoint: 9.9 }, 'setpoint must be greater than or equal to 10'],
     ['temp', { setpoint: 60.1 }, 'setpoint must be less than or equal to 60'],
@@ -100,6 +109,11 @@ describe('PUT /parameters/{key}', () => {
     ['stirrer', { output: -1 }, 'output must be greater than or equal to 0'],
     ['stirrer', { output: 101 }, 'output must be less than or equal to 100'],
     ['stirrer', { output: 50 }, 'Stirrer is not in manual mode.'],
+    ['foam', { doseTimeSec: 0 }, 'doseTimeSec must be greater than or equal to 1'],
+    ['foam', { doseTimeSec: 61 }, 'doseTimeSec must be less than or equal to 60'],
+    ['level', { doseTimeSec: 1.5 }, 'doseTimeSec must be an integer'],
+    ['substrateA', { doseTimeSec: 5 }, 'Substrate A has no dose time.'],
+    ['substrateA', { mode: 'profile' }, 'Substrate A has no feed profile.'],
     ['temp', {}, 'body must have exactly one of setpoint, mode, output, doseTimeSec'],
     [
       'temp',
