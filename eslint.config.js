@@ -36,6 +36,7 @@ module.exports = defineConfig([
         'error',
         {
           groups: [['builtin', 'external'], 'parent', 'sibling'],
+          named: true,
           alphabetize: { order: 'asc', caseInsensitive: true },
         },
       ],

@@ -29,7 +29,10 @@ export async function renderSignedInApp({
 /** Discards the app's memory and timers, as when its process is killed. */
 export function closeApp() {
   screen.unmount();
+  // Clearing the timers also resets Jest's clock.
+  const currentTimeMs = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(currentTimeMs);
 }
 
 export async function changeAppState(device: FakeDevice, appState: AppState) {

@@ -4,15 +4,17 @@ import {
   ALARM_STATES,
   CONTROL_MODES,
   isParameterKey,
+  isPumpKey,
   type Parameter,
   PARAMETER_KEYS,
   type ParameterKey,
 } from '../domain/parameter';
 import type { ParameterChange } from '../domain/parameterChange';
+import { isContactSensor } from '../domain/parameterTraits';
 import { finiteNumberSchema, ignoredBodySchema, timestampSchema } from '../domain/schemas';
 import type { ApiClient } from './ApiClient';
 
-const parameterSchema: Schema<Parameter> = object({
+const baseParameterSchema = object({
   key: string().required().oneOf(PARAMETER_KEYS),
   label: string().required(),
   unit: string().defined(),
@@ -25,15 +27,36 @@ const parameterSchema: Schema<Parameter> = object({
   outputLabel: string().defined(),
   alarmState: string().required().oneOf(ALARM_STATES),
   updatedAt: timestampSchema,
-  totalVolumeMl: finiteNumberSchema.optional(),
 }).required();
+
+const contactSensorSchema = baseParameterSchema.shape({ doseTimeSec: finiteNumberSchema });
+
+const pumpSchema = baseParameterSchema.shape({
+  totalVolumeMl: finiteNumberSchema,
+  maxFlowMlPerHour: finiteNumberSchema.positive(),
+  profileElapsedSec: finiteNumberSchema,
+  lastDose: object({
+    startedAt: timestampSchema,
+    endsAt: timestampSchema,
+    volumeMl: finiteNumberSchema,
+  })
+    .defined()
+    .nullable(),
+});
+
+function selectParameterSchema(key: ParameterKey): Schema<Parameter> {
+  if (isPumpKey(key)) {
+    return pumpSchema;
+  }
+  return isContactSensor(key) ? contactSensorSchema : baseParameterSchema;
+}
 
 /** Newer firmware may report more parameters; only their `key` is checked. */
 const unknownParameterSchema = object({ key: string().required() }).required();
 
 const parameterListSchema = array(
   lazy((entry: { key?: unknown } | null) =>
-    hasKnownKey(entry) ? parameterSchema : unknownParameterSchema,
+    hasKnownKey(entry) ? selectParameterSchema(entry.key) : unknownParameterSchema,
   ),
 )
   .required()

@@ -1,8 +1,11 @@
 import type { ParseResult } from './parseResult';
 
-/** The outcome of reading a form. `errors` holds text for the user, by field name. */
+/** Text for the user, by field name. */
+export type FieldErrors = Partial<Record<string, string>>;
+
+/** The outcome of reading a form. */
 export type FormResult<Value> =
-  { isValid: true; value: Value } | { isValid: false; errors: Partial<Record<string, string>> };
+  { isValid: true; value: Value } | { isValid: false; errors: FieldErrors };
 
 export function rejectField(fieldName: string, message: string): FormResult<never> {
   return { isValid: false, errors: { [fieldName]: message } };

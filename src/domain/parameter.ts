@@ -19,7 +19,29 @@ export type ParameterKey = (typeof PARAMETER_KEYS)[number];
 export type ControlMode = (typeof CONTROL_MODES)[number];
 export type AlarmState = (typeof ALARM_STATES)[number];
 
-export interface Parameter {
+export const PUMP_KEYS = ['substrateA', 'substrateB'] as const;
+
+export type PumpKey = (typeof PUMP_KEYS)[number];
+
+export interface Dose {
+  startedAt: Timestamp;
+  /** Stopping a dose early moves `endsAt` and reduces `volumeMl`. */
+  endsAt: Timestamp;
+  /** 0 for a run during a pump calibration, which feeds nothing into the vessel. */
+  volumeMl: number;
+}
+
+/** The fields that only substrate pumps have. */
+interface PumpFields {
+  totalVolumeMl: number;
+  /** The flow at 100 %; nominal until the pump is calibrated. */
+  maxFlowMlPerHour: number;
+  /** Advances only in `profile` mode. */
+  profileElapsedSec: number;
+  lastDose: Dose | null;
+}
+
+export interface Parameter extends Partial<PumpFields> {
   key: ParameterKey;
   label: string;
   unit: string;
@@ -36,13 +58,24 @@ export interface Parameter {
   outputLabel: string;
   alarmState: AlarmState;
   updatedAt: Timestamp;
-  /** Substrate pumps only. */
-  totalVolumeMl?: number;
+  /** Foam and level only: how long their pump runs on contact. */
+  doseTimeSec?: number;
 }
+
+export type Pump = Parameter & PumpFields & { key: PumpKey };
 
 /** The fields of a parameter that do not change between polls. */
 export type ParameterDescriptor = Pick<Parameter, 'key' | 'label' | 'unit' | 'max'>;
 
 export function isParameterKey(key: unknown): key is ParameterKey {
   return PARAMETER_KEYS.some((knownKey) => knownKey === key);
+}
+
+export function isPumpKey(key: unknown): key is PumpKey {
+  return PUMP_KEYS.some((pumpKey) => pumpKey === key);
+}
+
+/** The API's schema guarantees the pump fields for these keys. */
+export function isPump(parameter: Parameter): parameter is Pump {
+  return isPumpKey(parameter.key);
 }

@@ -59,3 +59,7 @@ export function formatOutput({ outputLabel, output }: Parameter): string {
 export function formatVolume(volumeMl: number): string {
   return formatQuantity(volumeMl, { decimalCount: volumeMl < 100 ? 1 : 0, unit: 'mL' });
 }
+
+export function formatFlow(flowMlPerHour: number): string {
+  return formatQuantity(flowMlPerHour, { decimalCount: flowMlPerHour < 1 ? 2 : 1, unit: 'mL/h' });
+}

@@ -16,6 +16,8 @@ interface ParameterTraits {
 const BASIC_MODES = ['off', 'auto'] as const;
 const MODES_WITH_MANUAL = ['off', 'auto', 'manual'] as const;
 
+const PUMP_MODES = ['off', 'auto', 'manual', 'profile'] as const;
+
 // Temperature and pH have no manual mode: one output cannot select heat or cool, acid or base.
 export const PARAMETER_TRAITS: Record<ParameterKey, ParameterTraits> = {
   temp: {
@@ -66,14 +68,14 @@ export const PARAMETER_TRAITS: Record<ParameterKey, ParameterTraits> = {
     noun: 'substrate A',
     maxAlarmLimit: 100,
     decimalCount: 1,
-    modes: MODES_WITH_MANUAL,
+    modes: PUMP_MODES,
   },
   substrateB: {
     kind: 'substratePump',
     noun: 'substrate B',
     maxAlarmLimit: 100,
     decimalCount: 1,
-    modes: MODES_WITH_MANUAL,
+    modes: PUMP_MODES,
   },
 };
 

@@ -16,6 +16,17 @@ export function formatDuration(durationMs: number): string {
   return `${appendUnit(hours, 'h')} ${appendUnit(padToTwoDigits(minutes), 'min')}`;
 }
 
+/** Formats as "45 s", "3 min" or "2 min 30 s". */
+export function formatExactDuration(durationMs: number): string {
+  const totalSeconds = Math.round(durationMs / SECOND_MS);
+  const minutesText = appendUnit(Math.floor(totalSeconds / 60), 'min');
+  const secondsText = appendUnit(totalSeconds % 60, 's');
+  if (totalSeconds < 60) {
+    return secondsText;
+  }
+  return totalSeconds % 60 === 0 ? minutesText : `${minutesText} ${secondsText}`;
+}
+
 /** Formats as "03:02" in the phone's time zone. */
 export function formatClockTime(timeMs: number): string {
   const date = new Date(timeMs);

@@ -6,6 +6,11 @@ export interface TimeRange {
   toMs: number;
 }
 
+export interface Sample {
+  timeMs: number;
+  value: number;
+}
+
 /** Columns of equal length, with one entry per bucket that holds a sample, in ascending order. */
 export interface TrendSeries {
   bucketStartsMs: number[];

@@ -1,7 +1,7 @@
 import { bisectLeft, bisectRight } from 'd3-array';
 
 import { SECOND_MS } from './time';
-import { isInRange, type TimeRange, type TrendSeries } from './trend';
+import { isInRange, type Sample, type TimeRange, type TrendSeries } from './trend';
 
 /** How long after the last bucket its value still counts as the value at that time. */
 const MAX_EXTRAPOLATION_MS = 10 * SECOND_MS;
@@ -13,7 +13,19 @@ export interface Bucket {
   last: number;
 }
 
-export function getBucket(series: TrendSeries, index: number): Bucket | undefined {
+/** Returns a series with one bucket per sample. */
+export function createSeries(samples: readonly Sample[]): TrendSeries {
+  const values = samples.map(({ value }) => value);
+  return {
+    bucketStartsMs: samples.map(({ timeMs }) => timeMs),
+    minValues: values,
+    maxValues: values,
+    lastValues: values,
+    gaps: [],
+  };
+}
+
+function getBucket(series: TrendSeries, index: number): Bucket | undefined {
   const startMs = series.bucketStartsMs[index];
   const min = series.minValues[index];
   const max = series.maxValues[index];

@@ -7,7 +7,13 @@ import { AlarmScreen } from '../screens/alarm/AlarmScreen';
 import { AlarmDetailScreen } from '../screens/alarmDetail/AlarmDetailScreen';
 import { AlarmLimitsScreen } from '../screens/alarmLimits/AlarmLimitsScreen';
 import { AppSettingsScreen } from '../screens/appSettings/AppSettingsScreen';
+import { CalibrationScreen } from '../screens/calibration/CalibrationScreen';
+import { CalibrationWizardScreen } from '../screens/calibrationWizard/CalibrationWizardScreen';
+import { PhCorrectionScreen } from '../screens/calibrationWizard/PhCorrectionScreen';
+import { DoseScreen } from '../screens/dose/DoseScreen';
+import { FeedProfileScreen } from '../screens/feedProfile/FeedProfileScreen';
 import { ParameterDetailScreen } from '../screens/parameterDetail/ParameterDetailScreen';
+import { PidScreen } from '../screens/pid/PidScreen';
 import type { SessionRoutes } from '../screens/routes';
 import { RenewSheet } from '../screens/shared/RenewSheet';
 import { useAppStores, useSessionStores } from '../screens/shared/storeContexts';
@@ -40,6 +46,32 @@ export const SessionNavigator = observer(function SessionNavigator() {
           name="AlarmLimits"
           component={AlarmLimitsScreen}
           options={({ route }) => ({ title: `${getLabel(route.params)} alarm limits` })}
+        />
+        <Stack.Screen
+          name="Pid"
+          component={PidScreen}
+          options={({ route }) => ({ title: `${getLabel(route.params)} PID` })}
+        />
+        <Stack.Screen
+          name="Dose"
+          component={DoseScreen}
+          options={({ route }) => ({ title: `Dose ${getLabel(route.params)}` })}
+        />
+        <Stack.Screen
+          name="FeedProfile"
+          component={FeedProfileScreen}
+          options={({ route }) => ({ title: `${getLabel(route.params)} feed profile` })}
+        />
+        <Stack.Screen name="Calibration" component={CalibrationScreen} />
+        <Stack.Screen
+          name="CalibrationWizard"
+          component={CalibrationWizardScreen}
+          options={({ route }) => ({ title: `Calibrate ${getLabel(route.params)}` })}
+        />
+        <Stack.Screen
+          name="PhCorrection"
+          component={PhCorrectionScreen}
+          options={{ title: 'Correct pH' }}
         />
         <Stack.Screen name="AppSettings" component={AppSettingsScreen} options={{ title: 'App' }} />
         <Stack.Screen name="Alarms" component={AlarmScreen} options={{ title: 'ALARM' }} />

@@ -5,7 +5,8 @@ import type {
 } from '@react-navigation/native-stack';
 
 import type { Alarm } from '../domain/alarm';
-import type { ParameterKey } from '../domain/parameter';
+import type { ProbeKey } from '../domain/calibration';
+import type { ParameterKey, PumpKey } from '../domain/parameter';
 import type { SignInPrompt } from '../domain/sessionEnd';
 
 export type SignedOutRoutes = {
@@ -25,6 +26,12 @@ export type SessionRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   ParameterDetail: { parameterKey: ParameterKey };
   AlarmLimits: { parameterKey: ParameterKey };
+  Pid: { parameterKey: ParameterKey };
+  Dose: { parameterKey: PumpKey };
+  FeedProfile: { parameterKey: PumpKey };
+  Calibration: undefined;
+  CalibrationWizard: { parameterKey: ProbeKey };
+  PhCorrection: undefined;
   /** The ALARM tab's content above another screen, whose edits are kept. */
   Alarms: undefined;
   AlarmDetail: { alarm: Alarm };

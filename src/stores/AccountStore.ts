@@ -4,6 +4,7 @@ import type { ApiClient } from '../api/ApiClient';
 import type { HttpClient } from '../api/HttpClient';
 import { fetchStatus } from '../api/statusApi';
 import type { Controller } from '../domain/controller';
+import { hasRole, type Role } from '../domain/role';
 import type { Session } from '../domain/session';
 import { MINUTE_MS } from '../domain/time';
 import { authenticateUser } from './authentication';
@@ -50,6 +51,10 @@ export class AccountStore {
 
   get isExpiringSoon(): boolean {
     return this.timeUntilExpiryWarningMs !== null && this.timeUntilExpiryWarningMs <= 0;
+  }
+
+  hasRole(requiredRole: Role): boolean {
+    return hasRole(this.session.role, requiredRole);
   }
 
   setIsRenewing(isRenewing: boolean): void {

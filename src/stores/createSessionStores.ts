@@ -13,10 +13,13 @@ import { AlarmLimitStore } from './AlarmLimitStore';
 import { AlarmStore } from './AlarmStore';
 import { type AlertDependencies, AlertStore } from './alerts/AlertStore';
 import { announceNewAlarms } from './alerts/announceNewAlarms';
+import { CalibrationStore } from './CalibrationStore';
 import { ChartStore } from './ChartStore';
 import { ConnectionStore } from './ConnectionStore';
+import { FeedStore } from './FeedStore';
 import { ParameterStore } from './ParameterStore';
 import { ParameterWriteStore } from './ParameterWriteStore';
+import { PidStore } from './PidStore';
 import { pollController } from './pollController';
 import { Poller } from './Poller';
 import type { StorageStore } from './StorageStore';
@@ -30,9 +33,12 @@ export interface SessionStores {
   alarmLimitStore: AlarmLimitStore;
   alarmStore: AlarmStore;
   alertStore: AlertStore;
+  calibrationStore: CalibrationStore;
   connectionStore: ConnectionStore;
+  feedStore: FeedStore;
   parameterStore: ParameterStore;
   parameterWriteStore: ParameterWriteStore;
+  pidStore: PidStore;
   trendSelectionStore: TrendSelectionStore;
   createChartStore: () => ChartStore;
 }
@@ -96,9 +102,12 @@ export function createSessionStores(
       { controller, accountStore, alarmStore, connectionStore, parameterStore },
       dependencies,
     ),
+    calibrationStore: new CalibrationStore(client, connectionStore, session.userName),
     connectionStore,
+    feedStore: new FeedStore(client, poller),
     parameterStore,
     parameterWriteStore: new ParameterWriteStore(client, poller, signal),
+    pidStore: new PidStore(client),
     trendSelectionStore: new TrendSelectionStore(controller.id, storageStore),
     createChartStore: () => new ChartStore({ client, alarmStore, connectionStore, parameterStore }),
   };

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { IconLabel } from './IconLabel';
@@ -9,6 +9,9 @@ import { useAnnouncement } from './useAnnouncement';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'editable'> {
   label: string;
+  /** For a cell of a table; screen readers still get `label`. */
+  isLabelHidden?: boolean;
+  ref?: Ref<TextInput>;
   unit?: string;
   hint?: string;
   /** Replaces `hint`. */
@@ -20,6 +23,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'editable
 
 export function TextField({
   label,
+  isLabelHidden = false,
   unit = '',
   hint,
   error = null,
@@ -33,7 +37,7 @@ export function TextField({
   useAnnouncement(error);
   return (
     <View style={styles.field}>
-      <Text variant="label">{label}</Text>
+      {!isLabelHidden && <Text variant="label">{label}</Text>}
       <View style={styles.row}>
         <View
           style={[

@@ -56,7 +56,7 @@ export const ParameterTile = memo(function ParameterTile(content: TileContent) {
           {content.outputText}
         </Text>
       </Row>
-      <ProgressBar percent={content.outputPercent} />
+      <ProgressBar percent={content.outputPercent} color="secondaryText" />
     </Pressable>
   );
 });

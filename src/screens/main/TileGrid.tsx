@@ -4,6 +4,7 @@ import { PARAMETER_KEYS } from '../../domain/parameter';
 import { Grid } from '../../ui/Grid';
 import { LoadingIndicator } from '../../ui/LoadingIndicator';
 import { useSessionStores } from '../shared/storeContexts';
+import { CalibrateTile } from './CalibrateTile';
 import { MissingParameterTile } from './MissingParameterTile';
 import { ParameterTile } from './ParameterTile';
 import { getTileContent } from './tileContent';
@@ -27,6 +28,7 @@ export const TileGrid = observer(function TileGrid() {
         });
         return <ParameterTile key={key} {...content} />;
       })}
+      <CalibrateTile />
     </Grid>
   );
 });

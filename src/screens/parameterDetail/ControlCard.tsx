@@ -12,11 +12,11 @@ import { PARAMETER_TRAITS } from '../../domain/parameterTraits';
 import { Card } from '../../ui/Card';
 import { RestrictionNote } from '../../ui/RestrictionNote';
 import { SegmentedControl } from '../../ui/SegmentedControl';
+import { ParameterChangeSheet } from '../shared/ParameterChangeSheet';
 import { useSessionStores } from '../shared/storeContexts';
 import { UnsavedEditsGuard } from '../shared/UnsavedEditsGuard';
 import { useWriteRestriction } from '../shared/useWriteRestriction';
 import { NumericFieldEditor } from './NumericFieldEditor';
-import { ParameterChangeSheet } from './ParameterChangeSheet';
 
 export const ControlCard = observer(function ControlCard({ parameter }: { parameter: Parameter }) {
   const { parameterWriteStore } = useSessionStores();

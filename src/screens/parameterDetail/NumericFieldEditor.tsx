@@ -14,6 +14,11 @@ import { NumberField } from '../../ui/NumberField';
 
 const FIELD_TEXT: Record<NumericField, { label: string; buttonName: string; rangeNote: string }> = {
   setpoint: { label: 'Setpoint', buttonName: 'Apply', rangeNote: 'for this vessel' },
+  doseTimeSec: {
+    label: 'Dose time',
+    buttonName: 'Apply',
+    rangeNote: 'of pumping when the sensor has contact',
+  },
   output: {
     label: 'Manual output',
     buttonName: 'Apply output',

@@ -1,15 +1,21 @@
 import type { ReactNode } from 'react';
 
+import { isPump } from '../../domain/parameter';
+import { PARAMETER_TRAITS } from '../../domain/parameterTraits';
 import { List } from '../../ui/List';
 import { SectionTitle } from '../../ui/SectionTitle';
 import type { SessionScreenProps } from '../routes';
 import { ParameterScreen } from '../shared/ParameterScreen';
+import { useSessionStores } from '../shared/storeContexts';
+import { UnconfirmedWriteBanner } from '../shared/UnconfirmedWriteBanner';
 import { AlarmLimitsRow } from './AlarmLimitsRow';
 import { ControlCard } from './ControlCard';
+import { FeedSection } from './FeedSection';
+import { PidRow } from './PidRow';
 import { ReadingCard } from './ReadingCard';
-import { UnconfirmedWriteBanner } from './UnconfirmedWriteBanner';
 
 export function ParameterDetailScreen({ route }: SessionScreenProps<'ParameterDetail'>): ReactNode {
+  const { accountStore } = useSessionStores();
   return (
     <ParameterScreen parameterKey={route.params.parameterKey}>
       {(parameter) => (
@@ -18,9 +24,12 @@ export function ParameterDetailScreen({ route }: SessionScreenProps<'ParameterDe
           <SectionTitle title="Control" />
           <UnconfirmedWriteBanner parameter={parameter} />
           <ControlCard parameter={parameter} />
+          {isPump(parameter) && <FeedSection pump={parameter} />}
           <SectionTitle title="More" />
           <List>
             <AlarmLimitsRow parameter={parameter} />
+            {PARAMETER_TRAITS[parameter.key].kind === 'pidLoop' &&
+              accountStore.hasRole('operator') && <PidRow parameterKey={parameter.key} />}
           </List>
         </>
       )}

@@ -24,11 +24,11 @@ export const ReadingCard = observer(function ReadingCard({ parameter }: { parame
         isLive={connectionStore.isLive}
       />
       <Row>
-        {!isContactSensor(parameter.key) && (
-          <Text variant="detail" color="secondaryText">
-            Set {formatField(parameter, 'setpoint')}
-          </Text>
-        )}
+        <Text variant="detail" color="secondaryText">
+          {isContactSensor(parameter.key)
+            ? `Dose time ${formatField(parameter, 'doseTimeSec')}`
+            : `Set ${formatField(parameter, 'setpoint')}`}
+        </Text>
         {write?.status === 'pending' && (
           <Text variant="label" color="accent">
             {formatChange(parameter, write.change)} pending

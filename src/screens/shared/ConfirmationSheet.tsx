@@ -18,6 +18,8 @@ interface ConfirmationSheetProps {
   requiredRole: WriterRole;
   /** The source of old values that polls do not update. Confirm waits until it is reloaded. */
   resource?: Resource<unknown>;
+  /** Why this particular change cannot be sent. */
+  restriction?: string | null;
   /** Sends the write. The sheet closes when it resolves, and shows the error when it rejects. */
   onConfirm: () => Promise<void>;
   onClose: () => void;
@@ -30,22 +32,24 @@ export const ConfirmationSheet = observer(function ConfirmationSheet({
   title,
   requiredRole,
   resource,
+  restriction: changeRestriction = null,
   onConfirm,
   onClose,
   children,
 }: ConfirmationSheetProps) {
   const { controller } = useSessionStores();
-  const restriction = useWriteRestriction(requiredRole);
+  const writeRestriction = useWriteRestriction(requiredRole);
+  const restriction = writeRestriction ?? changeRestriction;
   const write = useAsyncAction(async () => {
     await onConfirm();
     onClose();
   });
 
   useLayoutEffect(() => {
-    if (restriction === null) {
+    if (writeRestriction === null) {
       void resource?.loadValue();
     }
-  }, [resource, restriction]);
+  }, [resource, writeRestriction]);
   const isResourceOutdated =
     resource !== undefined && (resource.isLoading || resource.error !== null);
 

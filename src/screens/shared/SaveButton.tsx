@@ -8,7 +8,7 @@ import { UnsavedEditsGuard } from './UnsavedEditsGuard';
 import type { Form } from './useForm';
 
 interface SaveButtonProps {
-  form: Pick<Form<unknown, unknown>, 'hasEdits' | 'hasErrors' | 'submitForm'>;
+  form: Pick<Form<unknown, unknown>, 'hasEdits' | 'errors' | 'submitForm'>;
   restriction: string | null;
 }
 
@@ -17,10 +17,10 @@ export function SaveButton({ form, restriction }: SaveButtonProps): ReactNode {
   const disabledReason = restriction ?? (form.hasEdits ? null : 'No unsaved changes.');
   return (
     <>
-      {form.hasErrors && (
+      {Object.keys(form.errors).length > 0 && (
         <IconLabel
           icon={SEVERITY_ICONS.critical}
-          label="Correct the marked fields above."
+          label="Correct the marked fields."
           color="critical"
         />
       )}

@@ -1,7 +1,7 @@
-import { compareShallow } from 'mobx';
+import { compareStructural } from 'mobx';
 import { useState } from 'react';
 
-import type { FormResult } from '../../domain/formResult';
+import type { FieldErrors, FormResult } from '../../domain/formResult';
 
 type TextFieldName<Draft> = {
   [Name in keyof Draft]: string extends Draft[Name] ? Name : never;
@@ -10,17 +10,19 @@ type TextFieldName<Draft> = {
 
 interface TextFieldBinding {
   value: string;
-  error: string | null;
+  error: string | undefined;
   onChangeText: (text: string) => void;
 }
 
 export interface Form<Draft, Value> {
   draft: Draft;
-  hasEdits: boolean;
-  /** Whether the last submit found errors. */
-  hasErrors: boolean;
-  /** The valid value from `submitForm` until the next edit, `cancelSubmit` or `resetForm`. */
+  /** Null while the draft is invalid. */
+  value: Value | null;
+  /** `value`, from `submitForm` until the next edit, `cancelSubmit` or `resetForm`. */
   submittedValue: Value | null;
+  /** Empty before the first submit; from then on they follow each edit. */
+  errors: FieldErrors;
+  hasEdits: boolean;
   editDraft: (edit: Partial<Draft>) => void;
   bindTextField: (name: TextFieldName<Draft>) => TextFieldBinding;
   submitForm: () => void;
@@ -37,31 +39,38 @@ export function useForm<Draft extends object, Value>(
   parseDraft: (draft: Draft) => FormResult<Value>,
 ): Form<Draft, Value> {
   const [edits, setEdits] = useState<Partial<Draft>>({});
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [phase, setPhase] = useState<'editing' | 'submitted' | 'correcting'>('editing');
   const draft = { ...savedDraft, ...edits };
-  const result = isSubmitted ? parseDraft(draft) : null;
+  const result = parseDraft(draft);
+  const value = result.isValid ? result.value : null;
+  const errors = result.isValid || phase === 'editing' ? {} : result.errors;
+
+  function cancelSubmit(): void {
+    setPhase((previousPhase) => (previousPhase === 'submitted' ? 'correcting' : previousPhase));
+  }
 
   function editDraft(edit: Partial<Draft>): void {
     setEdits((previousEdits) => ({ ...previousEdits, ...edit }));
-    setIsSubmitted(false);
+    cancelSubmit();
   }
 
   return {
     draft,
-    hasEdits: !compareShallow(draft, savedDraft),
-    hasErrors: result?.isValid === false,
-    submittedValue: result?.isValid ? result.value : null,
+    value,
+    submittedValue: phase === 'submitted' ? value : null,
+    errors,
+    hasEdits: !compareStructural(draft, savedDraft),
     editDraft,
     bindTextField: (name) => ({
       value: String(draft[name]),
-      error: result?.isValid === false ? (result.errors[name] ?? null) : null,
+      error: errors[name],
       onChangeText: (text) => editDraft({ [name]: text } as Partial<Draft>),
     }),
-    submitForm: () => setIsSubmitted(true),
-    cancelSubmit: () => setIsSubmitted(false),
+    submitForm: () => setPhase(result.isValid ? 'submitted' : 'correcting'),
+    cancelSubmit,
     resetForm: () => {
       setEdits({});
-      setIsSubmitted(false);
+      setPhase('editing');
     },
   };
 }

@@ -21,6 +21,8 @@ interface ChartProps {
   /** The height of each subplot, without its legend. */
   plotHeight: number;
   crosshairMs?: number | null;
+  /** The default gives clock times. */
+  calculateTicks?: typeof calculateTimeTicks;
   /** Enables pan, pinch and tap. */
   interaction?: ChartInteraction;
 }
@@ -31,6 +33,7 @@ export function Chart({
   range,
   plotHeight,
   crosshairMs = null,
+  calculateTicks = calculateTimeTicks,
   interaction,
 }: ChartProps): ReactNode {
   const [chartWidth, setChartWidth] = useState(
@@ -58,7 +61,7 @@ export function Chart({
             />
           ))}
           <View aria-hidden style={styles.timeAxis}>
-            {calculateTimeTicks(range, width).map(({ timeMs, label }) => (
+            {calculateTicks(range, width).map(({ timeMs, label }) => (
               <TimeAnchor key={timeMs} timeMs={timeMs} layout={layout}>
                 <Text variant="axis" color="secondaryText" allowFontScaling={false}>
                   {label}

@@ -1,6 +1,6 @@
-import { scaleTime } from 'd3-scale';
+import { scaleLinear, scaleTime } from 'd3-scale';
 
-import { MINUTE_MS } from '../../domain/time';
+import { HOUR_MS, MINUTE_MS } from '../../domain/time';
 import { formatClockTime, formatDay } from '../../domain/timeFormat';
 import type { TimeRange } from '../../domain/trend';
 
@@ -28,4 +28,12 @@ export function calculateTimeTicks({ fromMs, toMs }: TimeRange, width: number): 
     }
   }
   return ticks;
+}
+
+/** Returns ticks for an axis of elapsed time. */
+export function calculateHourTicks({ fromMs, toMs }: TimeRange, width: number): TimeTick[] {
+  const tickHours = scaleLinear()
+    .domain([fromMs / HOUR_MS, toMs / HOUR_MS])
+    .ticks(width / PREFERRED_TICK_SPACING);
+  return tickHours.map((hours) => ({ timeMs: hours * HOUR_MS, label: `${hours} h` }));
 }

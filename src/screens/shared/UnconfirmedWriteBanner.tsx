@@ -1,10 +1,10 @@
 import { observer } from 'mobx-react-lite';
 
 import type { Parameter } from '../../domain/parameter';
-import { formatChange, formatField } from '../../domain/parameterChange';
+import { FIELD_NOUNS, formatChange, formatField } from '../../domain/parameterChange';
 import { Button } from '../../ui/Button';
 import { ErrorBanner } from '../../ui/ErrorBanner';
-import { useSessionStores } from '../shared/storeContexts';
+import { useSessionStores } from './storeContexts';
 
 export const UnconfirmedWriteBanner = observer(function UnconfirmedWriteBanner({
   parameter,
@@ -19,7 +19,7 @@ export const UnconfirmedWriteBanner = observer(function UnconfirmedWriteBanner({
   const { change } = write;
   const message = {
     title: `The change to ${formatChange(parameter, change)} was not confirmed`,
-    detail: `The controller last reported the ${change.field} as ${formatField(parameter, change.field)}. Try again, or check the controller.`,
+    detail: `The controller last reported the ${FIELD_NOUNS[change.field]} as ${formatField(parameter, change.field)}. Try again, or check the controller.`,
   };
   return (
     <ErrorBanner message={message}>

@@ -1,0 +1,85 @@
+import type { FeedStep } from './feedProfile';
+import type { FormResult } from './formResult';
+import { parseQuantity } from './numberInput';
+import { formatExactNumber, formatExactQuantity, type QuantityRange } from './quantity';
+import type { SettingChange } from './settingChange';
+
+export const STEP_RATE_RANGE: QuantityRange = { min: 0, max: 100, decimalCount: 2, unit: '%' };
+const STEP_MINUTE_RANGE: QuantityRange = { min: 0, max: 999_999, decimalCount: 0, unit: 'min' };
+
+export interface StepDraft {
+  /** Identifies the row while others are added and deleted. */
+  id: number;
+  minute: string;
+  rate: string;
+}
+
+export function createStepDrafts(steps: readonly FeedStep[]): StepDraft[] {
+  return steps.map(({ atMinute, ratePercent }, id) => ({
+    id,
+    minute: String(atMinute),
+    rate: formatExactNumber(ratePercent, 0),
+  }));
+}
+
+export function appendEmptyStep(drafts: readonly StepDraft[]): StepDraft[] {
+  return [...drafts, { id: Math.max(-1, ...drafts.map(({ id }) => id)) + 1, minute: '', rate: '' }];
+}
+
+export function getStepFieldName({ id }: StepDraft, field: 'minute' | 'rate'): string {
+  return `${id}/${field}`;
+}
+
+/** Returns the steps in ascending order, or errors named by `getStepFieldName`. */
+export function parseStepDrafts(drafts: readonly StepDraft[]): FormResult<FeedStep[]> {
+  const steps: FeedStep[] = [];
+  const errors: Record<string, string> = {};
+  const usedMinutes = new Set<number>();
+  for (const draft of drafts) {
+    const minute = parseQuantity(draft.minute, STEP_MINUTE_RANGE);
+    const rate = parseQuantity(draft.rate, STEP_RATE_RANGE);
+    if (!rate.isValid) {
+      errors[getStepFieldName(draft, 'rate')] = rate.message;
+    }
+    if (!minute.isValid) {
+      errors[getStepFieldName(draft, 'minute')] = minute.message;
+      continue;
+    }
+    if (usedMinutes.has(minute.value)) {
+      errors[getStepFieldName(draft, 'minute')] = `Another step starts at minute ${minute.value}.`;
+    }
+    usedMinutes.add(minute.value);
+    if (rate.isValid) {
+      steps.push({ atMinute: minute.value, ratePercent: rate.value });
+    }
+  }
+  steps.sort((first, second) => first.atMinute - second.atMinute);
+  return Object.keys(errors).length === 0
+    ? { isValid: true, value: steps }
+    : { isValid: false, errors };
+}
+
+export function formatStepRate(ratePercent: number): string {
+  return formatExactQuantity(ratePercent, { decimalCount: 1, unit: '%' });
+}
+
+export function listStepChanges(
+  oldSteps: readonly FeedStep[],
+  newSteps: readonly FeedStep[],
+): SettingChange[] {
+  const minutes = [...new Set([...oldSteps, ...newSteps].map(({ atMinute }) => atMinute))].sort(
+    (first, second) => first - second,
+  );
+  return minutes
+    .map((minute) => ({
+      label: `Step at minute ${minute}`,
+      oldValue: formatStepAt(oldSteps, minute),
+      newValue: formatStepAt(newSteps, minute),
+    }))
+    .filter(({ oldValue, newValue }) => oldValue !== newValue);
+}
+
+function formatStepAt(steps: readonly FeedStep[], minute: number): string {
+  const step = steps.find(({ atMinute }) => atMinute === minute);
+  return step ? formatStepRate(step.ratePercent) : 'None';
+}

@@ -1,0 +1,75 @@
+import {
+  calculateDailyVolumeMl,
+  calculateFeedVolumeMl,
+  calculateFlowMlPerHour,
+  type FeedStep,
+  findStepIndex,
+  getProfileMinute,
+  getRatePercentAt,
+} from './feedProfile';
+import { formatStepRate } from './feedProfileForm';
+import type { Pump } from './parameter';
+import { formatFlow, formatVolume } from './parameterFormat';
+import type { SettingChange } from './settingChange';
+import { MINUTE_MS } from './time';
+import { formatDuration } from './timeFormat';
+
+/** Formats as "20.0 % (24.0 mL/h)". */
+export function formatPumpRate(ratePercent: number, { maxFlowMlPerHour }: Pump): string {
+  return `${formatStepRate(ratePercent)} (${formatFlow(calculateFlowMlPerHour(ratePercent, maxFlowMlPerHour))})`;
+}
+
+/** Says what `steps` feed from the profile's current time on. */
+export function formatProfileForecast(steps: readonly FeedStep[], pump: Pump): string {
+  const lastStep = steps.at(-1);
+  if (!lastStep) {
+    return 'The profile has no steps.';
+  }
+  const minute = getProfileMinute(pump);
+  const ending =
+    lastStep.ratePercent === 0
+      ? 'feeds nothing'
+      : `holds ${formatPumpRate(lastStep.ratePercent, pump)} until you stop it`;
+  if (lastStep.atMinute <= minute) {
+    return `The profile is at its last step, which ${ending}.`;
+  }
+  const volumeMl = calculateFeedVolumeMl(steps, pump.maxFlowMlPerHour, minute, lastStep.atMinute);
+  return `Feeds ${formatVolume(volumeMl)} in the next ${formatDuration((lastStep.atMinute - minute) * MINUTE_MS)}, then ${ending}.`;
+}
+
+export function compareProfiles(
+  oldSteps: readonly FeedStep[],
+  newSteps: readonly FeedStep[],
+  pump: Pump,
+): SettingChange[] {
+  const compareFigure = (
+    label: string,
+    formatFigure: (steps: readonly FeedStep[]) => string,
+  ): SettingChange => ({
+    label,
+    oldValue: formatFigure(oldSteps),
+    newValue: formatFigure(newSteps),
+  });
+  return [
+    compareFigure('Steps', (steps) => String(steps.length)),
+    compareFigure('Rate at the current minute', (steps) =>
+      formatStepRate(getRatePercentAt(steps, getProfileMinute(pump))),
+    ),
+    compareFigure('Volume in the next 24 h', (steps) =>
+      formatVolume(calculateDailyVolumeMl(steps, pump)),
+    ),
+  ];
+}
+
+/** Names the current step and the next change of a running profile. */
+export function formatProfileProgress(steps: readonly FeedStep[], pump: Pump): string {
+  const minute = getProfileMinute(pump);
+  const stepIndex = findStepIndex(steps, minute);
+  const nextStep = steps[stepIndex + 1];
+  const position =
+    stepIndex === -1 ? 'Before the first step' : `Step ${stepIndex + 1} of ${steps.length}`;
+  if (!nextStep) {
+    return `${position}. No further change.`;
+  }
+  return `${position}. Next: ${formatStepRate(nextStep.ratePercent)} in ${formatDuration((nextStep.atMinute - minute) * MINUTE_MS)}.`;
+}

@@ -1,0 +1,30 @@
+import type { CalibrationEvaluation, CalibrationPoint, CalibrationResult } from './calibration';
+import { evaluateResult } from './calibrationLimits';
+
+const MAX_DRIFT_FRACTION = 0.005;
+
+type ProbeResponse = Pick<CalibrationResult, 'slope' | 'zero'>;
+
+/** Stands in for a probe that was never calibrated. */
+export const TYPICAL_OXYGEN_PROBE: ProbeResponse = { slope: 60, zero: 0 };
+
+/** Refers to air saturation, because the reading itself is near 0 at the zero point. */
+export function getMaxOxygenDriftNa({ slope }: ProbeResponse): number {
+  return MAX_DRIFT_FRACTION * slope;
+}
+
+export function calculateOxygenPercent(currentNa: number, { slope, zero }: ProbeResponse): number {
+  return (100 * (currentNa - zero)) / slope;
+}
+
+export function evaluateOxygenCalibration(
+  zeroPoint: CalibrationPoint,
+  airPoint: CalibrationPoint,
+): CalibrationEvaluation {
+  return evaluateResult({
+    type: 'DO2pt',
+    points: [zeroPoint, airPoint],
+    slope: airPoint.raw - zeroPoint.raw,
+    zero: zeroPoint.raw,
+  });
+}

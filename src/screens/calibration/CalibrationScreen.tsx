@@ -1,0 +1,25 @@
+import { observer } from 'mobx-react-lite';
+import { PROBE_KEYS } from '../../domain/calibration';
+import { RestrictionNote } from '../../ui/RestrictionNote';
+import { ResourceView } from '../shared/ResourceView';
+import { SessionScreen } from '../shared/SessionScreen';
+import { useSessionStores } from '../shared/storeContexts';
+import { useWriteRestriction } from '../shared/useWriteRestriction';
+import { ProbeCard } from './ProbeCard';
+
+export const CalibrationScreen = observer(function CalibrationScreen() {
+  const { calibrationStore } = useSessionStores();
+  const restriction = useWriteRestriction('operator');
+  return (
+    <SessionScreen>
+      <RestrictionNote restriction={restriction} />
+      {PROBE_KEYS.map((probeKey) => (
+        <ResourceView key={probeKey} resource={calibrationStore.probes.getResource(probeKey)}>
+          {(probe) => (
+            <ProbeCard probeKey={probeKey} probe={probe} isDisabled={restriction !== null} />
+          )}
+        </ResourceView>
+      ))}
+    </SessionScreen>
+  );
+});

@@ -1,0 +1,62 @@
+import { observer } from 'mobx-react-lite';
+
+import type { ProbeKey, ProbeState } from '../../domain/calibration';
+import { NEVER_CALIBRATED_LABEL, summarizeCalibration } from '../../domain/calibrationFormat';
+import { formatDateTime } from '../../domain/timeFormat';
+import { Button } from '../../ui/Button';
+import { List } from '../../ui/List';
+import { ListRowContent } from '../../ui/ListRowContent';
+import { useSessionNavigation } from '../routes';
+import { useSessionStores } from '../shared/storeContexts';
+
+interface ProbeCardProps {
+  probeKey: ProbeKey;
+  probe: ProbeState;
+  isDisabled: boolean;
+}
+
+export const ProbeCard = observer(function ProbeCard({
+  probeKey,
+  probe: { saved, calibratingUserName },
+  isDisabled,
+}: ProbeCardProps) {
+  const navigation = useSessionNavigation();
+  const { connectionStore, parameterStore } = useSessionStores();
+  const label = parameterStore.getLabel(probeKey);
+  const detail = saved
+    ? `${summarizeCalibration(saved)}\nBy ${saved.performedBy}, ${formatDateTime(Date.parse(saved.performedAt), connectionStore.startOfTodayMs)}`
+    : NEVER_CALIBRATED_LABEL;
+  return (
+    <List>
+      <ListRowContent
+        title={label}
+        detail={detail}
+        warning={calibratingUserName === null ? undefined : `${calibratingUserName} is calibrating`}
+        accessory={
+          <Button
+            variant="secondary"
+            label="Calibrate"
+            accessibleName={`Calibrate ${label}`}
+            isDisabled={isDisabled}
+            onPress={() => navigation.navigate('CalibrationWizard', { parameterKey: probeKey })}
+          />
+        }
+      />
+      {probeKey === 'pH' && (
+        <ListRowContent
+          title="pH during a run"
+          detail="Correct drift against a sample"
+          accessory={
+            <Button
+              variant="secondary"
+              label="Correct"
+              accessibleName="Correct pH"
+              isDisabled={isDisabled}
+              onPress={() => navigation.navigate('PhCorrection')}
+            />
+          }
+        />
+      )}
+    </List>
+  );
+});

@@ -1,0 +1,75 @@
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+
+import type { Parameter } from '../../domain/parameter';
+import type { ParameterChange } from '../../domain/parameterChange';
+import { MODE_LABELS } from '../../domain/parameterFormat';
+import { PARAMETER_TRAITS } from '../../domain/parameterTraits';
+import { Button } from '../../ui/Button';
+import { List } from '../../ui/List';
+import { ListRowContent } from '../../ui/ListRowContent';
+import { ParameterChangeSheet } from '../shared/ParameterChangeSheet';
+import { useSessionStores } from '../shared/storeContexts';
+import { UnconfirmedWriteBanner } from '../shared/UnconfirmedWriteBanner';
+import { useWriteRestriction } from '../shared/useWriteRestriction';
+import type { Wizard } from './useWizard';
+import { WizardStep } from './WizardStep';
+
+const SWITCH_OFF: ParameterChange = { field: 'mode', value: 'off' };
+
+interface ControlOffStepProps {
+  wizard: Wizard;
+  parameter: Parameter;
+  initialRef: number;
+}
+
+/** Starts the calibration before the user moves the probe, so that moving it raises no alarm. */
+export const ControlOffStep = observer(function ControlOffStep({
+  wizard,
+  parameter,
+  initialRef,
+}: ControlOffStepProps) {
+  const { parameterWriteStore } = useSessionStores();
+  const writeRestriction = useWriteRestriction('operator');
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isOff = parameter.mode === 'off';
+  const isPending = parameterWriteStore.findWrite(parameter.key)?.status === 'pending';
+  return (
+    <WizardStep
+      wizard={wizard}
+      title={
+        isOff
+          ? `${parameter.label} control is off`
+          : `Switch ${PARAMETER_TRAITS[parameter.key].noun} control off`
+      }
+      instruction="Control must stay off while you calibrate, or the controller would act on the culture."
+      restriction={isOff ? null : 'Available once control is off.'}
+      onNext={() => wizard.store.startStep(initialRef).then(wizard.goToNextStep)}
+    >
+      <List>
+        <ListRowContent
+          title={`Mode: ${MODE_LABELS[parameter.mode]}`}
+          accessory={
+            !isOff && (
+              <Button
+                label="Switch off"
+                isDisabled={writeRestriction !== null}
+                isBusy={isPending}
+                onPress={() => setIsSheetOpen(true)}
+              />
+            )
+          }
+        />
+      </List>
+      <UnconfirmedWriteBanner parameter={parameter} />
+      {isSheetOpen && (
+        <ParameterChangeSheet
+          parameter={parameter}
+          change={SWITCH_OFF}
+          onConfirm={() => parameterWriteStore.sendChange(parameter.key, SWITCH_OFF)}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </WizardStep>
+  );
+});

@@ -1,0 +1,74 @@
+import { observer } from 'mobx-react-lite';
+
+import { STABILITY_WINDOW_MS } from '../../domain/stability';
+import { SECOND_MS } from '../../domain/time';
+import { Card } from '../../ui/Card';
+import { ProgressBar } from '../../ui/ProgressBar';
+import { ReadingText } from '../../ui/ReadingText';
+import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+import { useAnnouncement } from '../../ui/useAnnouncement';
+import type { ProbeProcedure } from './probeProcedures';
+import { SampleChart } from './SampleChart';
+import type { Wizard } from './useWizard';
+import { WizardStep } from './WizardStep';
+
+const STABLE_TEXT = 'The reading is stable';
+
+interface MeasureStepProps {
+  wizard: Wizard;
+  title: string;
+  procedure: ProbeProcedure;
+  onMeasure: (raw: number) => void;
+}
+
+export const MeasureStep = observer(function MeasureStep({
+  wizard,
+  title,
+  procedure,
+  onMeasure,
+}: MeasureStepProps) {
+  const { store } = wizard;
+  const { currentRaw } = store;
+  const steadyMs = store.getSteadyDurationMs(procedure.maxDrift);
+  const isStable = steadyMs >= STABILITY_WINDOW_MS;
+  useAnnouncement(isStable ? STABLE_TEXT : null);
+
+  function acceptReading(): void {
+    if (currentRaw !== null) {
+      onMeasure(currentRaw);
+      wizard.goToNextStep();
+    }
+  }
+
+  return (
+    <WizardStep
+      wizard={wizard}
+      title={title}
+      instruction="Wait until the reading is stable."
+      restriction={isStable ? null : 'Available once the reading is stable.'}
+      onNext={acceptReading}
+      backAction={{ label: 'Previous step', onPress: wizard.goToPreviousStep }}
+    >
+      <Card>
+        {currentRaw === null ? (
+          <Text color="secondaryText">
+            Waiting for a reading. If none comes, check the probe’s cable.
+          </Text>
+        ) : (
+          <Row>
+            <ReadingText {...procedure.formatRaw(currentRaw)} variant="largeValue" color="text" />
+            <Text color="secondaryText">{procedure.formatEstimate?.(currentRaw)}</Text>
+          </Row>
+        )}
+        <SampleChart samples={store.samples} maxDrift={procedure.maxDrift} />
+        <ProgressBar percent={(100 * steadyMs) / STABILITY_WINDOW_MS} color="accent" />
+        <Text variant="detail" color={isStable ? 'accent' : 'secondaryText'}>
+          {isStable
+            ? STABLE_TEXT
+            : `Steady for ${Math.floor(steadyMs / SECOND_MS)} of ${STABILITY_WINDOW_MS / SECOND_MS} s`}
+        </Text>
+      </Card>
+    </WizardStep>
+  );
+});

@@ -1,0 +1,95 @@
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+
+import { parseQuantity } from '../../domain/numberInput';
+import {
+  calculatePh,
+  evaluatePhCorrection,
+  IDEAL_PH_PROBE,
+  PH_RANGE,
+} from '../../domain/phCalibration';
+import { formatQuantity } from '../../domain/quantity';
+import { ErrorBanner } from '../../ui/ErrorBanner';
+import { useSessionStores } from '../shared/storeContexts';
+import { NumberStep } from './NumberStep';
+import { ResultStep } from './ResultStep';
+import { useWizard } from './useWizard';
+import { WizardStep } from './WizardStep';
+
+const STEPS = ['takeSample', 'samplePh', 'result'] as const;
+
+const NO_READING_MESSAGE = {
+  title: 'No current reading',
+  detail:
+    'The correction needs the pH and the temperature probe. Check both, then take a new sample.',
+};
+
+/** Runs during a culture, so control and alarms stay on and only Save writes to the controller. */
+export const PhCorrectionWizard = observer(function PhCorrectionWizard() {
+  const { parameterStore } = useSessionStores();
+  const { wizard, step, goToStep } = useWizard('pH', STEPS);
+  const [sampling, setSampling] = useState({ potentialMv: NaN, celsius: NaN });
+  const [samplePh, setSamplePh] = useState(NaN);
+  const [isReadingMissing, setIsReadingMissing] = useState(false);
+  const probeResponse = wizard.store.probe.value?.saved ?? IDEAL_PH_PROBE;
+  const probePhText = formatQuantity(
+    calculatePh(sampling.potentialMv, probeResponse, sampling.celsius),
+    PH_RANGE,
+  );
+
+  async function readProbes(): Promise<void> {
+    const potentialMv = await wizard.store.fetchRawReading();
+    const temperature = parameterStore.findParameter('temp');
+    const celsius = temperature && parameterStore.isCurrent(temperature) ? temperature.value : null;
+    const hasReadings = potentialMv !== null && celsius !== null;
+    setIsReadingMissing(!hasReadings);
+    if (hasReadings) {
+      setSampling({ potentialMv, celsius });
+      wizard.goToNextStep();
+    }
+  }
+
+  switch (step) {
+    case 'takeSample':
+      return (
+        <WizardStep
+          wizard={wizard}
+          title="Take a sample"
+          instruction="Draw a sample and tap Sample taken at once. pH control and alarms stay on."
+          nextLabel="Sample taken"
+          restriction={
+            wizard.store.isInProgress
+              ? 'You have a pH calibration in progress. Finish or cancel it first.'
+              : null
+          }
+          onNext={readProbes}
+        >
+          {isReadingMissing && <ErrorBanner message={NO_READING_MESSAGE} />}
+        </WizardStep>
+      );
+    case 'samplePh':
+      return (
+        <NumberStep
+          wizard={wizard}
+          title="Measure the sample"
+          instruction="Measure it on a calibrated bench meter right away, before its pH changes."
+          label="Sample pH"
+          parseText={(text) => parseQuantity(text, PH_RANGE)}
+          onSubmit={setSamplePh}
+        />
+      );
+    default:
+      return (
+        <ResultStep
+          wizard={wizard}
+          evaluation={evaluatePhCorrection(
+            { ref: samplePh, raw: sampling.potentialMv },
+            probeResponse,
+            sampling.celsius,
+          )}
+          note={`What the probe read as ${probePhText} will read ${formatQuantity(samplePh, PH_RANGE)}. In Auto, pH control reacts to that at once.`}
+          onRestart={() => goToStep('takeSample')}
+        />
+      );
+  }
+});

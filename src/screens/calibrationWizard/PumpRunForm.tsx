@@ -1,0 +1,63 @@
+import { observer } from 'mobx-react-lite';
+
+import { combineFields } from '../../domain/formResult';
+import { parseQuantity } from '../../domain/numberInput';
+import type { Pump } from '../../domain/parameter';
+import { formatQuantity } from '../../domain/quantity';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { NumberField } from '../../ui/NumberField';
+import { Text } from '../../ui/Text';
+import { ValueChange } from '../../ui/ValueChange';
+import { ConfirmationSheet } from '../shared/ConfirmationSheet';
+import { useSessionStores } from '../shared/storeContexts';
+import { useForm } from '../shared/useForm';
+import { useWriteRestriction } from '../shared/useWriteRestriction';
+
+const DURATION_RANGE = { min: 1, max: 3600, decimalCount: 0, unit: 's' };
+
+interface PumpRunFormProps {
+  pump: Pump;
+  initialDurationSec: number;
+  isDisabled: boolean;
+}
+
+export const PumpRunForm = observer(function PumpRunForm({
+  pump,
+  initialDurationSec,
+  isDisabled,
+}: PumpRunFormProps) {
+  const { feedStore } = useSessionStores();
+  const restriction = useWriteRestriction('operator');
+  const form = useForm({ duration: String(initialDurationSec) }, ({ duration }) =>
+    combineFields({ duration: parseQuantity(duration, DURATION_RANGE) }),
+  );
+  const durationSec = form.submittedValue?.duration;
+  return (
+    <Card>
+      <NumberField
+        label="Run time"
+        unit={DURATION_RANGE.unit}
+        accessory={
+          <Button
+            label="Run the pump"
+            isDisabled={isDisabled || restriction !== null}
+            onPress={form.submitForm}
+          />
+        }
+        {...form.bindTextField('duration')}
+      />
+      {durationSec !== undefined && (
+        <ConfirmationSheet
+          title={`Run ${pump.label} for ${formatQuantity(durationSec, DURATION_RANGE)}?`}
+          requiredRole="operator"
+          onConfirm={() => feedStore.startDose(pump.key, durationSec)}
+          onClose={form.cancelSubmit}
+        >
+          <ValueChange oldValue="Off" newValue="100 %" />
+          <Text>Make sure that the tubing does not lead into the vessel.</Text>
+        </ConfirmationSheet>
+      )}
+    </Card>
+  );
+});

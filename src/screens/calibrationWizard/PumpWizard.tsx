@@ -1,0 +1,66 @@
+import { type ReactNode, useState } from 'react';
+
+import { parseQuantity } from '../../domain/numberInput';
+import type { Pump } from '../../domain/parameter';
+import { evaluatePumpCalibration, MEASURED_VOLUME_RANGE } from '../../domain/pumpCalibration';
+import { ControlOffStep } from './ControlOffStep';
+import { NumberStep } from './NumberStep';
+import { PumpRunStep } from './PumpRunStep';
+import { ResultStep } from './ResultStep';
+import { useWizard } from './useWizard';
+
+const STEPS = ['controlOff', 'fillTubing', 'timedRun', 'volume', 'result'] as const;
+
+export function PumpWizard({ pump }: { pump: Pump }): ReactNode {
+  const { wizard, step, goToStep } = useWizard(pump.key, STEPS);
+  const [durationSec, setDurationSec] = useState(NaN);
+  const [volumeMl, setVolumeMl] = useState(NaN);
+
+  switch (step) {
+    case 'controlOff':
+      return <ControlOffStep wizard={wizard} parameter={pump} initialRef={0} />;
+    case 'fillTubing':
+      return (
+        <PumpRunStep
+          key={step}
+          wizard={wizard}
+          pump={pump}
+          title="Fill the tubing"
+          instruction="Lead the tubing into a waste beaker, not the vessel, and run the pump until no air is left."
+          initialDurationSec={30}
+        />
+      );
+    case 'timedRun':
+      return (
+        <PumpRunStep
+          key={step}
+          wizard={wizard}
+          pump={pump}
+          title="Pump into a cylinder"
+          instruction="Lead the tubing into an empty measuring cylinder and run the pump once."
+          initialDurationSec={120}
+          onMeasure={setDurationSec}
+        />
+      );
+    case 'volume':
+      return (
+        <NumberStep
+          wizard={wizard}
+          title="Read the cylinder"
+          instruction="Enter the volume that the pump delivered."
+          label="Measured volume"
+          unit={MEASURED_VOLUME_RANGE.unit}
+          parseText={(text) => parseQuantity(text, MEASURED_VOLUME_RANGE)}
+          onSubmit={setVolumeMl}
+        />
+      );
+    default:
+      return (
+        <ResultStep
+          wizard={wizard}
+          evaluation={evaluatePumpCalibration(volumeMl, durationSec)}
+          onRestart={() => goToStep('fillTubing')}
+        />
+      );
+  }
+}

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+
+import { parseBufferPh, PH_RANGE } from '../../domain/phCalibration';
+import { formatQuantity } from '../../domain/quantity';
+import { NumberStep } from './NumberStep';
+import type { PointInstructions } from './probeProcedures';
+import type { Wizard } from './useWizard';
+import { WizardStep } from './WizardStep';
+
+const USUAL_BUFFERS = ['4.01', '7.00', '9.21', '10.01'];
+
+interface ReferenceStepProps {
+  wizard: Wizard;
+  instructions: PointInstructions;
+  /** For the second point, the reference value of the first. */
+  firstRef?: number;
+  onStart: (ref: number) => void;
+}
+
+/** Has the user bring the probe to a reference, then starts that point's stability window. */
+export function ReferenceStep({
+  wizard,
+  instructions,
+  firstRef,
+  onStart,
+}: ReferenceStepProps): ReactNode {
+  const stepProps = { wizard, title: instructions.title, instruction: instructions.instruction };
+
+  async function startPoint(ref: number): Promise<void> {
+    await wizard.store.startStep(ref);
+    onStart(ref);
+  }
+
+  if (wizard.store.probeKey !== 'pH') {
+    return (
+      <WizardStep
+        {...stepProps}
+        onNext={() => startPoint(instructions.ref).then(wizard.goToNextStep)}
+      />
+    );
+  }
+  return (
+    <NumberStep
+      {...stepProps}
+      label="Buffer pH"
+      initialText={formatQuantity(instructions.ref, PH_RANGE)}
+      presets={USUAL_BUFFERS}
+      parseText={(text) => parseBufferPh(text, firstRef)}
+      onSubmit={startPoint}
+    />
+  );
+}

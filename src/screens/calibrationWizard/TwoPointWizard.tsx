@@ -1,0 +1,113 @@
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+
+import type { CalibrationPoint } from '../../domain/calibration';
+import { parseQuantity } from '../../domain/numberInput';
+import type { Parameter } from '../../domain/parameter';
+import { ControlOffStep } from './ControlOffStep';
+import { MeasureStep } from './MeasureStep';
+import { NumberStep } from './NumberStep';
+import { createProbeProcedure, type TwoPointProbeKey } from './probeProcedures';
+import { ReferenceStep } from './ReferenceStep';
+import { ResultStep } from './ResultStep';
+import { useWizard } from './useWizard';
+
+const PH_STEPS = [
+  'controlOff',
+  'bufferTemperature',
+  'firstReference',
+  'firstReading',
+  'secondReference',
+  'secondReading',
+  'result',
+] as const;
+const OTHER_STEPS = PH_STEPS.filter((step) => step !== 'bufferTemperature');
+
+const DEFAULT_BUFFER_CELSIUS = 25;
+const BUFFER_TEMPERATURE_RANGE = { min: 0, max: 60, decimalCount: 1, unit: '°C' };
+const UNMEASURED_POINT: CalibrationPoint = { ref: NaN, raw: NaN };
+
+export const TwoPointWizard = observer(function TwoPointWizard({
+  probeKey,
+  parameter,
+}: {
+  probeKey: TwoPointProbeKey;
+  parameter: Parameter;
+}) {
+  const { wizard, step, goToStep } = useWizard(
+    probeKey,
+    probeKey === 'pH' ? PH_STEPS : OTHER_STEPS,
+  );
+  const [bufferCelsius, setBufferCelsius] = useState(DEFAULT_BUFFER_CELSIUS);
+  const [firstPoint, setFirstPoint] = useState(UNMEASURED_POINT);
+  const [secondPoint, setSecondPoint] = useState(UNMEASURED_POINT);
+  const procedure = createProbeProcedure(
+    probeKey,
+    wizard.store.probe.value?.saved ?? null,
+    bufferCelsius,
+  );
+  const [firstInstructions, secondInstructions] = procedure.points;
+
+  switch (step) {
+    case 'controlOff':
+      return (
+        <ControlOffStep wizard={wizard} parameter={parameter} initialRef={firstInstructions.ref} />
+      );
+    case 'bufferTemperature':
+      return (
+        <NumberStep
+          wizard={wizard}
+          title="Prepare two buffers"
+          instruction="Pour two fresh buffers, such as pH 7.00 and 4.01, and enter their temperature."
+          label="Buffer temperature"
+          unit={BUFFER_TEMPERATURE_RANGE.unit}
+          initialText={String(bufferCelsius)}
+          parseText={(text) => parseQuantity(text, BUFFER_TEMPERATURE_RANGE)}
+          onSubmit={setBufferCelsius}
+        />
+      );
+    case 'firstReference':
+      return (
+        <ReferenceStep
+          wizard={wizard}
+          instructions={firstInstructions}
+          onStart={(ref) => setFirstPoint({ ...firstPoint, ref })}
+        />
+      );
+    case 'firstReading':
+      return (
+        <MeasureStep
+          wizard={wizard}
+          title={firstInstructions.measureTitle}
+          procedure={procedure}
+          onMeasure={(raw) => setFirstPoint({ ...firstPoint, raw })}
+        />
+      );
+    case 'secondReference':
+      return (
+        <ReferenceStep
+          wizard={wizard}
+          instructions={secondInstructions}
+          firstRef={firstPoint.ref}
+          onStart={(ref) => setSecondPoint({ ...secondPoint, ref })}
+        />
+      );
+    case 'secondReading':
+      return (
+        <MeasureStep
+          wizard={wizard}
+          title={secondInstructions.measureTitle}
+          procedure={procedure}
+          onMeasure={(raw) => setSecondPoint({ ...secondPoint, raw })}
+        />
+      );
+    default:
+      return (
+        <ResultStep
+          wizard={wizard}
+          evaluation={procedure.evaluatePoints(firstPoint, secondPoint)}
+          onRestart={() => goToStep(probeKey === 'pH' ? 'bufferTemperature' : 'firstReference')}
+        />
+      );
+  }
+});

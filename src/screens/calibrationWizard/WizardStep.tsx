@@ -1,0 +1,97 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+
+import { formatErrorMessage } from '../../domain/errorMessage';
+import type { WizardStore } from '../../stores/WizardStore';
+import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
+import { ErrorBanner } from '../../ui/ErrorBanner';
+import { RestrictionNote } from '../../ui/RestrictionNote';
+import { Text } from '../../ui/Text';
+import { WizardLayout } from '../../ui/WizardLayout';
+import { useSessionNavigation } from '../routes';
+import { LeaveGuard } from '../shared/LeaveGuard';
+import { useAsyncAction } from '../shared/useAsyncAction';
+import { useWriteRestriction } from '../shared/useWriteRestriction';
+import { ControlOffNotice } from './ControlOffNotice';
+import type { Wizard } from './useWizard';
+
+interface WizardStepProps {
+  wizard: Wizard;
+  title: string;
+  instruction: string;
+  nextLabel?: string;
+  /** Why this step cannot be completed yet. */
+  restriction?: string | null;
+  onNext: () => Promise<void> | void;
+  /** A way back to an earlier step. */
+  backAction?: { label: string; onPress: () => void };
+  children?: ReactNode;
+}
+
+export const WizardStep = observer(function WizardStep({
+  wizard,
+  title,
+  instruction,
+  nextLabel = 'Next',
+  restriction = null,
+  onNext,
+  backAction,
+  children,
+}: WizardStepProps) {
+  const navigation = useSessionNavigation();
+  const nextRestriction =
+    useWriteRestriction('operator') ?? getOwnershipRestriction(wizard.store) ?? restriction;
+  const nextAction = useAsyncAction(async () => onNext());
+  const error = nextAction.error ?? wizard.store.probe.error;
+  return (
+    <WizardLayout
+      stepIndex={wizard.stepIndex}
+      stepCount={wizard.stepCount}
+      title={title}
+      instruction={instruction}
+      actions={
+        <>
+          {error !== null && <ErrorBanner message={formatErrorMessage(error)} />}
+          <RestrictionNote restriction={nextRestriction} />
+          <Button
+            label={nextLabel}
+            isDisabled={nextRestriction !== null}
+            isBusy={nextAction.isRunning}
+            onPress={nextAction.runAction}
+          />
+          <ButtonRow>
+            {backAction && <Button variant="secondary" {...backAction} />}
+            <Button
+              variant="secondary"
+              label="Cancel calibration"
+              onPress={() => navigation.goBack()}
+            />
+          </ButtonRow>
+          <LeaveGuard
+            isActive={wizard.stepIndex > 0}
+            title="Cancel the calibration?"
+            stayLabel="Continue calibrating"
+          >
+            <Text>The previous calibration stays in force.</Text>
+            <ControlOffNotice probeKey={wizard.store.probeKey} />
+          </LeaveGuard>
+        </>
+      }
+    >
+      {children}
+    </WizardLayout>
+  );
+});
+
+function getOwnershipRestriction({
+  otherUserName,
+  isCancelledByController,
+}: WizardStore): string | null {
+  if (otherUserName !== null) {
+    return `${otherUserName} is calibrating this. Wait until they have finished.`;
+  }
+  return isCancelledByController
+    ? 'The controller has ended this calibration. Cancel it and start again.'
+    : null;
+}

@@ -1,0 +1,37 @@
+import { useEffect, useState } from 'react';
+
+import type { ProbeKey } from '../../domain/calibration';
+import type { WizardStore } from '../../stores/WizardStore';
+import { useSessionStores } from '../shared/storeContexts';
+import { useKeepScreenOn } from '../shared/useKeepScreenOn';
+
+export interface Wizard {
+  store: WizardStore;
+  stepIndex: number;
+  stepCount: number;
+  goToNextStep: () => void;
+  goToPreviousStep: () => void;
+}
+
+/** Runs one calibration attempt for as long as the component is mounted. */
+export function useWizard<Step extends string>(
+  probeKey: ProbeKey,
+  steps: readonly Step[],
+): { wizard: Wizard; step: Step | undefined; goToStep: (step: Step) => void } {
+  const { calibrationStore } = useSessionStores();
+  const [store] = useState(() => calibrationStore.createWizardStore(probeKey));
+  const [stepIndex, setStepIndex] = useState(0);
+  useEffect(() => store.startUpdates(), [store]);
+  useKeepScreenOn(true);
+  return {
+    wizard: {
+      store,
+      stepIndex,
+      stepCount: steps.length,
+      goToNextStep: () => setStepIndex(stepIndex + 1),
+      goToPreviousStep: () => setStepIndex(stepIndex - 1),
+    },
+    step: steps[stepIndex],
+    goToStep: (step) => setStepIndex(steps.indexOf(step)),
+  };
+}

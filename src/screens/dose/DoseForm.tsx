@@ -1,0 +1,73 @@
+import { observer } from 'mobx-react-lite';
+
+import { formatLastDose, getDoseRange, getDoseRestriction, planDose } from '../../domain/dose';
+import { combineFields } from '../../domain/formResult';
+import { parseQuantity } from '../../domain/numberInput';
+import type { Pump } from '../../domain/parameter';
+import { PARAMETER_TRAITS } from '../../domain/parameterTraits';
+import { formatQuantity, formatRange } from '../../domain/quantity';
+import { SECOND_MS } from '../../domain/time';
+import { formatExactDuration } from '../../domain/timeFormat';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { ChangeList } from '../../ui/ChangeList';
+import { NumberField } from '../../ui/NumberField';
+import { RestrictionNote } from '../../ui/RestrictionNote';
+import { Text } from '../../ui/Text';
+import { ConfirmationSheet } from '../shared/ConfirmationSheet';
+import { useSessionStores } from '../shared/storeContexts';
+import { UnsavedEditsGuard } from '../shared/UnsavedEditsGuard';
+import { useForm } from '../shared/useForm';
+import { useWriteRestriction } from '../shared/useWriteRestriction';
+
+export const DoseForm = observer(function DoseForm({ pump }: { pump: Pump }) {
+  const { connectionStore, feedStore } = useSessionStores();
+  const { controllerTimeMs } = connectionStore;
+  const restriction = useWriteRestriction('operator') ?? getDoseRestriction(pump, controllerTimeMs);
+  const range = getDoseRange(pump);
+  const form = useForm({ volume: '' }, ({ volume }) =>
+    combineFields({ volume: parseQuantity(volume, range) }),
+  );
+
+  const lastDoseText = formatLastDose(pump, controllerTimeMs);
+  const dose = form.submittedValue && planDose(form.submittedValue.volume, pump);
+  return (
+    <Card>
+      <Text>{lastDoseText}</Text>
+      <NumberField
+        label="Volume"
+        unit={range.unit}
+        hint={formatRange(range)}
+        isDisabled={restriction !== null}
+        accessory={
+          <Button label="Dose" isDisabled={restriction !== null} onPress={form.submitForm} />
+        }
+        {...form.bindTextField('volume')}
+      />
+      <RestrictionNote restriction={restriction} />
+      <UnsavedEditsGuard hasUnsavedEdits={form.hasEdits} />
+      {dose && (
+        <ConfirmationSheet
+          title={`Dose ${formatQuantity(dose.volumeMl, range)} of ${PARAMETER_TRAITS[pump.key].noun}?`}
+          requiredRole="operator"
+          onConfirm={() => feedStore.startDose(pump.key, dose.durationSec).then(form.resetForm)}
+          onClose={form.cancelSubmit}
+        >
+          <ChangeList
+            changes={[
+              {
+                label: 'Total volume dosed',
+                oldValue: formatQuantity(pump.totalVolumeMl, range),
+                newValue: formatQuantity(pump.totalVolumeMl + dose.volumeMl, range),
+              },
+            ]}
+          />
+          <Text>
+            The pump runs at full speed for {formatExactDuration(dose.durationSec * SECOND_MS)}.
+          </Text>
+          <Text color="secondaryText">{lastDoseText}</Text>
+        </ConfirmationSheet>
+      )}
+    </Card>
+  );
+});

@@ -1,0 +1,62 @@
+import { observer } from 'mobx-react-lite';
+
+import type { FeedStep } from '../../domain/feedProfile';
+import { createStepDrafts, parseStepDrafts } from '../../domain/feedProfileForm';
+import type { Pump } from '../../domain/parameter';
+import { SectionTitle } from '../../ui/SectionTitle';
+import { SaveButton } from '../shared/SaveButton';
+import { useForm } from '../shared/useForm';
+import { useWriteRestriction } from '../shared/useWriteRestriction';
+import { FeedGenerator } from './FeedGenerator';
+import { FeedProfileSheet } from './FeedProfileSheet';
+import { ProfilePreview } from './ProfilePreview';
+import { StepTable } from './StepTable';
+
+interface FeedProfileFormProps {
+  pump: Pump;
+  savedSteps: FeedStep[];
+}
+
+export const FeedProfileForm = observer(function FeedProfileForm({
+  pump,
+  savedSteps,
+}: FeedProfileFormProps) {
+  const restriction = useWriteRestriction('operator');
+  const form = useForm({ steps: createStepDrafts(savedSteps) }, ({ steps }) =>
+    parseStepDrafts(steps),
+  );
+  const parsedSteps = parseStepDrafts(form.draft.steps);
+  const isDisabled = restriction !== null;
+  return (
+    <>
+      <ProfilePreview
+        pump={pump}
+        steps={parsedSteps.isValid ? parsedSteps.value : null}
+        savedSteps={savedSteps}
+      />
+      <FeedGenerator
+        pump={pump}
+        isDisabled={isDisabled}
+        onGenerate={(steps) => form.editDraft({ steps: createStepDrafts(steps) })}
+      />
+      {/* Above the steps, because up to 50 rows follow. */}
+      <SaveButton form={form} restriction={restriction} />
+      <SectionTitle title="Steps" />
+      <StepTable
+        drafts={form.draft.steps}
+        errors={form.errors}
+        isDisabled={isDisabled}
+        onChange={(steps) => form.editDraft({ steps })}
+      />
+      {form.submittedValue && (
+        <FeedProfileSheet
+          pump={pump}
+          oldSteps={savedSteps}
+          newSteps={form.submittedValue}
+          onSaved={form.resetForm}
+          onClose={form.cancelSubmit}
+        />
+      )}
+    </>
+  );
+});

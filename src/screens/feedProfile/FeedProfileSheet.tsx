@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+
+import type { FeedStep } from '../../domain/feedProfile';
+import { listStepChanges } from '../../domain/feedProfileForm';
+import { compareProfiles, formatProfileForecast } from '../../domain/feedProfileFormat';
+import type { Pump } from '../../domain/parameter';
+import { PARAMETER_TRAITS } from '../../domain/parameterTraits';
+import { ChangeList } from '../../ui/ChangeList';
+import { Text } from '../../ui/Text';
+import { ConfirmationSheet } from '../shared/ConfirmationSheet';
+import { useSessionStores } from '../shared/storeContexts';
+
+/** More changed steps than this are summarised instead of listed. */
+const MAX_LISTED_STEP_COUNT = 4;
+
+interface FeedProfileSheetProps {
+  pump: Pump;
+  oldSteps: FeedStep[];
+  newSteps: FeedStep[];
+  onSaved: () => void;
+  onClose: () => void;
+}
+
+export function FeedProfileSheet({
+  pump,
+  oldSteps,
+  newSteps,
+  onSaved,
+  onClose,
+}: FeedProfileSheetProps): ReactNode {
+  const { feedStore } = useSessionStores();
+  const stepChanges = listStepChanges(oldSteps, newSteps);
+  return (
+    <ConfirmationSheet
+      title={`Change ${PARAMETER_TRAITS[pump.key].noun} feed profile?`}
+      requiredRole="operator"
+      resource={feedStore.profiles.getResource(pump.key)}
+      onConfirm={() => feedStore.saveProfile({ pumpKey: pump.key, steps: newSteps }).then(onSaved)}
+      onClose={onClose}
+    >
+      <ChangeList
+        changes={
+          stepChanges.length <= MAX_LISTED_STEP_COUNT
+            ? stepChanges
+            : compareProfiles(oldSteps, newSteps, pump)
+        }
+      />
+      <Text>{formatProfileForecast(newSteps, pump)}</Text>
+      <Text color="secondaryText">
+        {pump.mode === 'profile'
+          ? 'The pump follows the new steps at once.'
+          : 'The profile runs only while the mode is Profile.'}
+      </Text>
+    </ConfirmationSheet>
+  );
+}

@@ -1,0 +1,74 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { memo, useRef } from 'react';
+import { StyleSheet, type TextInput, View } from 'react-native';
+
+import type { StepDraft } from '../../domain/feedProfileForm';
+import { IconButton } from '../../ui/IconButton';
+import { NumberField } from '../../ui/NumberField';
+import { SPACING } from '../../ui/theme';
+
+interface StepRowProps extends StepDraft {
+  stepNumber: number;
+  minuteError: string | undefined;
+  rateError: string | undefined;
+  isDisabled: boolean;
+  onChange: (draft: StepDraft) => void;
+  onDelete: (id: number) => void;
+}
+
+export const StepRow = memo(function StepRow({
+  id,
+  minute,
+  rate,
+  stepNumber,
+  minuteError,
+  rateError,
+  isDisabled,
+  onChange,
+  onDelete,
+}: StepRowProps) {
+  const rateInput = useRef<TextInput>(null);
+  return (
+    <View style={styles.row}>
+      <View style={styles.field}>
+        <NumberField
+          label={`Minute of step ${stepNumber}`}
+          isLabelHidden
+          unit="min"
+          keyboardType="number-pad"
+          returnKeyType="next"
+          submitBehavior="submit"
+          autoFocus={minute === ''}
+          value={minute}
+          error={minuteError}
+          isDisabled={isDisabled}
+          onChangeText={(text) => onChange({ id, minute: text, rate })}
+          onSubmitEditing={() => rateInput.current?.focus()}
+        />
+      </View>
+      <View style={styles.field}>
+        <NumberField
+          ref={rateInput}
+          label={`Rate of step ${stepNumber}`}
+          isLabelHidden
+          unit="%"
+          value={rate}
+          error={rateError}
+          isDisabled={isDisabled}
+          onChangeText={(text) => onChange({ id, minute, rate: text })}
+        />
+      </View>
+      <IconButton
+        icon={Trash}
+        accessibleName={`Delete step ${stepNumber}`}
+        isDisabled={isDisabled}
+        onPress={() => onDelete(id)}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.small, marginRight: -SPACING.small },
+  field: { flex: 1 },
+});

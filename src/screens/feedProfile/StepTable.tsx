@@ -1,0 +1,57 @@
+import { type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
+
+import { MAX_STEP_COUNT } from '../../domain/feedProfile';
+import { appendEmptyStep, getStepFieldName, type StepDraft } from '../../domain/feedProfileForm';
+import type { FieldErrors } from '../../domain/formResult';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { RestrictionNote } from '../../ui/RestrictionNote';
+import { Text } from '../../ui/Text';
+import { StepRow } from './StepRow';
+
+interface StepTableProps {
+  drafts: readonly StepDraft[];
+  errors: FieldErrors;
+  isDisabled: boolean;
+  onChange: (drafts: StepDraft[]) => void;
+}
+
+export function StepTable({ drafts, errors, isDisabled, onChange }: StepTableProps): ReactNode {
+  // Stable callbacks let a keystroke re-render one row instead of 50.
+  const replaceStep = useLatestCallback((newDraft: StepDraft) =>
+    onChange(drafts.map((draft) => (draft.id === newDraft.id ? newDraft : draft))),
+  );
+  const deleteStep = useLatestCallback((id: number) =>
+    onChange(drafts.filter((draft) => draft.id !== id)),
+  );
+  const isFull = drafts.length >= MAX_STEP_COUNT;
+  return (
+    <Card>
+      <Text variant="caption" color="secondaryText">
+        Each step sets the pump’s rate from its minute until the next step.
+      </Text>
+      {drafts.map((draft, index) => (
+        <StepRow
+          key={draft.id}
+          {...draft}
+          stepNumber={index + 1}
+          minuteError={errors[getStepFieldName(draft, 'minute')]}
+          rateError={errors[getStepFieldName(draft, 'rate')]}
+          isDisabled={isDisabled}
+          onChange={replaceStep}
+          onDelete={deleteStep}
+        />
+      ))}
+      <Button
+        variant="secondary"
+        label="Add step"
+        isDisabled={isDisabled || isFull}
+        onPress={() => onChange(appendEmptyStep(drafts))}
+      />
+      <RestrictionNote
+        restriction={isFull ? `A profile holds at most ${MAX_STEP_COUNT} steps.` : null}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,51 @@
+import { observer } from 'mobx-react-lite';
+
+import { formatLastDose } from '../../domain/dose';
+import { calculateFlowMlPerHour } from '../../domain/feedProfile';
+import { formatProfileProgress } from '../../domain/feedProfileFormat';
+import type { Pump } from '../../domain/parameter';
+import { formatFlow, formatVolume } from '../../domain/parameterFormat';
+import { List } from '../../ui/List';
+import { ListRow } from '../../ui/ListRow';
+import { SectionTitle } from '../../ui/SectionTitle';
+import { useSessionNavigation } from '../routes';
+import { DoseProgress } from '../shared/DoseProgress';
+import { useSessionStores } from '../shared/storeContexts';
+import { useReloadWhenLive } from '../shared/useReloadWhenLive';
+
+export const FeedSection = observer(function FeedSection({ pump }: { pump: Pump }) {
+  const navigation = useSessionNavigation();
+  const { connectionStore, feedStore } = useSessionStores();
+  const profile = feedStore.profiles.getResource(pump.key);
+  useReloadWhenLive(profile);
+  const steps = profile.value?.steps;
+  const routeParams = { parameterKey: pump.key };
+  return (
+    <>
+      <SectionTitle title="Feed" />
+      <DoseProgress pump={pump} />
+      <List>
+        <ListRow
+          title="Flow"
+          value={formatFlow(calculateFlowMlPerHour(pump.output, pump.maxFlowMlPerHour))}
+        />
+        <ListRow title="Total volume dosed" value={formatVolume(pump.totalVolumeMl)} />
+        <ListRow
+          title="Dose"
+          detail={formatLastDose(pump, connectionStore.controllerTimeMs)}
+          onPress={() => navigation.navigate('Dose', routeParams)}
+        />
+        <ListRow
+          title="Feed profile"
+          value={steps && formatStepCount(steps.length)}
+          detail={steps && pump.mode === 'profile' ? formatProfileProgress(steps, pump) : undefined}
+          onPress={() => navigation.navigate('FeedProfile', routeParams)}
+        />
+      </List>
+    </>
+  );
+});
+
+function formatStepCount(stepCount: number): string {
+  return stepCount === 1 ? '1 step' : `${stepCount || 'No'} steps`;
+}

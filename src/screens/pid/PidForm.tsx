@@ -1,0 +1,78 @@
+import { observer } from 'mobx-react-lite';
+
+import type { Parameter } from '../../domain/parameter';
+import { PARAMETER_TRAITS } from '../../domain/parameterTraits';
+import type { PidSettings } from '../../domain/pid';
+import {
+  createPidDraft,
+  describePid,
+  getPidRanges,
+  parsePidDraft,
+  PID_LABELS,
+  PID_TERMS,
+  type PidTerm,
+} from '../../domain/pidForm';
+import { listChanges } from '../../domain/settingChange';
+import { Card } from '../../ui/Card';
+import { ChangeList } from '../../ui/ChangeList';
+import { NumberField } from '../../ui/NumberField';
+import { ConfirmationSheet } from '../shared/ConfirmationSheet';
+import { SaveButton } from '../shared/SaveButton';
+import { useSessionStores } from '../shared/storeContexts';
+import { useForm } from '../shared/useForm';
+import { useWriteRestriction } from '../shared/useWriteRestriction';
+
+const TERM_HINTS: Record<PidTerm, string> = {
+  p: 'How strongly the output reacts to a deviation. Too high makes it oscillate.',
+  i: 'How quickly a lasting deviation is removed. Shorter is stronger; 0 is off.',
+  d: 'Brakes fast changes, but amplifies noise. 0 is off.',
+  deadband: 'Deviations smaller than this are ignored.',
+};
+
+interface PidFormProps {
+  parameter: Parameter;
+  savedSettings: PidSettings;
+}
+
+export const PidForm = observer(function PidForm({ parameter, savedSettings }: PidFormProps) {
+  const { pidStore } = useSessionStores();
+  const restriction = useWriteRestriction('admin');
+  const ranges = getPidRanges(parameter);
+  const form = useForm(createPidDraft(savedSettings, ranges), (draft) =>
+    parsePidDraft(draft, savedSettings, ranges),
+  );
+  const newSettings = form.submittedValue;
+  return (
+    <>
+      <Card>
+        {PID_TERMS.map((term) => (
+          <NumberField
+            key={term}
+            label={PID_LABELS[term]}
+            unit={ranges[term].unit}
+            hint={TERM_HINTS[term]}
+            isDisabled={restriction !== null}
+            {...form.bindTextField(term)}
+          />
+        ))}
+      </Card>
+      <SaveButton form={form} restriction={restriction} />
+      {newSettings && (
+        <ConfirmationSheet
+          title={`Change ${PARAMETER_TRAITS[parameter.key].noun} PID?`}
+          requiredRole="admin"
+          resource={pidStore.settings.getResource(parameter.key)}
+          onConfirm={() => pidStore.saveSettings(newSettings).then(form.resetForm)}
+          onClose={form.cancelSubmit}
+        >
+          <ChangeList
+            changes={listChanges(
+              describePid(savedSettings, ranges),
+              describePid(newSettings, ranges),
+            )}
+          />
+        </ConfirmationSheet>
+      )}
+    </>
+  );
+});

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+
+import type { SessionScreenProps } from '../routes';
+import { ParameterScreen } from '../shared/ParameterScreen';
+import { ResourceView } from '../shared/ResourceView';
+import { useSessionStores } from '../shared/storeContexts';
+import { PidForm } from './PidForm';
+
+export function PidScreen({ route }: SessionScreenProps<'Pid'>): ReactNode {
+  const { pidStore } = useSessionStores();
+  return (
+    <ParameterScreen parameterKey={route.params.parameterKey}>
+      {(parameter) => (
+        <ResourceView resource={pidStore.settings.getResource(parameter.key)}>
+          {(settings) => <PidForm parameter={parameter} savedSettings={settings} />}
+        </ResourceView>
+      )}
+    </ParameterScreen>
+  );
+}

@@ -1,0 +1,55 @@
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+
+import { findRunningDose, getDoseDurationMs } from '../../domain/dose';
+import type { Pump } from '../../domain/parameter';
+import type { Timestamp } from '../../domain/time';
+import { formatExactDuration } from '../../domain/timeFormat';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { ProgressBar } from '../../ui/ProgressBar';
+import { RestrictionNote } from '../../ui/RestrictionNote';
+import { Text } from '../../ui/Text';
+import { ValueChange } from '../../ui/ValueChange';
+import { ConfirmationSheet } from './ConfirmationSheet';
+import { useSessionStores } from './storeContexts';
+import { useWriteRestriction } from './useWriteRestriction';
+
+/** The running dose of `pump`, with a way to stop it; renders nothing without one. */
+export const DoseProgress = observer(function DoseProgress({ pump }: { pump: Pump }) {
+  const { connectionStore, feedStore } = useSessionStores();
+  const restriction = useWriteRestriction('operator');
+  // Identifies the dose, so that a sheet left open at its end does not return with the next dose.
+  const [stoppingDoseStart, setStoppingDoseStart] = useState<Timestamp | null>(null);
+  const dose = findRunningDose(pump, connectionStore.controllerTimeMs);
+  if (!dose) {
+    return null;
+  }
+  const remainingMs = Date.parse(dose.endsAt) - connectionStore.controllerTimeMs;
+  return (
+    <Card>
+      <Text variant="heading">Pump running, {formatExactDuration(remainingMs)} left</Text>
+      <ProgressBar percent={100 * (1 - remainingMs / getDoseDurationMs(dose))} color="accent" />
+      <Text variant="caption" color="secondaryText">
+        The controller stops it on time, even without this phone.
+      </Text>
+      <Button
+        variant="destructive"
+        label="Stop the pump"
+        isDisabled={restriction !== null}
+        onPress={() => setStoppingDoseStart(dose.startedAt)}
+      />
+      <RestrictionNote restriction={restriction} />
+      {stoppingDoseStart === dose.startedAt && (
+        <ConfirmationSheet
+          title={`Stop ${pump.label} now?`}
+          requiredRole="operator"
+          onConfirm={() => feedStore.stopDose(pump.key)}
+          onClose={() => setStoppingDoseStart(null)}
+        >
+          <ValueChange oldValue="Running" newValue="Off" />
+        </ConfirmationSheet>
+      )}
+    </Card>
+  );
+});

@@ -1,0 +1,54 @@
+import { observer } from 'mobx-react-lite';
+
+import { describeChangeEffect } from '../../domain/changeEffect';
+import { isPump, type Parameter } from '../../domain/parameter';
+import {
+  FIELD_NOUNS,
+  formatChange,
+  formatField,
+  type ParameterChange,
+} from '../../domain/parameterChange';
+import { PARAMETER_TRAITS } from '../../domain/parameterTraits';
+import { Text } from '../../ui/Text';
+import { ValueChange } from '../../ui/ValueChange';
+import { ConfirmationSheet } from './ConfirmationSheet';
+import { useSessionStores } from './storeContexts';
+
+interface ParameterChangeSheetProps {
+  /** From the latest poll, so that the old value shows a colleague's change. */
+  parameter: Parameter;
+  change: ParameterChange;
+  onConfirm: () => Promise<void>;
+  onClose: () => void;
+}
+
+export const ParameterChangeSheet = observer(function ParameterChangeSheet({
+  parameter,
+  change,
+  onConfirm,
+  onClose,
+}: ParameterChangeSheetProps) {
+  const { feedStore } = useSessionStores();
+  const profile =
+    isPump(parameter) && change.value === 'profile'
+      ? feedStore.profiles.getResource(parameter.key)
+      : undefined;
+  const profileSteps = profile?.value?.steps;
+  const effect = describeChangeEffect(parameter, change, profileSteps ?? []);
+  return (
+    <ConfirmationSheet
+      title={`Change ${PARAMETER_TRAITS[parameter.key].noun} ${FIELD_NOUNS[change.field]}?`}
+      requiredRole="operator"
+      resource={profile}
+      restriction={profileSteps?.length === 0 ? 'Save a feed profile first.' : null}
+      onConfirm={onConfirm}
+      onClose={onClose}
+    >
+      <ValueChange
+        oldValue={formatField(parameter, change.field)}
+        newValue={formatChange(parameter, change)}
+      />
+      {effect !== null && <Text color="secondaryText">{effect}</Text>}
+    </ConfirmationSheet>
+  );
+});

@@ -1,0 +1,25 @@
+import type { ApiClient } from '../api/ApiClient';
+import { fetchProbeState } from '../api/calibrationApi';
+import type { ProbeKey } from '../domain/calibration';
+import type { ConnectionStore } from './ConnectionStore';
+import { ResourceMap } from './ResourceMap';
+import { WizardStore } from './WizardStore';
+
+export class CalibrationStore {
+  readonly probes = new ResourceMap((probeKey: ProbeKey) => fetchProbeState(this.client, probeKey));
+
+  constructor(
+    private readonly client: ApiClient,
+    private readonly connectionStore: ConnectionStore,
+    private readonly userName: string,
+  ) {}
+
+  createWizardStore(probeKey: ProbeKey): WizardStore {
+    const { client, connectionStore, userName } = this;
+    return new WizardStore(probeKey, this.probes.getResource(probeKey), {
+      client,
+      connectionStore,
+      userName,
+    });
+  }
+}

@@ -1,0 +1,150 @@
+import { makeAutoObservable, observableRef, reaction, runInAction } from 'mobx';
+
+import type { ApiClient } from '../api/ApiClient';
+import { fetchProbeState, putCalibration } from '../api/calibrationApi';
+import type { CalibrationResult, ProbeKey, ProbeReading, ProbeState } from '../domain/calibration';
+import { calculateSteadyDurationMs, isReadingFresh } from '../domain/stability';
+import { MINUTE_MS } from '../domain/time';
+import type { Sample } from '../domain/trend';
+import type { ConnectionStore } from './ConnectionStore';
+import type { Resource } from './Resource';
+
+const SAMPLE_HISTORY_MS = 2 * MINUTE_MS;
+
+interface WizardDependencies {
+  client: ApiClient;
+  connectionStore: ConnectionStore;
+  userName: string;
+}
+
+/** One attempt to calibrate a probe. The previous calibration stays in force until `saveResult`. */
+export class WizardStore {
+  /** The latest readings of the current step. */
+  samples: readonly Sample[] = [];
+  /** On the controller's clock; null until the controller has accepted a step. */
+  private stepStartedAtMs: number | null = null;
+  /** Whether the controller may hold a calibration in progress that this wizard began. */
+  private needsCancel = false;
+
+  constructor(
+    readonly probeKey: ProbeKey,
+    readonly probe: Resource<ProbeState>,
+    private readonly dependencies: WizardDependencies,
+  ) {
+    makeAutoObservable<this, 'dependencies'>(this, { dependencies: false, samples: observableRef });
+  }
+
+  /** Who else is calibrating this probe, or null. */
+  get otherUserName(): string | null {
+    const userName = this.probe.value?.calibratingUserName ?? null;
+    return userName === this.dependencies.userName ? null : userName;
+  }
+
+  /** Whether the controller has cancelled the calibration, as it does after 10 min without a request. */
+  get isCancelledByController(): boolean {
+    return this.stepStartedAtMs !== null && this.probe.value?.calibratingUserName === null;
+  }
+
+  get isInProgress(): boolean {
+    return this.probe.value?.calibratingUserName === this.dependencies.userName;
+  }
+
+  /** The newest reading of the current step; null unless it is fresh. */
+  get currentRaw(): number | null {
+    const { isLive, controllerTimeMs } = this.dependencies.connectionStore;
+    const sample = this.samples.at(-1);
+    return isLive && sample && isReadingFresh(sample.timeMs, controllerTimeMs)
+      ? sample.value
+      : null;
+  }
+
+  getSteadyDurationMs(maxDrift: number): number {
+    const { isLive, controllerTimeMs } = this.dependencies.connectionStore;
+    return isLive ? calculateSteadyDurationMs(this.samples, maxDrift, controllerTimeMs) : 0;
+  }
+
+  /** Reads the probe after each poll. The returned function ends the attempt. */
+  startUpdates(): () => void {
+    const abortController = new AbortController();
+    const { signal } = abortController;
+    reaction(
+      () => this.dependencies.connectionStore.controllerStatus,
+      () => {
+        if (!this.probe.isLoading) {
+          void this.probe.loadValue();
+        }
+      },
+      { signal, fireImmediately: true },
+    );
+    reaction(
+      () => this.probe.value?.reading,
+      (reading) => this.addReading(reading),
+      { signal },
+    );
+    return () => {
+      abortController.abort();
+      void this.cancelCalibration();
+    };
+  }
+
+  /** Begins a new stability window for the reference value `ref`. */
+  async startStep(ref: number): Promise<void> {
+    const { client, connectionStore } = this.dependencies;
+    this.needsCancel = true;
+    const probeState = await putCalibration(client, this.probeKey, { status: 'inProgress', ref });
+    runInAction(() => {
+      this.stepStartedAtMs = Date.now() + connectionStore.clockOffsetMs;
+      this.samples = [];
+      this.probe.setValue(probeState);
+    });
+  }
+
+  /** Resolves with null if the probe has no fresh reading. */
+  async fetchRawReading(): Promise<number | null> {
+    const { client, connectionStore } = this.dependencies;
+    const probeState = await fetchProbeState(client, this.probeKey);
+    this.probe.setValue(probeState);
+    const { reading } = probeState;
+    return reading &&
+      isReadingFresh(Date.parse(reading.measuredAt), connectionStore.controllerTimeMs)
+      ? reading.raw
+      : null;
+  }
+
+  async saveResult(result: CalibrationResult): Promise<void> {
+    const probeState = await putCalibration(this.dependencies.client, this.probeKey, {
+      status: 'saved',
+      ...result,
+    });
+    runInAction(() => {
+      this.needsCancel = false;
+      this.probe.setValue(probeState);
+    });
+  }
+
+  private async cancelCalibration(): Promise<void> {
+    if (!this.needsCancel) {
+      return;
+    }
+    try {
+      this.probe.setValue(
+        await putCalibration(this.dependencies.client, this.probeKey, { status: 'cancelled' }),
+      );
+    } catch {
+      // The controller cancels it by itself after 10 min, and the list shows it until then.
+    }
+  }
+
+  private addReading(reading: ProbeReading | null | undefined): void {
+    if (!reading || this.stepStartedAtMs === null) {
+      return;
+    }
+    const timeMs = Date.parse(reading.measuredAt);
+    if (timeMs > (this.samples.at(-1)?.timeMs ?? this.stepStartedAtMs)) {
+      const recentSamples = this.samples.filter(
+        (sample) => timeMs - sample.timeMs <= SAMPLE_HISTORY_MS,
+      );
+      this.samples = [...recentSamples, { timeMs, value: reading.raw }];
+    }
+  }
+}

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Column } from './Column';
+import { Text } from './Text';
+import { createThemedStyles, SPACING } from './theme';
+import { useAnnouncement } from './useAnnouncement';
+
+interface WizardLayoutProps {
+  stepIndex: number;
+  stepCount: number;
+  title: string;
+  instruction: string;
+  /** Buttons, kept at the bottom of the screen. */
+  actions: ReactNode;
+  children?: ReactNode;
+}
+
+export function WizardLayout({
+  stepIndex,
+  stepCount,
+  title,
+  instruction,
+  actions,
+  children,
+}: WizardLayoutProps): ReactNode {
+  const styles = useStyles();
+  useAnnouncement(title);
+  return (
+    <>
+      <View style={styles.progress}>
+        {Array.from({ length: stepCount }, (_, index) => (
+          <View key={index} style={[styles.segment, index <= stepIndex && styles.reached]} />
+        ))}
+      </View>
+      <Column gap="tiny">
+        <Text variant="detail" color="secondaryText">
+          Step {stepIndex + 1} of {stepCount}
+        </Text>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        <Text>{instruction}</Text>
+      </Column>
+      {children}
+      <View style={styles.actions}>{actions}</View>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  progress: { flexDirection: 'row', gap: SPACING.tiny },
+  segment: { flex: 1, height: 4, borderRadius: 2, backgroundColor: colors.border },
+  reached: { backgroundColor: colors.accent },
+  actions: { flexGrow: 1, justifyContent: 'flex-end', gap: SPACING.small },
+}));

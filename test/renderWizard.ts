@@ -1,0 +1,23 @@
+import type { ProbeKey } from '../src/domain/calibration';
+import { advanceTime } from './advanceTime';
+import { createTestEnvironment } from './createTestEnvironment';
+import { renderSignedInApp } from './renderApp';
+import { pressButton } from './userActions';
+
+/** Ends on the wizard's second step, with the probe's control loop off. */
+export async function renderWizard(probeKey: ProbeKey) {
+  const environment = createTestEnvironment();
+  environment.controller.changeParameter(probeKey, { mode: 'off' });
+  await renderSignedInApp({ environment });
+  await pressButton('Calibrate');
+  await pressButton(`Calibrate ${environment.controller.getParameter(probeKey).label}`);
+  await pressButton('Next');
+  return environment;
+}
+
+/** Goes from a point's instruction past its measurement. */
+export async function measurePoint() {
+  await pressButton('Next');
+  await advanceTime({ seconds: 44 });
+  await pressButton('Next');
+}
