@@ -21,6 +21,8 @@ export interface CalibrationResult {
   zero: number;
 }
 
+export type CalibrationCoefficients = Pick<CalibrationResult, 'slope' | 'zero'>;
+
 export interface Calibration extends CalibrationResult {
   probeKey: ProbeKey;
   performedBy: string;

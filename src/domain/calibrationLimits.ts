@@ -32,6 +32,7 @@ export const CALIBRATION_LIMITS: Record<CalibrationResult['type'], readonly Cali
       advice: 'Use fresh buffers, and check the probe’s electrolyte and that its connector is dry.',
     },
   ],
+  // The slope does not change, but is listed with the result.
   pH1pt: [
     PH_SLOPE_LIMIT,
     {

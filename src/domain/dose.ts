@@ -46,6 +46,6 @@ export function formatLastDose({ lastDose }: Pump, controllerTimeMs: number): st
   }
   const timeText = formatDateTime(Date.parse(lastDose.startedAt), controllerTimeMs);
   return lastDose.volumeMl === 0
-    ? `Last run: ${timeText}, nothing fed`
+    ? `Last run: ${timeText}, for a calibration`
     : `Last dose: ${formatVolume(lastDose.volumeMl)}, ${timeText}`;
 }

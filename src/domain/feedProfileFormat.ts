@@ -42,20 +42,20 @@ export function compareProfiles(
   newSteps: readonly FeedStep[],
   pump: Pump,
 ): SettingChange[] {
-  const compareFigure = (
+  const compareMetric = (
     label: string,
-    formatFigure: (steps: readonly FeedStep[]) => string,
+    formatMetric: (steps: readonly FeedStep[]) => string,
   ): SettingChange => ({
     label,
-    oldValue: formatFigure(oldSteps),
-    newValue: formatFigure(newSteps),
+    oldValue: formatMetric(oldSteps),
+    newValue: formatMetric(newSteps),
   });
   return [
-    compareFigure('Steps', (steps) => String(steps.length)),
-    compareFigure('Rate at the current minute', (steps) =>
+    compareMetric('Steps', (steps) => String(steps.length)),
+    compareMetric('Rate at the current minute', (steps) =>
       formatStepRate(getRatePercentAt(steps, getProfileMinute(pump))),
     ),
-    compareFigure('Volume in the next 24 h', (steps) =>
+    compareMetric('Volume in the next 24 h', (steps) =>
       formatVolume(calculateDailyVolumeMl(steps, pump)),
     ),
   ];

@@ -1,19 +1,24 @@
-import type { CalibrationEvaluation, CalibrationPoint, CalibrationResult } from './calibration';
+import type {
+  CalibrationCoefficients,
+  CalibrationEvaluation,
+  CalibrationPoint,
+} from './calibration';
 import { evaluateResult } from './calibrationLimits';
 
 const MAX_DRIFT_FRACTION = 0.005;
 
-type ProbeResponse = Pick<CalibrationResult, 'slope' | 'zero'>;
-
 /** Stands in for a probe that was never calibrated. */
-export const TYPICAL_OXYGEN_PROBE: ProbeResponse = { slope: 60, zero: 0 };
+export const TYPICAL_OXYGEN_PROBE: CalibrationCoefficients = { slope: 60, zero: 0 };
 
 /** Refers to air saturation, because the reading itself is near 0 at the zero point. */
-export function getMaxOxygenDriftNa({ slope }: ProbeResponse): number {
+export function getMaxOxygenDriftNa({ slope }: CalibrationCoefficients): number {
   return MAX_DRIFT_FRACTION * slope;
 }
 
-export function calculateOxygenPercent(currentNa: number, { slope, zero }: ProbeResponse): number {
+export function calculateOxygenPercent(
+  currentNa: number,
+  { slope, zero }: CalibrationCoefficients,
+): number {
   return (100 * (currentNa - zero)) / slope;
 }
 

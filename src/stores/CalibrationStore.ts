@@ -1,5 +1,5 @@
 import type { ApiClient } from '../api/ApiClient';
-import { fetchProbeState } from '../api/calibrationApi';
+import { fetchProbeState, putCalibration } from '../api/calibrationApi';
 import type { ProbeKey } from '../domain/calibration';
 import type { ConnectionStore } from './ConnectionStore';
 import { ResourceMap } from './ResourceMap';
@@ -13,6 +13,12 @@ export class CalibrationStore {
     private readonly connectionStore: ConnectionStore,
     private readonly userName: string,
   ) {}
+
+  async cancelCalibration(probeKey: ProbeKey): Promise<void> {
+    this.probes
+      .getResource(probeKey)
+      .setValue(await putCalibration(this.client, probeKey, { status: 'cancelled' }));
+  }
 
   createWizardStore(probeKey: ProbeKey): WizardStore {
     const { client, connectionStore, userName } = this;

@@ -34,15 +34,17 @@ export class WizardStore {
     makeAutoObservable<this, 'dependencies'>(this, { dependencies: false, samples: observableRef });
   }
 
-  /** Who else is calibrating this probe, or null. */
-  get otherUserName(): string | null {
-    const userName = this.probe.value?.calibratingUserName ?? null;
-    return userName === this.dependencies.userName ? null : userName;
-  }
-
-  /** Whether the controller has cancelled the calibration, as it does after 10 min without a request. */
-  get isCancelledByController(): boolean {
-    return this.stepStartedAtMs !== null && this.probe.value?.calibratingUserName === null;
+  /** Why this user cannot continue, or null. */
+  get restriction(): string | null {
+    const calibratingUserName = this.probe.value?.calibratingUserName ?? null;
+    if (calibratingUserName === null) {
+      return this.stepStartedAtMs === null
+        ? null
+        : 'The controller has ended this calibration. Cancel it and start again.';
+    }
+    return this.isInProgress
+      ? null
+      : `${calibratingUserName} is calibrating this. Wait until they have finished.`;
   }
 
   get isInProgress(): boolean {

@@ -104,7 +104,7 @@ export function createSessionStores(
     ),
     calibrationStore: new CalibrationStore(client, connectionStore, session.userName),
     connectionStore,
-    feedStore: new FeedStore(client, poller),
+    feedStore: new FeedStore(client, poller, connectionStore),
     parameterStore,
     parameterWriteStore: new ParameterWriteStore(client, poller, signal),
     pidStore: new PidStore(client),

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { advanceTime, skipTime } from '../advanceTime';
+import { sendAsAdmin } from '../controllerRequests';
 import { renderSignedInApp } from '../renderApp';
 import { fillField, getButton, pressButton } from '../userActions';
 
@@ -14,14 +15,16 @@ async function renderDoseSheet() {
   return environment;
 }
 
-test('shows a pump’s flow and its total volume', async () => {
-  await renderSignedInApp();
+test.each(['Flow, 20.0 mL/h', 'Total volume dosed, 118 mL'])(
+  'shows "%s" for a pump',
+  async (rowName) => {
+    await renderSignedInApp();
 
-  await pressButton(/^Substrate A/);
+    await pressButton(/^Substrate A/);
 
-  expect(screen.getByLabelText('Flow, 20.0 mL/h')).toBeVisible();
-  expect(screen.getByLabelText('Total volume dosed, 118 mL')).toBeVisible();
-});
+    expect(screen.getByLabelText(rowName)).toBeVisible();
+  },
+);
 
 test('delivers exactly the volume although the connection drops', async () => {
   const { controller } = await renderDoseSheet();
@@ -76,4 +79,14 @@ test('changes the antifoam dose time', async () => {
   await advanceTime({ seconds: 1 });
 
   expect(screen.getByText('Dose time 8 s')).toBeVisible();
+});
+
+test('does not dose with a pump that is being calibrated', async () => {
+  const { controller } = await renderDoseSheet();
+  await pressButton('Cancel');
+  await sendAsAdmin(controller, 'PUT /calibration/substrateB', { status: 'inProgress', ref: 0 });
+
+  await pressButton('Dose');
+
+  expect(getButton('Confirm')).toBeDisabled();
 });

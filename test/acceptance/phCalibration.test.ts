@@ -50,7 +50,8 @@ describe('acceptance check 9: calibration limits', () => {
   test('keeps the old calibration', async () => {
     const controller = await renderResultWithLowSlope();
 
-    await pressButton('Save');
+    await pressButton('Cancel calibration');
+    await pressButton('Discard');
 
     expect((await sendAsAdmin(controller, 'GET /calibration/pH')).saved.slope).toBe(98.5);
   });
@@ -67,14 +68,22 @@ test('lists the saved result with its user and time', async () => {
   ).toBeVisible();
 });
 
-test('says at the end that control is still off, even if the response to Save was lost', async () => {
+test('says at the end that control is still off', async () => {
+  await renderResultStep();
+
+  await saveAndConfirm();
+
+  expect(screen.getByText(/^pH control is still off/)).toBeVisible();
+});
+
+test('recognises a save whose response was lost', async () => {
   const { http } = await renderResultStep();
   http.delayResponses('PUT /calibration/pH', 60_000);
 
   await saveAndConfirm();
   await advanceTime({ seconds: 6 });
 
-  expect(screen.getByText('pH control is still off')).toBeVisible();
+  expect(screen.getByText('Calibration saved')).toBeVisible();
 });
 
 test.each([
@@ -117,6 +126,16 @@ test('refuses the same buffer twice', async () => {
   await pressButton('Next');
 
   expect(screen.getByText('Use a buffer at least 2 pH away from buffer 1 (7.00).')).toBeVisible();
+});
+
+test('keeps a typed buffer value when the user returns to its step', async () => {
+  await renderFirstBufferStep();
+  await fillField('Buffer pH', '6,86');
+  await pressButton('Next');
+
+  await pressButton('Previous step');
+
+  expect(screen.getByLabelText('Buffer pH')).toHaveDisplayValue('6.86');
 });
 
 describe('a reading is not stable', () => {

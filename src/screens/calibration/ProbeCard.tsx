@@ -8,6 +8,7 @@ import { List } from '../../ui/List';
 import { ListRowContent } from '../../ui/ListRowContent';
 import { useSessionNavigation } from '../routes';
 import { useSessionStores } from '../shared/storeContexts';
+import { AbandonedCalibrationRow } from './AbandonedCalibrationRow';
 
 interface ProbeCardProps {
   probeKey: ProbeKey;
@@ -21,7 +22,7 @@ export const ProbeCard = observer(function ProbeCard({
   isDisabled,
 }: ProbeCardProps) {
   const navigation = useSessionNavigation();
-  const { connectionStore, parameterStore } = useSessionStores();
+  const { accountStore, connectionStore, parameterStore } = useSessionStores();
   const label = parameterStore.getLabel(probeKey);
   const detail = saved
     ? `${summarizeCalibration(saved)}\nBy ${saved.performedBy}, ${formatDateTime(Date.parse(saved.performedAt), connectionStore.startOfTodayMs)}`
@@ -31,7 +32,11 @@ export const ProbeCard = observer(function ProbeCard({
       <ListRowContent
         title={label}
         detail={detail}
-        warning={calibratingUserName === null ? undefined : `${calibratingUserName} is calibrating`}
+        warning={
+          calibratingUserName === null
+            ? undefined
+            : `${calibratingUserName} is calibrating; alarms are off`
+        }
         accessory={
           <Button
             variant="secondary"
@@ -42,6 +47,9 @@ export const ProbeCard = observer(function ProbeCard({
           />
         }
       />
+      {calibratingUserName === accountStore.session.userName && (
+        <AbandonedCalibrationRow probeKey={probeKey} isDisabled={isDisabled} />
+      )}
       {probeKey === 'pH' && (
         <ListRowContent
           title="pH during a run"

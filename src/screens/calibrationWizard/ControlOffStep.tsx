@@ -42,7 +42,7 @@ export const ControlOffStep = observer(function ControlOffStep({
           ? `${parameter.label} control is off`
           : `Switch ${PARAMETER_TRAITS[parameter.key].noun} control off`
       }
-      instruction="Control must stay off while you calibrate, or the controller would act on the culture."
+      instruction="Control must stay off while you calibrate, or the controller would act on the culture. This parameter raises no alarms until you finish."
       restriction={isOff ? null : 'Available once control is off.'}
       onNext={() => wizard.store.startStep(initialRef).then(wizard.goToNextStep)}
     >

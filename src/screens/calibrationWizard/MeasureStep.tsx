@@ -48,12 +48,12 @@ export const MeasureStep = observer(function MeasureStep({
       instruction="Wait until the reading is stable."
       restriction={isStable ? null : 'Available once the reading is stable.'}
       onNext={acceptReading}
-      backAction={{ label: 'Previous step', onPress: wizard.goToPreviousStep }}
+      canGoBack
     >
       <Card>
         {currentRaw === null ? (
           <Text color="secondaryText">
-            Waiting for a reading. If none comes, check the probe’s cable.
+            Waiting for a reading. If none comes while connected, check the probe’s cable.
           </Text>
         ) : (
           <Row>

@@ -15,7 +15,9 @@ interface NumberStepProps {
   instruction: string;
   label: string;
   unit?: string;
-  initialText?: string;
+  /** NaN leaves the field empty. */
+  initialValue: number;
+  canGoBack?: boolean;
   /** Usual values, offered for one tap. */
   presets?: readonly string[];
   parseText: (text: string) => ParseResult<number>;
@@ -29,11 +31,15 @@ export function NumberStep({
   instruction,
   label,
   unit,
-  initialText = '',
+  initialValue,
+  canGoBack,
   presets,
   parseText,
   onSubmit,
 }: NumberStepProps): ReactNode {
+  const initialText = Number.isNaN(initialValue)
+    ? ''
+    : (presets?.find((preset) => Number(preset) === initialValue) ?? String(initialValue));
   const form = useForm({ number: initialText }, ({ number }) =>
     combineFields({ number: parseText(number) }),
   );
@@ -47,7 +53,13 @@ export function NumberStep({
   }
 
   return (
-    <WizardStep wizard={wizard} title={title} instruction={instruction} onNext={submitNumber}>
+    <WizardStep
+      wizard={wizard}
+      title={title}
+      instruction={instruction}
+      canGoBack={canGoBack}
+      onNext={submitNumber}
+    >
       <Card>
         {presets && (
           <SegmentedControl

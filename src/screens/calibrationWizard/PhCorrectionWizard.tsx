@@ -27,13 +27,13 @@ const NO_READING_MESSAGE = {
 /** Runs during a culture, so control and alarms stay on and only Save writes to the controller. */
 export const PhCorrectionWizard = observer(function PhCorrectionWizard() {
   const { parameterStore } = useSessionStores();
-  const { wizard, step, goToStep } = useWizard('pH', STEPS);
+  const { wizard, step } = useWizard('pH', STEPS);
   const [sampling, setSampling] = useState({ potentialMv: NaN, celsius: NaN });
   const [samplePh, setSamplePh] = useState(NaN);
   const [isReadingMissing, setIsReadingMissing] = useState(false);
-  const probeResponse = wizard.store.probe.value?.saved ?? IDEAL_PH_PROBE;
+  const coefficients = wizard.store.probe.value?.saved ?? IDEAL_PH_PROBE;
   const probePhText = formatQuantity(
-    calculatePh(sampling.potentialMv, probeResponse, sampling.celsius),
+    calculatePh(sampling.potentialMv, coefficients, sampling.celsius),
     PH_RANGE,
   );
 
@@ -59,7 +59,7 @@ export const PhCorrectionWizard = observer(function PhCorrectionWizard() {
           nextLabel="Sample taken"
           restriction={
             wizard.store.isInProgress
-              ? 'You have a pH calibration in progress. Finish or cancel it first.'
+              ? 'Go back and end your unfinished pH calibration first.'
               : null
           }
           onNext={readProbes}
@@ -74,6 +74,8 @@ export const PhCorrectionWizard = observer(function PhCorrectionWizard() {
           title="Measure the sample"
           instruction="Measure it on a calibrated bench meter right away, before its pH changes."
           label="Sample pH"
+          initialValue={samplePh}
+          canGoBack
           parseText={(text) => parseQuantity(text, PH_RANGE)}
           onSubmit={setSamplePh}
         />
@@ -84,11 +86,10 @@ export const PhCorrectionWizard = observer(function PhCorrectionWizard() {
           wizard={wizard}
           evaluation={evaluatePhCorrection(
             { ref: samplePh, raw: sampling.potentialMv },
-            probeResponse,
+            coefficients,
             sampling.celsius,
           )}
           note={`What the probe read as ${probePhText} will read ${formatQuantity(samplePh, PH_RANGE)}. In Auto, pH control reacts to that at once.`}
-          onRestart={() => goToStep('takeSample')}
         />
       );
   }

@@ -19,16 +19,16 @@ const DURATION_RANGE = { min: 1, max: 3600, decimalCount: 0, unit: 's' };
 interface PumpRunFormProps {
   pump: Pump;
   initialDurationSec: number;
-  isDisabled: boolean;
+  wizardRestriction: string | null;
 }
 
 export const PumpRunForm = observer(function PumpRunForm({
   pump,
   initialDurationSec,
-  isDisabled,
+  wizardRestriction,
 }: PumpRunFormProps) {
   const { feedStore } = useSessionStores();
-  const restriction = useWriteRestriction('operator');
+  const restriction = useWriteRestriction('operator') ?? wizardRestriction;
   const form = useForm({ duration: String(initialDurationSec) }, ({ duration }) =>
     combineFields({ duration: parseQuantity(duration, DURATION_RANGE) }),
   );
@@ -41,7 +41,7 @@ export const PumpRunForm = observer(function PumpRunForm({
         accessory={
           <Button
             label="Run the pump"
-            isDisabled={isDisabled || restriction !== null}
+            isDisabled={restriction !== null}
             onPress={form.submitForm}
           />
         }
@@ -51,6 +51,7 @@ export const PumpRunForm = observer(function PumpRunForm({
         <ConfirmationSheet
           title={`Run ${pump.label} for ${formatQuantity(durationSec, DURATION_RANGE)}?`}
           requiredRole="operator"
+          restriction={wizardRestriction}
           onConfirm={() => feedStore.startDose(pump.key, durationSec)}
           onClose={form.cancelSubmit}
         >

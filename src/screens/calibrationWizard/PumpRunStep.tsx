@@ -32,9 +32,9 @@ export const PumpRunStep = observer(function PumpRunStep({
   onMeasure,
 }: PumpRunStepProps) {
   const { controllerTimeMs } = useSessionStores().connectionStore;
-  const [previousDoseStart] = useState(pump.lastDose?.startedAt);
+  const [previousDoseStartedAt] = useState(pump.lastDose?.startedAt);
   const measuredDose =
-    onMeasure && pump.lastDose?.startedAt !== previousDoseStart ? pump.lastDose : null;
+    onMeasure && pump.lastDose?.startedAt !== previousDoseStartedAt ? pump.lastDose : null;
   const runningRestriction = getDoseRestriction(pump, controllerTimeMs);
 
   function finishStep(): void {
@@ -54,7 +54,7 @@ export const PumpRunStep = observer(function PumpRunStep({
         (onMeasure && !measuredDose ? 'Available once the pump has run.' : null)
       }
       onNext={finishStep}
-      backAction={onMeasure && { label: 'Previous step', onPress: wizard.goToPreviousStep }}
+      canGoBack={onMeasure !== undefined}
     >
       <DoseProgress pump={pump} />
       {runningRestriction === null && measuredDose && (
@@ -69,7 +69,7 @@ export const PumpRunStep = observer(function PumpRunStep({
         <PumpRunForm
           pump={pump}
           initialDurationSec={initialDurationSec}
-          isDisabled={!wizard.store.isInProgress}
+          wizardRestriction={wizard.store.restriction}
         />
       )}
     </WizardStep>

@@ -2,7 +2,10 @@ import { type ReactNode, useState } from 'react';
 
 import { parseQuantity } from '../../domain/numberInput';
 import type { Pump } from '../../domain/parameter';
+import { formatFlow, formatVolume } from '../../domain/parameterFormat';
 import { evaluatePumpCalibration, MEASURED_VOLUME_RANGE } from '../../domain/pumpCalibration';
+import { SECOND_MS } from '../../domain/time';
+import { formatExactDuration } from '../../domain/timeFormat';
 import { ControlOffStep } from './ControlOffStep';
 import { NumberStep } from './NumberStep';
 import { PumpRunStep } from './PumpRunStep';
@@ -12,7 +15,7 @@ import { useWizard } from './useWizard';
 const STEPS = ['controlOff', 'fillTubing', 'timedRun', 'volume', 'result'] as const;
 
 export function PumpWizard({ pump }: { pump: Pump }): ReactNode {
-  const { wizard, step, goToStep } = useWizard(pump.key, STEPS);
+  const { wizard, step } = useWizard(pump.key, STEPS);
   const [durationSec, setDurationSec] = useState(NaN);
   const [volumeMl, setVolumeMl] = useState(NaN);
 
@@ -49,6 +52,8 @@ export function PumpWizard({ pump }: { pump: Pump }): ReactNode {
           title="Read the cylinder"
           instruction="Enter the volume that the pump delivered."
           label="Measured volume"
+          initialValue={volumeMl}
+          canGoBack
           unit={MEASURED_VOLUME_RANGE.unit}
           parseText={(text) => parseQuantity(text, MEASURED_VOLUME_RANGE)}
           onSubmit={setVolumeMl}
@@ -59,7 +64,7 @@ export function PumpWizard({ pump }: { pump: Pump }): ReactNode {
         <ResultStep
           wizard={wizard}
           evaluation={evaluatePumpCalibration(volumeMl, durationSec)}
-          onRestart={() => goToStep('fillTubing')}
+          note={`From ${formatVolume(volumeMl)} in ${formatExactDuration(durationSec * SECOND_MS)}. The controller now assumes ${formatFlow(pump.maxFlowMlPerHour)}.`}
         />
       );
   }

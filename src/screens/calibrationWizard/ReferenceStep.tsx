@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { parseBufferPh, PH_RANGE } from '../../domain/phCalibration';
-import { formatQuantity } from '../../domain/quantity';
+import { parseBufferPh } from '../../domain/phCalibration';
 import { NumberStep } from './NumberStep';
 import type { PointInstructions } from './probeProcedures';
 import type { Wizard } from './useWizard';
@@ -12,6 +11,8 @@ const USUAL_BUFFERS = ['4.01', '7.00', '9.21', '10.01'];
 interface ReferenceStepProps {
   wizard: Wizard;
   instructions: PointInstructions;
+  /** What the user entered on an earlier visit of this step, or NaN. */
+  enteredRef: number;
   /** For the second point, the reference value of the first. */
   firstRef?: number;
   onStart: (ref: number) => void;
@@ -21,6 +22,7 @@ interface ReferenceStepProps {
 export function ReferenceStep({
   wizard,
   instructions,
+  enteredRef,
   firstRef,
   onStart,
 }: ReferenceStepProps): ReactNode {
@@ -43,7 +45,7 @@ export function ReferenceStep({
     <NumberStep
       {...stepProps}
       label="Buffer pH"
-      initialText={formatQuantity(instructions.ref, PH_RANGE)}
+      initialValue={Number.isNaN(enteredRef) ? instructions.ref : enteredRef}
       presets={USUAL_BUFFERS}
       parseText={(text) => parseBufferPh(text, firstRef)}
       onSubmit={startPoint}

@@ -18,9 +18,10 @@ import { WizardStep } from './WizardStep';
 interface ResultStepProps {
   wizard: Wizard;
   evaluation: CalibrationEvaluation;
-  /** What saving the result does to a running process. */
+  /** Helps the user to judge the result. */
   note?: string;
-  onRestart: () => void;
+  /** Replaces the way back to the previous step. */
+  onRestart?: () => void;
 }
 
 export const ResultStep = observer(function ResultStep({
@@ -64,14 +65,17 @@ export const ResultStep = observer(function ResultStep({
       nextLabel="Save"
       restriction={problem && 'This result cannot be saved.'}
       onNext={() => setIsSheetOpen(true)}
-      backAction={{ label: 'Start again', onPress: onRestart }}
+      canGoBack={!onRestart}
     >
       {comparison}
-      {problem ? <ErrorBanner message={problem} /> : <Text>{note}</Text>}
+      {note !== undefined && <Text>{note}</Text>}
+      {problem && <ErrorBanner message={problem} />}
+      {onRestart && <Button variant="secondary" label="Start again" onPress={onRestart} />}
       {isSheetOpen && result && (
         <ConfirmationSheet
           title={`Save ${PARAMETER_TRAITS[store.probeKey].noun} calibration?`}
           requiredRole="operator"
+          restriction={store.restriction}
           onConfirm={() => store.saveResult(result)}
           onClose={() => setIsSheetOpen(false)}
         >

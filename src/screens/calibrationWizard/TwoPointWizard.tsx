@@ -61,7 +61,7 @@ export const TwoPointWizard = observer(function TwoPointWizard({
           instruction="Pour two fresh buffers, such as pH 7.00 and 4.01, and enter their temperature."
           label="Buffer temperature"
           unit={BUFFER_TEMPERATURE_RANGE.unit}
-          initialText={String(bufferCelsius)}
+          initialValue={bufferCelsius}
           parseText={(text) => parseQuantity(text, BUFFER_TEMPERATURE_RANGE)}
           onSubmit={setBufferCelsius}
         />
@@ -71,6 +71,7 @@ export const TwoPointWizard = observer(function TwoPointWizard({
         <ReferenceStep
           wizard={wizard}
           instructions={firstInstructions}
+          enteredRef={firstPoint.ref}
           onStart={(ref) => setFirstPoint({ ...firstPoint, ref })}
         />
       );
@@ -88,6 +89,7 @@ export const TwoPointWizard = observer(function TwoPointWizard({
         <ReferenceStep
           wizard={wizard}
           instructions={secondInstructions}
+          enteredRef={secondPoint.ref}
           firstRef={firstPoint.ref}
           onStart={(ref) => setSecondPoint({ ...secondPoint, ref })}
         />

@@ -2,7 +2,6 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 
 import { formatErrorMessage } from '../../domain/errorMessage';
-import type { WizardStore } from '../../stores/WizardStore';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { ErrorBanner } from '../../ui/ErrorBanner';
@@ -24,8 +23,7 @@ interface WizardStepProps {
   /** Why this step cannot be completed yet. */
   restriction?: string | null;
   onNext: () => Promise<void> | void;
-  /** A way back to an earlier step. */
-  backAction?: { label: string; onPress: () => void };
+  canGoBack?: boolean;
   children?: ReactNode;
 }
 
@@ -36,12 +34,12 @@ export const WizardStep = observer(function WizardStep({
   nextLabel = 'Next',
   restriction = null,
   onNext,
-  backAction,
+  canGoBack = false,
   children,
 }: WizardStepProps) {
   const navigation = useSessionNavigation();
   const nextRestriction =
-    useWriteRestriction('operator') ?? getOwnershipRestriction(wizard.store) ?? restriction;
+    useWriteRestriction('operator') ?? wizard.store.restriction ?? restriction;
   const nextAction = useAsyncAction(async () => onNext());
   const error = nextAction.error ?? wizard.store.probe.error;
   return (
@@ -61,7 +59,9 @@ export const WizardStep = observer(function WizardStep({
             onPress={nextAction.runAction}
           />
           <ButtonRow>
-            {backAction && <Button variant="secondary" {...backAction} />}
+            {canGoBack && (
+              <Button variant="secondary" label="Previous step" onPress={wizard.goToPreviousStep} />
+            )}
             <Button
               variant="secondary"
               label="Cancel calibration"
@@ -83,15 +83,3 @@ export const WizardStep = observer(function WizardStep({
     </WizardLayout>
   );
 });
-
-function getOwnershipRestriction({
-  otherUserName,
-  isCancelledByController,
-}: WizardStore): string | null {
-  if (otherUserName !== null) {
-    return `${otherUserName} is calibrating this. Wait until they have finished.`;
-  }
-  return isCancelledByController
-    ? 'The controller has ended this calibration. Cancel it and start again.'
-    : null;
-}

@@ -80,7 +80,7 @@ function createPhProcedure(saved: Calibration | null, bufferCelsius: number): Pr
 }
 
 function createOxygenProcedure(saved: Calibration | null): ProbeProcedure {
-  const probeResponse = saved ?? TYPICAL_OXYGEN_PROBE;
+  const coefficients = saved ?? TYPICAL_OXYGEN_PROBE;
   return {
     points: [
       {
@@ -98,10 +98,10 @@ function createOxygenProcedure(saved: Calibration | null): ProbeProcedure {
         ref: 100,
       },
     ],
-    maxDrift: getMaxOxygenDriftNa(probeResponse),
+    maxDrift: getMaxOxygenDriftNa(coefficients),
     formatRaw: (raw) => ({ text: formatNumber(raw, 1), unit: 'nA' }),
     formatEstimate: (raw) =>
-      `about ${appendUnit(formatNumber(calculateOxygenPercent(raw, probeResponse), 0), '%')}`,
+      `about ${appendUnit(formatNumber(calculateOxygenPercent(raw, coefficients), 0), '%')}`,
     evaluatePoints: evaluateOxygenCalibration,
   };
 }

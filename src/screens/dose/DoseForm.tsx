@@ -21,7 +21,7 @@ import { useForm } from '../shared/useForm';
 import { useWriteRestriction } from '../shared/useWriteRestriction';
 
 export const DoseForm = observer(function DoseForm({ pump }: { pump: Pump }) {
-  const { connectionStore, feedStore } = useSessionStores();
+  const { calibrationStore, connectionStore, feedStore } = useSessionStores();
   const { controllerTimeMs } = connectionStore;
   const restriction = useWriteRestriction('operator') ?? getDoseRestriction(pump, controllerTimeMs);
   const range = getDoseRange(pump);
@@ -30,6 +30,7 @@ export const DoseForm = observer(function DoseForm({ pump }: { pump: Pump }) {
   );
 
   const lastDoseText = formatLastDose(pump, controllerTimeMs);
+  const probe = calibrationStore.probes.getResource(pump.key);
   const dose = form.submittedValue && planDose(form.submittedValue.volume, pump);
   return (
     <Card>
@@ -50,6 +51,13 @@ export const DoseForm = observer(function DoseForm({ pump }: { pump: Pump }) {
         <ConfirmationSheet
           title={`Dose ${formatQuantity(dose.volumeMl, range)} of ${PARAMETER_TRAITS[pump.key].noun}?`}
           requiredRole="operator"
+          resource={probe}
+          // The controller would count the dose as a calibration run.
+          restriction={
+            probe.value?.calibratingUserName
+              ? 'Available once this pump’s calibration has ended.'
+              : null
+          }
           onConfirm={() => feedStore.startDose(pump.key, dose.durationSec).then(form.resetForm)}
           onClose={form.cancelSubmit}
         >

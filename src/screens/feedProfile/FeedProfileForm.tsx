@@ -44,7 +44,8 @@ export const FeedProfileForm = observer(function FeedProfileForm({
       <SectionTitle title="Steps" />
       <StepTable
         drafts={form.draft.steps}
-        errors={form.errors}
+        errors={parsedSteps.isValid ? {} : parsedSteps.errors}
+        isSubmitted={Object.keys(form.errors).length > 0}
         isDisabled={isDisabled}
         onChange={(steps) => form.editDraft({ steps })}
       />

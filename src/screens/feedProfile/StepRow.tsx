@@ -5,6 +5,7 @@ import { StyleSheet, type TextInput, View } from 'react-native';
 import type { StepDraft } from '../../domain/feedProfileForm';
 import { IconButton } from '../../ui/IconButton';
 import { NumberField } from '../../ui/NumberField';
+import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 
 interface StepRowProps extends StepDraft {
@@ -30,6 +31,9 @@ export const StepRow = memo(function StepRow({
   const rateInput = useRef<TextInput>(null);
   return (
     <View style={styles.row}>
+      <Text aria-hidden variant="caption" color="secondaryText" style={styles.stepNumber}>
+        {stepNumber}
+      </Text>
       <View style={styles.field}>
         <NumberField
           label={`Minute of step ${stepNumber}`}
@@ -70,5 +74,6 @@ export const StepRow = memo(function StepRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.small, marginRight: -SPACING.small },
+  stepNumber: { minWidth: SPACING.large, paddingTop: SPACING.large, textAlign: 'right' },
   field: { flex: 1 },
 });

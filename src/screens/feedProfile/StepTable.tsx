@@ -13,11 +13,19 @@ import { StepRow } from './StepRow';
 interface StepTableProps {
   drafts: readonly StepDraft[];
   errors: FieldErrors;
+  /** Until then, a field that is still empty shows no error. */
+  isSubmitted: boolean;
   isDisabled: boolean;
   onChange: (drafts: StepDraft[]) => void;
 }
 
-export function StepTable({ drafts, errors, isDisabled, onChange }: StepTableProps): ReactNode {
+export function StepTable({
+  drafts,
+  errors,
+  isSubmitted,
+  isDisabled,
+  onChange,
+}: StepTableProps): ReactNode {
   // Stable callbacks let a keystroke re-render one row instead of 50.
   const replaceStep = useLatestCallback((newDraft: StepDraft) =>
     onChange(drafts.map((draft) => (draft.id === newDraft.id ? newDraft : draft))),
@@ -25,6 +33,8 @@ export function StepTable({ drafts, errors, isDisabled, onChange }: StepTablePro
   const deleteStep = useLatestCallback((id: number) =>
     onChange(drafts.filter((draft) => draft.id !== id)),
   );
+  const getError = (draft: StepDraft, field: 'minute' | 'rate'): string | undefined =>
+    isSubmitted || draft[field] !== '' ? errors[getStepFieldName(draft, field)] : undefined;
   const isFull = drafts.length >= MAX_STEP_COUNT;
   return (
     <Card>
@@ -36,8 +46,8 @@ export function StepTable({ drafts, errors, isDisabled, onChange }: StepTablePro
           key={draft.id}
           {...draft}
           stepNumber={index + 1}
-          minuteError={errors[getStepFieldName(draft, 'minute')]}
-          rateError={errors[getStepFieldName(draft, 'rate')]}
+          minuteError={getError(draft, 'minute')}
+          rateError={getError(draft, 'rate')}
           isDisabled={isDisabled}
           onChange={replaceStep}
           onDelete={deleteStep}

@@ -84,7 +84,10 @@ function formatTarget(parameter: Parameter, write: ParameterWrite | undefined): 
   if (isContactSensor(parameter.key)) {
     return parameter.outputLabel;
   }
-  const setpointText = `Set ${formatNumber(parameter.setpoint, decimalCount)}`;
+  const setpointText =
+    parameter.mode === 'profile'
+      ? 'Profile'
+      : `Set ${formatNumber(parameter.setpoint, decimalCount)}`;
   return parameter.totalVolumeMl === undefined
     ? setpointText
     : `${setpointText} · ${formatVolume(parameter.totalVolumeMl)}`;

@@ -25,9 +25,7 @@ export const ReadingCard = observer(function ReadingCard({ parameter }: { parame
       />
       <Row>
         <Text variant="detail" color="secondaryText">
-          {isContactSensor(parameter.key)
-            ? `Dose time ${formatField(parameter, 'doseTimeSec')}`
-            : `Set ${formatField(parameter, 'setpoint')}`}
+          {formatTarget(parameter)}
         </Text>
         {write?.status === 'pending' && (
           <Text variant="label" color="accent">
@@ -42,3 +40,12 @@ export const ReadingCard = observer(function ReadingCard({ parameter }: { parame
     </Card>
   );
 });
+
+function formatTarget(parameter: Parameter): string {
+  if (isContactSensor(parameter.key)) {
+    return `Dose time ${formatField(parameter, 'doseTimeSec')}`;
+  }
+  return parameter.mode === 'profile'
+    ? 'Follows the feed profile'
+    : `Set ${formatField(parameter, 'setpoint')}`;
+}

@@ -20,7 +20,7 @@ export const DoseProgress = observer(function DoseProgress({ pump }: { pump: Pum
   const { connectionStore, feedStore } = useSessionStores();
   const restriction = useWriteRestriction('operator');
   // Identifies the dose, so that a sheet left open at its end does not return with the next dose.
-  const [stoppingDoseStart, setStoppingDoseStart] = useState<Timestamp | null>(null);
+  const [stoppingDoseStartedAt, setStoppingDoseStartedAt] = useState<Timestamp | null>(null);
   const dose = findRunningDose(pump, connectionStore.controllerTimeMs);
   if (!dose) {
     return null;
@@ -37,15 +37,15 @@ export const DoseProgress = observer(function DoseProgress({ pump }: { pump: Pum
         variant="destructive"
         label="Stop the pump"
         isDisabled={restriction !== null}
-        onPress={() => setStoppingDoseStart(dose.startedAt)}
+        onPress={() => setStoppingDoseStartedAt(dose.startedAt)}
       />
       <RestrictionNote restriction={restriction} />
-      {stoppingDoseStart === dose.startedAt && (
+      {stoppingDoseStartedAt === dose.startedAt && (
         <ConfirmationSheet
           title={`Stop ${pump.label} now?`}
           requiredRole="operator"
           onConfirm={() => feedStore.stopDose(pump.key)}
-          onClose={() => setStoppingDoseStart(null)}
+          onClose={() => setStoppingDoseStartedAt(null)}
         >
           <ValueChange oldValue="Running" newValue="Off" />
         </ConfirmationSheet>
