@@ -17,11 +17,14 @@ import { applyChange } from './simulation/applyChange';
 import type { ParameterChange, ReadingOverride } from './simulation/controlLoop';
 import { PUMP_KEYS } from './simulation/parameterModels';
 import { readParameter } from './simulation/readParameter';
-import { createInitialState, type ConnectionMode, type ControllerState } from './state';
+import {
+  createInitialState,
+  type ConnectionMode,
+  type ControllerState,
+  type StateOptions,
+} from './state';
 
-interface StandInControllerOptions extends ScenarioOptions {
-  id?: string;
-  name?: string;
+interface StandInControllerOptions extends ScenarioOptions, StateOptions {
   /** The controller's clock is `Date.now()` plus this offset. */
   clockOffsetMs?: number;
 }
@@ -35,16 +38,11 @@ export class StandInController {
   private readonly clockOffsetMs: number;
   private readonly router: Hono;
 
-  constructor({
-    id = 'stand-in-reactor-2',
-    name = 'Reactor-2',
-    clockOffsetMs = 0,
-    ...scenarioOptions
-  }: StandInControllerOptions = {}) {
+  constructor({ clockOffsetMs = 0, ...options }: StandInControllerOptions = {}) {
     this.clockOffsetMs = clockOffsetMs;
     const currentTimeMs = Date.now() + clockOffsetMs;
-    const scenario = createScenario(currentTimeMs, scenarioOptions);
-    this.state = createInitialState(id, name, currentTimeMs, scenario);
+    const scenario = createScenario(currentTimeMs, options);
+    this.state = createInitialState(currentTimeMs, scenario, options);
     this.router = createRouter(this.state, this);
   }
 

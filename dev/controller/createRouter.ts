@@ -9,12 +9,16 @@ import { createCalibrationRoutes } from './routes/calibration';
 import { createDoseRoutes } from './routes/doses';
 import { createFeedProfileRoutes } from './routes/feedProfiles';
 import { createInfoRoutes } from './routes/info';
+import { createLoggerRoutes } from './routes/logger';
+import { createNetworkRoutes } from './routes/network';
 import { createParameterRoutes } from './routes/parameters';
 import { createPidRoutes } from './routes/pid';
 import { createSessionRoutes } from './routes/session';
 import { createStandInRoutes, type TestControls } from './routes/standIn';
 import { createStatusRoutes } from './routes/status';
 import { createTrendRoutes } from './routes/trend';
+import { createUserRoutes } from './routes/users';
+import { createVesselRoutes } from './routes/vessel';
 import type { ControllerState } from './state';
 
 export function createRouter(state: ControllerState, testControls: TestControls): Hono {
@@ -32,6 +36,10 @@ export function createRouter(state: ControllerState, testControls: TestControls)
   router.route('/', createTrendRoutes(state));
   router.route('/', createAlarmRoutes(state));
   router.route('/', createAlarmLimitRoutes(state));
+  router.route('/', createUserRoutes(state));
+  router.route('/', createLoggerRoutes(state));
+  router.route('/', createVesselRoutes(state));
+  router.route('/', createNetworkRoutes(state));
   router.route('/', createStandInRoutes(testControls));
 
   router.notFound(({ req: { method, path } }) => {

@@ -1,6 +1,6 @@
 import type { ParameterKey } from '../../../src/domain/parameter';
 import type { TimeRange } from '../../../src/domain/trend';
-import { visitSegmentSamples, type SampleVisitor, type Segment } from './segment';
+import { getSegmentValue, visitSegmentSamples, type SampleVisitor, type Segment } from './segment';
 
 /** The samples and gaps of every parameter. A parameter's last segment has no end. */
 export class SampleHistory {
@@ -42,6 +42,18 @@ export class SampleHistory {
     return mergeRanges([...faultRanges, ...this.removedRanges]);
   }
 
+  /** Returns the reading at `timeMs`; null in a gap and before the first segment. */
+  getValue(key: ParameterKey, timeMs: number): number | null {
+    const segment = findSegment(this.getSegments(key), timeMs);
+    return segment && !this.isRemoved(timeMs) ? getSegmentValue(segment, timeMs) : null;
+  }
+
+  /** Returns the disjoint ranges in which `getValue` is null. Each excludes its `toMs`. */
+  listRangesWithoutValue(key: ParameterKey): TimeRange[] {
+    const firstStartMs = this.getSegments(key)[0]?.startMs ?? Infinity;
+    return mergeRanges([{ fromMs: -Infinity, toMs: firstStartMs }, ...this.listGaps(key)]);
+  }
+
   private getSegments(key: ParameterKey): Segment[] {
     return this.segmentsByKey.get(key) ?? [];
   }
@@ -49,6 +61,22 @@ export class SampleHistory {
   private isRemoved(timeMs: number): boolean {
     return this.removedRanges.some(({ fromMs, toMs }) => timeMs >= fromMs && timeMs < toMs);
   }
+}
+
+/** Returns the last segment that starts at or before `timeMs`, by binary search. */
+function findSegment(segments: readonly Segment[], timeMs: number): Segment | undefined {
+  // Index -1 stands for the time before the first segment.
+  let lowIndex = -1;
+  let highIndex = segments.length - 1;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    if (timeMs < getEndMs(segments, middleIndex)) {
+      highIndex = middleIndex;
+    } else {
+      lowIndex = middleIndex + 1;
+    }
+  }
+  return segments[lowIndex];
 }
 
 function getEndMs(segments: readonly Segment[], index: number): number {

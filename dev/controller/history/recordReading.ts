@@ -35,7 +35,7 @@ function createSegments(
     return [{ kind: 'sensorFault', startMs }];
   }
   if (frozenAtMs !== undefined) {
-    return [{ kind: 'frozen', startMs }];
+    return [{ kind: 'frozen', startMs, value }];
   }
   // The single sample remains if the value is released in the same millisecond.
   return [

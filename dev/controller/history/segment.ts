@@ -17,14 +17,34 @@ interface SingleSampleSegment {
   value: number;
 }
 
-/** Has no samples. Only a sensor fault is reported as a gap. */
-interface EmptySegment {
-  kind: 'sensorFault' | 'frozen';
+/** Has no samples, and is not a gap: the reading stays at `value`. */
+interface FrozenSegment {
+  kind: 'frozen';
+  startMs: number;
+  value: number;
+}
+
+/** Has no samples, and is a gap. */
+interface SensorFaultSegment {
+  kind: 'sensorFault';
   startMs: number;
 }
 
 /** A part of one parameter's history, from `startMs` until the next segment starts. */
-export type Segment = PeriodicSegment | SingleSampleSegment | EmptySegment;
+export type Segment = PeriodicSegment | SingleSampleSegment | FrozenSegment | SensorFaultSegment;
+
+/** Returns the reading at `timeMs`, which can be between two samples; null is a sensor fault. */
+export function getSegmentValue(segment: Segment, timeMs: number): number | null {
+  switch (segment.kind) {
+    case 'periodic':
+      return segment.calculateValue(timeMs);
+    case 'singleSample':
+    case 'frozen':
+      return segment.value;
+    case 'sensorFault':
+      return null;
+  }
+}
 
 /** Visits the samples within `range` in ascending order. `endMs` is the next segment's start. */
 export function visitSegmentSamples(

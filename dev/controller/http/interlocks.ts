@@ -3,7 +3,7 @@ import type { CalibrationWrite, ProbeKey } from '../../../src/domain/calibration
 import type { FeedProfile } from '../../../src/domain/feedProfile';
 import type { ControlMode, ParameterKey, PumpKey } from '../../../src/domain/parameter';
 import { getCalibratingUserName } from '../calibration/probe';
-import { PARAMETER_MODELS } from '../simulation/parameterModels';
+import { PARAMETER_KEYS, PARAMETER_MODELS } from '../simulation/parameterModels';
 import type { ControllerState } from '../state';
 import { RefusalError } from './RefusalError';
 
@@ -64,6 +64,14 @@ export function assertCalibrationWriteAllowed(
       'INVALID_REQUEST',
       `No ${getLabel(key)} calibration is in progress. Start it again.`,
     );
+  }
+}
+
+export function assertAllControlLoopsOff(state: ControllerState): void {
+  const runningKeys = PARAMETER_KEYS.filter((key) => !isControlLoopOff(state, key));
+  if (runningKeys.length > 0) {
+    const labels = runningKeys.map(getLabel).join(', ');
+    throw new RefusalError('LOOPS_RUNNING', `Control loops are still running: ${labels}.`);
   }
 }
 

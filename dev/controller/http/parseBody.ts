@@ -11,6 +11,19 @@ export async function parseBody<BodySchema extends AnyObjectSchema>(
   return validateFields('body', await readJsonBody(request), schema);
 }
 
+/** Like `parseBody`, for a body that must have exactly one of the fields of `schema`. */
+export async function parseSingleFieldBody<BodySchema extends AnyObjectSchema>(
+  request: HonoRequest,
+  schema: BodySchema,
+): Promise<InferType<BodySchema>> {
+  const body = await parseBody(request, schema);
+  if (Object.keys(body).length !== 1) {
+    const fieldNames = Object.keys(schema.fields).join(', ');
+    throw new RefusalError('INVALID_REQUEST', `body must have exactly one of ${fieldNames}`);
+  }
+  return body;
+}
+
 export async function readJsonBody(request: HonoRequest): Promise<unknown> {
   try {
     return await request.json<unknown>();

@@ -3,7 +3,7 @@ import { number, object, string } from 'yup';
 
 import type { ControlLoop, ParameterChange } from '../simulation/controlLoop';
 import { PARAMETER_MODELS } from '../simulation/parameterModels';
-import { parseBody } from './parseBody';
+import { parseSingleFieldBody } from './parseBody';
 import { RefusalError } from './RefusalError';
 
 /** Returns the change in the request's body, if `controlLoop` accepts it in its current mode. */
@@ -18,14 +18,8 @@ export async function parseParameterChange(
     output: number().min(0).max(100),
     doseTimeSec: number().integer().min(1).max(60),
   });
-  const body = await parseBody(request, changeSchema);
+  const body = await parseSingleFieldBody(request, changeSchema);
 
-  if (Object.keys(body).length !== 1) {
-    throw new RefusalError(
-      'INVALID_REQUEST',
-      'body must have exactly one of setpoint, mode, output, doseTimeSec',
-    );
-  }
   if ('setpoint' in body && kind === 'contact') {
     throw new RefusalError('INVALID_REQUEST', `${label} has no setpoint.`);
   }

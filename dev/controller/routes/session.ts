@@ -6,11 +6,11 @@ import { endUserCalibrations } from '../calibration/lifecycle';
 import { parseBody } from '../http/parseBody';
 import { RefusalError } from '../http/RefusalError';
 import { requireRole } from '../http/requireRole';
-import type { ControllerState, User } from '../state';
+import type { ControllerState } from '../state';
 import { formatTimestamp, HOUR_MS } from '../time';
+import { isUserLocked, type User } from '../users/user';
 
 const SESSION_DURATION_MS = 8 * HOUR_MS;
-const LOCKOUT_FAILURE_COUNT = 5;
 
 const loginSchema = object({ user: string().defined(), password: string().defined() });
 
@@ -40,7 +40,7 @@ function authenticateUser(state: ControllerState, userName: string, password: st
   if (user && user.password !== password) {
     user.failedLoginCount += 1;
   }
-  if (user && user.failedLoginCount >= LOCKOUT_FAILURE_COUNT) {
+  if (user && isUserLocked(user)) {
     throw new RefusalError('ACCOUNT_LOCKED', 'This account is locked.');
   }
   if (user?.password !== password) {

@@ -1,13 +1,11 @@
 import type { ControlMode, ParameterKey } from '../../../src/domain/parameter';
-import type { Vessel } from '../../../src/domain/vessel';
-import vessels from '../../../src/domain/vessels.json';
 import { createAlarmMonitors } from '../alarms/alarmMonitor';
 import { INITIAL_ALARM_LIMITS } from '../alarms/initialAlarmLimits';
 import { createPumpState } from '../pumps/pump';
 import type { ControlLoop, ControlLoops } from './controlLoop';
 import { getIdleValue } from './parameterModels';
+import { getVessel, INITIAL_VESSEL_ID } from './vessels';
 
-const INITIAL_VESSEL_ID = 'microbial-2l';
 const DEFAULT_PID_TERMS = { p: 25, i: 600, d: 0, deadband: 0 };
 const DEFAULT_DOSE_TIME_SEC = 5;
 
@@ -58,12 +56,4 @@ function createControlLoop(key: ParameterKey, mode: ControlMode, setpoint: numbe
     alarmLimit: { parameterKey: key, ...INITIAL_ALARM_LIMITS[key] },
     alarmMonitors: createAlarmMonitors(),
   };
-}
-
-function getVessel(vesselId: string): Vessel {
-  const vessel = vessels.find(({ id }) => id === vesselId);
-  if (!vessel) {
-    throw new Error(`vesselId must be an id in vessels.json, got "${vesselId}"`);
-  }
-  return vessel;
 }

@@ -1,0 +1,79 @@
+import type { ParameterKey } from '../../../src/domain/parameter';
+import { PARAMETER_KEYS } from '../simulation/parameterModels';
+import type { ControllerState } from '../state';
+import { formatTimestamp } from '../time';
+import { formatRow, HEADER_ROW, VALUE_WIDTH } from './csvFormat';
+import type { LogFileRecord } from './DataLogger';
+
+const CHUNK_SIZE_BYTES = 64 * 1024;
+
+/** Streams the rows logged so far. A chunk is formatted only when the consumer has room for it. */
+export function streamLogFile(
+  state: ControllerState,
+  file: LogFileRecord,
+): ReadableStream<Uint8Array> {
+  const chunks = generateChunks(state, file, getEndMs(state, file));
+  const encoder = new TextEncoder();
+  return new ReadableStream({
+    pull(streamController): void {
+      const { done, value } = chunks.next();
+      if (done) {
+        streamController.close();
+      } else {
+        streamController.enqueue(encoder.encode(value));
+      }
+    },
+  });
+}
+
+/** Returns the bytes that `streamLogFile` delivers, not counting a value's excess over `VALUE_WIDTH`. */
+export function calculateFileSize(state: ControllerState, file: LogFileRecord): number {
+  return PARAMETER_KEYS.reduce(
+    (sizeBytes, key) => sizeBytes + calculateParameterSize(state, file, key),
+    HEADER_ROW.length,
+  );
+}
+
+function* generateChunks(
+  { history }: ControllerState,
+  { startedAtMs, intervalMs }: LogFileRecord,
+  endMs: number,
+): Generator<string, void> {
+  let chunk = HEADER_ROW;
+  for (let timeMs = startedAtMs; timeMs < endMs; timeMs += intervalMs) {
+    if (chunk.length >= CHUNK_SIZE_BYTES) {
+      yield chunk;
+      chunk = '';
+    }
+    const time = formatTimestamp(timeMs);
+    for (const key of PARAMETER_KEYS) {
+      chunk += formatRow(time, key, history.getValue(key, timeMs));
+    }
+  }
+  yield chunk;
+}
+
+function calculateParameterSize(
+  state: ControllerState,
+  file: LogFileRecord,
+  key: ParameterKey,
+): number {
+  const rowCount = countRowsBefore(state, file, Infinity);
+  let valueCount = rowCount;
+  for (const { fromMs, toMs } of state.history.listRangesWithoutValue(key)) {
+    valueCount -= countRowsBefore(state, file, toMs) - countRowsBefore(state, file, fromMs);
+  }
+  const rowWithoutValue = formatRow(formatTimestamp(file.startedAtMs), key, null);
+  return rowCount * rowWithoutValue.length + valueCount * VALUE_WIDTH;
+}
+
+/** Counts the rows of one parameter whose time is before `timeMs`. */
+function countRowsBefore(state: ControllerState, file: LogFileRecord, timeMs: number): number {
+  const durationMs = Math.min(timeMs, getEndMs(state, file)) - file.startedAtMs;
+  return Math.max(Math.ceil(durationMs / file.intervalMs), 0);
+}
+
+/** The end is exclusive, because the reading of the current millisecond can still change. */
+function getEndMs(state: ControllerState, file: LogFileRecord): number {
+  return file.endedAtMs ?? state.currentTimeMs;
+}

@@ -1,0 +1,65 @@
+import { Hono } from 'hono';
+import { boolean, number, object } from 'yup';
+
+import type { LoggerConfig } from '../../../src/domain/logger';
+import { parseSingleFieldBody } from '../http/parseBody';
+import { RefusalError } from '../http/RefusalError';
+import { requireRole } from '../http/requireRole';
+import type { LogFileRecord } from '../logger/DataLogger';
+import { calculateFileSize, streamLogFile } from '../logger/logContent';
+import type { ControllerState } from '../state';
+import { formatTimestamp } from '../time';
+
+const loggerChangeSchema = object({
+  intervalSec: number().integer().min(1).max(3600),
+  running: boolean(),
+});
+
+export function createLoggerRoutes(state: ControllerState): Hono {
+  const routes = new Hono();
+
+  routes.get('/logger', requireRole(state, 'viewer'), (context) => {
+    return context.json(readLoggerConfig(state));
+  });
+
+  routes.put('/logger', requireRole(state, 'admin'), async (context) => {
+    const { intervalSec, running } = await parseSingleFieldBody(context.req, loggerChangeSchema);
+    const { logger, currentTimeMs } = state;
+    if (intervalSec !== undefined) {
+      logger.changeInterval(intervalSec, currentTimeMs);
+    } else if (running) {
+      logger.startLogging(currentTimeMs);
+    } else {
+      logger.stopLogging(currentTimeMs);
+    }
+    return context.json(readLoggerConfig(state));
+  });
+
+  routes.get('/logger/files/:name', requireRole(state, 'viewer'), (context) => {
+    const file = getLogFile(state, context.req.param('name'));
+    return context.body(streamLogFile(state, file), 200, { 'Content-Type': 'text/csv' });
+  });
+
+  return routes;
+}
+
+function readLoggerConfig(state: ControllerState): LoggerConfig {
+  const { intervalSec, isRunning, files } = state.logger;
+  return {
+    intervalSec,
+    running: isRunning,
+    files: files.map((file) => ({
+      name: file.name,
+      sizeBytes: calculateFileSize(state, file),
+      startedAt: formatTimestamp(file.startedAtMs),
+    })),
+  };
+}
+
+function getLogFile({ logger }: ControllerState, fileName: string): LogFileRecord {
+  const file = logger.files.find(({ name }) => name === fileName);
+  if (!file) {
+    throw new RefusalError('NOT_FOUND', `This controller has no log file named ${fileName}.`);
+  }
+  return file;
+}

@@ -1,0 +1,42 @@
+import { Hono } from 'hono';
+
+import { parseNewUser, parseUserChange } from '../http/parseUserWrite';
+import { RefusalError } from '../http/RefusalError';
+import { requireRole } from '../http/requireRole';
+import type { ControllerState } from '../state';
+import { readUser, type User } from '../users/user';
+import { addUser, changeUser, deleteUser } from '../users/userManagement';
+
+export function createUserRoutes(state: ControllerState): Hono {
+  const routes = new Hono();
+
+  routes.get('/users', requireRole(state, 'admin'), (context) => {
+    return context.json(state.users.map(readUser));
+  });
+
+  routes.post('/users', requireRole(state, 'admin'), async (context) => {
+    const user = addUser(state, await parseNewUser(context.req));
+    return context.json(readUser(user), 201);
+  });
+
+  routes.put('/users/:name', requireRole(state, 'admin'), async (context) => {
+    const user = getUser(state, context.req.param('name'));
+    changeUser(state, user, await parseUserChange(context.req));
+    return context.body(null, 204);
+  });
+
+  routes.delete('/users/:name', requireRole(state, 'admin'), (context) => {
+    deleteUser(state, getUser(state, context.req.param('name')));
+    return context.body(null, 204);
+  });
+
+  return routes;
+}
+
+function getUser({ users }: ControllerState, userName: string): User {
+  const user = users.find(({ name }) => name === userName);
+  if (!user) {
+    throw new RefusalError('NOT_FOUND', `This controller has no user named ${userName}.`);
+  }
+  return user;
+}

@@ -1,0 +1,13 @@
+import type { Vessel } from '../../../src/domain/vessel';
+import vessels from '../../../src/domain/vessels.json';
+
+export const INITIAL_VESSEL_ID = 'microbial-2l';
+export const VESSEL_IDS: readonly string[] = vessels.map(({ id }) => id);
+
+export function getVessel(vesselId: string): Vessel {
+  const vessel = vessels.find(({ id }) => id === vesselId);
+  if (!vessel) {
+    throw new Error(`vesselId must be an id in vessels.json, got "${vesselId}"`);
+  }
+  return vessel;
+}
