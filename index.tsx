@@ -4,6 +4,7 @@ import { createApp } from './src/createApp';
 import { nativeBackground } from './src/native/nativeBackground';
 import { nativeDevice } from './src/native/nativeDevice';
 import { nativeDiscovery } from './src/native/nativeDiscovery';
+import { nativeFileExport } from './src/native/nativeFileExport';
 import { nativeHttp } from './src/native/nativeHttp';
 import { NativeNotifications } from './src/native/NativeNotifications';
 import { nativeStorage } from './src/native/nativeStorage';
@@ -13,6 +14,7 @@ const services: Services = {
   background: nativeBackground,
   device: nativeDevice,
   discovery: nativeDiscovery,
+  fileExport: nativeFileExport,
   http: nativeHttp,
   notifications: new NativeNotifications(),
   storage: nativeStorage,

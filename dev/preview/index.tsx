@@ -5,6 +5,7 @@ import type { Services } from '../../src/services/Services';
 import { previewBackground } from './previewBackground';
 import { previewDevice } from './previewDevice';
 import { previewDiscovery } from './previewDiscovery';
+import { previewFileExport } from './previewFileExport';
 import { previewNotifications } from './previewNotifications';
 import { previewStorage } from './previewStorage';
 
@@ -12,6 +13,7 @@ const services: Services = {
   background: previewBackground,
   device: previewDevice,
   discovery: previewDiscovery,
+  fileExport: previewFileExport,
   http: { fetch: (url, options) => fetch(url, options) },
   notifications: previewNotifications,
   storage: previewStorage,
