@@ -18,9 +18,9 @@ import type { ParameterChange, ReadingOverride } from './simulation/controlLoop'
 import { PUMP_KEYS } from './simulation/parameterModels';
 import { readParameter } from './simulation/readParameter';
 import {
-  createInitialState,
   type ConnectionMode,
   type ControllerState,
+  createInitialState,
   type StateOptions,
 } from './state';
 
@@ -31,7 +31,7 @@ interface StandInControllerOptions extends ScenarioOptions, StateOptions {
 
 /**
  * An in-memory controller: `fetch` serves the API, and the other methods are test controls.
- * It has no timers and no Node imports, so that it runs under Jest's phone presets and fake timers.
+ * It has no timers and no sockets, so that it runs under Jest's phone presets and fake timers.
  */
 export class StandInController {
   readonly state: ControllerState;

@@ -52,6 +52,6 @@ export class DataLogger {
 }
 
 function formatFileName(fileNumber: number, startedAtMs: number): string {
-  const [date] = formatTimestamp(startedAtMs).split('T');
+  const date = formatTimestamp(startedAtMs).slice(0, 'YYYY-MM-DD'.length);
   return `log-${String(fileNumber).padStart(3, '0')}-${date}.csv`;
 }

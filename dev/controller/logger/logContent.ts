@@ -1,3 +1,5 @@
+import { ReadableStream as NodeReadableStream } from 'node:stream/web';
+
 import type { ParameterKey } from '../../../src/domain/parameter';
 import { PARAMETER_KEYS } from '../simulation/parameterModels';
 import type { ControllerState } from '../state';
@@ -13,17 +15,8 @@ export function streamLogFile(
   file: LogFileRecord,
 ): ReadableStream<Uint8Array> {
   const chunks = generateChunks(state, file, getEndMs(state, file));
-  const encoder = new TextEncoder();
-  return new ReadableStream({
-    pull(streamController): void {
-      const { done, value } = chunks.next();
-      if (done) {
-        streamController.close();
-      } else {
-        streamController.enqueue(encoder.encode(value));
-      }
-    },
-  });
+  // Under Jest's phone presets, the global class is a polyfill that stalls with fake timers.
+  return NodeReadableStream.from(chunks) as ReadableStream<Uint8Array>;
 }
 
 /** Returns the bytes that `streamLogFile` delivers, not counting a value's excess over `VALUE_WIDTH`. */
@@ -38,11 +31,11 @@ function* generateChunks(
   { history }: ControllerState,
   { startedAtMs, intervalMs }: LogFileRecord,
   endMs: number,
-): Generator<string, void> {
+): Generator<Uint8Array> {
   let chunk = HEADER_ROW;
   for (let timeMs = startedAtMs; timeMs < endMs; timeMs += intervalMs) {
     if (chunk.length >= CHUNK_SIZE_BYTES) {
-      yield chunk;
+      yield Buffer.from(chunk);
       chunk = '';
     }
     const time = formatTimestamp(timeMs);
@@ -50,7 +43,7 @@ function* generateChunks(
       chunk += formatRow(time, key, history.getValue(key, timeMs));
     }
   }
-  yield chunk;
+  yield Buffer.from(chunk);
 }
 
 function calculateParameterSize(
