@@ -1,4 +1,4 @@
-import { Hono, type Context } from 'hono';
+import { type Context, Hono } from 'hono';
 
 import { allowLoopbackOrigins } from './http/allowLoopbackOrigins';
 import { deduplicateWrites } from './http/deduplicateWrites';

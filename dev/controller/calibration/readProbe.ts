@@ -4,7 +4,7 @@ import { isPumpKey } from '../simulation/parameterModels';
 import { readSensorWithoutNoise } from '../simulation/sensor';
 import type { ControllerState } from '../state';
 import { formatTimestamp } from '../time';
-import { getCalibratingUserName, type CalibrationInProgress } from './probe';
+import { type CalibrationInProgress, getCalibratingUserName } from './probe';
 import { PROBE_MODELS, type SensorKey } from './probeModels';
 
 const BUFFER_TEMPERATURE_CELSIUS = 25;

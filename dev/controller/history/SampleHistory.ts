@@ -1,6 +1,6 @@
 import type { ParameterKey } from '../../../src/domain/parameter';
 import type { TimeRange } from '../../../src/domain/trend';
-import { getSegmentValue, visitSegmentSamples, type SampleVisitor, type Segment } from './segment';
+import { getSegmentValue, type SampleVisitor, type Segment, visitSegmentSamples } from './segment';
 
 /** The samples and gaps of every parameter. A parameter's last segment has no end. */
 export class SampleHistory {

@@ -1,5 +1,5 @@
 import type { HonoRequest } from 'hono';
-import { array, number, object, string, type NumberSchema } from 'yup';
+import { array, number, type NumberSchema, object, string } from 'yup';
 
 import type {
   CalibrationResult,

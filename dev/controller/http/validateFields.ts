@@ -1,4 +1,4 @@
-import { ValidationError, type AnyObjectSchema, type InferType } from 'yup';
+import { type AnyObjectSchema, type InferType, ValidationError } from 'yup';
 
 import { RefusalError } from './RefusalError';
 

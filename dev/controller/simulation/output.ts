@@ -1,7 +1,7 @@
 import { DOSE_RATE_PERCENT } from '../pumps/dose';
 import { getProfileRatePercent } from '../pumps/feedProfile';
 import type { ControlLoop } from './controlLoop';
-import { PARAMETER_MODELS, type ContinuousModel } from './parameterModels';
+import { type ContinuousModel, PARAMETER_MODELS } from './parameterModels';
 
 interface Output {
   /** 0 to 100. */

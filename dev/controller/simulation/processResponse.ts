@@ -2,7 +2,7 @@ import { addDosedVolume } from '../pumps/pump';
 import { SECOND_MS } from '../time';
 import type { ControlLoop } from './controlLoop';
 import { calculateOutput } from './output';
-import { PARAMETER_MODELS, type ContinuousModel } from './parameterModels';
+import { type ContinuousModel, PARAMETER_MODELS } from './parameterModels';
 import { readSensorWithoutNoise } from './sensor';
 
 /** In the parameter's unit; a tenth of the finest displayed digit. */

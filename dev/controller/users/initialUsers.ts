@@ -1,4 +1,4 @@
-import { ACCOUNTS, type Account } from '../accounts';
+import { type Account, ACCOUNTS } from '../accounts';
 import { createUser, type User } from './user';
 
 /** Returns `userCount` users: those of `ACCOUNTS`, then numbered viewers. */
