@@ -4,6 +4,7 @@ import { StandInController } from '../dev/controller/StandInController';
 import { FakeBackground } from './fakes/FakeBackground';
 import { FakeDevice } from './fakes/FakeDevice';
 import { FakeDiscovery } from './fakes/FakeDiscovery';
+import { FakeFileExport } from './fakes/FakeFileExport';
 import { FakeNetwork } from './fakes/FakeNetwork';
 import { FakeNotifications } from './fakes/FakeNotifications';
 import { FakeStorage } from './fakes/FakeStorage';
@@ -22,6 +23,7 @@ export function createTestEnvironment(controller = new StandInController()) {
     background: Platform.OS === 'android' ? new FakeBackground() : null,
     device: new FakeDevice(),
     discovery,
+    fileExport: new FakeFileExport(http),
     http,
     notifications: new FakeNotifications(),
     storage: new FakeStorage(),

@@ -19,10 +19,15 @@ export async function selectRadio(name: Name) {
   await flushPromises();
 }
 
-/** Queries by label, because a tab has the role `button` on iOS and `tab` on Android. */
-export async function openTab(name: string) {
+/** Presses a control of any role. */
+export async function pressControl(name: Name) {
   await userEvent.press(screen.getByLabelText(name));
   await flushPromises();
+}
+
+/** A tab has the role `button` on iOS and `tab` on Android. */
+export function openTab(name: string) {
+  return pressControl(name);
 }
 
 /** Replaces the field's text. */

@@ -2,6 +2,7 @@ import { formatBaseUrl } from '../domain/address';
 import { ApiError } from '../domain/ApiError';
 import type { ControllerAddress } from '../domain/controller';
 import { waitForDelay } from '../domain/waitForDelay';
+import type { DownloadRequest } from '../services/FileExportService';
 import type { HttpRequestOptions } from '../services/HttpService';
 import type { Services } from '../services/Services';
 import { type ApiClient, type ApiRequest, formatRoute } from './ApiClient';
@@ -12,6 +13,8 @@ const TIMEOUT_MS = 5000;
 const RETRY_DELAYS_MS = [250, 500];
 
 export type HttpClientServices = Pick<Services, 'http' | 'device'>;
+
+export type DownloadSource = Pick<DownloadRequest, 'url' | 'headers'>;
 
 /** What a session adds to a request. */
 interface RequestContext {
@@ -50,6 +53,14 @@ export class HttpClient implements ApiClient {
     }
   }
 
+  /** Returns what a native download needs to request `path` itself. */
+  createDownloadSource(path: string, token: string): DownloadSource {
+    return {
+      url: formatBaseUrl(this.address) + path,
+      headers: { ...this.createHeaders({ method: 'GET' }, token), Accept: 'text/csv' },
+    };
+  }
+
   private async fetchWithRetries<Result>(
     request: ApiRequest<Result>,
     { token, canRetry = () => true }: RequestContext,
@@ -86,8 +97,8 @@ export class HttpClient implements ApiClient {
     }
   }
 
-  private createHeaders<Result>(
-    { method, body }: ApiRequest<Result>,
+  private createHeaders(
+    { method, body }: Pick<ApiRequest<unknown>, 'method' | 'body'>,
     token?: string,
   ): Record<string, string> {
     return {

@@ -1,6 +1,6 @@
 import { ApiError, getRefusal, type Refusal } from '../domain/ApiError';
 import { type ApiClient, type ApiRequest, formatRoute } from './ApiClient';
-import type { HttpClient } from './HttpClient';
+import type { DownloadSource, HttpClient } from './HttpClient';
 
 const UNAUTHORIZED_STATUS = 401;
 
@@ -16,6 +16,10 @@ interface SessionClientOptions {
 /** Sends the requests of one session: adds its token, and sends no write while its data is stale. */
 export class SessionClient implements ApiClient {
   constructor(private readonly options: SessionClientOptions) {}
+
+  createDownloadSource(path: string): DownloadSource {
+    return this.options.httpClient.createDownloadSource(path, this.options.getToken());
+  }
 
   async sendRequest<Result>(request: ApiRequest<Result>): Promise<Result> {
     const { httpClient, signal, getToken, canWrite, onUnauthorized } = this.options;

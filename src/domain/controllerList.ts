@@ -1,5 +1,6 @@
-import { formatBaseUrl } from './address';
+import { formatAddress, formatBaseUrl } from './address';
 import type { Controller } from './controller';
+import { formatDateTime } from './timeFormat';
 
 export interface ControllerListEntry {
   key: string;
@@ -22,6 +23,16 @@ export function mergeControllerLists(
     entriesByKey.set(key, { key, controller, ...entriesByKey.get(key), isDiscovered: true });
   }
   return [...entriesByKey.values()];
+}
+
+export function formatControllerDetails(controller: Controller, phoneTimeMs: number): string {
+  const lines = [`${formatAddress(controller)} · Firmware ${controller.firmwareVersion}`];
+  if (controller.savedByUser) {
+    lines.push(
+      `Saved · Last seen: ${formatDateTime(Date.parse(controller.lastSeenAt), phoneTimeMs)}`,
+    );
+  }
+  return lines.join('\n');
 }
 
 function getEntryKey(controller: Controller): string {

@@ -12,3 +12,7 @@ export interface Vessel {
   label: string;
   defaults: Record<ParameterKey, ParameterDefaults>;
 }
+
+export interface VesselSelection {
+  currentVesselId: string;
+}

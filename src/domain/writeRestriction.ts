@@ -8,7 +8,7 @@ const ROLE_RESTRICTIONS: Record<WriterRole, string> = {
   admin: 'Only an administrator can change this.',
 };
 
-const CONNECTION_RESTRICTIONS: Record<ConnectionStatus, string | null> = {
+export const CONNECTION_RESTRICTIONS: Record<ConnectionStatus, string | null> = {
   connecting: 'Available once the values are up to date.',
   lost: 'Available once the connection is back.',
   live: null,

@@ -12,12 +12,18 @@ import { CalibrationWizardScreen } from '../screens/calibrationWizard/Calibratio
 import { PhCorrectionScreen } from '../screens/calibrationWizard/PhCorrectionScreen';
 import { DoseScreen } from '../screens/dose/DoseScreen';
 import { FeedProfileScreen } from '../screens/feedProfile/FeedProfileScreen';
+import { LoggerScreen } from '../screens/logger/LoggerScreen';
+import { NetworkScreen } from '../screens/network/NetworkScreen';
 import { ParameterDetailScreen } from '../screens/parameterDetail/ParameterDetailScreen';
 import { PidScreen } from '../screens/pid/PidScreen';
 import type { SessionRoutes } from '../screens/routes';
 import { RenewSheet } from '../screens/shared/RenewSheet';
 import { useAppStores, useSessionStores } from '../screens/shared/storeContexts';
 import { useKeepScreenOn } from '../screens/shared/useKeepScreenOn';
+import { AddUserScreen } from '../screens/users/AddUserScreen';
+import { EditUserScreen } from '../screens/users/EditUserScreen';
+import { UsersScreen } from '../screens/users/UsersScreen';
+import { VesselScreen } from '../screens/vessel/VesselScreen';
 import { STACK_SCREEN_OPTIONS, useNavigationTheme } from './navigationTheme';
 import { TabNavigator } from './TabNavigator';
 
@@ -80,6 +86,20 @@ export const SessionNavigator = observer(function SessionNavigator() {
           component={AlarmDetailScreen}
           options={{ title: 'Alarm' }}
         />
+        <Stack.Screen
+          name="Vessel"
+          component={VesselScreen}
+          options={{ title: 'Culture vessel' }}
+        />
+        <Stack.Screen name="Logger" component={LoggerScreen} options={{ title: 'Data logger' }} />
+        <Stack.Screen name="Users" component={UsersScreen} />
+        <Stack.Screen name="AddUser" component={AddUserScreen} options={{ title: 'Add user' }} />
+        <Stack.Screen
+          name="EditUser"
+          component={EditUserScreen}
+          options={({ route }) => ({ title: route.params.userName })}
+        />
+        <Stack.Screen name="Network" component={NetworkScreen} />
       </Stack.Navigator>
       {accountStore.isRenewing && <RenewSheet />}
     </NavigationContainer>

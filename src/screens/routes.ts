@@ -36,6 +36,12 @@ export type SessionRoutes = {
   Alarms: undefined;
   AlarmDetail: { alarm: Alarm };
   AppSettings: undefined;
+  Vessel: undefined;
+  Logger: undefined;
+  Users: undefined;
+  AddUser: undefined;
+  EditUser: { userName: string };
+  Network: undefined;
 };
 
 export type SignedOutScreenProps<Name extends keyof SignedOutRoutes> = NativeStackScreenProps<

@@ -1,6 +1,7 @@
 import type { BackgroundService } from './BackgroundService';
 import type { DeviceService } from './DeviceService';
 import type { DiscoveryService } from './DiscoveryService';
+import type { FileExportService } from './FileExportService';
 import type { HttpService } from './HttpService';
 import type { NotificationService } from './NotificationService';
 import type { StorageService } from './StorageService';
@@ -11,6 +12,7 @@ export interface Services {
   background: BackgroundService | null;
   device: DeviceService;
   discovery: DiscoveryService;
+  fileExport: FileExportService;
   http: HttpService;
   notifications: NotificationService;
   storage: StorageService;

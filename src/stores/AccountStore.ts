@@ -73,6 +73,6 @@ export class AccountStore {
     runInAction(() => {
       this.session = { ...this.session, token: session.token, expiresAt: session.expiresAt };
     });
-    poller.pollNow();
+    void poller.pollNow();
   }
 }

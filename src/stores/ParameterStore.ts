@@ -1,6 +1,12 @@
 import { computedStruct, makeAutoObservable, observableRef } from 'mobx';
 
-import type { Parameter, ParameterDescriptor, ParameterKey } from '../domain/parameter';
+import { findRunningDose } from '../domain/dose';
+import {
+  isPump,
+  type Parameter,
+  type ParameterDescriptor,
+  type ParameterKey,
+} from '../domain/parameter';
 import { isParameterStale } from '../domain/parameterTraits';
 import type { ConnectionStore } from './ConnectionStore';
 
@@ -22,11 +28,19 @@ export class ParameterStore {
     return this.parameters.map(({ key, label, unit, max }) => ({ key, label, unit, max }));
   }
 
+  /** The parameters whose control loop is on, or whose pump is dosing. */
+  get runningParameters(): Parameter[] {
+    const { controllerTimeMs } = this.connectionStore;
+    return this.parameters.filter(
+      (parameter) =>
+        parameter.mode !== 'off' ||
+        (isPump(parameter) && findRunningDose(parameter, controllerTimeMs)),
+    );
+  }
+
   /** Whether a run is in progress or any control loop is on. */
   get isProcessActive(): boolean {
-    return (
-      this.connectionStore.isRunInProgress || this.parameters.some(({ mode }) => mode !== 'off')
-    );
+    return this.connectionStore.isRunInProgress || this.runningParameters.length > 0;
   }
 
   get staleLabels(): string[] {

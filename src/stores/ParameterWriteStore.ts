@@ -49,7 +49,7 @@ export class ParameterWriteStore {
     void this.expireWrite(key, write);
     try {
       await putParameterChange(this.client, key, change);
-      this.poller.pollNow();
+      void this.poller.pollNow();
     } catch (error) {
       if (isWriteRejected(error)) {
         this.restoreWrite(key, previousWrite);
@@ -57,7 +57,7 @@ export class ParameterWriteStore {
       }
       // After a timeout, restarting the poll would only delay the connection banner.
       if (!isApiError(error, 'timeout')) {
-        this.poller.pollNow();
+        void this.poller.pollNow();
       }
     }
   }

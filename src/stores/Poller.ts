@@ -11,29 +11,34 @@ interface PollerOptions {
 
 /** Runs `poll` repeatedly, never twice at the same time. */
 export class Poller {
-  private loopAbortController = new AbortController();
+  private pollAbortController = new AbortController();
 
   constructor(private readonly options: PollerOptions) {
-    options.signal.addEventListener('abort', () => this.loopAbortController.abort());
+    options.signal.addEventListener('abort', () => this.pollAbortController.abort());
   }
 
-  /** Aborts a poll in flight, because its response may predate the caller's reason to poll. */
-  pollNow(): void {
+  /**
+   * Aborts a poll in flight, because its response may predate the caller's reason to poll.
+   * Resolves when the new poll has ended.
+   */
+  async pollNow(): Promise<void> {
     if (this.options.signal.aborted) {
       return;
     }
-    this.loopAbortController.abort();
-    this.loopAbortController = new AbortController();
-    void this.runLoop(this.loopAbortController.signal);
+    this.pollAbortController.abort();
+    this.pollAbortController = new AbortController();
+    const { signal } = this.pollAbortController;
+    const startedAtMs = Date.now();
+    await this.options.poll(signal);
+    void this.scheduleNextPoll(startedAtMs, signal);
   }
 
-  private async runLoop(signal: AbortSignal): Promise<void> {
-    while (!signal.aborted) {
-      const startedAtMs = Date.now();
-      await this.options.poll(signal);
-      // The difference is negative if the phone's clock was set back during the poll.
-      const elapsedMs = Math.max(0, Date.now() - startedAtMs);
-      await waitForDelay(Math.max(0, this.options.getIntervalMs() - elapsedMs), signal);
+  private async scheduleNextPoll(startedAtMs: number, signal: AbortSignal): Promise<void> {
+    // The difference is negative if the phone's clock was set back during the poll.
+    const elapsedMs = Math.max(0, Date.now() - startedAtMs);
+    await waitForDelay(Math.max(0, this.options.getIntervalMs() - elapsedMs), signal);
+    if (!signal.aborted) {
+      await this.pollNow();
     }
   }
 }

@@ -1,9 +1,8 @@
 import { makeAutoObservable, runInAction } from 'mobx';
 import { boolean, type InferType, object } from 'yup';
 
+import { PREFERENCES_KEY } from './storageKeys';
 import type { StorageStore } from './StorageStore';
-
-const STORAGE_KEY = 'preferences';
 
 const preferencesSchema = object({
   areNotificationsEnabled: boolean().required(),
@@ -20,7 +19,7 @@ export class PreferenceStore {
   }
 
   async loadPreferences(): Promise<void> {
-    const storedPreferences = await this.storageStore.readEntry(STORAGE_KEY, preferencesSchema);
+    const storedPreferences = await this.storageStore.readEntry(PREFERENCES_KEY, preferencesSchema);
     runInAction(() => {
       this.preferences = storedPreferences ?? this.preferences;
     });
@@ -28,6 +27,6 @@ export class PreferenceStore {
 
   updatePreferences(changes: Partial<Preferences>): void {
     this.preferences = { ...this.preferences, ...changes };
-    void this.storageStore.writeEntry(STORAGE_KEY, this.preferences);
+    void this.storageStore.writeEntry(PREFERENCES_KEY, this.preferences);
   }
 }

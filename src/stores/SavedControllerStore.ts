@@ -3,9 +3,8 @@ import { boolean, number, object, type Schema, string } from 'yup';
 
 import type { Controller } from '../domain/controller';
 import { timestampSchema } from '../domain/schemas';
+import { CONTROLLER_KEY_PREFIX, TREND_SELECTION_KEY_PREFIX } from './storageKeys';
 import type { StorageStore } from './StorageStore';
-
-const KEY_PREFIX = 'controller/';
 
 const controllerSchema: Schema<Controller> = object({
   id: string().required(),
@@ -35,7 +34,10 @@ export class SavedControllerStore {
   }
 
   async loadControllers(): Promise<void> {
-    const controllers = await this.storageStore.readEntries(KEY_PREFIX, controllerSchema);
+    const controllers = await this.storageStore.readEntries(
+      CONTROLLER_KEY_PREFIX,
+      controllerSchema,
+    );
     runInAction(() => {
       controllers.forEach((controller) => this.controllersById.set(controller.id, controller));
     });
@@ -44,7 +46,14 @@ export class SavedControllerStore {
   saveController(controller: Controller): void {
     const savedController = { ...controller, savedByUser: true };
     this.controllersById.set(controller.id, savedController);
-    void this.storageStore.writeEntry(KEY_PREFIX + controller.id, savedController);
+    void this.storageStore.writeEntry(CONTROLLER_KEY_PREFIX + controller.id, savedController);
+  }
+
+  removeController(controllerId: string): void {
+    this.controllersById.delete(controllerId);
+    for (const keyPrefix of [CONTROLLER_KEY_PREFIX, TREND_SELECTION_KEY_PREFIX]) {
+      void this.storageStore.writeEntry(keyPrefix + controllerId, null);
+    }
   }
 
   /** A saved HTTPS address is kept: it is how the user reaches the controller from elsewhere. */

@@ -55,13 +55,13 @@ export class SessionStore {
     }
   }
 
-  /** Ends the session at once, then revokes its token. */
-  async signOut(): Promise<void> {
+  /** Opens Sign-in for `nextController` at once, then revokes the session's token. */
+  async signOut(nextController: Controller): Promise<void> {
     if (this.sessionStores === null) {
       return;
     }
     const { controller, accountStore } = this.sessionStores;
-    this.endSession({ controller });
+    this.endSession({ controller: nextController });
     await this.revokeToken(controller, accountStore.session.token);
   }
 

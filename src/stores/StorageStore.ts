@@ -13,7 +13,7 @@ const envelopeSchema = object({
 /** Versioned, validated entries on the phone. Each has its own key, so a corrupt one loses no other. */
 export class StorageStore {
   /** The values whose last write failed, by key. */
-  private readonly unsavedValues = new Map<string, object>();
+  private readonly unsavedValues = new Map<string, object | null>();
 
   constructor(private readonly storage: StorageService) {
     makeAutoObservable<this, 'storage'>(this, { storage: false });
@@ -44,10 +44,12 @@ export class StorageStore {
     return values.filter((value) => value !== null);
   }
 
-  /** Never rejects; a failure sets `hasUnsavedEntries`. */
-  async writeEntry(key: string, value: object): Promise<void> {
+  /** A null `value` removes the entry. Never rejects; a failure sets `hasUnsavedEntries`. */
+  async writeEntry(key: string, value: object | null): Promise<void> {
     try {
-      await this.storage.setItem(key, JSON.stringify({ formatVersion: FORMAT_VERSION, value }));
+      await (value === null
+        ? this.storage.removeItem(key)
+        : this.storage.setItem(key, JSON.stringify({ formatVersion: FORMAT_VERSION, value })));
       runInAction(() => this.unsavedValues.delete(key));
     } catch {
       runInAction(() => this.unsavedValues.set(key, value));

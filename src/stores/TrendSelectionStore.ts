@@ -8,6 +8,7 @@ import {
   TREND_WINDOWS,
   type TrendSelection,
 } from '../domain/trendSelection';
+import { TREND_SELECTION_KEY_PREFIX } from './storageKeys';
 import type { StorageStore } from './StorageStore';
 
 const colorIndexSchema = number().integer().min(0).lessThan(MAX_SERIES_COUNT);
@@ -19,10 +20,6 @@ const selectionSchema: Schema<TrendSelection> = object({
   ).required(),
   window: string().required().oneOf(TREND_WINDOWS),
 }).required();
-
-export function getTrendSelectionKey(controllerId: string): string {
-  return `trendSelection/${controllerId}`;
-}
 
 /** What TREND shows for one controller. */
 export class TrendSelectionStore {
@@ -38,7 +35,7 @@ export class TrendSelectionStore {
 
   async loadSelection(): Promise<void> {
     const selection = await this.storageStore.readEntry(
-      getTrendSelectionKey(this.controllerId),
+      TREND_SELECTION_KEY_PREFIX + this.controllerId,
       selectionSchema,
     );
     runInAction(() => {
@@ -48,6 +45,6 @@ export class TrendSelectionStore {
 
   saveSelection(selection: TrendSelection): void {
     this.selection = selection;
-    void this.storageStore.writeEntry(getTrendSelectionKey(this.controllerId), selection);
+    void this.storageStore.writeEntry(TREND_SELECTION_KEY_PREFIX + this.controllerId, selection);
   }
 }

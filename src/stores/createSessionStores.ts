@@ -17,6 +17,8 @@ import { CalibrationStore } from './CalibrationStore';
 import { ChartStore } from './ChartStore';
 import { ConnectionStore } from './ConnectionStore';
 import { FeedStore } from './FeedStore';
+import { LoggerStore } from './LoggerStore';
+import { NetworkStore } from './NetworkStore';
 import { ParameterStore } from './ParameterStore';
 import { ParameterWriteStore } from './ParameterWriteStore';
 import { PidStore } from './PidStore';
@@ -24,6 +26,8 @@ import { pollController } from './pollController';
 import { Poller } from './Poller';
 import type { StorageStore } from './StorageStore';
 import { TrendSelectionStore } from './TrendSelectionStore';
+import { UserStore } from './UserStore';
+import { VesselStore } from './VesselStore';
 
 /** Created by sign-in and discarded by sign-out, so a late response cannot reach the next session. */
 export interface SessionStores {
@@ -36,10 +40,14 @@ export interface SessionStores {
   calibrationStore: CalibrationStore;
   connectionStore: ConnectionStore;
   feedStore: FeedStore;
+  loggerStore: LoggerStore;
+  networkStore: NetworkStore;
   parameterStore: ParameterStore;
   parameterWriteStore: ParameterWriteStore;
   pidStore: PidStore;
   trendSelectionStore: TrendSelectionStore;
+  userStore: UserStore;
+  vesselStore: VesselStore;
   createChartStore: () => ChartStore;
 }
 
@@ -104,11 +112,15 @@ export function createSessionStores(
     ),
     calibrationStore: new CalibrationStore(client, connectionStore, session.userName),
     connectionStore,
-    feedStore: new FeedStore(client, poller, connectionStore),
+    feedStore: new FeedStore(client, poller),
+    loggerStore: new LoggerStore(client, services.fileExport),
+    networkStore: new NetworkStore(client),
     parameterStore,
     parameterWriteStore: new ParameterWriteStore(client, poller, signal),
     pidStore: new PidStore(client),
     trendSelectionStore: new TrendSelectionStore(controller.id, storageStore),
+    userStore: new UserStore(client),
+    vesselStore: new VesselStore(client, poller),
     createChartStore: () => new ChartStore({ client, alarmStore, connectionStore, parameterStore }),
   };
 
@@ -120,7 +132,7 @@ export function createSessionStores(
     () => deviceStore.isForeground,
     () => {
       connectionStore.markConnecting();
-      poller.pollNow();
+      void poller.pollNow();
     },
     { signal, fireImmediately: true },
   );

@@ -8,21 +8,28 @@ import { PRESSED_STYLE, useColors } from './theme';
 
 interface RadioRowProps extends RowText {
   isSelected: boolean;
+  isDisabled?: boolean;
   onSelect: () => void;
 }
 
-export function RadioRow({ isSelected, onSelect, ...text }: RadioRowProps): ReactNode {
+export function RadioRow({
+  isSelected,
+  isDisabled = false,
+  onSelect,
+  ...text
+}: RadioRowProps): ReactNode {
   const colors = useColors();
   const icon = isSelected ? (
-    <CircleCheck color={colors.accent} />
+    <CircleCheck color={isDisabled ? colors.secondaryText : colors.accent} />
   ) : (
-    <Circle color={colors.fieldBorder} />
+    <Circle color={isDisabled ? colors.border : colors.fieldBorder} />
   );
   return (
     <Pressable
       role="radio"
       aria-label={getRowAccessibleName(text)}
       aria-checked={isSelected}
+      disabled={isDisabled}
       onPress={() => onSelect()}
       style={({ pressed }) => pressed && PRESSED_STYLE}
     >

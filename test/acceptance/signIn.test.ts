@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { StandInController } from '../../dev/controller/StandInController';
 import { advanceTime, skipTime } from '../advanceTime';
-import { CONTROLLER_ORIGIN } from '../createTestEnvironment';
+import { CONTROLLER_ORIGIN, createTestEnvironment } from '../createTestEnvironment';
 import { renderApp, renderSignedInApp } from '../renderApp';
 import { fillField, getButton, goBack, pressButton, signIn, signOut } from '../userActions';
 
@@ -116,6 +116,15 @@ test('starts no session when the user went back before the controller answered',
   await advanceTime({ seconds: 3 });
 
   expect(getButton('Manual entry')).toBeVisible();
+});
+
+test('finds a user among 200', async () => {
+  await renderApp(createTestEnvironment(new StandInController({ userCount: 200 })));
+  await pressButton(/^Reactor-2/);
+
+  await fillField('Find your name', ' VIEW');
+
+  expect(screen.getByRole('radio')).toHaveAccessibleName('viewer');
 });
 
 describe('signing out', () => {

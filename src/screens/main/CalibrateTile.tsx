@@ -13,6 +13,7 @@ export const CalibrateTile = memo(function CalibrateTile() {
   return (
     <Pressable
       role="button"
+      aria-label="Calibrate"
       onPress={() => navigation.navigate('Calibration')}
       style={({ pressed }) => [styles.tile, pressed && PRESSED_STYLE]}
     >

@@ -1,36 +1,60 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { ROLE_LABELS } from '../../domain/role';
-import { Button } from '../../ui/Button';
 import { List } from '../../ui/List';
 import { ListRow } from '../../ui/ListRow';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { useSessionNavigation } from '../routes';
 import { SessionScreen } from '../shared/SessionScreen';
+import { SignOutButton } from '../shared/SignOutButton';
 import { useSessionStores } from '../shared/storeContexts';
-import { SignOutSheet } from './SignOutSheet';
 
 export function SettingsScreen(): ReactNode {
   const navigation = useSessionNavigation();
-  const { session } = useSessionStores().accountStore;
-  const [isSignOutSheetOpen, setIsSignOutSheetOpen] = useState(false);
+  const { accountStore } = useSessionStores();
+  const isAdmin = accountStore.hasRole('admin');
   return (
     <SessionScreen>
+      <SectionTitle title="Controller" />
+      <List>
+        <ListRow
+          title="Culture vessel"
+          detail="Size, ranges and default setpoints"
+          onPress={() => navigation.navigate('Vessel')}
+        />
+        <ListRow
+          title="Data logger"
+          detail="Interval, files and export"
+          onPress={() => navigation.navigate('Logger')}
+        />
+        {isAdmin && (
+          <ListRow
+            title="Users"
+            detail="Roles, passwords and locked accounts"
+            onPress={() => navigation.navigate('Users')}
+          />
+        )}
+        {isAdmin && (
+          <ListRow
+            title="Network"
+            detail="Address and remote access"
+            onPress={() => navigation.navigate('Network')}
+          />
+        )}
+      </List>
       <SectionTitle title="This phone" />
       <List>
         <ListRow
           title="App"
-          detail="Alerts and screen"
+          detail="Alerts, saved controllers and versions"
           onPress={() => navigation.navigate('AppSettings')}
         />
+        <ListRow
+          title={`Signed in as ${accountStore.session.userName}`}
+          value={ROLE_LABELS[accountStore.session.role]}
+        />
       </List>
-      <SectionTitle title="Account" />
-      <List>
-        <ListRow title="Signed in as" value={session.userName} />
-        <ListRow title="Role" value={ROLE_LABELS[session.role]} />
-      </List>
-      <Button variant="secondary" label="Sign out" onPress={() => setIsSignOutSheetOpen(true)} />
-      {isSignOutSheetOpen && <SignOutSheet onClose={() => setIsSignOutSheetOpen(false)} />}
+      <SignOutButton />
     </SessionScreen>
   );
 }

@@ -1,25 +1,20 @@
 import { observer } from 'mobx-react-lite';
-import { type ReactElement, useEffect } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
 
 import type { PagedList } from '../../stores/PagedList';
-import { ScreenFrame } from '../../ui/ScreenFrame';
-import { SPACING } from '../../ui/theme';
+import { ListScreen, type ListScreenProps } from './ListScreen';
 import { LoadStatus } from './LoadStatus';
-import { SessionBanners } from './SessionBanners';
 import { useIsScreenLive } from './useReloadWhenLive';
 
-interface PagedListScreenProps<Item extends { id: string }> {
-  pages: PagedList<Item>;
-  /** Elements with unique keys. Only those near the viewport are mounted. */
-  rows: readonly ReactElement[];
+interface PagedListScreenProps extends Pick<ListScreenProps, 'header' | 'rows'> {
+  pages: PagedList<{ id: string }>;
 }
 
-/** A virtualised screen that loads the next of `pages` as its end comes into view. */
-export const PagedListScreen = observer(function PagedListScreen<Item extends { id: string }>({
+/** Loads the next of `pages` as the end of the list comes into view. */
+export const PagedListScreen = observer(function PagedListScreen({
   pages,
-  rows,
-}: PagedListScreenProps<Item>) {
+  ...listProps
+}: PagedListScreenProps) {
   const isScreenLive = useIsScreenLive();
   useEffect(() => {
     if (isScreenLive) {
@@ -28,33 +23,13 @@ export const PagedListScreen = observer(function PagedListScreen<Item extends { 
   }, [isScreenLive, pages]);
 
   const { hasMore, error } = pages;
+  const loadNextPage = (): void => void pages.loadNextPage();
   return (
-    <ScreenFrame banner={<SessionBanners />}>
-      {(scrollProps) => (
-        <FlatList
-          {...scrollProps}
-          role="list"
-          data={rows}
-          renderItem={renderRow}
-          // After a failure the changing footer would trigger this again, in an endless loop.
-          onEndReached={error === null ? () => void pages.loadNextPage() : null}
-          ListFooterComponent={
-            <LoadStatus
-              isIncomplete={hasMore}
-              error={error}
-              onRetry={() => void pages.loadNextPage()}
-            />
-          }
-        />
-      )}
-    </ScreenFrame>
+    <ListScreen
+      {...listProps}
+      // After a failure the changing footer would trigger this again, in an endless loop.
+      onEndReached={error === null ? loadNextPage : undefined}
+      footer={<LoadStatus isIncomplete={hasMore} error={error} onRetry={loadNextPage} />}
+    />
   );
-});
-
-function renderRow({ item }: { item: ReactElement }): ReactElement {
-  return <View style={styles.row}>{item}</View>;
-}
-
-const styles = StyleSheet.create({
-  row: { gap: SPACING.medium, paddingBottom: SPACING.small },
 });

@@ -4,11 +4,9 @@ import { type ReactNode, useState } from 'react';
 import type { Controller } from '../../domain/controller';
 import { Card } from '../../ui/Card';
 import { ErrorBanner } from '../../ui/ErrorBanner';
-import { List } from '../../ui/List';
-import { RadioRow } from '../../ui/RadioRow';
-import { SectionTitle } from '../../ui/SectionTitle';
 import { PasswordForm } from '../shared/PasswordForm';
 import { useAppStores } from '../shared/storeContexts';
+import { UserPicker } from './UserPicker';
 
 interface SignInFormProps {
   controller: Controller;
@@ -31,17 +29,7 @@ export function SignInForm({ controller, userNames, initialUserName }: SignInFor
 
   return (
     <>
-      <SectionTitle title="User" />
-      <List>
-        {userNames.map((name) => (
-          <RadioRow
-            key={name}
-            title={name}
-            isSelected={name === userName}
-            onSelect={() => setUserName(name)}
-          />
-        ))}
-      </List>
+      <UserPicker userNames={userNames} selectedName={userName} onSelect={setUserName} />
       {isSubmitted && userName === undefined && (
         <ErrorBanner message={{ title: 'Choose your user name.' }} />
       )}

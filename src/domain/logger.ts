@@ -1,0 +1,19 @@
+import type { QuantityRange } from './quantity';
+import type { Timestamp } from './time';
+
+export interface LogFile {
+  name: string;
+  sizeBytes: number;
+  startedAt: Timestamp;
+}
+
+export interface LoggerConfig {
+  intervalSec: number;
+  running: boolean;
+  /** Newest first. While the logger runs, the first file grows. */
+  files: LogFile[];
+}
+
+export type LoggerChange = { intervalSec: number } | { running: boolean };
+
+export const LOG_INTERVAL_RANGE: QuantityRange = { min: 1, max: 3600, decimalCount: 0, unit: 's' };

@@ -1,0 +1,34 @@
+import type { Parameter } from './parameter';
+import { getValueFormat, isContactSensor } from './parameterTraits';
+import { formatQuantity, formatRange } from './quantity';
+import { listChanges, type SettingChange, type SettingsDescription } from './settingChange';
+import type { ParameterDefaults, Vessel } from './vessel';
+import vessels from './vessels.json';
+
+export const VESSELS: readonly Vessel[] = vessels;
+
+/** Lists each range and setpoint that selecting `vessel` would change. */
+export function listVesselChanges(
+  parameters: readonly Parameter[],
+  vessel: Vessel,
+): SettingChange[] {
+  return parameters
+    .filter(({ key }) => !isContactSensor(key))
+    .flatMap((parameter) =>
+      listChanges(
+        describeDefaults(parameter, parameter),
+        describeDefaults(parameter, vessel.defaults[parameter.key]),
+      ),
+    );
+}
+
+function describeDefaults(
+  parameter: Parameter,
+  { min, max, setpoint }: ParameterDefaults,
+): SettingsDescription {
+  const format = getValueFormat(parameter);
+  return {
+    [`${parameter.label} range`]: formatRange({ ...format, min, max }),
+    [`${parameter.label} setpoint`]: formatQuantity(setpoint, format),
+  };
+}

@@ -1,0 +1,106 @@
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+
+import { combineFields } from '../../domain/formResult';
+import { LOG_INTERVAL_RANGE, type LoggerChange, type LoggerConfig } from '../../domain/logger';
+import { parseQuantity } from '../../domain/numberInput';
+import { formatQuantity, formatRange } from '../../domain/quantity';
+import { listChanges, type SettingsDescription } from '../../domain/settingChange';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { ChangeList } from '../../ui/ChangeList';
+import { NumberField } from '../../ui/NumberField';
+import { RestrictionNote } from '../../ui/RestrictionNote';
+import { Row } from '../../ui/Row';
+import { SectionTitle } from '../../ui/SectionTitle';
+import { Text } from '../../ui/Text';
+import { ConfirmationSheet } from '../shared/ConfirmationSheet';
+import { LeaveGuard } from '../shared/LeaveGuard';
+import { useSessionStores } from '../shared/storeContexts';
+import { UnsavedEditsGuard } from '../shared/UnsavedEditsGuard';
+import { useForm } from '../shared/useForm';
+import { useWriteRestriction } from '../shared/useWriteRestriction';
+
+export const LoggerControls = observer(function LoggerControls({
+  config,
+  isExporting,
+}: {
+  config: LoggerConfig;
+  isExporting: boolean;
+}) {
+  const { loggerStore } = useSessionStores();
+  const restriction = useWriteRestriction('admin');
+  const isDisabled = restriction !== null;
+  const [change, setChange] = useState<LoggerChange | null>(null);
+  const form = useForm({ intervalSec: String(config.intervalSec) }, ({ intervalSec }) =>
+    combineFields({ intervalSec: parseQuantity(intervalSec, LOG_INTERVAL_RANGE) }),
+  );
+
+  function applyInterval(): void {
+    form.submitForm();
+    setChange(form.value);
+  }
+
+  async function sendChange(confirmedChange: LoggerChange): Promise<void> {
+    await loggerStore.changeLogger(confirmedChange);
+    if ('intervalSec' in confirmedChange) {
+      form.resetForm();
+    }
+  }
+
+  return (
+    <>
+      <Card>
+        <Row>
+          <Text variant="heading">{config.running ? 'Logging' : 'Not logging'}</Text>
+          <Button
+            variant="secondary"
+            label={config.running ? 'Stop logging' : 'Start logging'}
+            isDisabled={isDisabled}
+            onPress={() => setChange({ running: !config.running })}
+          />
+        </Row>
+        <NumberField
+          label="Interval"
+          unit={LOG_INTERVAL_RANGE.unit}
+          hint={`${formatRange(LOG_INTERVAL_RANGE)}. TREND records with or without the logger.`}
+          isDisabled={isDisabled}
+          accessory={<Button label="Apply" isDisabled={isDisabled} onPress={applyInterval} />}
+          {...form.bindTextField('intervalSec')}
+        />
+        <RestrictionNote restriction={restriction} />
+      </Card>
+      <SectionTitle title="Files" />
+      {config.files.length === 0 && (
+        <Text color="secondaryText">No files yet. Starting the logger or a run creates one.</Text>
+      )}
+      {isExporting ? (
+        <LeaveGuard isActive title="Cancel the export?" stayLabel="Continue exporting">
+          <Text>The download stops when you leave this screen.</Text>
+        </LeaveGuard>
+      ) : (
+        <UnsavedEditsGuard hasUnsavedEdits={form.hasEdits} />
+      )}
+      {change && (
+        <ConfirmationSheet
+          title="Change the data logger?"
+          requiredRole="admin"
+          resource={loggerStore.config}
+          onConfirm={() => sendChange(change)}
+          onClose={() => setChange(null)}
+        >
+          <ChangeList
+            changes={listChanges(describeLogger(config), describeLogger({ ...config, ...change }))}
+          />
+        </ConfirmationSheet>
+      )}
+    </>
+  );
+});
+
+function describeLogger({ running, intervalSec }: LoggerConfig): SettingsDescription {
+  return {
+    Logging: running ? 'On' : 'Off',
+    Interval: formatQuantity(intervalSec, LOG_INTERVAL_RANGE),
+  };
+}

@@ -1,0 +1,27 @@
+import { observer } from 'mobx-react-lite';
+
+import { ListScreen } from '../shared/ListScreen';
+import { ResourceView } from '../shared/ResourceView';
+import { useSessionStores } from '../shared/storeContexts';
+import { LogFileRow } from './LogFileRow';
+import { LoggerControls } from './LoggerControls';
+import { useLogExport } from './useLogExport';
+
+export const LoggerScreen = observer(function LoggerScreen() {
+  const { config } = useSessionStores().loggerStore;
+  const logExport = useLogExport();
+  return (
+    <ListScreen
+      header={
+        <ResourceView resource={config}>
+          {(value) => <LoggerControls config={value} isExporting={logExport.isRunning} />}
+        </ResourceView>
+      }
+      rows={
+        config.value?.files.map((file) => (
+          <LogFileRow key={file.name} file={file} logExport={logExport} />
+        )) ?? []
+      }
+    />
+  );
+});

@@ -1,0 +1,71 @@
+import { observer } from 'mobx-react-lite';
+
+import { IP_MODES, type NetworkConfig } from '../../domain/network';
+import { IP_MODE_LABELS, parseNetworkDraft } from '../../domain/networkForm';
+import { Card } from '../../ui/Card';
+import { List } from '../../ui/List';
+import { RestrictionNote } from '../../ui/RestrictionNote';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { SwitchRow } from '../../ui/SwitchRow';
+import { TextField } from '../../ui/TextField';
+import { SaveButton } from '../shared/SaveButton';
+import { useForm } from '../shared/useForm';
+import { useWriteRestriction } from '../shared/useWriteRestriction';
+import { NetworkSheet } from './NetworkSheet';
+
+const ADDRESS_FIELDS = [
+  { name: 'ip', label: 'Address' },
+  { name: 'mask', label: 'Mask' },
+  { name: 'gateway', label: 'Gateway' },
+] as const;
+
+export const NetworkForm = observer(function NetworkForm({
+  savedConfig,
+}: {
+  savedConfig: NetworkConfig;
+}) {
+  const restriction = useWriteRestriction('admin');
+  const form = useForm(savedConfig, (draft) => parseNetworkDraft(draft, savedConfig));
+  const isDhcp = form.draft.mode === 'dhcp';
+  return (
+    <>
+      <Card>
+        <SegmentedControl
+          accessibleName="IP mode"
+          values={IP_MODES}
+          labels={IP_MODE_LABELS}
+          selectedValue={form.draft.mode}
+          onSelect={(mode) => form.editDraft({ mode })}
+        />
+        {ADDRESS_FIELDS.map(({ name, label }) => (
+          <TextField
+            key={name}
+            label={label}
+            // The decimal pad has no point in regions that use a comma.
+            keyboardType="numbers-and-punctuation"
+            isDisabled={isDhcp}
+            {...(isDhcp ? { value: savedConfig[name] } : form.bindTextField(name))}
+          />
+        ))}
+        <RestrictionNote restriction={isDhcp ? 'With DHCP, the network assigns these.' : null} />
+      </Card>
+      <List>
+        <SwitchRow
+          title="Remote access"
+          detail="Accept connections from outside the local network, such as over a VPN"
+          isOn={form.draft.remoteEnabled}
+          onChange={(remoteEnabled) => form.editDraft({ remoteEnabled })}
+        />
+      </List>
+      <SaveButton form={form} restriction={restriction} />
+      {form.submittedValue && (
+        <NetworkSheet
+          savedConfig={savedConfig}
+          newConfig={form.submittedValue}
+          onSaved={form.resetForm}
+          onClose={form.cancelSubmit}
+        />
+      )}
+    </>
+  );
+});

@@ -1,0 +1,82 @@
+import { observer } from 'mobx-react-lite';
+import { useEffect, useState } from 'react';
+
+import { ROLE_LABELS } from '../../domain/role';
+import type { NewUser } from '../../domain/user';
+import { NAME_RULE, parseNewUser, PASSWORD_RULE } from '../../domain/userForm';
+import { Card } from '../../ui/Card';
+import { ChangeList } from '../../ui/ChangeList';
+import { PasswordField } from '../../ui/PasswordField';
+import { TextField } from '../../ui/TextField';
+import type { SessionScreenProps } from '../routes';
+import { ConfirmationSheet } from '../shared/ConfirmationSheet';
+import { SaveButton } from '../shared/SaveButton';
+import { SessionScreen } from '../shared/SessionScreen';
+import { useSessionStores } from '../shared/storeContexts';
+import { useForm } from '../shared/useForm';
+import { useWriteRestriction } from '../shared/useWriteRestriction';
+import { RolePicker } from './RolePicker';
+
+const EMPTY_USER: NewUser = { name: '', password: '', role: 'viewer' };
+
+export const AddUserScreen = observer(function AddUserScreen({
+  navigation,
+}: SessionScreenProps<'AddUser'>) {
+  const { userStore } = useSessionStores();
+  const restriction = useWriteRestriction('admin');
+  const form = useForm(EMPTY_USER, (draft) => parseNewUser(draft, userStore.users.value ?? []));
+  const newUser = form.submittedValue;
+
+  // Leaves after the render in which the emptied form has released its guard.
+  const [isAdded, setIsAdded] = useState(false);
+  useEffect(() => {
+    if (isAdded) {
+      navigation.goBack();
+    }
+  }, [isAdded, navigation]);
+
+  async function addUser(user: NewUser): Promise<void> {
+    await userStore.addUser(user);
+    form.resetForm();
+    setIsAdded(true);
+  }
+
+  return (
+    <SessionScreen>
+      <Card>
+        <TextField
+          label="Name"
+          hint={NAME_RULE}
+          autoComplete="off"
+          {...form.bindTextField('name')}
+        />
+        <PasswordField
+          label="Password"
+          hint={PASSWORD_RULE}
+          autoComplete="new-password"
+          {...form.bindTextField('password')}
+        />
+      </Card>
+      <RolePicker
+        selectedRole={form.draft.role}
+        isDisabled={false}
+        onSelect={(role) => form.editDraft({ role })}
+      />
+      <SaveButton form={form} restriction={restriction} />
+      {newUser && (
+        <ConfirmationSheet
+          title={`Add ${newUser.name}?`}
+          requiredRole="admin"
+          onConfirm={() => addUser(newUser)}
+          onClose={form.cancelSubmit}
+        >
+          <ChangeList
+            changes={[
+              { label: 'Role', oldValue: 'No access', newValue: ROLE_LABELS[newUser.role] },
+            ]}
+          />
+        </ConfirmationSheet>
+      )}
+    </SessionScreen>
+  );
+});

@@ -1,0 +1,44 @@
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+
+import type { Vessel } from '../../domain/vessel';
+import { VESSELS } from '../../domain/vesselChange';
+import { List } from '../../ui/List';
+import { RadioRow } from '../../ui/RadioRow';
+import { RestrictionNote } from '../../ui/RestrictionNote';
+import { Text } from '../../ui/Text';
+import { ResourceView } from '../shared/ResourceView';
+import { SessionScreen } from '../shared/SessionScreen';
+import { useSessionStores } from '../shared/storeContexts';
+import { useWriteRestriction } from '../shared/useWriteRestriction';
+import { VesselSheet } from './VesselSheet';
+
+export const VesselScreen = observer(function VesselScreen() {
+  const { vesselStore } = useSessionStores();
+  const restriction = useWriteRestriction('admin');
+  const [newVessel, setNewVessel] = useState<Vessel | null>(null);
+  return (
+    <SessionScreen>
+      <Text color="secondaryText">
+        The vessel sets the range and the default setpoint of each parameter.
+      </Text>
+      <ResourceView resource={vesselStore.selection}>
+        {({ currentVesselId }) => (
+          <List>
+            {VESSELS.map((vessel) => (
+              <RadioRow
+                key={vessel.id}
+                title={vessel.label}
+                isSelected={vessel.id === currentVesselId}
+                isDisabled={restriction !== null}
+                onSelect={() => setNewVessel(vessel.id === currentVesselId ? null : vessel)}
+              />
+            ))}
+          </List>
+        )}
+      </ResourceView>
+      <RestrictionNote restriction={restriction} />
+      {newVessel && <VesselSheet vessel={newVessel} onClose={() => setNewVessel(null)} />}
+    </SessionScreen>
+  );
+});

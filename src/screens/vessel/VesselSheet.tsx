@@ -1,0 +1,61 @@
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+
+import type { Vessel } from '../../domain/vessel';
+import { listVesselChanges } from '../../domain/vesselChange';
+import { Banner } from '../../ui/Banner';
+import { ChangeList } from '../../ui/ChangeList';
+import { CheckboxRow } from '../../ui/CheckboxRow';
+import { List } from '../../ui/List';
+import { Text } from '../../ui/Text';
+import { ConfirmationSheet } from '../shared/ConfirmationSheet';
+import { useSessionStores } from '../shared/storeContexts';
+
+export const VesselSheet = observer(function VesselSheet({
+  vessel,
+  onClose,
+}: {
+  vessel: Vessel;
+  onClose: () => void;
+}) {
+  const { parameterStore, vesselStore } = useSessionStores();
+  const runningLabels = parameterStore.runningParameters.map(({ label }) => label).join(', ');
+  // The consent covers the named control loops only, so it lapses if a colleague starts another.
+  const [consentedLabels, setConsentedLabels] = useState('');
+  const hasRunningLoops = runningLabels !== '';
+  const stopLoops = hasRunningLoops && consentedLabels === runningLabels;
+  const vesselChange = {
+    label: 'Vessel',
+    oldValue: vesselStore.currentVessel?.label ?? 'Unknown',
+    newValue: vessel.label,
+  };
+  return (
+    <ConfirmationSheet
+      title="Change the culture vessel?"
+      requiredRole="admin"
+      resource={vesselStore.selection}
+      restriction={
+        hasRunningLoops && !stopLoops ? 'Available once you agree to stop the control loops.' : null
+      }
+      onConfirm={() => vesselStore.selectVessel(vessel, { stopLoops })}
+      onClose={onClose}
+    >
+      <ChangeList
+        changes={[vesselChange, ...listVesselChanges(parameterStore.parameters, vessel)]}
+      />
+      <Text color="secondaryText">Check the alarm limits afterwards.</Text>
+      {hasRunningLoops && (
+        <Banner severity="warning" title="Control loops are running.">
+          <List>
+            <CheckboxRow
+              title={`Stop ${runningLabels}`}
+              isChecked={stopLoops}
+              restriction={null}
+              onToggle={() => setConsentedLabels(stopLoops ? '' : runningLabels)}
+            />
+          </List>
+        </Banner>
+      )}
+    </ConfirmationSheet>
+  );
+});

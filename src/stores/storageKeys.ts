@@ -1,0 +1,4 @@
+export const PREFERENCES_KEY = 'preferences';
+/** Each prefix is followed by a controller's `id`. */
+export const CONTROLLER_KEY_PREFIX = 'controller/';
+export const TREND_SELECTION_KEY_PREFIX = 'trendSelection/';
