@@ -3,6 +3,7 @@ import { RESPONSE_ALREADY_SENT } from '@hono/node-server/utils/response';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { setImmediate } from 'node:timers/promises';
 
 import type { StandInController } from './StandInController';
 
@@ -26,7 +27,9 @@ export async function startServer(
   const handleRequest = getRequestListener(
     async (request, { outgoing }) => {
       try {
-        return await forwardRequest(controller, request);
+        const response = await forwardRequest(controller, request);
+        const isLogFile = response.headers.get('Content-Type') === 'text/csv';
+        return isLogFile ? yieldBetweenChunks(response) : response;
       } catch {
         // Only a dropped connection rejects; a route's error is a response.
         outgoing.destroy();
@@ -53,4 +56,15 @@ async function forwardRequest(controller: StandInController, request: Request): 
   const { url, method, headers } = request;
   const body = request.body ? await request.text() : null;
   return controller.fetch(url, { method, headers, body });
+}
+
+/** Without this, a client that reads faster than chunks are produced starves the event loop. */
+function yieldBetweenChunks(response: Response): Response {
+  const transformStream = new TransformStream<Uint8Array, Uint8Array>({
+    async transform(chunk, streamController): Promise<void> {
+      await setImmediate();
+      streamController.enqueue(chunk);
+    },
+  });
+  return new Response(response.body?.pipeThrough(transformStream), response);
 }
