@@ -1,5 +1,6 @@
 import type { Alarm, AlarmChanges } from '../../src/domain/alarm';
 import type { ProbeKey, ProbeState } from '../../src/domain/calibration';
+import type { LoggerConfig } from '../../src/domain/logger';
 import type { ParameterKey } from '../../src/domain/parameter';
 import type { Role } from '../../src/domain/role';
 import type { SessionGrant } from '../../src/domain/session';
@@ -93,4 +94,10 @@ export async function fetchSeries(
   const path = `/trend?keys=${key}&from=${fromMs}&to=${toMs}&bucketMs=${bucketMs}`;
   const { body } = await sendRequestAs(controller, 'viewer', 'GET', path);
   return (body as { series: Record<ParameterKey, TrendSeries> }).series[key];
+}
+
+/** Logs in and returns the logger's settings and files. */
+export async function fetchLogger(controller: StandInController): Promise<LoggerConfig> {
+  const { body } = await sendRequestAs(controller, 'viewer', 'GET', '/logger');
+  return body as LoggerConfig;
 }

@@ -1,5 +1,7 @@
 import { StandInController } from '../../dev/controller/StandInController';
-import { startServer, type RunningServer } from '../../dev/controller/startServer';
+import { type RunningServer, startServer } from '../../dev/controller/startServer';
+import { createToken, fetchLogger } from '../../dev/controller/testClient';
+import type { LogFile } from '../../src/domain/logger';
 
 const HOSTNAME = '127.0.0.1';
 
@@ -15,6 +17,11 @@ afterEach(() => server.close());
 
 function fetchPath(path: string, init?: RequestInit) {
   return fetch(`http://${HOSTNAME}:${server.port}${path}`, init);
+}
+
+async function fetchAsAdmin(method: string, path: string, body?: object) {
+  const headers = { Authorization: `Bearer ${await createToken(controller, 'admin')}` };
+  return fetchPath(path, { method, headers, body: JSON.stringify(body) });
 }
 
 /** Resolves when the server has passed its next request to the controller. */
@@ -104,4 +111,42 @@ test('rejects with EADDRINUSE if the port is in use', async () => {
   const secondServer = startServer(controller, { hostname: HOSTNAME, port: server.port });
 
   await expect(secondServer).rejects.toMatchObject({ code: 'EADDRINUSE' });
+});
+
+test('streams at least the sizeBytes of a log file', async () => {
+  const [file] = (await fetchLogger(controller)).files as [LogFile];
+
+  const response = await fetchAsAdmin('GET', `/logger/files/${file.name}`);
+
+  const { byteLength } = await response.arrayBuffer();
+  expect(byteLength).toBeGreaterThanOrEqual(file.sizeBytes);
+});
+
+describe.each(['Jörg M.', 'a/b?c', '100%', 'a%2Fb', '李小龙'])('the user %s', (name) => {
+  const userPath = `/users/${encodeURIComponent(name)}`;
+
+  beforeEach(() => fetchAsAdmin('POST', '/users', { name, role: 'viewer', password: 'secret' }));
+
+  test('is listed', async () => {
+    const response = await fetchAsAdmin('GET', '/users');
+
+    expect(await response.json()).toContainEqual(expect.objectContaining({ name }));
+  });
+
+  test('can log in with a new password', async () => {
+    await fetchAsAdmin('PUT', userPath, { password: 'new secret' });
+
+    const body = JSON.stringify({ user: name, password: 'new secret' });
+    const response = await fetchPath('/login', { method: 'POST', body });
+
+    expect(response.status).toBe(200);
+  });
+
+  test('can be deleted', async () => {
+    await fetchAsAdmin('DELETE', userPath);
+
+    const response = await fetchPath('/info');
+
+    expect(await response.json()).toMatchObject({ userNames: ['admin', 'operator', 'viewer'] });
+  });
 });

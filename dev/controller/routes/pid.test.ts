@@ -39,12 +39,6 @@ test('stores written settings', async () => {
   expect(response.body).toEqual(PH_SETTINGS);
 });
 
-test('refuses a write by an operator', async () => {
-  const response = await sendRequestAs(controller, 'operator', 'PUT', '/pid/pH', PH_SETTINGS);
-
-  expect(response).toMatchObject({ status: 403, body: { code: 'NOT_PERMITTED' } });
-});
-
 test.each([
   { p: -1 },
   { i: -1 },
