@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 
 import { createApp } from './src/createApp';
+import { deleteExpiredExports } from './src/native/exportCache';
 import { nativeBackground } from './src/native/nativeBackground';
 import { nativeDevice } from './src/native/nativeDevice';
 import { nativeDiscovery } from './src/native/nativeDiscovery';
@@ -21,3 +22,4 @@ const services: Services = {
 };
 
 registerRootComponent(createApp(services));
+deleteExpiredExports();

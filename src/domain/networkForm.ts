@@ -67,11 +67,13 @@ export function describeNetwork({
   gateway,
   remoteEnabled,
 }: NetworkConfig): SettingsDescription {
+  const describeAddress = (address: string): string =>
+    mode === 'dhcp' ? 'Assigned by the network' : address;
   return {
     'IP mode': IP_MODE_LABELS[mode],
-    Address: ip,
-    Mask: mask,
-    Gateway: gateway,
+    Address: describeAddress(ip),
+    Mask: describeAddress(mask),
+    Gateway: describeAddress(gateway),
     'Remote access': remoteEnabled ? 'On' : 'Off',
   };
 }
@@ -82,9 +84,9 @@ export function findMovedController(
   saved: NetworkConfig,
   changed: NetworkConfig,
 ): Controller | null {
-  // An HTTPS address is a proxy's, which a change on the controller does not move.
+  // Any other host is a name, a proxy or a forwarded port, which the new address may not replace.
   const hasMoved =
-    changed.mode === 'static' && changed.ip !== saved.ip && controller.scheme === 'http';
+    changed.mode === 'static' && changed.ip !== saved.ip && controller.host === saved.ip;
   return hasMoved ? { ...controller, host: changed.ip } : null;
 }
 

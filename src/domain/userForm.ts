@@ -18,7 +18,7 @@ const nameSchema = string()
     NAME_RULE,
     (name) => countCodePoints(name) >= MIN_NAME_LENGTH && countCodePoints(name) <= MAX_NAME_LENGTH,
   )
-  .matches(/^[^\p{Cc}\p{Cs}]*$/u, 'Remove tabs and line breaks.');
+  .matches(/^[^\p{Cc}\p{Cf}\p{Cs}]*$/u, 'The name contains an invisible character. Type it again.');
 
 const passwordSchema = string()
   .defined()
@@ -26,7 +26,7 @@ const passwordSchema = string()
 
 /** Two names are the same user's if they normalise to the same text. */
 export function normalizeUserName(name: string): string {
-  return name.trim().normalize().toLowerCase();
+  return name.trim().normalize('NFKC').toUpperCase();
 }
 
 /** Neither trims nor normalises, because a password is sent exactly as typed. */

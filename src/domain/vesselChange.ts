@@ -16,13 +16,13 @@ export function listVesselChanges(
     .filter(({ key }) => !isContactSensor(key))
     .flatMap((parameter) =>
       listChanges(
-        describeDefaults(parameter, parameter),
-        describeDefaults(parameter, vessel.defaults[parameter.key]),
+        describeRangeAndSetpoint(parameter, parameter),
+        describeRangeAndSetpoint(parameter, vessel.defaults[parameter.key]),
       ),
     );
 }
 
-function describeDefaults(
+function describeRangeAndSetpoint(
   parameter: Parameter,
   { min, max, setpoint }: ParameterDefaults,
 ): SettingsDescription {

@@ -43,7 +43,7 @@ export const nativeFileExport: FileExportService = {
     return {
       sizeBytes: file.size,
       readPrefix: (byteCount) => new Promise((resolve) => resolve(readFilePrefix(file, byteCount))),
-      shareFile: () => shareCsvFile(file.uri),
+      shareFile: () => shareCsvFile(file.uri, request.signal),
       deleteFile: () => deleteExportDirectory(directory),
     };
   },

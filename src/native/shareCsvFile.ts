@@ -15,10 +15,13 @@ function waitUntilAppIsActive(): Promise<void> {
   });
 }
 
-export async function shareCsvFile(fileUri: string): Promise<void> {
+export async function shareCsvFile(fileUri: string, signal: AbortSignal): Promise<void> {
   // A download can finish after the user swiped the Android app away. If `shareAsync` then runs
   // without an activity, it rejects every later call until the process restarts.
   await waitUntilAppIsActive();
+  if (signal.aborted) {
+    throw new Error(`Sharing ${fileUri} was aborted`);
+  }
   // iOS derives the type from the file extension. On iPad, `anchor` defaults to the bottom centre.
   await shareAsync(fileUri, { mimeType: 'text/csv' });
 }

@@ -11,7 +11,7 @@ export interface DownloadedFile {
   sizeBytes: number;
   /** Returns the first `byteCount` bytes as text, without reading the rest. */
   readPrefix: (byteCount: number) => Promise<string>;
-  /** Opens the share sheet. Also resolves when the user dismisses it. */
+  /** Opens the share sheet, or rejects if the request was aborted. Dismissing the sheet resolves. */
   shareFile: () => Promise<void>;
   deleteFile: () => void;
 }

@@ -30,22 +30,15 @@ export class LoggerStore {
   async exportFile(fileName: string, options: ExportOptions): Promise<void> {
     const config = await fetchLogger(this.client);
     this.config.setValue(config);
-    const minSizeBytes = config.files.find(({ name }) => name === fileName)?.sizeBytes ?? 0;
+    const listedFile = config.files.find(({ name }) => name === fileName);
+    if (!listedFile) {
+      throw new Error(`fileName must be in the logger's list, got "${fileName}"`);
+    }
 
     const file = await this.downloadFile(fileName, options);
     try {
-      // Android reports a truncated body as a success, and a proxy can answer with its own page.
-      if (
-        file.sizeBytes < minSizeBytes ||
-        (await file.readPrefix(LOG_HEADER.length)) !== LOG_HEADER
-      ) {
-        throw new Error(
-          `Expected a CSV log of at least ${minSizeBytes} bytes, got ${file.sizeBytes} bytes`,
-        );
-      }
-      if (options.signal.aborted) {
-        throw new Error(`The export of ${fileName} was aborted`);
-      }
+      await verifyDownload(file, listedFile.sizeBytes);
+
       await file.shareFile();
     } catch (error) {
       file.deleteFile();
@@ -75,5 +68,16 @@ export class LoggerStore {
     } finally {
       clearTimeout(idleTimer);
     }
+  }
+}
+
+/** Android reports a truncated body as a success, and a proxy can answer with its own page. */
+async function verifyDownload(file: DownloadedFile, minSizeBytes: number): Promise<void> {
+  if (file.sizeBytes < minSizeBytes) {
+    throw new Error(`sizeBytes must be at least ${minSizeBytes}, got ${file.sizeBytes}`);
+  }
+  const prefix = await file.readPrefix(LOG_HEADER.length);
+  if (prefix !== LOG_HEADER) {
+    throw new Error(`The file must start with "${LOG_HEADER}", got "${prefix}"`);
   }
 }

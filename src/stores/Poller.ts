@@ -12,6 +12,7 @@ interface PollerOptions {
 /** Runs `poll` repeatedly, never twice at the same time. */
 export class Poller {
   private pollAbortController = new AbortController();
+  private latestPoll = Promise.resolve();
 
   constructor(private readonly options: PollerOptions) {
     options.signal.addEventListener('abort', () => this.pollAbortController.abort());
@@ -19,7 +20,7 @@ export class Poller {
 
   /**
    * Aborts a poll in flight, because its response may predate the caller's reason to poll.
-   * Resolves when the new poll has ended.
+   * Resolves when the new poll has ended, or the one that aborted it.
    */
   async pollNow(): Promise<void> {
     if (this.options.signal.aborted) {
@@ -27,9 +28,16 @@ export class Poller {
     }
     this.pollAbortController.abort();
     this.pollAbortController = new AbortController();
-    const { signal } = this.pollAbortController;
+    this.latestPoll = this.runPoll(this.pollAbortController.signal);
+    await this.latestPoll;
+  }
+
+  private async runPoll(signal: AbortSignal): Promise<void> {
     const startedAtMs = Date.now();
     await this.options.poll(signal);
+    if (signal !== this.pollAbortController.signal) {
+      return this.latestPoll;
+    }
     void this.scheduleNextPoll(startedAtMs, signal);
   }
 

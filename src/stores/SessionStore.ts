@@ -65,6 +65,11 @@ export class SessionStore {
     await this.revokeToken(controller, accountStore.session.token);
   }
 
+  switchToNewAddress(movedController: Controller): void {
+    this.savedControllerStore.saveController(movedController);
+    void this.signOut(movedController);
+  }
+
   /** If the controller is unreachable, the token expires there; the app has already discarded it. */
   private async revokeToken(controller: Controller, token: string): Promise<void> {
     await postLogout(this.createClient(controller), token).catch(() => undefined);

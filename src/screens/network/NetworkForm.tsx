@@ -1,7 +1,12 @@
 import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
 
+import { isWriteRejected } from '../../domain/ApiError';
+import type { Controller } from '../../domain/controller';
 import { IP_MODES, type NetworkConfig } from '../../domain/network';
-import { IP_MODE_LABELS, parseNetworkDraft } from '../../domain/networkForm';
+import { findMovedController, IP_MODE_LABELS, parseNetworkDraft } from '../../domain/networkForm';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { List } from '../../ui/List';
 import { RestrictionNote } from '../../ui/RestrictionNote';
@@ -9,6 +14,7 @@ import { SegmentedControl } from '../../ui/SegmentedControl';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { TextField } from '../../ui/TextField';
 import { SaveButton } from '../shared/SaveButton';
+import { useAppStores, useSessionStores } from '../shared/storeContexts';
 import { useForm } from '../shared/useForm';
 import { useWriteRestriction } from '../shared/useWriteRestriction';
 import { NetworkSheet } from './NetworkSheet';
@@ -27,8 +33,36 @@ export const NetworkForm = observer(function NetworkForm({
   const restriction = useWriteRestriction('admin');
   const form = useForm(savedConfig, (draft) => parseNetworkDraft(draft, savedConfig));
   const isDhcp = form.draft.mode === 'dhcp';
+  const { sessionStore } = useAppStores();
+  const { controller, networkStore } = useSessionStores();
+  // The controller can change its address before it has answered.
+  const [possiblyMovedController, setPossiblyMovedController] = useState<Controller | null>(null);
+  const newConfig = form.submittedValue;
+  const movedController = newConfig && findMovedController(controller, savedConfig, newConfig);
+
+  async function saveConfig(config: NetworkConfig): Promise<void> {
+    try {
+      await networkStore.saveConfig(config);
+    } catch (error) {
+      setPossiblyMovedController(isWriteRejected(error) ? null : movedController);
+      throw error;
+    }
+    form.resetForm();
+    if (movedController) {
+      sessionStore.switchToNewAddress(movedController);
+    }
+  }
+
   return (
     <>
+      {possiblyMovedController && (
+        <Banner severity="warning" title="The controller may already have its new address.">
+          <Button
+            label={`Sign in at ${possiblyMovedController.host}`}
+            onPress={() => sessionStore.switchToNewAddress(possiblyMovedController)}
+          />
+        </Banner>
+      )}
       <Card>
         <SegmentedControl
           accessibleName="IP mode"
@@ -58,11 +92,12 @@ export const NetworkForm = observer(function NetworkForm({
         />
       </List>
       <SaveButton form={form} restriction={restriction} />
-      {form.submittedValue && (
+      {newConfig && (
         <NetworkSheet
           savedConfig={savedConfig}
-          newConfig={form.submittedValue}
-          onSaved={form.resetForm}
+          newConfig={newConfig}
+          newHost={movedController?.host}
+          onConfirm={() => saveConfig(newConfig)}
           onClose={form.cancelSubmit}
         />
       )}

@@ -43,7 +43,10 @@ export const VesselSheet = observer(function VesselSheet({
       <ChangeList
         changes={[vesselChange, ...listVesselChanges(parameterStore.parameters, vessel)]}
       />
-      <Text color="secondaryText">Check the alarm limits afterwards.</Text>
+      <Text>
+        The controller also resets the stirrer and gas flow alarm limits. Check all alarm limits
+        afterwards.
+      </Text>
       {hasRunningLoops && (
         <Banner severity="warning" title="Control loops are running.">
           <List>
