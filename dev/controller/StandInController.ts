@@ -8,9 +8,11 @@ import { isProbeKey, PROBE_KEYS } from './calibration/probe';
 import type { SensorKey } from './calibration/probeModels';
 import { readProbe } from './calibration/readProbe';
 import { createRouter } from './createRouter';
+import { recordRestart } from './events/recordEvent';
 import { recordReading } from './history/recordReading';
 import { stopDose } from './pumps/dose';
 import { isStandInRoute } from './routes/standIn';
+import { setRunState } from './run/setRunState';
 import { createScenario, type ScenarioOptions } from './scenarios';
 import { advanceSimulation } from './simulation/advanceSimulation';
 import { applyChange } from './simulation/applyChange';
@@ -115,14 +117,10 @@ export class StandInController {
     }
   }
 
-  /** Also switches every control loop off. */
+  /** Ends the run, as `PUT /run` by the operator would. */
   endRun(): void {
     this.advanceToCurrentTime();
-    this.state.run.state = 'idle';
-    this.state.run.endedAtMs = this.state.currentTimeMs;
-    for (const { key } of Object.values(this.state.controlLoops)) {
-      applyChange(this.state, key, { mode: 'off' });
-    }
+    setRunState(this.state, 'idle', 'operator');
   }
 
   setConnectionMode(mode: ConnectionMode): void {
@@ -136,6 +134,7 @@ export class StandInController {
     this.state.sessionsByToken.clear();
     PUMP_KEYS.forEach((key) => stopDose(this.state, key));
     PROBE_KEYS.forEach((key) => endCalibration(this.state, key));
+    recordRestart(this.state);
   }
 
   setLicensed(isLicensed: boolean): void {

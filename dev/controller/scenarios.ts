@@ -3,6 +3,8 @@ import type { TimeRange } from '../../src/domain/trend';
 import { AlarmLog } from './alarms/AlarmLog';
 import { createInitialAlarmLog } from './alarms/initialAlarmLog';
 import { createCalibratedProbes, createUncalibratedProbes } from './calibration/initialProbes';
+import { EventLog } from './events/EventLog';
+import { createInitialEventLog } from './events/initialEventLog';
 import { createFedBatchCurve } from './history/fedBatchCurve';
 import type { LoggerRow } from './history/parseLoggerCsv';
 import { SampleHistory } from './history/SampleHistory';
@@ -22,40 +24,46 @@ const GENERATED_SAMPLE_INTERVAL_MS = 5 * SECOND_MS;
 export interface ScenarioOptions {
   /** How long ago the run started; 0 means that no run was ever started. */
   runHours?: number;
-  /** The number of cleared and acknowledged alarms in that run. */
+  /** The number of cleared alarms in that run. */
   pastAlarmCount?: number;
-  /** A recorded run in ascending order of time. Overrides `runHours` and `pastAlarmCount`. */
+  /** How many of the newest of those alarms are unacknowledged. */
+  openAlarmCount?: number;
+  /** If set, this number of notes replaces the events of that run. */
+  pastEventCount?: number;
+  /** A recorded run in ascending order of time. Overrides the other options. */
   replayRows?: readonly LoggerRow[];
 }
 
 export function createScenario(
   currentTimeMs: number,
-  { runHours = 18, pastAlarmCount = 3, replayRows }: ScenarioOptions,
+  { runHours = 18, replayRows, ...options }: ScenarioOptions,
 ): Scenario {
   if (replayRows) {
     return createReplayScenario(currentTimeMs, replayRows);
   }
   return runHours === 0
     ? createIdleScenario(currentTimeMs)
-    : createFedBatchScenario(currentTimeMs, runHours, pastAlarmCount);
+    : createFedBatchScenario(currentTimeMs, runHours, options);
 }
 
 function createFedBatchScenario(
   currentTimeMs: number,
   runHours: number,
-  pastAlarmCount: number,
+  { pastAlarmCount = 3, openAlarmCount = 0, pastEventCount }: ScenarioOptions,
 ): Scenario {
   const startedAtMs = currentTimeMs - Math.round(runHours * HOUR_MS);
   const bootedAtMs = startedAtMs - UPTIME_BEFORE_RUN_MS;
-  const alarmLog = createInitialAlarmLog(pastAlarmCount, startedAtMs, currentTimeMs);
+  const runRange: TimeRange = { fromMs: startedAtMs, toMs: currentTimeMs };
+  const alarmLog = createInitialAlarmLog(runRange, pastAlarmCount, openAlarmCount);
   return {
     bootedAtMs,
     run: { state: 'running', startedAtMs, endedAtMs: null },
     controlLoops: createRunningControlLoops(),
     probes: createCalibratedProbes(startedAtMs),
     alarmLog,
+    eventLog: createInitialEventLog(runRange, pastEventCount),
     history: generateHistory({ fromMs: bootedAtMs, toMs: currentTimeMs }, (key) =>
-      createFedBatchCurve(key, { fromMs: startedAtMs, toMs: currentTimeMs }, alarmLog),
+      createFedBatchCurve(key, runRange, alarmLog),
     ),
   };
 }
@@ -68,6 +76,7 @@ function createIdleScenario(currentTimeMs: number): Scenario {
     controlLoops: createIdleControlLoops(),
     probes: createUncalibratedProbes(),
     alarmLog: new AlarmLog(),
+    eventLog: new EventLog(),
     history: generateHistory({ fromMs: bootedAtMs, toMs: currentTimeMs }, createIdleCurve),
   };
 }
@@ -97,6 +106,7 @@ function createReplayScenario(currentTimeMs: number, rows: readonly LoggerRow[])
     controlLoops: createRunningControlLoops(),
     probes: createCalibratedProbes(startedAtMs),
     alarmLog: new AlarmLog(),
+    eventLog: new EventLog(),
     history,
   };
 }

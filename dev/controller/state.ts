@@ -5,6 +5,7 @@ import type { Run } from '../../src/domain/status';
 import type { AlarmLog } from './alarms/AlarmLog';
 import type { Probe } from './calibration/probe';
 import { DHCP_LEASE } from './dhcpLease';
+import type { EventLog } from './events/EventLog';
 import { recordReading } from './history/recordReading';
 import type { SampleHistory } from './history/SampleHistory';
 import type { DataLogger } from './logger/DataLogger';
@@ -30,6 +31,7 @@ export interface Session {
 interface PendingWrite {
   key: ParameterKey;
   change: ParameterChange;
+  userName: string;
   dueAtMs: number;
 }
 
@@ -61,6 +63,7 @@ export interface ControllerState {
   writeDelayMs: number;
   pendingWrites: PendingWrite[];
   alarmLog: AlarmLog;
+  eventLog: EventLog;
   history: SampleHistory;
   logger: DataLogger;
   currentVesselId: string;
@@ -71,7 +74,7 @@ export interface ControllerState {
 /** The part of the initial state that depends on what happened before `createdAtMs`. */
 export type Scenario = Pick<
   ControllerState,
-  'bootedAtMs' | 'run' | 'controlLoops' | 'probes' | 'alarmLog' | 'history'
+  'bootedAtMs' | 'run' | 'controlLoops' | 'probes' | 'alarmLog' | 'eventLog' | 'history'
 >;
 
 export interface StateOptions {

@@ -3,9 +3,10 @@ import { createInitialAlarmLog } from './initialAlarmLog';
 
 const FROM_MS = Date.parse('2027-01-07T08:00:00Z');
 const TO_MS = Date.parse('2027-01-07T12:00:00Z');
+const RUN_RANGE = { fromMs: FROM_MS, toMs: TO_MS };
 
 test('spaces three different alarms evenly', () => {
-  const alarmLog = createInitialAlarmLog(3, FROM_MS, TO_MS);
+  const alarmLog = createInitialAlarmLog(RUN_RANGE, 3, 0);
 
   const alarms = alarmLog.getHistoryPage({}).alarms.map(serializeAlarm);
 
@@ -17,13 +18,13 @@ test('spaces three different alarms evenly', () => {
 });
 
 test('leaves no alarm open', () => {
-  const alarmLog = createInitialAlarmLog(3, FROM_MS, TO_MS);
+  const alarmLog = createInitialAlarmLog(RUN_RANGE, 3, 0);
 
   expect(alarmLog.listOpenAlarms()).toEqual([]);
 });
 
 test('clears the newest of 50,000 alarms no later than toMs', () => {
-  const alarmLog = createInitialAlarmLog(50_000, FROM_MS, TO_MS);
+  const alarmLog = createInitialAlarmLog(RUN_RANGE, 50_000, 0);
 
   expect(alarmLog.findAlarm(50_000)?.clearedAtMs).toBeLessThanOrEqual(TO_MS);
 });

@@ -1,3 +1,4 @@
+import type { TimeRange } from '../../../src/domain/trend';
 import { MINUTE_MS } from '../time';
 import { AlarmLog } from './AlarmLog';
 import type { AlarmCause } from './alarmRecord';
@@ -32,8 +33,15 @@ const ALARM_TEMPLATES: readonly AlarmTemplate[] = [
   },
 ];
 
-/** Returns a log of cleared and acknowledged alarms, evenly spaced between `fromMs` and `toMs`. */
-export function createInitialAlarmLog(alarmCount: number, fromMs: number, toMs: number): AlarmLog {
+/**
+ * Returns a log of cleared alarms, evenly spaced between `fromMs` and `toMs`. All but the newest
+ * `openAlarmCount` are acknowledged.
+ */
+export function createInitialAlarmLog(
+  { fromMs, toMs }: TimeRange,
+  alarmCount: number,
+  openAlarmCount: number,
+): AlarmLog {
   const alarmLog = new AlarmLog();
   const intervalMs = Math.floor((toMs - fromMs) / (alarmCount + 1));
   for (let historyIndex = alarmCount - 1; historyIndex >= 0; historyIndex -= 1) {
@@ -43,7 +51,9 @@ export function createInitialAlarmLog(alarmCount: number, fromMs: number, toMs: 
     const clearedAtMs = raisedAtMs + Math.min(template.durationMs, intervalMs);
     const alarm = alarmLog.raiseAlarm(template.cause, raisedAtMs);
     alarmLog.clearAlarm(alarm, clearedAtMs);
-    alarmLog.acknowledgeAlarm(alarm, template.acknowledgedBy, clearedAtMs);
+    if (historyIndex >= openAlarmCount) {
+      alarmLog.acknowledgeAlarm(alarm, template.acknowledgedBy, clearedAtMs);
+    }
   }
   return alarmLog;
 }

@@ -6,7 +6,7 @@ type Profile = (progress: number) => number;
 const DO_CONTROL_START_PROGRESS = 0.3;
 const GAS_FLOW_STEP_PROGRESS = 0.35;
 const BATCH_END_PROGRESS = 0.4;
-const FEED_START_PROGRESS = 0.42;
+export const FEED_START_PROGRESS = 0.42;
 const SECOND_STIRRER_STEP_PROGRESS = 0.75;
 const PH_CYCLE_COUNT = 10;
 

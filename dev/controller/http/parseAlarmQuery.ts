@@ -5,16 +5,8 @@ import type { HistoryQuery } from '../alarms/AlarmLog';
 import { ALARM_TYPES } from '../alarms/alarmMonitor';
 import { PARAMETER_KEYS } from '../simulation/parameterModels';
 import { integerSchema } from './integerSchema';
+import { timestampSchema } from './timestampSchema';
 import { validateFields } from './validateFields';
-
-// `datetime` alone accepts an empty string and out-of-range fields, such as month 13.
-const timestampSchema = string()
-  .datetime()
-  .test(
-    'parsable',
-    '${path} must be a valid timestamp, got "${value}"',
-    (text) => text === undefined || !Number.isNaN(Date.parse(text)),
-  );
 
 const changesQuerySchema = object({ since: integerSchema });
 

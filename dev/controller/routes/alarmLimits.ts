@@ -1,5 +1,7 @@
 import { Hono } from 'hono';
 
+import { describeAlarmLimitChange } from '../events/controlLoopTexts';
+import { recordChange } from '../events/recordEvent';
 import { parseAlarmLimit } from '../http/parseAlarmLimit';
 import { parseParameterKey } from '../http/parseParameterKey';
 import { requireRole } from '../http/requireRole';
@@ -16,7 +18,9 @@ export function createAlarmLimitRoutes(state: ControllerState): Hono {
   routes.put('/alarm-limits/:key', requireRole(state, 'operator'), async (context) => {
     const key = parseParameterKey(context.req.param('key'));
     const alarmLimit = await parseAlarmLimit(context.req, key);
+    const eventText = describeAlarmLimitChange(state.controlLoops[key], alarmLimit);
     state.controlLoops[key].alarmLimit = alarmLimit;
+    recordChange(state, context.var.session.user.name, eventText, key);
     return context.json(alarmLimit);
   });
 

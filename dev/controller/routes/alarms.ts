@@ -2,6 +2,8 @@ import { Hono } from 'hono';
 
 import type { AlarmChanges } from '../../../src/domain/alarm';
 import { serializeAlarm } from '../alarms/alarmRecord';
+import { describeAcknowledgement } from '../events/alarmTexts';
+import { recordChange } from '../events/recordEvent';
 import { parseHistoryQuery, parseSinceRevision } from '../http/parseAlarmQuery';
 import { RefusalError } from '../http/RefusalError';
 import { requireRole } from '../http/requireRole';
@@ -35,7 +37,10 @@ export function createAlarmRoutes(state: ControllerState): Hono {
     if (!alarm) {
       throw new RefusalError('NOT_FOUND', `This controller has no alarm "${id}".`);
     }
-    alarmLog.acknowledgeAlarm(alarm, context.var.session.user.name, state.currentTimeMs);
+    const userName = context.var.session.user.name;
+    const eventText = describeAcknowledgement(alarm);
+    alarmLog.acknowledgeAlarm(alarm, userName, state.currentTimeMs);
+    recordChange(state, userName, eventText, alarm.cause.parameterKey);
     return context.json(serializeAlarm(alarm));
   });
 

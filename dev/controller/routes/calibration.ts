@@ -8,6 +8,8 @@ import {
 } from '../calibration/lifecycle';
 import { assertWithinLimits } from '../calibration/limits';
 import { readProbe } from '../calibration/readProbe';
+import { describeCalibrationWrite } from '../events/calibrationTexts';
+import { recordChange } from '../events/recordEvent';
 import { assertCalibrationWriteAllowed } from '../http/interlocks';
 import { parseCalibrationWrite } from '../http/parseCalibrationWrite';
 import { parseProbeKey } from '../http/parseProbeKey';
@@ -30,6 +32,7 @@ export function createCalibrationRoutes(state: ControllerState): Hono {
     const write = await parseCalibrationWrite(context.req, key);
     assertCalibrationWriteAllowed(state, key, userName, write);
 
+    const eventText = describeCalibrationWrite(key, state.probes[key], write);
     switch (write.status) {
       case 'inProgress':
         startCalibrationStep(state, key, userName, write.ref);
@@ -42,6 +45,7 @@ export function createCalibrationRoutes(state: ControllerState): Hono {
         endCalibration(state, key);
         break;
     }
+    recordChange(state, userName, eventText, key);
     return context.json(readProbe(state, key));
   });
 

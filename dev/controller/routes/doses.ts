@@ -1,6 +1,8 @@
 import { Hono } from 'hono';
 import { number, object } from 'yup';
 
+import { describeDoseStart, describeDoseStop } from '../events/pumpTexts';
+import { recordChange } from '../events/recordEvent';
 import { assertDoseAllowed } from '../http/interlocks';
 import { parseBody } from '../http/parseBody';
 import { parsePumpKey } from '../http/parsePumpKey';
@@ -19,13 +21,17 @@ export function createDoseRoutes(state: ControllerState): Hono {
     const key = parsePumpKey(context.req.param('key'));
     const { durationSec } = await parseBody(context.req, doseSchema);
     assertDoseAllowed(state, key, context.var.session.user.name);
+    const eventText = describeDoseStart(state.controlLoops[key], durationSec);
     startDose(state, key, Math.round(durationSec * SECOND_MS));
+    recordChange(state, context.var.session.user.name, eventText, key);
     return context.json(readParameter(state, state.controlLoops[key]));
   });
 
   routes.delete('/parameters/:key/dose', requireRole(state, 'operator'), (context) => {
     const key = parsePumpKey(context.req.param('key'));
+    const eventText = describeDoseStop(state.controlLoops[key], state.currentTimeMs);
     stopDose(state, key);
+    recordChange(state, context.var.session.user.name, eventText, key);
     return context.json(readParameter(state, state.controlLoops[key]));
   });
 

@@ -1,5 +1,7 @@
 import { Hono } from 'hono';
 
+import { describeFeedProfileChange } from '../events/pumpTexts';
+import { recordChange } from '../events/recordEvent';
 import { assertFeedProfileAllowed } from '../http/interlocks';
 import { parseFeedProfile } from '../http/parseFeedProfile';
 import { parsePumpKey } from '../http/parsePumpKey';
@@ -18,7 +20,9 @@ export function createFeedProfileRoutes(state: ControllerState): Hono {
     const key = parsePumpKey(context.req.param('key'));
     const feedProfile = await parseFeedProfile(context.req, key);
     assertFeedProfileAllowed(state, feedProfile);
+    const eventText = describeFeedProfileChange(state.controlLoops[key], feedProfile.steps);
     state.controlLoops[key].pump.feedSteps = feedProfile.steps;
+    recordChange(state, context.var.session.user.name, eventText, key);
     return context.json(feedProfile);
   });
 

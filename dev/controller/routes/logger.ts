@@ -1,7 +1,9 @@
 import { Hono } from 'hono';
 import { boolean, number, object } from 'yup';
 
-import type { LoggerConfig } from '../../../src/domain/logger';
+import type { LoggerChange, LoggerConfig } from '../../../src/domain/logger';
+import { recordChange } from '../events/recordEvent';
+import { describeLoggerChange } from '../events/settingsTexts';
 import { parseSingleFieldBody } from '../http/parseBody';
 import { RefusalError } from '../http/RefusalError';
 import { requireRole } from '../http/requireRole';
@@ -23,15 +25,17 @@ export function createLoggerRoutes(state: ControllerState): Hono {
   });
 
   routes.put('/logger', requireRole(state, 'admin'), async (context) => {
-    const { intervalSec, running } = await parseSingleFieldBody(context.req, loggerChangeSchema);
+    const change = (await parseSingleFieldBody(context.req, loggerChangeSchema)) as LoggerChange;
     const { logger, currentTimeMs } = state;
-    if (intervalSec !== undefined) {
-      logger.changeInterval(intervalSec, currentTimeMs);
-    } else if (running) {
+    const eventText = describeLoggerChange(logger, change);
+    if ('intervalSec' in change) {
+      logger.changeInterval(change.intervalSec, currentTimeMs);
+    } else if (change.running) {
       logger.startLogging(currentTimeMs);
     } else {
       logger.stopLogging(currentTimeMs);
     }
+    recordChange(state, context.var.session.user.name, eventText);
     return context.json(readLoggerConfig(state));
   });
 

@@ -1,6 +1,8 @@
 import { Hono } from 'hono';
 
 import { DHCP_LEASE } from '../dhcpLease';
+import { recordChange } from '../events/recordEvent';
+import { describeNetworkChange } from '../events/settingsTexts';
 import { parseNetworkConfig } from '../http/parseNetworkConfig';
 import { requireRole } from '../http/requireRole';
 import type { ControllerState } from '../state';
@@ -14,7 +16,10 @@ export function createNetworkRoutes(state: ControllerState): Hono {
 
   routes.put('/network', requireRole(state, 'admin'), async (context) => {
     const config = await parseNetworkConfig(context.req);
-    state.network = config.mode === 'dhcp' ? { ...config, ...DHCP_LEASE } : config;
+    const newConfig = config.mode === 'dhcp' ? { ...config, ...DHCP_LEASE } : config;
+    const eventText = describeNetworkChange(state.network, newConfig);
+    state.network = newConfig;
+    recordChange(state, context.var.session.user.name, eventText);
     return context.json(state.network);
   });
 

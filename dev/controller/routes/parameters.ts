@@ -21,7 +21,12 @@ export function createParameterRoutes(state: ControllerState): Hono {
     if ('mode' in change) {
       assertModeAllowed(state, key, change.mode);
     }
-    state.pendingWrites.push({ key, change, dueAtMs: state.currentTimeMs + state.writeDelayMs });
+    state.pendingWrites.push({
+      key,
+      change,
+      userName: context.var.session.user.name,
+      dueAtMs: state.currentTimeMs + state.writeDelayMs,
+    });
     return context.body(null, 202);
   });
 

@@ -1,6 +1,8 @@
 import { Hono } from 'hono';
 
 import type { ParameterKey } from '../../../src/domain/parameter';
+import { describePidChange } from '../events/controlLoopTexts';
+import { recordChange } from '../events/recordEvent';
 import { parseParameterKey } from '../http/parseParameterKey';
 import { parsePidSettings } from '../http/parsePidSettings';
 import { RefusalError } from '../http/RefusalError';
@@ -19,7 +21,9 @@ export function createPidRoutes(state: ControllerState): Hono {
   routes.put('/pid/:key', requireRole(state, 'admin'), async (context) => {
     const key = parsePidKey(state, context.req.param('key'));
     const pidSettings = await parsePidSettings(context.req, key);
+    const eventText = describePidChange(state.controlLoops[key], pidSettings);
     state.controlLoops[key].pidSettings = pidSettings;
+    recordChange(state, context.var.session.user.name, eventText, key);
     return context.json(pidSettings);
   });
 

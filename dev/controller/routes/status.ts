@@ -2,8 +2,9 @@ import { Hono } from 'hono';
 
 import type { ControllerStatus } from '../../../src/domain/status';
 import { requireRole } from '../http/requireRole';
+import { readRun } from '../run/readRun';
 import type { ControllerState } from '../state';
-import { formatOptionalTimestamp, formatTimestamp } from '../time';
+import { formatTimestamp } from '../time';
 
 export function createStatusRoutes(state: ControllerState): Hono {
   const routes = new Hono();
@@ -12,11 +13,7 @@ export function createStatusRoutes(state: ControllerState): Hono {
     const status: ControllerStatus = {
       currentTime: formatTimestamp(state.currentTimeMs),
       bootedAt: formatTimestamp(state.bootedAtMs),
-      run: {
-        state: state.run.state,
-        startedAt: formatOptionalTimestamp(state.run.startedAtMs),
-        endedAt: formatOptionalTimestamp(state.run.endedAtMs),
-      },
+      run: readRun(state),
     };
     return context.json(status);
   });

@@ -1,5 +1,7 @@
 import { Hono } from 'hono';
 
+import { recordChange } from '../events/recordEvent';
+import { describeUserChange } from '../events/settingsTexts';
 import { parseNewUser, parseUserChange } from '../http/parseUserWrite';
 import { RefusalError } from '../http/RefusalError';
 import { requireRole } from '../http/requireRole';
@@ -16,17 +18,23 @@ export function createUserRoutes(state: ControllerState): Hono {
 
   routes.post('/users', requireRole(state, 'admin'), async (context) => {
     const user = addUser(state, await parseNewUser(context.req));
+    recordChange(state, context.var.session.user.name, `User ${user.name} added as ${user.role}`);
     return context.json(readUser(user), 201);
   });
 
   routes.put('/users/:name', requireRole(state, 'admin'), async (context) => {
     const user = getUser(state, context.req.param('name'));
-    changeUser(state, user, await parseUserChange(context.req));
+    const change = await parseUserChange(context.req);
+    const eventText = describeUserChange(user, change);
+    changeUser(state, user, change);
+    recordChange(state, context.var.session.user.name, eventText);
     return context.body(null, 204);
   });
 
   routes.delete('/users/:name', requireRole(state, 'admin'), (context) => {
-    deleteUser(state, getUser(state, context.req.param('name')));
+    const user = getUser(state, context.req.param('name'));
+    deleteUser(state, user);
+    recordChange(state, context.var.session.user.name, `User ${user.name} deleted`);
     return context.body(null, 204);
   });
 

@@ -1,13 +1,13 @@
 import { Hono } from 'hono';
 import { boolean, object, string } from 'yup';
 
+import { recordChange } from '../events/recordEvent';
+import { describeVesselChange } from '../events/settingsTexts';
 import { assertAllControlLoopsOff } from '../http/interlocks';
 import { parseBody } from '../http/parseBody';
 import { requireRole } from '../http/requireRole';
-import { stopDose } from '../pumps/dose';
-import { applyChange } from '../simulation/applyChange';
 import { changeVessel } from '../simulation/changeVessel';
-import { PARAMETER_KEYS, PUMP_KEYS } from '../simulation/parameterModels';
+import { stopControlLoops } from '../simulation/stopControlLoops';
 import { getVessel, VESSEL_IDS } from '../simulation/vessels';
 import type { ControllerState } from '../state';
 
@@ -26,12 +26,14 @@ export function createVesselRoutes(state: ControllerState): Hono {
   routes.put('/vessel', requireRole(state, 'admin'), async (context) => {
     const { currentVesselId, stopLoops } = await parseBody(context.req, vesselChangeSchema);
     if (stopLoops) {
-      PUMP_KEYS.forEach((key) => stopDose(state, key));
-      PARAMETER_KEYS.forEach((key) => applyChange(state, key, { mode: 'off' }));
+      stopControlLoops(state);
     } else {
       assertAllControlLoopsOff(state);
     }
-    changeVessel(state, getVessel(currentVesselId));
+    const vessel = getVessel(currentVesselId);
+    const eventText = describeVesselChange(getVessel(state.currentVesselId), vessel);
+    changeVessel(state, vessel);
+    recordChange(state, context.var.session.user.name, eventText);
     return context.json({ currentVesselId });
   });
 

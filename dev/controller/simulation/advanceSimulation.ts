@@ -1,5 +1,7 @@
 import { getNextAlarmDueAtMs, updateAlarms } from '../alarms/updateAlarms';
 import { endExpiredCalibrations, getNextCalibrationExpiryMs } from '../calibration/lifecycle';
+import { describeParameterChange } from '../events/controlLoopTexts';
+import { recordChange } from '../events/recordEvent';
 import { recordReading } from '../history/recordReading';
 import { getNextDoseEndMs, stopCompletedDoses } from '../pumps/dose';
 import { getNextFeedStepTimeMs } from '../pumps/feedProfile';
@@ -19,9 +21,11 @@ export function advanceSimulation(state: ControllerState, timeMs: number): void 
     .sort((first, second) => first.dueAtMs - second.dueAtMs);
   state.pendingWrites = state.pendingWrites.filter((write) => write.dueAtMs > timeMs);
 
-  for (const { key, change, dueAtMs } of dueWrites) {
+  for (const { key, change, userName, dueAtMs } of dueWrites) {
     advanceProcess(state, dueAtMs);
+    const eventText = describeParameterChange(state.controlLoops[key], change);
     applyChange(state, key, change);
+    recordChange(state, userName, eventText, key);
   }
   advanceProcess(state, timeMs);
 }

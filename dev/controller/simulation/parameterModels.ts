@@ -3,6 +3,8 @@ import type { ControlMode, ParameterKey, PumpKey } from '../../../src/domain/par
 interface BaseModel {
   label: string;
   unit: string;
+  /** The minimum number of decimals of a setpoint or an alarm limit in an event's text. */
+  decimalCount: number;
   modes: readonly ControlMode[];
   outputLabel: string;
 }
@@ -31,6 +33,7 @@ export type ParameterModel = ContinuousModel | ContactModel;
 const SUBSTRATE_PUMP_MODEL: Omit<ContinuousModel, 'label'> = {
   kind: 'continuous',
   unit: '%',
+  decimalCount: 1,
   modes: ['off', 'auto', 'manual', 'profile'],
   outputLabel: '',
   idleValue: 0,
@@ -45,6 +48,7 @@ export const PARAMETER_MODELS: Record<ParameterKey, ParameterModel> = {
     kind: 'continuous',
     label: 'Temperature',
     unit: '°C',
+    decimalCount: 1,
     modes: ['off', 'auto'],
     outputLabel: 'Heat',
     reverseOutputLabel: 'Cool',
@@ -57,6 +61,7 @@ export const PARAMETER_MODELS: Record<ParameterKey, ParameterModel> = {
     kind: 'continuous',
     label: 'Stirrer',
     unit: 'rpm',
+    decimalCount: 0,
     modes: ['off', 'auto', 'manual'],
     outputLabel: '',
     idleValue: 0,
@@ -68,6 +73,7 @@ export const PARAMETER_MODELS: Record<ParameterKey, ParameterModel> = {
     kind: 'continuous',
     label: 'pH',
     unit: '',
+    decimalCount: 2,
     modes: ['off', 'auto'],
     outputLabel: 'Base',
     reverseOutputLabel: 'Acid',
@@ -80,6 +86,7 @@ export const PARAMETER_MODELS: Record<ParameterKey, ParameterModel> = {
     kind: 'continuous',
     label: 'DO',
     unit: '%',
+    decimalCount: 1,
     modes: ['off', 'auto', 'manual'],
     outputLabel: 'Oxygen',
     idleValue: 2,
@@ -91,6 +98,7 @@ export const PARAMETER_MODELS: Record<ParameterKey, ParameterModel> = {
     kind: 'continuous',
     label: 'Gas flow',
     unit: 'L/min',
+    decimalCount: 2,
     modes: ['off', 'auto', 'manual'],
     outputLabel: '',
     idleValue: 0,
@@ -102,6 +110,7 @@ export const PARAMETER_MODELS: Record<ParameterKey, ParameterModel> = {
     kind: 'contact',
     label: 'Foam',
     unit: '',
+    decimalCount: 0,
     modes: ['off', 'auto'],
     outputLabel: 'Antifoam pump',
   },
@@ -111,6 +120,7 @@ export const PARAMETER_MODELS: Record<ParameterKey, ParameterModel> = {
     kind: 'contact',
     label: 'Level',
     unit: '',
+    decimalCount: 0,
     modes: ['off', 'auto'],
     outputLabel: 'Harvest pump',
   },

@@ -1,0 +1,45 @@
+import type { ParameterKey } from '../../../src/domain/parameter';
+import type { ControllerState } from '../state';
+import type { EventRecord } from './eventRecord';
+
+/** A null `text` stands for a write that changed nothing, which is not recorded. */
+export function recordChange(
+  { eventLog, currentTimeMs }: ControllerState,
+  userName: string,
+  text: string | null,
+  parameterKey: ParameterKey | null = null,
+): void {
+  if (text !== null) {
+    eventLog.appendEvent({
+      createdAtMs: currentTimeMs,
+      userName,
+      type: 'change',
+      parameterKey,
+      text,
+    });
+  }
+}
+
+export function recordNote(
+  { eventLog, currentTimeMs }: ControllerState,
+  userName: string,
+  text: string,
+): EventRecord {
+  return eventLog.appendEvent({
+    createdAtMs: currentTimeMs,
+    userName,
+    type: 'note',
+    parameterKey: null,
+    text,
+  });
+}
+
+export function recordRestart({ eventLog, currentTimeMs }: ControllerState): void {
+  eventLog.appendEvent({
+    createdAtMs: currentTimeMs,
+    userName: null,
+    type: 'system',
+    parameterKey: null,
+    text: 'Controller restarted',
+  });
+}

@@ -1,0 +1,39 @@
+import type { Run } from '../../../src/domain/status';
+import { recordChange } from '../events/recordEvent';
+import { PUMP_KEYS } from '../simulation/parameterModels';
+import { stopControlLoops } from '../simulation/stopControlLoops';
+import type { ControllerState } from '../state';
+
+/** Has no effect if `runState` is the current state. */
+export function setRunState(
+  state: ControllerState,
+  runState: Run['state'],
+  userName: string,
+): void {
+  if (runState === state.run.state) {
+    return;
+  }
+  if (runState === 'running') {
+    startRun(state, userName);
+  } else {
+    endRun(state, userName);
+  }
+}
+
+function startRun(state: ControllerState, userName: string): void {
+  state.run = { state: 'running', startedAtMs: state.currentTimeMs, endedAtMs: null };
+  for (const key of PUMP_KEYS) {
+    const { pump } = state.controlLoops[key];
+    pump.totalVolumeMl = 0;
+    pump.profileElapsedMs = 0;
+  }
+  state.logger.startLogging(state.currentTimeMs);
+  recordChange(state, userName, 'Run started');
+}
+
+function endRun(state: ControllerState, userName: string): void {
+  state.run = { ...state.run, state: 'idle', endedAtMs: state.currentTimeMs };
+  stopControlLoops(state);
+  state.logger.stopLogging(state.currentTimeMs);
+  recordChange(state, userName, 'Run ended');
+}
