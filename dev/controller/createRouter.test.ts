@@ -18,6 +18,7 @@ const NETWORK_CONFIG = { mode: 'dhcp', ...DHCP_LEASE, remoteEnabled: true };
 /** Every route that needs a token: the writes, then the reads. */
 const ROUTES: RouteRow[] = [
   ['POST', '/logout', { viewer: 204, operator: 204, admin: 204 }],
+  ['PUT', '/run', { viewer: 403, operator: 200, admin: 200 }, { state: 'idle' }],
   ['PUT', '/parameters/temp', { viewer: 403, operator: 202, admin: 202 }, { setpoint: 30 }],
   [
     'POST',
@@ -30,6 +31,7 @@ const ROUTES: RouteRow[] = [
   ['PUT', '/calibration/pH', { viewer: 403, operator: 200, admin: 200 }, { status: 'cancelled' }],
   ['POST', '/alarms/1/ack', { viewer: 403, operator: 200, admin: 200 }],
   ['PUT', '/alarm-limits/pH', { viewer: 403, operator: 200, admin: 200 }, ALARM_LIMIT],
+  ['POST', '/events', { viewer: 403, operator: 201, admin: 201 }, { text: 'Induced' }],
   ['PUT', '/pid/pH', { viewer: 403, operator: 403, admin: 200 }, PID_SETTINGS],
   ['POST', '/users', { viewer: 403, operator: 403, admin: 201 }, NEW_USER],
   ['PUT', '/users/viewer', { viewer: 403, operator: 403, admin: 204 }, { role: 'admin' }],
@@ -46,6 +48,7 @@ const ROUTES: RouteRow[] = [
   ['GET', '/alarms', { viewer: 200, operator: 200, admin: 200 }],
   ['GET', '/alarms/history', { viewer: 200, operator: 200, admin: 200 }],
   ['GET', '/alarm-limits', { viewer: 200, operator: 200, admin: 200 }],
+  ['GET', '/events', { viewer: 200, operator: 200, admin: 200 }],
   ['GET', '/logger', { viewer: 200, operator: 200, admin: 200 }],
   ['GET', '/vessel', { viewer: 200, operator: 200, admin: 200 }],
   ['GET', '/logger/files/missing.csv', { viewer: 404, operator: 404, admin: 404 }],

@@ -88,6 +88,12 @@ describe('with runHours 0', () => {
     expect(await fetchBody(controller, '/alarms/history')).toMatchObject({ alarms: [] });
   });
 
+  test('there are no events', async () => {
+    const controller = new StandInController({ runHours: 0 });
+
+    expect(await fetchBody(controller, '/events')).toMatchObject({ events: [] });
+  });
+
   test('the history holds idle values', async () => {
     const controller = new StandInController({ runHours: 0 });
 
@@ -140,6 +146,10 @@ describe('a replay', () => {
     const series = await fetchSeries(controller, 'pH', range, SECOND_MS);
 
     expect(series).toMatchObject({ minValues: [4.324], maxValues: [10.738] });
+  });
+
+  test('has no events', async () => {
+    expect(await fetchBody(controller, '/events')).toMatchObject({ events: [] });
   });
 
   test('has no past alarms', async () => {

@@ -1,5 +1,6 @@
 import type { Alarm, AlarmChanges } from '../../src/domain/alarm';
 import type { ProbeKey, ProbeState } from '../../src/domain/calibration';
+import type { ControllerEvent } from '../../src/domain/event';
 import type { LoggerConfig } from '../../src/domain/logger';
 import type { ParameterKey } from '../../src/domain/parameter';
 import type { Role } from '../../src/domain/role';
@@ -14,7 +15,7 @@ interface TestRequestOptions {
   body?: unknown;
 }
 
-interface TestResponse {
+export interface TestResponse {
   status: number;
   /** Parsed JSON; null for an empty body. */
   body: unknown;
@@ -82,6 +83,12 @@ export async function fetchProbe(
 export async function fetchOpenAlarms(controller: StandInController): Promise<Alarm[]> {
   const { body } = await sendRequestAs(controller, 'viewer', 'GET', '/alarms');
   return (body as AlarmChanges).alarms;
+}
+
+/** Logs in and returns the first page of events, newest first. */
+export async function fetchEvents(controller: StandInController): Promise<ControllerEvent[]> {
+  const { body } = await sendRequestAs(controller, 'viewer', 'GET', '/events');
+  return (body as { events: ControllerEvent[] }).events;
 }
 
 /** Logs in and returns one parameter's history. */

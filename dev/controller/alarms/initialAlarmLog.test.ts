@@ -17,10 +17,13 @@ test('spaces three different alarms evenly', () => {
   ]);
 });
 
-test('leaves no alarm open', () => {
-  const alarmLog = createInitialAlarmLog(RUN_RANGE, 3, 0);
+test.each([
+  [0, []],
+  [2, [2, 3]],
+])('leaves the newest %d alarms open', (openAlarmCount, expectedIds) => {
+  const alarmLog = createInitialAlarmLog(RUN_RANGE, 3, openAlarmCount);
 
-  expect(alarmLog.listOpenAlarms()).toEqual([]);
+  expect(alarmLog.listOpenAlarms().map(({ id }) => id)).toEqual(expectedIds);
 });
 
 test('clears the newest of 50,000 alarms no later than toMs', () => {

@@ -1,0 +1,106 @@
+import { StandInController } from '../StandInController';
+import { fetchEvents, sendRequestAs } from '../testClient';
+
+let controller: StandInController;
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date('2027-01-07T12:00:00Z') });
+  controller = new StandInController();
+});
+
+describe('GET /events', () => {
+  test('lists the events of the default run, newest first', async () => {
+    const response = await sendRequestAs(controller, 'viewer', 'GET', '/events');
+
+    expect(response.body).toEqual({
+      events: [
+        {
+          id: '3',
+          createdAt: '2027-01-07T10:00:00.000Z',
+          userName: 'operator',
+          type: 'note',
+          parameterKey: null,
+          text: 'Sample 3, OD600 4.2',
+        },
+        {
+          id: '2',
+          createdAt: '2027-01-07T01:33:36.000Z',
+          userName: 'operator',
+          type: 'change',
+          parameterKey: 'substrateA',
+          text: 'Substrate A mode changed from Off to Auto',
+        },
+        {
+          id: '1',
+          createdAt: '2027-01-06T18:00:00.000Z',
+          userName: 'operator',
+          type: 'change',
+          parameterKey: null,
+          text: 'Run started',
+        },
+      ],
+      hasMore: false,
+    });
+  });
+
+  test.each([
+    ['from=2027-01-07T01:33:36Z', [{ id: '3' }, { id: '2' }]],
+    ['to=2027-01-07T01:33:36Z', [{ id: '2' }, { id: '1' }]],
+    ['beforeId=2', [{ id: '1' }]],
+    ['from=2027-01-07T00:00:00Z&beforeId=3', [{ id: '2' }]],
+    ['from=2027-01-07T11:00:00Z&to=2027-01-07T00:00:00Z', []],
+  ])('filters by %s', async (query, expectedEvents) => {
+    const response = await sendRequestAs(controller, 'viewer', 'GET', `/events?${query}`);
+
+    expect(response.body).toMatchObject({ events: expectedEvents, hasMore: false });
+  });
+
+  test.each(['from=yesterday', 'to=', 'beforeId=-1', 'type=note'])('refuses %s', async (query) => {
+    const response = await sendRequestAs(controller, 'viewer', 'GET', `/events?${query}`);
+
+    expect(response).toMatchObject({ status: 400, body: { code: 'INVALID_REQUEST' } });
+  });
+});
+
+describe('POST /events', () => {
+  test('answers with the note', async () => {
+    const response = await sendRequestAs(controller, 'admin', 'POST', '/events', {
+      text: 'Induced',
+    });
+
+    expect(response.body).toEqual({
+      id: '4',
+      createdAt: '2027-01-07T12:00:00.000Z',
+      userName: 'admin',
+      type: 'note',
+      parameterKey: null,
+      text: 'Induced',
+    });
+  });
+
+  test('adds the note to the log', async () => {
+    await sendRequestAs(controller, 'operator', 'POST', '/events', { text: 'Induced' });
+
+    const [newestEvent] = await fetchEvents(controller);
+    expect(newestEvent?.text).toBe('Induced');
+  });
+
+  test('accepts 500 code points', async () => {
+    const text = '🧪'.repeat(500);
+
+    const response = await sendRequestAs(controller, 'operator', 'POST', '/events', { text });
+
+    expect(response.status).toBe(201);
+  });
+
+  test.each([
+    { problem: 'no text', body: {} },
+    { problem: 'an empty text', body: { text: '' } },
+    { problem: 'only whitespace', body: { text: ' \n' } },
+    { problem: '501 characters', body: { text: 'x'.repeat(501) } },
+  ])('refuses a note with $problem', async ({ body }) => {
+    const response = await sendRequestAs(controller, 'operator', 'POST', '/events', body);
+
+    expect(response).toMatchObject({ status: 400, body: { code: 'INVALID_REQUEST' } });
+  });
+});
