@@ -1,5 +1,8 @@
+import type { UserMessage } from './errorMessage';
+import type { Parameter } from './parameter';
+import { listLabels } from './parameterFormat';
 import type { ControllerStatus } from './status';
-import { formatDuration } from './timeFormat';
+import { formatDateTime, formatDuration } from './timeFormat';
 
 /** Formats the run state and the elapsed time, on the controller's clock. */
 export function formatRunSummary({ run, currentTime }: ControllerStatus): string {
@@ -13,4 +16,24 @@ export function formatRunSummary({ run, currentTime }: ControllerStatus): string
   return run.endedAt === null
     ? 'Run ended'
     : `Run ended after ${formatDuration(Date.parse(run.endedAt) - startedAtMs)}`;
+}
+
+/** Returns null unless the controller has restarted during the run in progress. */
+export function describeRestart(
+  { run, bootedAt, currentTime }: ControllerStatus,
+  parameters: readonly Parameter[],
+): UserMessage | null {
+  if (
+    run.state !== 'running' ||
+    run.startedAt === null ||
+    Date.parse(bootedAt) <= Date.parse(run.startedAt)
+  ) {
+    return null;
+  }
+  const offLabels = listLabels(parameters.filter(({ mode }) => mode === 'off'));
+  return {
+    title: `The controller restarted during this run: ${formatDateTime(Date.parse(bootedAt), Date.parse(currentTime))}`,
+    detail:
+      offLabels === '' ? 'Every control loop is on.' : `These control loops are off: ${offLabels}.`,
+  };
 }

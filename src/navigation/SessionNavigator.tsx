@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { observer } from 'mobx-react-lite';
 
 import type { ParameterKey } from '../domain/parameter';
+import { AboutParameterScreen } from '../screens/aboutParameter/AboutParameterScreen';
 import { AlarmScreen } from '../screens/alarm/AlarmScreen';
 import { AlarmDetailScreen } from '../screens/alarmDetail/AlarmDetailScreen';
 import { AlarmLimitsScreen } from '../screens/alarmLimits/AlarmLimitsScreen';
@@ -17,6 +18,7 @@ import { NetworkScreen } from '../screens/network/NetworkScreen';
 import { ParameterDetailScreen } from '../screens/parameterDetail/ParameterDetailScreen';
 import { PidScreen } from '../screens/pid/PidScreen';
 import type { SessionRoutes } from '../screens/routes';
+import { RunScreen } from '../screens/run/RunScreen';
 import { RenewSheet } from '../screens/shared/RenewSheet';
 import { useAppStores, useSessionStores } from '../screens/shared/storeContexts';
 import { useKeepScreenOn } from '../screens/shared/useKeepScreenOn';
@@ -68,6 +70,12 @@ export const SessionNavigator = observer(function SessionNavigator() {
           component={FeedProfileScreen}
           options={({ route }) => ({ title: `${getLabel(route.params)} feed profile` })}
         />
+        <Stack.Screen
+          name="AboutParameter"
+          component={AboutParameterScreen}
+          options={({ route }) => ({ title: `About ${getLabel(route.params)}` })}
+        />
+        <Stack.Screen name="Run" component={RunScreen} />
         <Stack.Screen name="Calibration" component={CalibrationScreen} />
         <Stack.Screen
           name="CalibrationWizard"

@@ -29,6 +29,8 @@ export type SessionRoutes = {
   Pid: { parameterKey: ParameterKey };
   Dose: { parameterKey: PumpKey };
   FeedProfile: { parameterKey: PumpKey };
+  AboutParameter: { parameterKey: ParameterKey };
+  Run: undefined;
   Calibration: undefined;
   CalibrationWizard: { parameterKey: ProbeKey };
   PhCorrection: undefined;

@@ -2,15 +2,20 @@ import { makeAutoObservable, reaction, runInAction, untracked } from 'mobx';
 
 import { fetchAlarmsInRange } from '../api/alarmsApi';
 import type { ApiClient } from '../api/ApiClient';
+import { fetchEvents } from '../api/eventsApi';
 import { fetchTrend } from '../api/trendApi';
 import type { Alarm } from '../domain/alarm';
 import { addMarkedAlarms } from '../domain/alarmList';
+import { type ControllerEvent, prependEvents } from '../domain/event';
 import type { ParameterKey } from '../domain/parameter';
+import { toTimestamp } from '../domain/time';
 import { appendPoll, type PollSnapshot, type TrendData } from '../domain/trendData';
 import { createTrendQuery, getVisibleRange, type TrendView } from '../domain/trendView';
 import type { AlarmStore } from './AlarmStore';
 import type { ConnectionStore } from './ConnectionStore';
 import type { ParameterStore } from './ParameterStore';
+
+const MAX_MARKED_EVENT_COUNT = 100;
 
 interface ChartDependencies {
   client: ApiClient;
@@ -22,6 +27,7 @@ interface ChartDependencies {
 export interface ChartRequest {
   keys: readonly ParameterKey[];
   view: TrendView;
+  includesEvents: boolean;
 }
 
 /** The data of one chart. It changes only between `startUpdates` and the call that stops them. */
@@ -32,6 +38,8 @@ export class ChartStore {
   loadedRequest: ChartRequest | null = null;
   /** The newest alarms in the visible range. */
   alarms: readonly Alarm[] = [];
+  /** The newest events in the visible range. */
+  events: readonly ControllerEvent[] = [];
   staleKeys: readonly ParameterKey[] = [];
   currentTimeMs: number;
   /** The failure of the series or of the markers; the other continues. */
@@ -52,6 +60,7 @@ export class ChartStore {
     Promise.all([
       this.subscribeToSeries(request, signal),
       this.subscribeToAlarms(request, signal),
+      request.includesEvents && this.subscribeToEvents(request.view, signal),
     ]).catch((error: unknown) => {
       if (!signal.aborted) {
         runInAction(() => (this.error = error));
@@ -103,6 +112,31 @@ export class ChartStore {
       if (this.data && view.type !== 'fixed') {
         this.data = appendPoll(this.data, poll, getVisibleRange(view, poll.timeMs).fromMs);
       }
+    }
+  }
+
+  private async subscribeToEvents(view: TrendView, signal: AbortSignal): Promise<void> {
+    const { client, connectionStore } = this.dependencies;
+    const { fromMs, toMs } = getVisibleRange(view, this.currentTimeMs);
+    const to = view.type === 'fixed' ? toTimestamp(toMs) : undefined;
+    let events: ControllerEvent[] = [];
+    const loadNewEvents = async (): Promise<void> => {
+      const { items } = await fetchEvents(
+        client,
+        { from: events[0]?.createdAt ?? toTimestamp(fromMs), to },
+        signal,
+      );
+      events = prependEvents(items, events).slice(0, MAX_MARKED_EVENT_COUNT);
+      runInAction(() => (this.events = events));
+    };
+    await loadNewEvents();
+    if (view.type !== 'fixed') {
+      // The next refresh fetches what a failed one missed.
+      reaction(
+        () => connectionStore.eventRefreshIndex,
+        () => void loadNewEvents().catch(() => undefined),
+        { signal },
+      );
     }
   }
 

@@ -16,6 +16,7 @@ import { announceNewAlarms } from './alerts/announceNewAlarms';
 import { CalibrationStore } from './CalibrationStore';
 import { ChartStore } from './ChartStore';
 import { ConnectionStore } from './ConnectionStore';
+import { EventLogStore } from './EventLogStore';
 import { FeedStore } from './FeedStore';
 import { LoggerStore } from './LoggerStore';
 import { NetworkStore } from './NetworkStore';
@@ -24,6 +25,7 @@ import { ParameterWriteStore } from './ParameterWriteStore';
 import { PidStore } from './PidStore';
 import { pollController } from './pollController';
 import { Poller } from './Poller';
+import { RunStore } from './RunStore';
 import type { StorageStore } from './StorageStore';
 import { TrendSelectionStore } from './TrendSelectionStore';
 import { UserStore } from './UserStore';
@@ -39,12 +41,14 @@ export interface SessionStores {
   alertStore: AlertStore;
   calibrationStore: CalibrationStore;
   connectionStore: ConnectionStore;
+  eventLogStore: EventLogStore;
   feedStore: FeedStore;
   loggerStore: LoggerStore;
   networkStore: NetworkStore;
   parameterStore: ParameterStore;
   parameterWriteStore: ParameterWriteStore;
   pidStore: PidStore;
+  runStore: RunStore;
   trendSelectionStore: TrendSelectionStore;
   userStore: UserStore;
   vesselStore: VesselStore;
@@ -112,12 +116,14 @@ export function createSessionStores(
     ),
     calibrationStore: new CalibrationStore(client, connectionStore, session.userName),
     connectionStore,
+    eventLogStore: new EventLogStore(client),
     feedStore: new FeedStore(client, poller),
     loggerStore: new LoggerStore(client, services.fileExport),
     networkStore: new NetworkStore(client),
     parameterStore,
     parameterWriteStore: new ParameterWriteStore(client, poller, signal),
     pidStore: new PidStore(client),
+    runStore: new RunStore(client, poller),
     trendSelectionStore: new TrendSelectionStore(controller.id, storageStore),
     userStore: new UserStore(client),
     vesselStore: new VesselStore(client, poller),

@@ -29,6 +29,8 @@ const OPERATOR_WRITES = [
     path: ['Calibrate'],
     controls: ['Calibrate pH', 'Correct pH', 'Calibrate Substrate A'],
   },
+  { write: 'the run state', path: [/^Run of/], controls: ['End run'] },
+  { write: 'a note', path: [/^Run of/], controls: ['Note', 'Add note'] },
   { write: 'an acknowledgement', path: ['ALARM'], controls: ['Acknowledge'] },
 ];
 

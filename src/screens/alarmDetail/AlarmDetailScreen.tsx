@@ -7,6 +7,7 @@ import type { SessionScreenProps } from '../routes';
 import { AlarmCard } from '../shared/AlarmCard';
 import { SessionScreen } from '../shared/SessionScreen';
 import { useSessionStores } from '../shared/storeContexts';
+import { AlarmAdvice } from './AlarmAdvice';
 import { AlarmChart } from './AlarmChart';
 
 export const AlarmDetailScreen = observer(function AlarmDetailScreen({
@@ -21,6 +22,7 @@ export const AlarmDetailScreen = observer(function AlarmDetailScreen({
       <AlarmCard alarm={alarm} />
       {isParameterKey(parameterKey) && (
         <>
+          <AlarmAdvice alarm={alarm} parameterKey={parameterKey} />
           <AlarmChart alarm={alarm} parameterKey={parameterKey} />
           <List>
             <ListRow

@@ -6,6 +6,7 @@ import {
   describeAlarmLimit,
   parseAlarmLimitDraft,
 } from '../../domain/alarmLimitForm';
+import { warnOfDisabledAlarms } from '../../domain/changeWarnings';
 import type { Parameter } from '../../domain/parameter';
 import { PARAMETER_TRAITS } from '../../domain/parameterTraits';
 import { listChanges } from '../../domain/settingChange';
@@ -26,7 +27,7 @@ export const AlarmLimitForm = observer(function AlarmLimitForm({
   parameter,
   savedLimit,
 }: AlarmLimitFormProps) {
-  const { alarmLimitStore } = useSessionStores();
+  const { alarmLimitStore, connectionStore } = useSessionStores();
   const restriction = useWriteRestriction('operator');
   const form = useForm(createAlarmLimitDraft(savedLimit), (draft) =>
     parseAlarmLimitDraft(draft, savedLimit, parameter),
@@ -40,7 +41,8 @@ export const AlarmLimitForm = observer(function AlarmLimitForm({
         <ConfirmationSheet
           title={`Change ${PARAMETER_TRAITS[parameter.key].noun} alarm limits?`}
           requiredRole="operator"
-          resource={alarmLimitStore.limits}
+          resources={[alarmLimitStore.limits]}
+          warnings={[warnOfDisabledAlarms(savedLimit, newLimit, connectionStore.isRunInProgress)]}
           onConfirm={() => alarmLimitStore.saveLimit(newLimit).then(form.resetForm)}
           onClose={form.cancelSubmit}
         >

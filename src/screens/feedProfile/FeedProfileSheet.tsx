@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { observer } from 'mobx-react-lite';
 
-import type { FeedStep } from '../../domain/feedProfile';
+import { warnOfFeedVolume } from '../../domain/changeWarnings';
+import { calculateDailyVolumeMl, type FeedStep } from '../../domain/feedProfile';
 import { listStepChanges } from '../../domain/feedProfileForm';
 import { compareProfiles, formatProfileForecast } from '../../domain/feedProfileFormat';
 import type { Pump } from '../../domain/parameter';
@@ -21,20 +22,23 @@ interface FeedProfileSheetProps {
   onClose: () => void;
 }
 
-export function FeedProfileSheet({
+export const FeedProfileSheet = observer(function FeedProfileSheet({
   pump,
   oldSteps,
   newSteps,
   onSaved,
   onClose,
-}: FeedProfileSheetProps): ReactNode {
-  const { feedStore } = useSessionStores();
+}: FeedProfileSheetProps) {
+  const { feedStore, vesselStore } = useSessionStores();
   const stepChanges = listStepChanges(oldSteps, newSteps);
   return (
     <ConfirmationSheet
       title={`Change ${PARAMETER_TRAITS[pump.key].noun} feed profile?`}
       requiredRole="operator"
-      resource={feedStore.profiles.getResource(pump.key)}
+      resources={[feedStore.profiles.getResource(pump.key), vesselStore.selection]}
+      warnings={[
+        warnOfFeedVolume(calculateDailyVolumeMl(newSteps, pump), vesselStore.currentVessel),
+      ]}
       onConfirm={() => feedStore.saveProfile({ pumpKey: pump.key, steps: newSteps }).then(onSaved)}
       onClose={onClose}
     >
@@ -53,4 +57,4 @@ export function FeedProfileSheet({
       </Text>
     </ConfirmationSheet>
   );
-}
+});

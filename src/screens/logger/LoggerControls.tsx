@@ -85,7 +85,7 @@ export const LoggerControls = observer(function LoggerControls({
         <ConfirmationSheet
           title="Change the data logger?"
           requiredRole="admin"
-          resource={loggerStore.config}
+          resources={[loggerStore.config]}
           onConfirm={() => sendChange(change)}
           onClose={() => setChange(null)}
         >

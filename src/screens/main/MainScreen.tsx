@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 
 import { SessionScreen } from '../shared/SessionScreen';
+import { RestartNotice } from './RestartNotice';
 import { StorageNotice } from './StorageNotice';
 import { TileGrid } from './TileGrid';
 
 export function MainScreen(): ReactNode {
   return (
     <SessionScreen isFullWidth>
+      <RestartNotice />
       <StorageNotice />
       <TileGrid />
     </SessionScreen>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { isPump } from '../../domain/parameter';
 import { PARAMETER_TRAITS } from '../../domain/parameterTraits';
 import { List } from '../../ui/List';
+import { ListRow } from '../../ui/ListRow';
 import { SectionTitle } from '../../ui/SectionTitle';
 import type { SessionScreenProps } from '../routes';
 import { ParameterScreen } from '../shared/ParameterScreen';
@@ -14,7 +15,10 @@ import { FeedSection } from './FeedSection';
 import { PidRow } from './PidRow';
 import { ReadingCard } from './ReadingCard';
 
-export function ParameterDetailScreen({ route }: SessionScreenProps<'ParameterDetail'>): ReactNode {
+export function ParameterDetailScreen({
+  navigation,
+  route,
+}: SessionScreenProps<'ParameterDetail'>): ReactNode {
   const { accountStore } = useSessionStores();
   return (
     <ParameterScreen parameterKey={route.params.parameterKey}>
@@ -30,6 +34,10 @@ export function ParameterDetailScreen({ route }: SessionScreenProps<'ParameterDe
             <AlarmLimitsRow parameter={parameter} />
             {PARAMETER_TRAITS[parameter.key].kind === 'pidLoop' &&
               accountStore.hasRole('operator') && <PidRow parameterKey={parameter.key} />}
+            <ListRow
+              title={`About ${PARAMETER_TRAITS[parameter.key].noun} control`}
+              onPress={() => navigation.navigate('AboutParameter', route.params)}
+            />
           </List>
         </>
       )}

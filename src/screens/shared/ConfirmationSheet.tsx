@@ -1,14 +1,15 @@
 import { observer } from 'mobx-react-lite';
-import { type ReactNode, useLayoutEffect } from 'react';
+import type { ReactNode } from 'react';
 
 import { formatWriteErrorMessage } from '../../domain/errorMessage';
-import type { WriterRole } from '../../domain/writeRestriction';
+import { CONNECTION_RESTRICTIONS, type WriterRole } from '../../domain/writeRestriction';
 import type { Resource } from '../../stores/Resource';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { ErrorBanner } from '../../ui/ErrorBanner';
 import { RestrictionNote } from '../../ui/RestrictionNote';
 import { Sheet } from '../../ui/Sheet';
-import { LoadStatus } from './LoadStatus';
+import { SheetResourceStatus } from './SheetResourceStatus';
 import { useSessionStores } from './storeContexts';
 import { useAsyncAction } from './useAsyncAction';
 import { useWriteRestriction } from './useWriteRestriction';
@@ -16,8 +17,10 @@ import { useWriteRestriction } from './useWriteRestriction';
 interface ConfirmationSheetProps {
   title: string;
   requiredRole: WriterRole;
-  /** The source of old values that polls do not update. Confirm waits until it is reloaded. */
-  resource?: Resource<unknown>;
+  /** The sources of old values and warnings that polls do not update. Confirm waits for their reload. */
+  resources?: readonly Resource<unknown>[];
+  /** Consequences that do not prevent the change. */
+  warnings?: readonly (string | null)[];
   /** Why this particular change cannot be sent. */
   restriction?: string | null;
   /** Sends the write. The sheet closes when it resolves, and shows the error when it rejects. */
@@ -31,27 +34,22 @@ interface ConfirmationSheetProps {
 export const ConfirmationSheet = observer(function ConfirmationSheet({
   title,
   requiredRole,
-  resource,
+  resources = [],
+  warnings = [],
   restriction: changeRestriction = null,
   onConfirm,
   onClose,
   children,
 }: ConfirmationSheetProps) {
   const { controller } = useSessionStores();
-  const writeRestriction = useWriteRestriction(requiredRole);
-  const restriction = writeRestriction ?? changeRestriction;
+  const isOutdated = resources.some((resource) => resource.isLoading || resource.error !== null);
+  const restriction =
+    useWriteRestriction(requiredRole) ??
+    (isOutdated ? CONNECTION_RESTRICTIONS.connecting : changeRestriction);
   const write = useAsyncAction(async () => {
     await onConfirm();
     onClose();
   });
-
-  useLayoutEffect(() => {
-    if (writeRestriction === null) {
-      void resource?.loadValue();
-    }
-  }, [resource, writeRestriction]);
-  const isResourceOutdated =
-    resource !== undefined && (resource.isLoading || resource.error !== null);
 
   // A request in flight cannot be recalled, so the sheet stays open to show its outcome.
   function closeUnlessSending(): void {
@@ -63,18 +61,18 @@ export const ConfirmationSheet = observer(function ConfirmationSheet({
   return (
     <Sheet title={title} subtitle={controller.name} onClose={closeUnlessSending}>
       {children}
-      {resource && (
-        <LoadStatus
-          isIncomplete={resource.isLoading}
-          error={resource.error}
-          onRetry={() => void resource.loadValue()}
-        />
+      {warnings.map(
+        (warning) =>
+          warning !== null && <Banner key={warning} severity="warning" title={warning} />,
       )}
+      {resources.map((resource, index) => (
+        <SheetResourceStatus key={index} resource={resource} />
+      ))}
       {write.error !== null && <ErrorBanner message={formatWriteErrorMessage(write.error)} />}
       <RestrictionNote restriction={restriction} />
       <Button
         label="Confirm"
-        isDisabled={restriction !== null || isResourceOutdated}
+        isDisabled={restriction !== null}
         isBusy={write.isRunning}
         onPress={write.runAction}
       />

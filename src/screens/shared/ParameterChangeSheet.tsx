@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 
 import { describeChangeEffect } from '../../domain/changeEffect';
+import { listChangeWarnings } from '../../domain/changeWarnings';
 import { isPump, type Parameter } from '../../domain/parameter';
 import {
   FIELD_NOUNS,
@@ -28,18 +29,35 @@ export const ParameterChangeSheet = observer(function ParameterChangeSheet({
   onConfirm,
   onClose,
 }: ParameterChangeSheetProps) {
-  const { feedStore } = useSessionStores();
+  const { alarmLimitStore, connectionStore, feedStore, parameterStore, vesselStore } =
+    useSessionStores();
   const profile =
     isPump(parameter) && change.value === 'profile'
       ? feedStore.profiles.getResource(parameter.key)
       : undefined;
   const profileSteps = profile?.value?.steps;
   const effect = describeChangeEffect(parameter, change, profileSteps ?? []);
+  const warnings = listChangeWarnings({
+    parameter,
+    change,
+    isRunInProgress: connectionStore.isRunInProgress,
+    oxygenMode: parameterStore.findParameter('DO')?.mode,
+    alarmLimit: alarmLimitStore.findLimit(parameter.key),
+    vessel: vesselStore.currentVessel,
+    profileSteps: profileSteps ?? [],
+  });
+  // Only what this change's warnings need, so that switching off never waits for a request.
+  const resources = [
+    profile,
+    change.field === 'setpoint' ? alarmLimitStore.limits : undefined,
+    isPump(parameter) && change.value !== 'off' ? vesselStore.selection : undefined,
+  ].filter((resource) => resource !== undefined);
   return (
     <ConfirmationSheet
       title={`Change ${PARAMETER_TRAITS[parameter.key].noun} ${FIELD_NOUNS[change.field]}?`}
       requiredRole="operator"
-      resource={profile}
+      resources={resources}
+      warnings={warnings}
       restriction={profileSteps?.length === 0 ? 'Save a feed profile first.' : null}
       onConfirm={onConfirm}
       onClose={onClose}

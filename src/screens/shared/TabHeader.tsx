@@ -1,16 +1,17 @@
 import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Wifi from 'lucide-react-native/icons/wifi';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { observer } from 'mobx-react-lite';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import type { ConnectionStatus } from '../../domain/connection';
-import { formatRunSummary } from '../../domain/runFormat';
 import { IconLabel } from '../../ui/IconLabel';
 import { Text } from '../../ui/Text';
-import { type ColorName, SPACING } from '../../ui/theme';
+import { type ColorName, MIN_TOUCH_SIZE, PRESSED_STYLE, SPACING, useColors } from '../../ui/theme';
+import { useSessionNavigation } from '../routes';
 import { useSessionStores } from './storeContexts';
 
 const INDICATORS: Record<ConnectionStatus, { icon: LucideIcon; label: string; color: ColorName }> =
@@ -22,17 +23,27 @@ const INDICATORS: Record<ConnectionStatus, { icon: LucideIcon; label: string; co
 
 export const TabHeader = observer(function TabHeader() {
   const { controller, connectionStore } = useSessionStores();
-  const { controllerStatus, status } = connectionStore;
+  const navigation = useSessionNavigation();
+  const colors = useColors();
+  const { runSummary, status } = connectionStore;
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.header}>
-      <View style={styles.titles}>
-        <Text role="heading" variant="title" numberOfLines={2}>
+      <Pressable
+        role="button"
+        aria-label={`Run of ${controller.name}: ${runSummary}`}
+        onPress={() => navigation.navigate('Run')}
+        style={({ pressed }) => [styles.titles, pressed && PRESSED_STYLE]}
+      >
+        <Text variant="title" numberOfLines={2}>
           {controller.name}
         </Text>
-        <Text variant="detail" color="secondaryText">
-          {controllerStatus ? formatRunSummary(controllerStatus) : 'Connecting…'}
-        </Text>
-      </View>
+        <View style={styles.runSummary}>
+          <Text variant="detail" color="secondaryText">
+            {runSummary}
+          </Text>
+          <ChevronRight size={16} color={colors.secondaryText} />
+        </View>
+      </Pressable>
       <IconLabel variant="label" {...INDICATORS[status]} />
     </SafeAreaView>
   );
@@ -47,5 +58,6 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.small,
     paddingBottom: SPACING.tiny,
   },
-  titles: { flex: 1 },
+  titles: { flex: 1, minHeight: MIN_TOUCH_SIZE },
+  runSummary: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

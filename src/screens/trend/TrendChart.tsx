@@ -10,7 +10,7 @@ import { HistoryChart } from '../shared/historyChart/HistoryChart';
 import { useSessionStores } from '../shared/storeContexts';
 
 /** The header, the tab bar and the controls around the subplots. */
-const SURROUNDING_HEIGHT = 400;
+const SURROUNDING_HEIGHT = 410;
 const LEGEND_HEIGHT = 24;
 const MIN_PLOT_HEIGHT = 48;
 const MIN_TOTAL_HEIGHT = 200;
@@ -38,6 +38,7 @@ export const TrendChart = observer(function TrendChart({
         keys={selection.keys}
         colors={selection.colors}
         baseView={view}
+        includesEvents
         plotHeight={Math.max(
           MIN_PLOT_HEIGHT,
           Math.floor(totalHeight / selection.keys.length) - LEGEND_HEIGHT,

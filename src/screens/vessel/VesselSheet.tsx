@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 
+import { listLabels } from '../../domain/parameterFormat';
 import type { Vessel } from '../../domain/vessel';
 import { listVesselChanges } from '../../domain/vesselChange';
 import { Banner } from '../../ui/Banner';
@@ -19,7 +20,7 @@ export const VesselSheet = observer(function VesselSheet({
   onClose: () => void;
 }) {
   const { parameterStore, vesselStore } = useSessionStores();
-  const runningLabels = parameterStore.runningParameters.map(({ label }) => label).join(', ');
+  const runningLabels = listLabels(parameterStore.runningParameters);
   // The consent covers the named control loops only, so it lapses if a colleague starts another.
   const [consentedLabels, setConsentedLabels] = useState('');
   const hasRunningLoops = runningLabels !== '';
@@ -33,7 +34,7 @@ export const VesselSheet = observer(function VesselSheet({
     <ConfirmationSheet
       title="Change the culture vessel?"
       requiredRole="admin"
-      resource={vesselStore.selection}
+      resources={[vesselStore.selection]}
       restriction={
         hasRunningLoops && !stopLoops ? 'Available once you agree to stop the control loops.' : null
       }
@@ -44,8 +45,8 @@ export const VesselSheet = observer(function VesselSheet({
         changes={[vesselChange, ...listVesselChanges(parameterStore.parameters, vessel)]}
       />
       <Text>
-        The controller also resets the stirrer and gas flow alarm limits. Check all alarm limits
-        afterwards.
+        The controller resets stirrer and gas flow alarm limits that no longer fit. Check all alarm
+        limits afterwards.
       </Text>
       {hasRunningLoops && (
         <Banner severity="warning" title="Control loops are running.">

@@ -6,6 +6,7 @@ import type { TimeRange } from '../../domain/trend';
 import { Text } from '../Text';
 import { SPACING, TEXT_STYLES } from '../theme';
 import { type SubplotModel, VALUE_AXIS_WIDTH } from './chartModel';
+import { EventStrip } from './EventStrip';
 import { ReferenceLegend } from './ReferenceLegend';
 import { Subplot } from './Subplot';
 import { TimeAnchor } from './TimeAnchor';
@@ -21,6 +22,8 @@ interface ChartProps {
   /** The height of each subplot, without its legend. */
   plotHeight: number;
   crosshairMs?: number | null;
+  /** Adds a strip with a mark at each of these times. */
+  eventTimesMs?: readonly number[];
   /** The default gives clock times. */
   calculateTicks?: typeof calculateTimeTicks;
   /** Enables pan, pinch and tap. */
@@ -33,6 +36,7 @@ export function Chart({
   range,
   plotHeight,
   crosshairMs = null,
+  eventTimesMs,
   calculateTicks = calculateTimeTicks,
   interaction,
 }: ChartProps): ReactNode {
@@ -60,6 +64,7 @@ export function Chart({
               crosshairMs={crosshairMs}
             />
           ))}
+          {eventTimesMs && <EventStrip timesMs={eventTimesMs} layout={layout} />}
           <View aria-hidden style={styles.timeAxis}>
             {calculateTicks(range, width).map(({ timeMs, label }) => (
               <TimeAnchor key={timeMs} timeMs={timeMs} layout={layout}>

@@ -3,9 +3,14 @@ import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ParameterKey } from '../../../domain/parameter';
-import type { TimeRange } from '../../../domain/trend';
+import { isInRange, type TimeRange } from '../../../domain/trend';
 import type { TrendSelection } from '../../../domain/trendSelection';
-import { createViewFromRange, getVisibleRange, type TrendView } from '../../../domain/trendView';
+import {
+  createViewFromRange,
+  getCrosshairRange,
+  getVisibleRange,
+  type TrendView,
+} from '../../../domain/trendView';
 import { Button } from '../../../ui/Button';
 import { Chart } from '../../../ui/chart/Chart';
 import type { ReferenceLine } from '../../../ui/chart/chartModel';
@@ -15,6 +20,7 @@ import { LoadStatus } from '../LoadStatus';
 import { useSessionStores } from '../storeContexts';
 import { useIsScreenLive } from '../useReloadWhenLive';
 import { formatCrosshairCaption, formatRangeCaption } from './chartCaption';
+import { CrosshairEvents } from './CrosshairEvents';
 import { createSubplotModel } from './subplotModel';
 import { useChartStore } from './useChartStore';
 
@@ -32,6 +38,7 @@ interface HistoryChartProps {
   plotHeight: number;
   colors?: TrendSelection['colors'];
   referenceLines?: readonly ReferenceLine[];
+  includesEvents?: boolean;
 }
 
 /** The recorded values of parameters. It does no work while its screen is hidden. */
@@ -41,6 +48,7 @@ export const HistoryChart = observer(function HistoryChart({
   plotHeight,
   colors,
   referenceLines,
+  includesEvents = false,
 }: HistoryChartProps) {
   const { connectionStore, parameterStore } = useSessionStores();
   const [viewOverride, setViewOverride] = useState<ViewOverride | null>(null);
@@ -50,9 +58,9 @@ export const HistoryChart = observer(function HistoryChart({
     : { view: baseView, selectedTimeMs: null };
 
   const isScreenLive = useIsScreenLive();
-  const request = useMemo(() => ({ keys, view }), [keys, view]);
+  const request = useMemo(() => ({ keys, view, includesEvents }), [keys, view, includesEvents]);
   const { chartStore, retryLoad } = useChartStore(request, isScreenLive);
-  const { data, alarms, staleKeys, currentTimeMs, error } = chartStore;
+  const { data, alarms, events, staleKeys, currentTimeMs, error } = chartStore;
   const isLoaded = chartStore.loadedRequest === request;
   const isFollowingLive = isScreenLive && view.type !== 'fixed';
   const range = getVisibleRange(view, currentTimeMs);
@@ -65,6 +73,10 @@ export const HistoryChart = observer(function HistoryChart({
       ...createSubplotModel(parameter, colors?.[parameter.key] ?? 0, chartState),
       referenceLines,
     }));
+
+  const eventTimesMs = events
+    .map(({ createdAt }) => Date.parse(createdAt))
+    .filter((timeMs) => isInRange(timeMs, range));
 
   const interaction = {
     currentTimeMs,
@@ -92,8 +104,12 @@ export const HistoryChart = observer(function HistoryChart({
           range={range}
           plotHeight={plotHeight}
           crosshairMs={crosshairMs}
+          eventTimesMs={includesEvents ? eventTimesMs : undefined}
           interaction={interaction}
         />
+        {crosshairMs !== null && (
+          <CrosshairEvents events={events} crosshairRange={getCrosshairRange(crosshairMs, range)} />
+        )}
       </Column>
       {hasViewOverride && (
         <Button

@@ -1,0 +1,23 @@
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+
+import { describeRestart } from '../../domain/runFormat';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { useSessionStores } from '../shared/storeContexts';
+
+/** Returns at each sign-in during the run, because the next user has not seen it. */
+export const RestartNotice = observer(function RestartNotice() {
+  const { connectionStore, parameterStore } = useSessionStores();
+  const [isDismissed, setIsDismissed] = useState(false);
+  const { controllerStatus } = connectionStore;
+  const message = controllerStatus && describeRestart(controllerStatus, parameterStore.parameters);
+  if (isDismissed || message === null) {
+    return null;
+  }
+  return (
+    <Banner severity="warning" {...message}>
+      <Button variant="secondary" label="Dismiss" onPress={() => setIsDismissed(true)} />
+    </Banner>
+  );
+});

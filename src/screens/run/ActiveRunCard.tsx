@@ -1,0 +1,43 @@
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+
+import { listLabels } from '../../domain/parameterFormat';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { RestrictionNote } from '../../ui/RestrictionNote';
+import { Text } from '../../ui/Text';
+import { ValueChange } from '../../ui/ValueChange';
+import { ConfirmationSheet } from '../shared/ConfirmationSheet';
+import { useSessionStores } from '../shared/storeContexts';
+import { useWriteRestriction } from '../shared/useWriteRestriction';
+
+export const ActiveRunCard = observer(function ActiveRunCard() {
+  const { connectionStore, parameterStore, runStore } = useSessionStores();
+  const restriction = useWriteRestriction('operator');
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const runningLabels = listLabels(parameterStore.runningParameters);
+  return (
+    <Card>
+      <Text variant="title">{connectionStore.runSummary}</Text>
+      <Button
+        variant="destructive"
+        label="End run"
+        isDisabled={restriction !== null}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <RestrictionNote restriction={restriction} />
+      {isSheetOpen && (
+        <ConfirmationSheet
+          title="End the run?"
+          requiredRole="operator"
+          warnings={runningLabels === '' ? [] : [`This switches off ${runningLabels}.`]}
+          onConfirm={() => runStore.setRunState('idle')}
+          onClose={() => setIsSheetOpen(false)}
+        >
+          <ValueChange oldValue="Running" newValue="Ended" />
+          <Text>The logger stops, and the run cannot be resumed.</Text>
+        </ConfirmationSheet>
+      )}
+    </Card>
+  );
+});

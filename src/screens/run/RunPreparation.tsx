@@ -1,0 +1,64 @@
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+
+import { Button } from '../../ui/Button';
+import { List } from '../../ui/List';
+import { RestrictionNote } from '../../ui/RestrictionNote';
+import { SectionTitle } from '../../ui/SectionTitle';
+import { Text } from '../../ui/Text';
+import { ValueChange } from '../../ui/ValueChange';
+import { ConfirmationSheet } from '../shared/ConfirmationSheet';
+import { LoadStatus } from '../shared/LoadStatus';
+import { useSessionStores } from '../shared/storeContexts';
+import { useWriteRestriction } from '../shared/useWriteRestriction';
+import { ChecklistRow } from './ChecklistRow';
+import { useChecklist } from './useChecklist';
+
+export const RunPreparation = observer(function RunPreparation() {
+  const { runStore } = useSessionStores();
+  const restriction = useWriteRestriction('operator');
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { items, resources } = useChecklist();
+  const openTitles =
+    items?.filter(({ problem }) => problem !== null).map(({ title }) => `• ${title}`) ?? [];
+  const isReady = openTitles.length === 0;
+  return (
+    <>
+      <SectionTitle title="Before you start" />
+      <LoadStatus
+        isIncomplete={items === null}
+        error={resources.find(({ error }) => error !== null)?.error ?? null}
+        onRetry={() => resources.forEach((resource) => void resource.loadValue())}
+      />
+      {items && (
+        <>
+          <List>
+            {items.map((item) => (
+              <ChecklistRow key={item.title} item={item} />
+            ))}
+          </List>
+          <Button
+            variant={isReady ? 'primary' : 'secondary'}
+            label={isReady ? 'Start run' : 'Start anyway'}
+            isDisabled={restriction !== null}
+            onPress={() => setIsSheetOpen(true)}
+          />
+          <RestrictionNote restriction={restriction} />
+        </>
+      )}
+      {isSheetOpen && (
+        <ConfirmationSheet
+          title="Start a run?"
+          requiredRole="operator"
+          resources={resources}
+          warnings={isReady ? [] : [['Not done yet:', ...openTitles].join('\n')]}
+          onConfirm={() => runStore.setRunState('running')}
+          onClose={() => setIsSheetOpen(false)}
+        >
+          <ValueChange oldValue="No run" newValue="Running" />
+          <Text>The logger starts. Dosed volumes and feed profiles start from zero.</Text>
+        </ConfirmationSheet>
+      )}
+    </>
+  );
+});

@@ -1,0 +1,43 @@
+import { observer } from 'mobx-react-lite';
+import { useEffect } from 'react';
+
+import { SectionTitle } from '../../ui/SectionTitle';
+import { Text } from '../../ui/Text';
+import { PagedListScreen } from '../shared/PagedListScreen';
+import { useSessionStores } from '../shared/storeContexts';
+import { useIsScreenLive } from '../shared/useReloadWhenLive';
+import { ActiveRunCard } from './ActiveRunCard';
+import { EventRow } from './EventRow';
+import { NoteForm } from './NoteForm';
+import { RunPreparation } from './RunPreparation';
+
+export const RunScreen = observer(function RunScreen() {
+  const { connectionStore, eventLogStore } = useSessionStores();
+  const isScreenLive = useIsScreenLive();
+  const { eventRefreshIndex, isRunInProgress } = connectionStore;
+  useEffect(() => {
+    if (isScreenLive) {
+      void eventLogStore.loadNewEvents();
+    }
+  }, [eventLogStore, eventRefreshIndex, isRunInProgress, isScreenLive]);
+
+  const { events, pages } = eventLogStore;
+  return (
+    <PagedListScreen
+      pages={pages}
+      header={
+        <>
+          {isRunInProgress ? <ActiveRunCard /> : <RunPreparation />}
+          <SectionTitle title="Event log" />
+          <NoteForm />
+          {events.length === 0 && !pages.hasMore && (
+            <Text color="secondaryText">Every change and note will be listed here.</Text>
+          )}
+        </>
+      }
+      rows={events.map((event) => (
+        <EventRow key={event.id} event={event} />
+      ))}
+    />
+  );
+});

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+
+import type { ControllerEvent } from '../../../domain/event';
+import { formatClockTime } from '../../../domain/timeFormat';
+import { isInRange, type TimeRange } from '../../../domain/trend';
+import { Text } from '../../../ui/Text';
+
+const MAX_LISTED_EVENT_COUNT = 4;
+
+interface CrosshairEventsProps {
+  events: readonly ControllerEvent[];
+  crosshairRange: TimeRange;
+}
+
+export function CrosshairEvents({ events, crosshairRange }: CrosshairEventsProps): ReactNode {
+  const nearbyEvents = events.filter(({ createdAt }) =>
+    isInRange(Date.parse(createdAt), crosshairRange),
+  );
+  const hiddenCount = nearbyEvents.length - MAX_LISTED_EVENT_COUNT;
+  return (
+    <>
+      {nearbyEvents.slice(0, MAX_LISTED_EVENT_COUNT).map(({ id, createdAt, text }) => (
+        <Text key={id} variant="caption">
+          ◆ {formatClockTime(Date.parse(createdAt))} {text}
+        </Text>
+      ))}
+      {hiddenCount > 0 && (
+        <Text variant="caption" color="secondaryText">
+          Zoom in to see {hiddenCount} more.
+        </Text>
+      )}
+    </>
+  );
+}
