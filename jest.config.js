@@ -11,14 +11,27 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
 ];
 
-function createPhoneProject(platform) {
+const transformIgnorePatterns = [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`];
+
+/** These flows run under both presets. Only src/native/ has code that depends on the platform. */
+const CORE_FLOWS = [
+  'alertSettings',
+  'connection',
+  'discovery',
+  'parameterWrite',
+  'setpointInput',
+  'signIn',
+  'viewerLimits',
+];
+
+function createPhoneProject(platform, testMatch) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/{src,test/acceptance}/**/*.test.{ts,tsx}'],
+    testMatch,
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
-    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+    transformIgnorePatterns,
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setUpPhoneTests.ts'],
@@ -29,16 +42,23 @@ function createPhoneProject(platform) {
 process.env.TZ = 'Europe/Berlin';
 
 module.exports = {
+  // The default leaves one core idle, which halves the speed on two.
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
-    createPhoneProject('ios'),
-    createPhoneProject('android'),
+    createPhoneProject('android', [
+      '<rootDir>/{src/api,src/native,src/stores,test/acceptance,test/faults}/**/*.test.{ts,tsx}',
+    ]),
+    createPhoneProject('ios', [
+      '<rootDir>/src/native/*.test.ts',
+      `<rootDir>/test/acceptance/{${CORE_FLOWS.join()}}.test.{ts,tsx}`,
+    ]),
     {
-      // The phone presets replace fetch with a stub, so tests over a real socket run here.
+      // The phone presets replace fetch with a stub, so tests over a real socket run here too.
       displayName: 'node',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/{dev,test/socket}/**/*.test.ts'],
-      transformIgnorePatterns: ['/node_modules/(?!expo/virtual)'],
+      testMatch: ['<rootDir>/{dev,src/domain,src/ui,test/socket}/**/*.test.ts'],
+      transformIgnorePatterns,
     },
   ],
 };

@@ -1,12 +1,13 @@
 import { act, render, screen } from '@testing-library/react-native';
 
+import { App } from '../src/App';
 import { createApp } from '../src/createApp';
 import type { Role } from '../src/domain/role';
 import type { AppState } from '../src/services/DeviceService';
 import { flushPromises } from './advanceTime';
+import { createSignedInStores } from './createSignedInStores';
 import { createTestEnvironment } from './createTestEnvironment';
 import type { FakeDevice } from './fakes/FakeDevice';
-import { pressButton, signIn } from './userActions';
 
 export async function renderApp(environment = createTestEnvironment()) {
   const Root = createApp(environment);
@@ -15,14 +16,14 @@ export async function renderApp(environment = createTestEnvironment()) {
   return environment;
 }
 
-/** Signs in through the screens, and ends on MAIN after the first poll. */
+/** Starts on MAIN after the first poll. */
 export async function renderSignedInApp({
   role = 'operator' as Role,
   environment = createTestEnvironment(),
 } = {}) {
-  await renderApp(environment);
-  await pressButton(/^Reactor-2/);
-  await signIn(role, `${role}123`);
+  const stores = await createSignedInStores(environment, role);
+  render(<App storesPromise={Promise.resolve(stores)} />);
+  await flushPromises();
   return environment;
 }
 

@@ -49,6 +49,9 @@ export function findAlarmEvidence(
   if (alarm.clearedAt !== null || alarm.type === 'sensorFault') {
     return null;
   }
+  if (mode === 'off' && output > 0) {
+    return 'A dose is running.';
+  }
   if (mode === 'off') {
     return `${label} control is off, so nothing corrects this.`;
   }
@@ -56,7 +59,7 @@ export function findAlarmEvidence(
     return `${label} is in Manual, so the output does not follow the value.`;
   }
   return Math.round(output) >= 100
-    ? `${outputLabel || 'The output'} is at 100 %, so the controller can do no more.`
+    ? `${outputLabel || 'The output'} is at its maximum of 100 %.`
     : null;
 }
 
@@ -68,7 +71,7 @@ export function listAlarmChecks({ type }: Alarm, key: ParameterKey): string[] {
       return LIMIT_CHECKS[key][type] ?? [];
     case 'overshoot':
       return [
-        'Was the setpoint changed recently? The value needs time to follow.',
+        'Was the setpoint just changed, or control just switched on? The value needs time to follow.',
         'Does the chart oscillate? Ask an administrator to check the PID settings.',
       ];
     case 'sensorFault':

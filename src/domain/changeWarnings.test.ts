@@ -1,5 +1,5 @@
 import { StandInController } from '../../dev/controller/StandInController';
-import { type ChangeContext, listChangeWarnings, warnOfDisabledAlarms } from './changeWarnings';
+import { type ChangeContext, getDisabledAlarmsWarning, listChangeWarnings } from './changeWarnings';
 import type { ParameterKey } from './parameter';
 import type { ParameterChange } from './parameterChange';
 import { VESSELS } from './vesselChange';
@@ -62,6 +62,14 @@ describe('a setpoint and the alarm limits', () => {
     ]);
   });
 
+  test('warns when Auto is selected with a setpoint outside the limits', () => {
+    const alarmLimit = { ...ALARM_LIMIT, low: 29, high: 31 };
+
+    expect(getWarnings('temp', { field: 'mode', value: 'auto' }, { alarmLimit })).toEqual([
+      expect.stringMatching(/^37\.0 °C is above/),
+    ]);
+  });
+
   test('does not warn inside the limits', () => {
     expect(
       getWarnings('temp', { field: 'setpoint', value: 36.5 }, { alarmLimit: ALARM_LIMIT }),
@@ -80,6 +88,11 @@ describe('a setpoint and the alarm limits', () => {
 });
 
 describe('leaving auto', () => {
+  test('does not warn when a pump goes on with its profile', () => {
+    expect(
+      getWarnings('substrateA', { field: 'mode', value: 'profile' }, { isRunInProgress: true }),
+    ).toEqual([]);
+  });
   test('warns during a run', () => {
     expect(getWarnings('pH', SWITCH_OFF, { isRunInProgress: true })).toEqual([
       'A run is in progress. The controller will no longer hold the pH setpoint.',
@@ -146,18 +159,18 @@ describe('switching an alarm off', () => {
     [{ highEnabled: false }, /get high alarms/],
     [{ overshootBand: 0 }, /get overshoot alarms/],
   ])('warns for %j during a run', (edit, expectedWarning) => {
-    expect(warnOfDisabledAlarms(ALARM_LIMIT, { ...ALARM_LIMIT, ...edit }, true)).toMatch(
+    expect(getDisabledAlarmsWarning(ALARM_LIMIT, { ...ALARM_LIMIT, ...edit }, true)).toMatch(
       expectedWarning,
     );
   });
 
   test('does not warn without a run', () => {
     expect(
-      warnOfDisabledAlarms(ALARM_LIMIT, { ...ALARM_LIMIT, lowEnabled: false }, false),
+      getDisabledAlarmsWarning(ALARM_LIMIT, { ...ALARM_LIMIT, lowEnabled: false }, false),
     ).toBeNull();
   });
 
   test('does not warn for a limit that only moves', () => {
-    expect(warnOfDisabledAlarms(ALARM_LIMIT, { ...ALARM_LIMIT, low: 35 }, true)).toBeNull();
+    expect(getDisabledAlarmsWarning(ALARM_LIMIT, { ...ALARM_LIMIT, low: 35 }, true)).toBeNull();
   });
 });

@@ -1,9 +1,9 @@
 import { type AlarmLimit, findViolatedLimit } from './alarmLimit';
 import { calculateDailyVolumeMl, type FeedStep } from './feedProfile';
 import { type ControlMode, isPump, type Parameter, type ParameterKey } from './parameter';
-import { applyChange, formatChange, type ParameterChange } from './parameterChange';
+import { applyChange, formatField, type ParameterChange } from './parameterChange';
 import { formatVolume } from './parameterFormat';
-import { getValueFormat, PARAMETER_TRAITS } from './parameterTraits';
+import { getValueFormat, isContactSensor, PARAMETER_TRAITS } from './parameterTraits';
 import { appendUnit, formatExactQuantity, formatQuantity, roundNumber } from './quantity';
 import type { Vessel } from './vessel';
 
@@ -21,23 +21,30 @@ export interface ChangeContext {
 
 export function listChangeWarnings(context: ChangeContext): string[] {
   const rules = [
-    warnOfLargeStep,
-    warnOfAlarmLimit,
-    warnOfLeavingAuto,
-    warnOfOxygenLoss,
-    warnOfPumpRate,
+    getLargeStepWarning,
+    getAlarmLimitWarning,
+    getLeavingAutoWarning,
+    getOxygenLossWarning,
+    getPumpRateWarning,
   ];
   return rules.flatMap((rule) => rule(context) ?? []);
 }
 
-export function warnOfFeedVolume(dailyVolumeMl: number, vessel: Vessel | undefined): string | null {
+export function activatesSetpoint({ key }: Parameter, change: ParameterChange): boolean {
+  return change.field === 'setpoint' || (change.value === 'auto' && !isContactSensor(key));
+}
+
+export function getFeedVolumeWarning(
+  dailyVolumeMl: number,
+  vessel: Vessel | undefined,
+): string | null {
   if (!vessel || dailyVolumeMl <= (1000 * vessel.volumeL) / 2) {
     return null;
   }
   return `This adds ${formatVolume(dailyVolumeMl)} within 24 h, more than half of the ${appendUnit(vessel.volumeL, 'L')} vessel.`;
 }
 
-export function warnOfDisabledAlarms(
+export function getDisabledAlarmsWarning(
   oldLimit: AlarmLimit,
   newLimit: AlarmLimit,
   isRunInProgress: boolean,
@@ -53,7 +60,7 @@ export function warnOfDisabledAlarms(
   return `A run is in progress. Nobody will get ${disabledAlarms.join(' or ')} alarms for ${PARAMETER_TRAITS[newLimit.parameterKey].noun}.`;
 }
 
-function warnOfLargeStep({ parameter, change }: ChangeContext): string | null {
+function getLargeStepWarning({ parameter, change }: ChangeContext): string | null {
   if (change.field !== 'setpoint') {
     return null;
   }
@@ -79,54 +86,72 @@ function getMaxRoutineStep(key: ParameterKey, oldSetpoint: number): number {
   }
 }
 
-function warnOfAlarmLimit({ parameter, change, alarmLimit }: ChangeContext): string | null {
+function getAlarmLimitWarning({ parameter, change, alarmLimit }: ChangeContext): string | null {
+  const changed = applyChange(parameter, change);
   const violatedLimit =
-    change.field === 'setpoint' && alarmLimit ? findViolatedLimit(change.value, alarmLimit) : null;
+    alarmLimit && activatesSetpoint(parameter, change)
+      ? findViolatedLimit(changed.setpoint, alarmLimit)
+      : null;
   if (!violatedLimit) {
     return null;
   }
   const relation = violatedLimit.type === 'low' ? 'below the low' : 'above the high';
   const limitText = formatExactQuantity(violatedLimit.value, getValueFormat(parameter));
-  return `${formatChange(parameter, change)} is ${relation} alarm limit of ${limitText}. An alarm will sound as the value follows.`;
+  return `${formatField(changed, 'setpoint')} is ${relation} alarm limit of ${limitText}. Holding it will raise an alarm.`;
 }
 
-function warnOfLeavingAuto({ parameter, change, isRunInProgress }: ChangeContext): string | null {
-  if (
-    !isRunInProgress ||
-    parameter.mode !== 'auto' ||
-    applyChange(parameter, change).mode === 'auto'
-  ) {
+function getLeavingAutoWarning({
+  parameter,
+  change,
+  isRunInProgress,
+}: ChangeContext): string | null {
+  const newMode = applyChange(parameter, change).mode;
+  if (!isRunInProgress || !isAutomaticMode(parameter.mode) || isAutomaticMode(newMode)) {
     return null;
+  }
+  if (isPump(parameter)) {
+    return `A run is in progress. The feed ${newMode === 'off' ? 'stops' : 'stays at its present rate'}.`;
   }
   const { kind, noun } = PARAMETER_TRAITS[parameter.key];
   return `A run is in progress. The controller will no longer ${kind === 'contactSensor' ? `react to the ${noun} sensor` : `hold the ${noun} setpoint`}.`;
 }
 
-function warnOfOxygenLoss({ parameter, change, oxygenMode }: ChangeContext): string | null {
+function getOxygenLossWarning({ parameter, change, oxygenMode }: ChangeContext): string | null {
   const suppliesOxygen = parameter.key === 'stirrer' || parameter.key === 'gasFlow';
   if (
     !suppliesOxygen ||
     oxygenMode !== 'auto' ||
-    getTarget(parameter) === 0 ||
-    getTarget(applyChange(parameter, change)) > 0
+    getCommandedValue(parameter) === 0 ||
+    getCommandedValue(applyChange(parameter, change)) > 0
   ) {
     return null;
   }
   return `DO control depends on the ${PARAMETER_TRAITS[parameter.key].noun}. Without it the culture runs out of oxygen within minutes.`;
 }
 
-function warnOfPumpRate({ parameter, change, vessel, profileSteps }: ChangeContext): string | null {
+function getPumpRateWarning({
+  parameter,
+  change,
+  vessel,
+  profileSteps,
+}: ChangeContext): string | null {
   const pump = applyChange(parameter, change);
   if (!isPump(pump)) {
     return null;
   }
   const steps =
-    pump.mode === 'profile' ? profileSteps : [{ atMinute: 0, ratePercent: getTarget(pump) }];
-  return warnOfFeedVolume(calculateDailyVolumeMl(steps, pump), vessel);
+    pump.mode === 'profile'
+      ? profileSteps
+      : [{ atMinute: 0, ratePercent: getCommandedValue(pump) }];
+  return getFeedVolumeWarning(calculateDailyVolumeMl(steps, pump), vessel);
+}
+
+function isAutomaticMode(mode: ControlMode): boolean {
+  return mode === 'auto' || mode === 'profile';
 }
 
 /** Returns the setpoint or the manual output, whichever the mode follows; 0 when it is off. */
-function getTarget({ mode, setpoint, output }: Parameter): number {
+function getCommandedValue({ mode, setpoint, output }: Parameter): number {
   if (mode === 'off') {
     return 0;
   }

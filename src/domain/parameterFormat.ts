@@ -64,6 +64,6 @@ export function formatFlow(flowMlPerHour: number): string {
   return formatQuantity(flowMlPerHour, { decimalCount: flowMlPerHour < 1 ? 2 : 1, unit: 'mL/h' });
 }
 
-export function listLabels(parameters: readonly Parameter[]): string {
+export function formatLabels(parameters: readonly Parameter[]): string {
   return parameters.map(({ label }) => label).join(', ');
 }

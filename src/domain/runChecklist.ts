@@ -2,11 +2,11 @@ import { type AlarmLimit, findViolatedLimit } from './alarmLimit';
 import type { Calibration } from './calibration';
 import { NEVER_CALIBRATED_LABEL } from './calibrationFormat';
 import { isPump, type Parameter, type ParameterKey } from './parameter';
-import { formatReadingWithUnit, listLabels, MODE_LABELS } from './parameterFormat';
+import { formatLabels, formatReadingWithUnit, MODE_LABELS } from './parameterFormat';
 import type { Timestamp } from './time';
 import type { Vessel } from './vessel';
 
-const CONDITIONED_KEYS = ['temp', 'stirrer', 'gasFlow', 'pH'] as const;
+const LIMIT_CHECKED_KEYS = ['temp', 'stirrer', 'gasFlow', 'pH'] as const;
 
 /** Where the user fixes an item. */
 export type ChecklistTarget =
@@ -40,14 +40,14 @@ export function createChecklist(state: ChecklistState): ChecklistItem[] {
       problem: vessel ? null : 'Choose the vessel',
       target: { type: 'vessel' },
     },
-    checkCalibration('pH', state.phCalibration, lastRunEndedAt),
-    checkCalibration('DO', state.oxygenCalibration, lastRunEndedAt),
-    checkNoneFound(
+    createCalibrationItem('pH', state.phCalibration, lastRunEndedAt),
+    createCalibrationItem('DO', state.oxygenCalibration, lastRunEndedAt),
+    createAbsenceItem(
       'No sensor fault',
       'No reading',
       parameters.filter(({ value }) => value === null),
     ),
-    ...selectParameters(CONDITIONED_KEYS).map((parameter) => ({
+    ...selectParameters(LIMIT_CHECKED_KEYS).map((parameter) => ({
       title: `${parameter.label} in Auto and within its limits`,
       problem: findModeProblem(parameter) ?? findValueProblem(parameter, alarmLimits),
       target: createParameterTarget(parameter),
@@ -57,7 +57,7 @@ export function createChecklist(state: ChecklistState): ChecklistItem[] {
       problem: findModeProblem(parameter),
       target: createParameterTarget(parameter),
     })),
-    checkNoneFound(
+    createAbsenceItem(
       'Substrate pumps off',
       'On',
       parameters.filter(
@@ -67,7 +67,7 @@ export function createChecklist(state: ChecklistState): ChecklistItem[] {
   ];
 }
 
-function checkCalibration(
+function createCalibrationItem(
   label: string,
   calibration: Calibration | null,
   lastRunEndedAt: Timestamp | null,
@@ -81,7 +81,7 @@ function checkCalibration(
   return { ...item, problem: isOutdated ? 'Not since the last run' : null };
 }
 
-function checkNoneFound(
+function createAbsenceItem(
   title: string,
   problemPrefix: string,
   foundParameters: readonly Parameter[],
@@ -92,7 +92,7 @@ function checkNoneFound(
   }
   return {
     title,
-    problem: `${problemPrefix}: ${listLabels(foundParameters)}`,
+    problem: `${problemPrefix}: ${formatLabels(foundParameters)}`,
     target: createParameterTarget(firstParameter),
   };
 }

@@ -1,6 +1,6 @@
 import type { UserMessage } from './errorMessage';
 import type { Parameter } from './parameter';
-import { listLabels } from './parameterFormat';
+import { formatLabels } from './parameterFormat';
 import type { ControllerStatus } from './status';
 import { formatDateTime, formatDuration } from './timeFormat';
 
@@ -30,10 +30,12 @@ export function describeRestart(
   ) {
     return null;
   }
-  const offLabels = listLabels(parameters.filter(({ mode }) => mode === 'off'));
+  const offLabels = formatLabels(parameters.filter(({ mode }) => mode === 'off'));
   return {
     title: `The controller restarted during this run: ${formatDateTime(Date.parse(bootedAt), Date.parse(currentTime))}`,
     detail:
-      offLabels === '' ? 'Every control loop is on.' : `These control loops are off: ${offLabels}.`,
+      offLabels === ''
+        ? 'Every control loop is on.'
+        : `Control loops that are off now: ${offLabels}. Check that they should be.`,
   };
 }

@@ -15,7 +15,7 @@ import type { AlarmStore } from './AlarmStore';
 import type { ConnectionStore } from './ConnectionStore';
 import type { ParameterStore } from './ParameterStore';
 
-const MAX_MARKED_EVENT_COUNT = 100;
+export const MAX_MARKED_EVENT_COUNT = 100;
 
 interface ChartDependencies {
   client: ApiClient;

@@ -44,7 +44,7 @@ export class ConnectionStore {
     return this.controllerStatus ? formatRunSummary(this.controllerStatus) : 'Connecting…';
   }
 
-  /** Events are not polled. A screen that shows them fetches new ones when this changes. */
+  /** A visible screen that shows events fetches new ones when this changes. */
   get eventRefreshIndex(): number {
     return Math.floor(this.controllerTimeMs / EVENT_REFRESH_INTERVAL_MS);
   }

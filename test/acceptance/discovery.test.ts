@@ -8,7 +8,7 @@ import {
   createTestEnvironment,
 } from '../createTestEnvironment';
 import { changeAppState, closeApp, renderApp, renderSignedInApp } from '../renderApp';
-import { getButton, pressButton } from '../userActions';
+import { getButton, pressButton, signIn } from '../userActions';
 
 async function renderAppOnEmptyNetwork() {
   const environment = createTestEnvironment();
@@ -30,7 +30,9 @@ describe('acceptance check 1: discovery', () => {
   });
 
   test('lists a controller after a restart once the user has signed in to it', async () => {
-    const environment = await renderSignedInApp();
+    const environment = await renderApp();
+    await pressButton(/^Reactor-2/);
+    await signIn('viewer', 'viewer123');
     environment.discovery.records = [];
 
     closeApp();
@@ -133,7 +135,10 @@ test('stops scanning in the background', async () => {
 });
 
 test('stops scanning after sign-in', async () => {
-  const { discovery } = await renderSignedInApp();
+  const { discovery } = await renderApp();
+  await pressButton(/^Reactor-2/);
+
+  await signIn('viewer', 'viewer123');
 
   expect(discovery.listener).toBeNull();
 });

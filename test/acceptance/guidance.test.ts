@@ -15,7 +15,7 @@ test('explains a parameter’s modes', async () => {
 });
 
 test.each([
-  ['auto', 'Base is at 100 %, so the controller can do no more.'],
+  ['auto', 'Base is at its maximum of 100 %.'],
   ['off', 'pH control is off, so nothing corrects this.'],
 ] as const)('gives the evidence for a low pH in %s mode', async (mode, expectedEvidence) => {
   const environment = createTestEnvironment();
@@ -40,7 +40,7 @@ describe('after a restart during the run', () => {
     await signInAfterRestart();
 
     expect(screen.getByRole('alert')).toHaveTextContent(
-      /during this run: 18:00.*are off: Substrate B, Level\./,
+      /during this run: 18:00.*off now: Substrate B, Level\./,
     );
   });
 

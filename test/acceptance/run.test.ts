@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { StandInController } from '../../dev/controller/StandInController';
-import { advanceTime } from '../advanceTime';
+import { advanceTime, skipTime } from '../advanceTime';
 import { tapChart } from '../chartQueries';
 import { sendAsAdmin } from '../controllerRequests';
 import { createTestEnvironment } from '../createTestEnvironment';
@@ -77,6 +77,23 @@ describe('the checklist', () => {
     expect(getButton(expectedButtonName)).toBeVisible();
   });
 
+  test('accepts a calibration made since the last run', async () => {
+    const controller = new StandInController();
+    controller.endRun();
+    skipTime({ minutes: 1 });
+    await sendAsAdmin(controller, 'PUT /calibration/pH', {
+      status: 'saved',
+      type: 'pH1pt',
+      points: [{ ref: 7, raw: 0 }],
+      slope: 98.5,
+      zero: 0,
+    });
+
+    await renderRunScreen(controller);
+
+    expect(getButton('pH calibrated, OK')).toBeVisible();
+  });
+
   test('lets the user start anyway', async () => {
     await renderChecklist();
 
@@ -102,7 +119,7 @@ describe('the event log', () => {
   test('shows a new note at once', async () => {
     await renderRunScreen();
 
-    await fillField('Note', ' Sample 4 ');
+    await fillField('Note', 'Sample 4');
     await pressButton('Add note');
 
     expect(screen.getByLabelText('Sample 4, 18:00 · Note by operator')).toBeVisible();

@@ -6,7 +6,7 @@ import {
   describeAlarmLimit,
   parseAlarmLimitDraft,
 } from '../../domain/alarmLimitForm';
-import { warnOfDisabledAlarms } from '../../domain/changeWarnings';
+import { getDisabledAlarmsWarning } from '../../domain/changeWarnings';
 import type { Parameter } from '../../domain/parameter';
 import { PARAMETER_TRAITS } from '../../domain/parameterTraits';
 import { listChanges } from '../../domain/settingChange';
@@ -41,8 +41,10 @@ export const AlarmLimitForm = observer(function AlarmLimitForm({
         <ConfirmationSheet
           title={`Change ${PARAMETER_TRAITS[parameter.key].noun} alarm limits?`}
           requiredRole="operator"
-          resources={[alarmLimitStore.limits]}
-          warnings={[warnOfDisabledAlarms(savedLimit, newLimit, connectionStore.isRunInProgress)]}
+          resource={alarmLimitStore.limits}
+          warnings={[
+            getDisabledAlarmsWarning(savedLimit, newLimit, connectionStore.isRunInProgress),
+          ]}
           onConfirm={() => alarmLimitStore.saveLimit(newLimit).then(form.resetForm)}
           onClose={form.cancelSubmit}
         >

@@ -51,7 +51,7 @@ export const DoseForm = observer(function DoseForm({ pump }: { pump: Pump }) {
         <ConfirmationSheet
           title={`Dose ${formatQuantity(dose.volumeMl, range)} of ${PARAMETER_TRAITS[pump.key].noun}?`}
           requiredRole="operator"
-          resources={[probe]}
+          resource={probe}
           // The controller would count the dose as a calibration run.
           restriction={
             probe.value?.calibratingUserName

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 
-import { warnOfFeedVolume } from '../../domain/changeWarnings';
+import { getFeedVolumeWarning } from '../../domain/changeWarnings';
 import { calculateDailyVolumeMl, type FeedStep } from '../../domain/feedProfile';
 import { listStepChanges } from '../../domain/feedProfileForm';
 import { compareProfiles, formatProfileForecast } from '../../domain/feedProfileFormat';
@@ -35,9 +35,10 @@ export const FeedProfileSheet = observer(function FeedProfileSheet({
     <ConfirmationSheet
       title={`Change ${PARAMETER_TRAITS[pump.key].noun} feed profile?`}
       requiredRole="operator"
-      resources={[feedStore.profiles.getResource(pump.key), vesselStore.selection]}
+      resource={feedStore.profiles.getResource(pump.key)}
+      warningResources={[vesselStore.selection]}
       warnings={[
-        warnOfFeedVolume(calculateDailyVolumeMl(newSteps, pump), vesselStore.currentVessel),
+        getFeedVolumeWarning(calculateDailyVolumeMl(newSteps, pump), vesselStore.currentVessel),
       ]}
       onConfirm={() => feedStore.saveProfile({ pumpKey: pump.key, steps: newSteps }).then(onSaved)}
       onClose={onClose}

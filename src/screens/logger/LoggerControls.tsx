@@ -85,7 +85,7 @@ export const LoggerControls = observer(function LoggerControls({
         <ConfirmationSheet
           title="Change the data logger?"
           requiredRole="admin"
-          resources={[loggerStore.config]}
+          resource={loggerStore.config}
           onConfirm={() => sendChange(change)}
           onClose={() => setChange(null)}
         >

@@ -6,7 +6,7 @@ import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { useSessionStores } from '../shared/storeContexts';
 
-/** Returns at each sign-in during the run, because the next user has not seen it. */
+/** Each sign-in resets the dismissal, because the next user has not seen the notice. */
 export const RestartNotice = observer(function RestartNotice() {
   const { connectionStore, parameterStore } = useSessionStores();
   const [isDismissed, setIsDismissed] = useState(false);

@@ -29,7 +29,7 @@ export function NetworkSheet({
     <ConfirmationSheet
       title="Change the network settings?"
       requiredRole="admin"
-      resources={[networkStore.config]}
+      resource={networkStore.config}
       onConfirm={onConfirm}
       onClose={onClose}
     >

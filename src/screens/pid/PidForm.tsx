@@ -61,7 +61,7 @@ export const PidForm = observer(function PidForm({ parameter, savedSettings }: P
         <ConfirmationSheet
           title={`Change ${PARAMETER_TRAITS[parameter.key].noun} PID?`}
           requiredRole="admin"
-          resources={[pidStore.settings.getResource(parameter.key)]}
+          resource={pidStore.settings.getResource(parameter.key)}
           onConfirm={() => pidStore.saveSettings(newSettings).then(form.resetForm)}
           onClose={form.cancelSubmit}
         >

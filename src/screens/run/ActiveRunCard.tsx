@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 
-import { listLabels } from '../../domain/parameterFormat';
+import { formatLabels } from '../../domain/parameterFormat';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { RestrictionNote } from '../../ui/RestrictionNote';
@@ -15,7 +15,7 @@ export const ActiveRunCard = observer(function ActiveRunCard() {
   const { connectionStore, parameterStore, runStore } = useSessionStores();
   const restriction = useWriteRestriction('operator');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const runningLabels = listLabels(parameterStore.runningParameters);
+  const runningLabels = formatLabels(parameterStore.runningParameters);
   return (
     <Card>
       <Text variant="title">{connectionStore.runSummary}</Text>
@@ -30,11 +30,14 @@ export const ActiveRunCard = observer(function ActiveRunCard() {
         <ConfirmationSheet
           title="End the run?"
           requiredRole="operator"
-          warnings={runningLabels === '' ? [] : [`This switches off ${runningLabels}.`]}
+
           onConfirm={() => runStore.setRunState('idle')}
           onClose={() => setIsSheetOpen(false)}
         >
           <ValueChange oldValue="Running" newValue="Ended" />
+          {runningLabels !== '' && (
+            <Text variant="heading">This switches off {runningLabels}.</Text>
+          )}
           <Text>The logger stops, and the run cannot be resumed.</Text>
         </ConfirmationSheet>
       )}

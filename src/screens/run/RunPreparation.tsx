@@ -19,9 +19,10 @@ export const RunPreparation = observer(function RunPreparation() {
   const restriction = useWriteRestriction('operator');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { items, resources } = useChecklist();
-  const openTitles =
-    items?.filter(({ problem }) => problem !== null).map(({ title }) => `• ${title}`) ?? [];
-  const isReady = openTitles.length === 0;
+  const openItemLines =
+    items?.flatMap(({ title, problem }) => (problem === null ? [] : `• ${title}? ${problem}.`)) ??
+    [];
+  const isReady = items !== null && openItemLines.length === 0;
   return (
     <>
       <SectionTitle title="Before you start" />
@@ -31,27 +32,29 @@ export const RunPreparation = observer(function RunPreparation() {
         onRetry={() => resources.forEach((resource) => void resource.loadValue())}
       />
       {items && (
-        <>
-          <List>
-            {items.map((item) => (
-              <ChecklistRow key={item.title} item={item} />
-            ))}
-          </List>
-          <Button
-            variant={isReady ? 'primary' : 'secondary'}
-            label={isReady ? 'Start run' : 'Start anyway'}
-            isDisabled={restriction !== null}
-            onPress={() => setIsSheetOpen(true)}
-          />
-          <RestrictionNote restriction={restriction} />
-        </>
+        <List>
+          {items.map((item) => (
+            <ChecklistRow key={item.title} item={item} />
+          ))}
+        </List>
       )}
+      <Button
+        variant={isReady ? 'primary' : 'secondary'}
+        label={isReady ? 'Start run' : 'Start anyway'}
+        isDisabled={restriction !== null}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <RestrictionNote restriction={restriction} />
       {isSheetOpen && (
         <ConfirmationSheet
           title="Start a run?"
           requiredRole="operator"
-          resources={resources}
-          warnings={isReady ? [] : [['Not done yet:', ...openTitles].join('\n')]}
+          warningResources={resources}
+          warnings={
+            openItemLines.length === 0
+              ? []
+              : [['Open on the checklist:', ...openItemLines].join('\n')]
+          }
           onConfirm={() => runStore.setRunState('running')}
           onClose={() => setIsSheetOpen(false)}
         >

@@ -17,8 +17,10 @@ import { useWriteRestriction } from './useWriteRestriction';
 interface ConfirmationSheetProps {
   title: string;
   requiredRole: WriterRole;
-  /** The sources of old values and warnings that polls do not update. Confirm waits for their reload. */
-  resources?: readonly Resource<unknown>[];
+  /** The source of old values that polls do not update. Confirm needs its reload to succeed. */
+  resource?: Resource<unknown>;
+  /** The sources of `warnings`. Confirm waits for their reload, but a failure does not block it. */
+  warningResources?: readonly Resource<unknown>[];
   /** Consequences that do not prevent the change. */
   warnings?: readonly (string | null)[];
   /** Why this particular change cannot be sent. */
@@ -34,7 +36,8 @@ interface ConfirmationSheetProps {
 export const ConfirmationSheet = observer(function ConfirmationSheet({
   title,
   requiredRole,
-  resources = [],
+  resource,
+  warningResources = [],
   warnings = [],
   restriction: changeRestriction = null,
   onConfirm,
@@ -42,7 +45,9 @@ export const ConfirmationSheet = observer(function ConfirmationSheet({
   children,
 }: ConfirmationSheetProps) {
   const { controller } = useSessionStores();
-  const isOutdated = resources.some((resource) => resource.isLoading || resource.error !== null);
+  const resources = resource ? [resource, ...warningResources] : warningResources;
+  const isOutdated = resources.some(({ isLoading }) => isLoading) || Boolean(resource?.error);
+  const areWarningsIncomplete = warningResources.some(({ error }) => error !== null);
   const restriction =
     useWriteRestriction(requiredRole) ??
     (isOutdated ? CONNECTION_RESTRICTIONS.connecting : changeRestriction);
@@ -65,8 +70,11 @@ export const ConfirmationSheet = observer(function ConfirmationSheet({
         (warning) =>
           warning !== null && <Banner key={warning} severity="warning" title={warning} />,
       )}
-      {resources.map((resource, index) => (
-        <SheetResourceStatus key={index} resource={resource} />
+      {areWarningsIncomplete && (
+        <Banner severity="warning" title="The app could not check this change for risks." />
+      )}
+      {resources.map((reloadedResource, index) => (
+        <SheetResourceStatus key={index} resource={reloadedResource} />
       ))}
       {write.error !== null && <ErrorBanner message={formatWriteErrorMessage(write.error)} />}
       <RestrictionNote restriction={restriction} />

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 
 import { describeChangeEffect } from '../../domain/changeEffect';
-import { listChangeWarnings } from '../../domain/changeWarnings';
+import { activatesSetpoint, listChangeWarnings } from '../../domain/changeWarnings';
 import { isPump, type Parameter } from '../../domain/parameter';
 import {
   FIELD_NOUNS,
@@ -47,16 +47,16 @@ export const ParameterChangeSheet = observer(function ParameterChangeSheet({
     profileSteps: profileSteps ?? [],
   });
   // Only what this change's warnings need, so that switching off never waits for a request.
-  const resources = [
-    profile,
-    change.field === 'setpoint' ? alarmLimitStore.limits : undefined,
+  const warningResources = [
+    activatesSetpoint(parameter, change) ? alarmLimitStore.limits : undefined,
     isPump(parameter) && change.value !== 'off' ? vesselStore.selection : undefined,
   ].filter((resource) => resource !== undefined);
   return (
     <ConfirmationSheet
       title={`Change ${PARAMETER_TRAITS[parameter.key].noun} ${FIELD_NOUNS[change.field]}?`}
       requiredRole="operator"
-      resources={resources}
+      resource={profile}
+      warningResources={warningResources}
       warnings={warnings}
       restriction={profileSteps?.length === 0 ? 'Save a feed profile first.' : null}
       onConfirm={onConfirm}

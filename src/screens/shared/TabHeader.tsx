@@ -38,10 +38,10 @@ export const TabHeader = observer(function TabHeader() {
           {controller.name}
         </Text>
         <View style={styles.runSummary}>
-          <Text variant="detail" color="secondaryText">
+          <Text variant="detail" color="accent">
             {runSummary}
           </Text>
-          <ChevronRight size={16} color={colors.secondaryText} />
+          <ChevronRight size={16} color={colors.accent} />
         </View>
       </Pressable>
       <IconLabel variant="label" {...INDICATORS[status]} />

@@ -41,7 +41,7 @@ export const UserActionSheet = observer(function UserActionSheet({
     <ConfirmationSheet
       title={title}
       requiredRole="admin"
-      resources={[userStore.users]}
+      resource={userStore.users}
       restriction={
         removesLastAdmin
           ? 'The last administrator cannot be deleted or demoted. Add another one first.'

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 
-import { listLabels } from '../../domain/parameterFormat';
+import { formatLabels } from '../../domain/parameterFormat';
 import type { Vessel } from '../../domain/vessel';
 import { listVesselChanges } from '../../domain/vesselChange';
 import { Banner } from '../../ui/Banner';
@@ -20,7 +20,7 @@ export const VesselSheet = observer(function VesselSheet({
   onClose: () => void;
 }) {
   const { parameterStore, vesselStore } = useSessionStores();
-  const runningLabels = listLabels(parameterStore.runningParameters);
+  const runningLabels = formatLabels(parameterStore.runningParameters);
   // The consent covers the named control loops only, so it lapses if a colleague starts another.
   const [consentedLabels, setConsentedLabels] = useState('');
   const hasRunningLoops = runningLabels !== '';
@@ -34,7 +34,7 @@ export const VesselSheet = observer(function VesselSheet({
     <ConfirmationSheet
       title="Change the culture vessel?"
       requiredRole="admin"
-      resources={[vesselStore.selection]}
+      resource={vesselStore.selection}
       restriction={
         hasRunningLoops && !stopLoops ? 'Available once you agree to stop the control loops.' : null
       }

@@ -13,9 +13,10 @@ interface CrosshairEventsProps {
 }
 
 export function CrosshairEvents({ events, crosshairRange }: CrosshairEventsProps): ReactNode {
-  const nearbyEvents = events.filter(({ createdAt }) =>
-    isInRange(Date.parse(createdAt), crosshairRange),
-  );
+  const nearbyEvents = events
+    .filter(({ createdAt }) => isInRange(Date.parse(createdAt), crosshairRange))
+    // Notes come first, because a sample is usually followed by a burst of changes.
+    .sort((first, second) => Number(second.type === 'note') - Number(first.type === 'note'));
   const hiddenCount = nearbyEvents.length - MAX_LISTED_EVENT_COUNT;
   return (
     <>

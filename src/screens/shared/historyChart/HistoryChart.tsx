@@ -11,6 +11,7 @@ import {
   getVisibleRange,
   type TrendView,
 } from '../../../domain/trendView';
+import { MAX_MARKED_EVENT_COUNT } from '../../../stores/ChartStore';
 import { Button } from '../../../ui/Button';
 import { Chart } from '../../../ui/chart/Chart';
 import type { ReferenceLine } from '../../../ui/chart/chartModel';
@@ -109,6 +110,11 @@ export const HistoryChart = observer(function HistoryChart({
         />
         {crosshairMs !== null && (
           <CrosshairEvents events={events} crosshairRange={getCrosshairRange(crosshairMs, range)} />
+        )}
+        {eventTimesMs.length === MAX_MARKED_EVENT_COUNT && (
+          <Text variant="caption" color="secondaryText">
+            Only the newest {MAX_MARKED_EVENT_COUNT} events are marked. Zoom in for older ones.
+          </Text>
         )}
       </Column>
       {hasViewOverride && (

@@ -1,0 +1,19 @@
+import type { Role } from '../src/domain/role';
+import { createAppStores } from '../src/stores/createAppStores';
+import { CONTROLLER_RECORD, type TestEnvironment } from './createTestEnvironment';
+
+/** Signs in without rendering, and resolves after the first poll. */
+export async function createSignedInStores(environment: TestEnvironment, role: Role) {
+  const stores = await createAppStores(environment);
+  const controller = await stores.discoveryStore.identifyController({
+    scheme: 'http',
+    ...CONTROLLER_RECORD,
+  });
+  await stores.sessionStore.signIn(
+    controller,
+    { userName: role, password: `${role}123` },
+    () => false,
+  );
+  await jest.advanceTimersByTimeAsync(0);
+  return stores;
+}
