@@ -57,6 +57,7 @@ module.exports = {
       // The phone presets replace fetch with a stub, so tests over a real socket run here too.
       displayName: 'node',
       testEnvironment: 'node',
+      transform: { '\\.(m?js|ts)$': 'babel-jest' },
       testMatch: ['<rootDir>/{dev,src/domain,src/ui,test/socket}/**/*.test.ts'],
       transformIgnorePatterns,
     },
