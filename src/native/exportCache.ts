@@ -22,14 +22,17 @@ export function deleteExportDirectory(directory: Directory): void {
   }
 }
 
+/** Never throws: an exception at start-up would crash a release build on every launch. */
 export function deleteExpiredExports(): void {
-  if (!rootDirectory.exists) {
-    return;
-  }
-  for (const directory of rootDirectory.list()) {
-    const { modificationTime = 0 } = directory.info();
-    if (Date.now() - modificationTime > RETENTION_MS) {
-      directory.delete();
+  try {
+    const directories = rootDirectory.exists ? rootDirectory.list() : [];
+    for (const directory of directories) {
+      const { modificationTime = 0 } = directory.info();
+      if (Date.now() - modificationTime > RETENTION_MS) {
+        directory.delete();
+      }
     }
+  } catch {
+    // The next call retries, and the system clears the cache when storage is low.
   }
 }

@@ -177,6 +177,18 @@ describe('downloadFile', () => {
 
     expect(cachedFile.exists).toBe(false);
   });
+
+  test('succeeds when an expired export cannot be deleted', async () => {
+    await downloadContent('first');
+    jest.advanceTimersByTime(25 * HOUR_MS);
+    jest.spyOn(Directory.prototype, 'delete').mockImplementationOnce(() => {
+      throw new Error('Unable to delete');
+    });
+
+    const { cachedFile } = await downloadContent('second');
+
+    expect(cachedFile.textSync()).toBe('second');
+  });
 });
 
 describe('readPrefix', () => {
