@@ -7,9 +7,13 @@ import type { LocalNotification } from '../services/NotificationService';
 const AUTHORIZATION = { notDetermined: -1, denied: 0, authorized: 1 };
 const CANCEL_SCOPE = { all: 0, displayed: 1, trigger: 2 };
 const EVENT_TYPE = { press: 1, delivered: 3 };
+const TRIGGER_TYPE = { timestamp: 0, interval: 1 };
 const IMPORTANCE_HIGH = 4;
 const GROUP_ALERT_SUMMARY = 1;
 const SET_EXACT_AND_ALLOW_WHILE_IDLE = 3;
+
+/** In Europe/Berlin, 02:30 occurs for the second time on this day. */
+const REPEATED_HOUR_TIME = new Date('2027-10-31T02:30:00+01:00');
 
 const displayed = new Map<string, Notification>();
 const scheduled = new Map<string, { notification: Notification; trigger: Trigger }>();
@@ -40,11 +44,13 @@ const nativeModule = {
   createTriggerNotification: jest.fn(async (notification: Notification, trigger: Trigger) => {
     scheduled.set(notification.id!, { notification, trigger });
   }),
+  getTriggerNotifications: async () => [...scheduled.values()],
   cancelAllNotifications: () =>
     cancelIds([...displayed.keys(), ...scheduled.keys()], CANCEL_SCOPE.all),
   cancelAllNotificationsWithIds: cancelIds,
   cancelNotification: (id: string) => cancelIds([id], CANCEL_SCOPE.all),
   cancelDisplayedNotification: (id: string) => cancelIds([id], CANCEL_SCOPE.displayed),
+  cancelTriggerNotification: (id: string) => cancelIds([id], CANCEL_SCOPE.trigger),
 };
 NativeModules.NotifeeApiModule = nativeModule;
 
@@ -350,6 +356,14 @@ if (Platform.OS === 'android') {
       expect(scheduled.size).toBe(0);
     });
 
+    test('keeps the timestamp trigger in the repeated hour', async () => {
+      jest.setSystemTime(REPEATED_HOUR_TIME);
+
+      await notifications.scheduleNotification(ALARM, 180_000);
+
+      expect(scheduled.get('ph-low')?.trigger.type).toBe(TRIGGER_TYPE.timestamp);
+    });
+
     test('schedules an exact alarm that fires in Doze', async () => {
       await notifications.scheduleNotification(ALARM, 180_000);
 
@@ -394,6 +408,50 @@ if (Platform.OS === 'ios') {
       await notifications.showNotification(MARKUP_ALARM, AUDIBLE);
 
       expect(displayed.get('ph-low')).toMatchObject({ title: '<b>R&D</b>', body: 'pH <6.5\nlow' });
+    });
+
+    test.each([
+      ['timestamp', '02:59:59+02:00'],
+      ['interval', '02:00:00+01:00'],
+      ['interval', '02:59:59+01:00'],
+      ['timestamp', '03:00:00+01:00'],
+    ] as const)(
+      'uses the %s trigger for %s when daylight saving ends',
+      async (expectedType, dueTime) => {
+        jest.setSystemTime(Date.parse(`2027-10-31T${dueTime}`) - 180_000);
+
+        await notifications.scheduleNotification(ALARM, 180_000);
+
+        expect(scheduled.get('ph-low')?.trigger.type).toBe(TRIGGER_TYPE[expectedType]);
+      },
+    );
+
+    test.each([
+      [180_000, 900],
+      [3_600_000, 3600],
+    ])(
+      'converts a delayMs of %i that ends in the repeated hour to %i s',
+      async (delayMs, expectedSeconds) => {
+        jest.setSystemTime(REPEATED_HOUR_TIME.getTime() - delayMs);
+
+        await notifications.scheduleNotification(ALARM, delayMs);
+
+        expect(scheduled.get('ph-low')?.trigger).toMatchObject({
+          interval: expectedSeconds,
+          timeUnit: 'SECONDS',
+        });
+      },
+    );
+
+    test('cancels only the interval triggers of an earlier process at start-up', async () => {
+      await notifications.scheduleNotification({ ...ALARM, id: 'timestamp' }, 180_000);
+      jest.setSystemTime(REPEATED_HOUR_TIME);
+      await notifications.scheduleNotification({ ...ALARM, id: 'interval' }, 180_000);
+
+      notifications = new NativeNotifications();
+      await jest.advanceTimersByTimeAsync(0);
+
+      expect([...scheduled.keys()]).toEqual(['timestamp']);
     });
 
     test('restores a tapped notification silently', async () => {

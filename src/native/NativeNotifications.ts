@@ -1,14 +1,12 @@
 import { Platform } from 'react-native';
-import notifee, { AlarmType, type Event, EventType, TriggerType } from 'react-native-notify-kit';
+import notifee, { type Event, EventType } from 'react-native-notify-kit';
 
 import type { LocalNotification, NotificationService } from '../services/NotificationService';
 import { convertNotification } from './convertNotification';
 import { createChannels } from './notificationChannels';
 import { getPermission, requestPermission } from './notificationPermission';
+import { cancelIntervalTriggers, createTrigger } from './notificationTrigger';
 import { SerialQueue } from './SerialQueue';
-
-/** A trigger's timestamp must still be in the future after iOS has truncated it to seconds. */
-const MIN_DELAY_MS = 2000;
 
 /** Construct at start-up: Android can load the bundle only to deliver a background event. */
 export class NativeNotifications implements NotificationService {
@@ -22,6 +20,10 @@ export class NativeNotifications implements NotificationService {
 
   constructor() {
     notifee.onBackgroundEvent((event) => this.handleEvent(event));
+    if (Platform.OS === 'ios') {
+      // An interval trigger of an earlier process would repeat until the next sign-in.
+      void this.queue.enqueueOperation(cancelIntervalTriggers);
+    }
   }
 
   showNotification(notification: LocalNotification, options: { isSilent: boolean }): Promise<void> {
@@ -44,13 +46,7 @@ export class NativeNotifications implements NotificationService {
       // scheduled if the app were suspended in between.
       await notifee.createTriggerNotification(
         convertNotification(notification, { isSilent: false }),
-        {
-          type: TriggerType.TIMESTAMP,
-          timestamp: Date.now() + Math.max(delayMs, MIN_DELAY_MS),
-          // Exact in Doze, given USE_EXACT_ALARM in app.json. SET_ALARM_CLOCK is too, but the lock
-          // screen would show it instead of the user's next wake-up alarm.
-          alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
-        },
+        createTrigger(delayMs),
       );
       await notifee.cancelDisplayedNotification(notification.id);
     });
