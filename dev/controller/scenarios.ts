@@ -14,7 +14,7 @@ import {
   createRunningControlLoops,
 } from './simulation/initialControlLoops';
 import { addNoise } from './simulation/noise';
-import { getIdleValue, PARAMETER_KEYS } from './simulation/parameterModels';
+import { getValueWithoutRun, PARAMETER_KEYS } from './simulation/parameterModels';
 import type { Scenario } from './state';
 import { HOUR_MS, SECOND_MS } from './time';
 
@@ -112,7 +112,7 @@ function createReplayScenario(currentTimeMs: number, rows: readonly LoggerRow[])
 }
 
 function createIdleCurve(key: ParameterKey): ValueFunction {
-  return () => getIdleValue(key);
+  return () => getValueWithoutRun(key);
 }
 
 function generateHistory(

@@ -85,9 +85,9 @@ export async function fetchOpenAlarms(controller: StandInController): Promise<Al
   return (body as AlarmChanges).alarms;
 }
 
-/** Logs in and returns the first page of events, newest first. */
+/** Returns the first page of events, newest first. Reads as the admin, who receives all of them. */
 export async function fetchEvents(controller: StandInController): Promise<ControllerEvent[]> {
-  const { body } = await sendRequestAs(controller, 'viewer', 'GET', '/events');
+  const { body } = await sendRequestAs(controller, 'admin', 'GET', '/events');
   return (body as { events: ControllerEvent[] }).events;
 }
 

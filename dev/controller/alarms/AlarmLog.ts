@@ -1,20 +1,10 @@
 import type { AlarmType } from '../../../src/domain/alarm';
+import { matchesPageQuery, type Page, type PageQuery, selectPage } from '../paging';
 import type { AlarmCause, AlarmRecord } from './alarmRecord';
 
-const HISTORY_PAGE_SIZE = 100;
-
-export interface HistoryQuery {
+export interface HistoryQuery extends PageQuery {
   parameterKey?: string;
   type?: AlarmType;
-  /** `fromMs` and `toMs` are inclusive bounds of `raisedAtMs`. */
-  fromMs?: number;
-  toMs?: number;
-  beforeId?: number;
-}
-
-interface HistoryPage {
-  alarms: AlarmRecord[];
-  hasMore: boolean;
 }
 
 /** Every alarm so far, indexed so that the cost of a poll is independent of their number. */
@@ -71,20 +61,14 @@ export class AlarmLog {
     return [...new Set(this.changedAlarms.slice(revision))];
   }
 
-  /** Returns the newest alarms that match `query`, newest first. */
-  getHistoryPage(query: HistoryQuery): HistoryPage {
-    const { beforeId = Infinity } = query;
-    const alarms: AlarmRecord[] = [];
-    for (let id = Math.min(beforeId - 1, this.alarms.length); id >= 1; id -= 1) {
-      const alarm = this.findAlarm(id);
-      if (alarm && matchesFilters(alarm, query)) {
-        if (alarms.length === HISTORY_PAGE_SIZE) {
-          return { alarms, hasMore: true };
-        }
-        alarms.push(alarm);
-      }
-    }
-    return { alarms, hasMore: false };
+  getHistoryPage({ parameterKey, type, ...pageQuery }: HistoryQuery): Page<AlarmRecord> {
+    return selectPage(
+      this.alarms,
+      ({ id, raisedAtMs, cause }) =>
+        matchesPageQuery(id, raisedAtMs, pageQuery) &&
+        (parameterKey === undefined || cause.parameterKey === parameterKey) &&
+        (type === undefined || cause.type === type),
+    );
   }
 
   private recordChange(alarm: AlarmRecord): void {
@@ -95,16 +79,4 @@ export class AlarmLog {
       this.openAlarms.delete(alarm);
     }
   }
-}
-
-function matchesFilters(
-  { cause, raisedAtMs }: AlarmRecord,
-  { parameterKey, type, fromMs, toMs }: HistoryQuery,
-): boolean {
-  return (
-    (parameterKey === undefined || cause.parameterKey === parameterKey) &&
-    (type === undefined || cause.type === type) &&
-    (fromMs === undefined || raisedAtMs >= fromMs) &&
-    (toMs === undefined || raisedAtMs <= toMs)
-  );
 }

@@ -9,10 +9,17 @@ export interface AlarmMonitor {
   type: AlarmType;
   /** When the alarm will be raised if its condition persists; null unless a delay is running. */
   dueAtMs: number | null;
+  /** When the start-up suppression times out; null unless it is in effect. */
+  suppressedUntilMs: number | null;
   /** The alarm that is raised and not yet cleared. */
   activeAlarm: AlarmRecord | null;
 }
 
 export function createAlarmMonitors(): AlarmMonitor[] {
-  return ALARM_TYPES.map((type) => ({ type, dueAtMs: null, activeAlarm: null }));
+  return ALARM_TYPES.map((type) => ({
+    type,
+    dueAtMs: null,
+    suppressedUntilMs: null,
+    activeAlarm: null,
+  }));
 }

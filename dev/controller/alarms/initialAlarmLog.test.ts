@@ -8,7 +8,7 @@ const RUN_RANGE = { fromMs: FROM_MS, toMs: TO_MS };
 test('spaces three different alarms evenly', () => {
   const alarmLog = createInitialAlarmLog(RUN_RANGE, 3, 0);
 
-  const alarms = alarmLog.getHistoryPage({}).alarms.map(serializeAlarm);
+  const alarms = alarmLog.getHistoryPage({}).records.map(serializeAlarm);
 
   expect(alarms).toMatchObject([
     { parameterKey: 'temp', type: 'overshoot', raisedAt: '2027-01-07T11:00:00.000Z' },

@@ -3,6 +3,7 @@ import type { ControlLoop } from '../simulation/controlLoop';
 import type { ControllerState } from '../state';
 import type { AlarmMonitor } from './alarmMonitor';
 import { getAlarmCause, getAlarmDelayMs, isAlarmConditionMet, isAlarmEnabled } from './alarmRules';
+import { updateStartupSuppression } from './startupSuppression';
 
 /** Raises and clears alarms at `state.currentTimeMs`. */
 export function updateAlarms(state: ControllerState): void {
@@ -10,8 +11,10 @@ export function updateAlarms(state: ControllerState): void {
     const isInUse = state.run.state === 'running' || controlLoop.mode !== 'off';
     const isMonitored = isInUse && getCalibratingUserName(state, controlLoop.key) === null;
     for (const monitor of controlLoop.alarmMonitors) {
+      updateStartupSuppression(state, controlLoop, monitor);
+      const isSuppressed = monitor.suppressedUntilMs !== null;
       const isEnabled = isMonitored && isAlarmEnabled(controlLoop, monitor.type);
-      if (isEnabled && isAlarmConditionMet(controlLoop, monitor)) {
+      if (isEnabled && !isSuppressed && isAlarmConditionMet(controlLoop, monitor)) {
         raiseAlarmIfDue(state, controlLoop, monitor);
       } else {
         resetMonitor(state, monitor);
@@ -20,13 +23,13 @@ export function updateAlarms(state: ControllerState): void {
   }
 }
 
-/** Returns when the earliest running alarm delay ends; `Infinity` if none is running. */
-export function getNextAlarmDueAtMs(state: ControllerState): number {
-  const dueTimesMs = Object.values(state.controlLoops)
+/** Returns when the earliest alarm delay or suppression ends; `Infinity` if there is none. */
+export function getNextAlarmTimeoutMs(state: ControllerState): number {
+  const endTimesMs = Object.values(state.controlLoops)
     .flatMap(({ alarmMonitors }) => alarmMonitors)
-    .map(({ dueAtMs }) => dueAtMs)
-    .filter((dueAtMs) => dueAtMs !== null);
-  return Math.min(...dueTimesMs);
+    .flatMap(({ dueAtMs, suppressedUntilMs }) => [dueAtMs, suppressedUntilMs])
+    .filter((timeMs) => timeMs !== null);
+  return Math.min(...endTimesMs);
 }
 
 function raiseAlarmIfDue(

@@ -2,13 +2,11 @@ import { EventLog } from './EventLog';
 
 const NOTE = { userName: 'operator', type: 'note', parameterKey: null, text: 'Sample' } as const;
 
-/** The event with the id n is created at n ms. */
-function createEventLog(eventCount: number): EventLog {
-  const eventLog = new EventLog();
-  for (let createdAtMs = 1; createdAtMs <= eventCount; createdAtMs += 1) {
+/** The nth note is created at n ms. */
+function appendNotes(eventLog: EventLog, noteCount: number): void {
+  for (let createdAtMs = 1; createdAtMs <= noteCount; createdAtMs += 1) {
     eventLog.appendEvent({ ...NOTE, createdAtMs });
   }
-  return eventLog;
 }
 
 test.each([
@@ -23,15 +21,37 @@ test.each([
     { firstId: 150, lastId: 51, hasMore: false },
   ],
 ])('the page of 200 events for %j is %j', (query, expectedPage) => {
-  const eventLog = createEventLog(200);
+  const eventLog = new EventLog();
+  appendNotes(eventLog, 200);
 
-  const { events, hasMore } = eventLog.getPage(query);
+  const { records, hasMore } = eventLog.getPage(query, 'viewer');
 
-  expect({ firstId: events.at(0)?.id, lastId: events.at(-1)?.id, hasMore }).toEqual(expectedPage);
+  expect({ firstId: records.at(0)?.id, lastId: records.at(-1)?.id, hasMore }).toEqual(expectedPage);
+});
+
+test('an event that the role may not read does not count toward the page size', () => {
+  const eventLog = new EventLog();
+  appendNotes(eventLog, 100);
+  eventLog.appendEvent({ ...NOTE, createdAtMs: 101, minimumRole: 'admin' });
+
+  const { records } = eventLog.getPage({}, 'viewer');
+
+  expect(records).toHaveLength(100);
+});
+
+test('hasMore ignores an older event that the role may not read', () => {
+  const eventLog = new EventLog();
+  eventLog.appendEvent({ ...NOTE, createdAtMs: 0, minimumRole: 'admin' });
+  appendNotes(eventLog, 100);
+
+  const { hasMore } = eventLog.getPage({}, 'viewer');
+
+  expect(hasMore).toBe(false);
 });
 
 test('keeps the times in order when the clock is set back', () => {
-  const eventLog = createEventLog(5);
+  const eventLog = new EventLog();
+  appendNotes(eventLog, 5);
 
   const event = eventLog.appendEvent({ ...NOTE, createdAtMs: 2 });
 

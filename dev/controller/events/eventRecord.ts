@@ -1,5 +1,6 @@
 import type { ControllerEvent } from '../../../src/domain/event';
 import type { ParameterKey } from '../../../src/domain/parameter';
+import type { Role } from '../../../src/domain/role';
 import { formatTimestamp } from '../time';
 
 export interface NewEvent {
@@ -9,6 +10,8 @@ export interface NewEvent {
   type: 'change' | 'note' | 'system';
   parameterKey: ParameterKey | null;
   text: string;
+  /** The lowest role that may read the event; every role if absent. */
+  minimumRole?: Role;
 }
 
 export interface EventRecord extends NewEvent {
@@ -17,6 +20,8 @@ export interface EventRecord extends NewEvent {
 }
 
 /** Returns the record in the wire format. */
-export function serializeEvent({ id, createdAtMs, ...fields }: EventRecord): ControllerEvent {
-  return { id: String(id), createdAt: formatTimestamp(createdAtMs), ...fields };
+export function serializeEvent(event: EventRecord): ControllerEvent {
+  const { id, createdAtMs, userName, type, parameterKey, text } = event;
+  const createdAt = formatTimestamp(createdAtMs);
+  return { id: String(id), createdAt, userName, type, parameterKey, text };
 }

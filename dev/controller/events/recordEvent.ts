@@ -1,21 +1,29 @@
 import type { ParameterKey } from '../../../src/domain/parameter';
+import type { Role } from '../../../src/domain/role';
 import type { ControllerState } from '../state';
 import type { EventRecord } from './eventRecord';
+
+interface ChangeOptions {
+  parameterKey?: ParameterKey;
+  /** The lowest role that may read the changed setting, whose values `text` contains. */
+  minimumRole?: Role;
+}
 
 /** A null `text` stands for a write that changed nothing, which is not recorded. */
 export function recordChange(
   { eventLog, currentTimeMs }: ControllerState,
   userName: string,
   text: string | null,
-  parameterKey: ParameterKey | null = null,
+  { parameterKey, minimumRole }: ChangeOptions = {},
 ): void {
   if (text !== null) {
     eventLog.appendEvent({
       createdAtMs: currentTimeMs,
       userName,
       type: 'change',
-      parameterKey,
+      parameterKey: parameterKey ?? null,
       text,
+      minimumRole,
     });
   }
 }

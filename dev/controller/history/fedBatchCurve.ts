@@ -20,7 +20,7 @@ export function createFedBatchCurve(
   alarmLog: AlarmLog,
 ): ValueFunction {
   const calculateProfileValue = FED_BATCH_PROFILES[key];
-  const [newestAlarm] = alarmLog.getHistoryPage({ parameterKey: key }).alarms;
+  const [newestAlarm] = alarmLog.getHistoryPage({ parameterKey: key }).records;
   return (timeMs) => {
     const progress = (timeMs - runRange.fromMs) / (runRange.toMs - runRange.fromMs);
     const value = calculateProfileValue(progress < 0 ? 0 : progress);

@@ -5,17 +5,14 @@ import type { HistoryQuery } from '../alarms/AlarmLog';
 import { ALARM_TYPES } from '../alarms/alarmMonitor';
 import { PARAMETER_KEYS } from '../simulation/parameterModels';
 import { integerSchema } from './integerSchema';
-import { timestampSchema } from './timestampSchema';
+import { parsePageQuery } from './parsePageQuery';
 import { validateFields } from './validateFields';
 
 const changesQuerySchema = object({ since: integerSchema });
 
-const historyQuerySchema = object({
+const historyFilterSchema = object({
   parameterKey: string().oneOf(PARAMETER_KEYS),
   type: string().oneOf(ALARM_TYPES),
-  from: timestampSchema,
-  to: timestampSchema,
-  beforeId: integerSchema,
 });
 
 /** Returns null if the query has no `since`. */
@@ -25,12 +22,7 @@ export async function parseSinceRevision(request: HonoRequest): Promise<number |
 }
 
 export async function parseHistoryQuery(request: HonoRequest): Promise<HistoryQuery> {
-  const query = await validateFields('query', request.query(), historyQuerySchema);
-  return {
-    parameterKey: query.parameterKey,
-    type: query.type,
-    fromMs: query.from === undefined ? undefined : Date.parse(query.from),
-    toMs: query.to === undefined ? undefined : Date.parse(query.to),
-    beforeId: query.beforeId === undefined ? undefined : Number(query.beforeId),
-  };
+  const { parameterKey, type, ...pageFields } = request.query();
+  const filters = await validateFields('query', { parameterKey, type }, historyFilterSchema);
+  return { ...filters, ...(await parsePageQuery(pageFields)) };
 }

@@ -1,8 +1,8 @@
 import type { HonoRequest } from 'hono';
 import { boolean, object, string } from 'yup';
 
-import type { Role } from '../../../src/domain/role';
 import type { NewUser, UserChange } from '../../../src/domain/user';
+import { ROLES } from '../users/roles';
 import { parseBody, parseSingleFieldBody } from './parseBody';
 
 // With the `u` flag, a quantifier counts code points. A lone surrogate (Cs) has no URL encoding.
@@ -11,7 +11,7 @@ const nameSchema = string()
   .matches(/^[^\p{Cc}\p{Cs}]*$/u, 'A name cannot contain control characters.')
   .trim('A name cannot start or end with a space.');
 const passwordSchema = string().matches(/^.{6,}$/su, 'A password needs at least 6 characters.');
-const roleSchema = string<Role>().oneOf(['viewer', 'operator', 'admin']);
+const roleSchema = string().oneOf(ROLES);
 
 const newUserSchema = object({
   name: nameSchema.defined(),

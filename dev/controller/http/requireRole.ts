@@ -2,9 +2,8 @@ import type { MiddlewareHandler } from 'hono';
 
 import type { Role } from '../../../src/domain/role';
 import type { ControllerState, Session } from '../state';
+import { hasMinimumRole } from '../users/roles';
 import { RefusalError } from './RefusalError';
-
-const ROLE_RANKS: Record<Role, number> = { viewer: 0, operator: 1, admin: 2 };
 
 /** Requires a valid session of at least `minimumRole`, and provides it as `context.var.session`. */
 export function requireRole(
@@ -13,7 +12,7 @@ export function requireRole(
 ): MiddlewareHandler<{ Variables: { session: Session } }> {
   return async (context, next) => {
     const session = getValidSession(state, context.req.header('Authorization'));
-    if (ROLE_RANKS[session.user.role] < ROLE_RANKS[minimumRole]) {
+    if (!hasMinimumRole(session.user.role, minimumRole)) {
       throw new RefusalError('NOT_PERMITTED', `This action needs the ${minimumRole} role.`);
     }
     context.set('session', session);

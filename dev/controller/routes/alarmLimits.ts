@@ -20,7 +20,7 @@ export function createAlarmLimitRoutes(state: ControllerState): Hono {
     const alarmLimit = await parseAlarmLimit(context.req, key);
     const eventText = describeAlarmLimitChange(state.controlLoops[key], alarmLimit);
     state.controlLoops[key].alarmLimit = alarmLimit;
-    recordChange(state, context.var.session.user.name, eventText, key);
+    recordChange(state, context.var.session.user.name, eventText, { parameterKey: key });
     return context.json(alarmLimit);
   });
 

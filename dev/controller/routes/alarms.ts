@@ -27,8 +27,8 @@ export function createAlarmRoutes(state: ControllerState): Hono {
   });
 
   routes.get('/alarms/history', requireRole(state, 'viewer'), async (context) => {
-    const { alarms, hasMore } = alarmLog.getHistoryPage(await parseHistoryQuery(context.req));
-    return context.json({ alarms: alarms.map(serializeAlarm), hasMore });
+    const { records, hasMore } = alarmLog.getHistoryPage(await parseHistoryQuery(context.req));
+    return context.json({ alarms: records.map(serializeAlarm), hasMore });
   });
 
   routes.post('/alarms/:id/ack', requireRole(state, 'operator'), (context) => {
@@ -40,7 +40,7 @@ export function createAlarmRoutes(state: ControllerState): Hono {
     const userName = context.var.session.user.name;
     const eventText = describeAcknowledgement(alarm);
     alarmLog.acknowledgeAlarm(alarm, userName, state.currentTimeMs);
-    recordChange(state, userName, eventText, alarm.cause.parameterKey);
+    recordChange(state, userName, eventText, { parameterKey: alarm.cause.parameterKey });
     return context.json(serializeAlarm(alarm));
   });
 

@@ -45,7 +45,7 @@ export function createCalibrationRoutes(state: ControllerState): Hono {
         endCalibration(state, key);
         break;
     }
-    recordChange(state, userName, eventText, key);
+    recordChange(state, userName, eventText, { parameterKey: key });
     return context.json(readProbe(state, key));
   });
 

@@ -23,7 +23,7 @@ export function createDoseRoutes(state: ControllerState): Hono {
     assertDoseAllowed(state, key, context.var.session.user.name);
     const eventText = describeDoseStart(state.controlLoops[key], durationSec);
     startDose(state, key, Math.round(durationSec * SECOND_MS));
-    recordChange(state, context.var.session.user.name, eventText, key);
+    recordChange(state, context.var.session.user.name, eventText, { parameterKey: key });
     return context.json(readParameter(state, state.controlLoops[key]));
   });
 
@@ -31,7 +31,7 @@ export function createDoseRoutes(state: ControllerState): Hono {
     const key = parsePumpKey(context.req.param('key'));
     const eventText = describeDoseStop(state.controlLoops[key], state.currentTimeMs);
     stopDose(state, key);
-    recordChange(state, context.var.session.user.name, eventText, key);
+    recordChange(state, context.var.session.user.name, eventText, { parameterKey: key });
     return context.json(readParameter(state, state.controlLoops[key]));
   });
 

@@ -1,4 +1,5 @@
 import { StandInController } from '../StandInController';
+import { NETWORK_CONFIG, NEW_USER, PID_SETTINGS } from '../testBodies';
 import { fetchEvents, sendRequestAs } from '../testClient';
 
 let controller: StandInController;
@@ -59,6 +60,37 @@ describe('GET /events', () => {
     const response = await sendRequestAs(controller, 'viewer', 'GET', `/events?${query}`);
 
     expect(response).toMatchObject({ status: 400, body: { code: 'INVALID_REQUEST' } });
+  });
+});
+
+describe.each([
+  { method: 'PUT', path: '/pid/pH', body: PID_SETTINGS, role: 'operator', lowerRole: 'viewer' },
+  { method: 'POST', path: '/users', body: NEW_USER, role: 'admin', lowerRole: 'operator' },
+  {
+    method: 'PUT',
+    path: '/users/viewer',
+    body: { role: 'admin' },
+    role: 'admin',
+    lowerRole: 'operator',
+  },
+  { method: 'DELETE', path: '/users/viewer', role: 'admin', lowerRole: 'operator' },
+  { method: 'PUT', path: '/network', body: NETWORK_CONFIG, role: 'admin', lowerRole: 'operator' },
+] as const)('the event of $method $path', ({ method, path, body, role, lowerRole }) => {
+  beforeEach(async () => {
+    controller = new StandInController({ pastEventCount: 0 });
+    await sendRequestAs(controller, 'admin', method, path, body);
+  });
+
+  test(`is served to the ${role}`, async () => {
+    const response = await sendRequestAs(controller, role, 'GET', '/events');
+
+    expect(response.body).toMatchObject({ events: [{ type: 'change' }] });
+  });
+
+  test(`is not served to the ${lowerRole}`, async () => {
+    const response = await sendRequestAs(controller, lowerRole, 'GET', '/events');
+
+    expect(response.body).toEqual({ events: [], hasMore: false });
   });
 });
 

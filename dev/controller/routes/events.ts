@@ -4,7 +4,7 @@ import { object, string } from 'yup';
 import { serializeEvent } from '../events/eventRecord';
 import { recordNote } from '../events/recordEvent';
 import { parseBody } from '../http/parseBody';
-import { parseEventQuery } from '../http/parseEventQuery';
+import { parsePageQuery } from '../http/parsePageQuery';
 import { requireRole } from '../http/requireRole';
 import type { ControllerState } from '../state';
 
@@ -20,8 +20,9 @@ export function createEventRoutes(state: ControllerState): Hono {
   const routes = new Hono();
 
   routes.get('/events', requireRole(state, 'viewer'), async (context) => {
-    const { events, hasMore } = state.eventLog.getPage(await parseEventQuery(context.req));
-    return context.json({ events: events.map(serializeEvent), hasMore });
+    const query = await parsePageQuery(context.req.query());
+    const { records, hasMore } = state.eventLog.getPage(query, context.var.session.user.role);
+    return context.json({ events: records.map(serializeEvent), hasMore });
   });
 
   routes.post('/events', requireRole(state, 'operator'), async (context) => {

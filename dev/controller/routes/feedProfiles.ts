@@ -22,7 +22,7 @@ export function createFeedProfileRoutes(state: ControllerState): Hono {
     assertFeedProfileAllowed(state, feedProfile);
     const eventText = describeFeedProfileChange(state.controlLoops[key], feedProfile.steps);
     state.controlLoops[key].pump.feedSteps = feedProfile.steps;
-    recordChange(state, context.var.session.user.name, eventText, key);
+    recordChange(state, context.var.session.user.name, eventText, { parameterKey: key });
     return context.json(feedProfile);
   });
 

@@ -19,7 +19,7 @@ export function createNetworkRoutes(state: ControllerState): Hono {
     const newConfig = config.mode === 'dhcp' ? { ...config, ...DHCP_LEASE } : config;
     const eventText = describeNetworkChange(state.network, newConfig);
     state.network = newConfig;
-    recordChange(state, context.var.session.user.name, eventText);
+    recordChange(state, context.var.session.user.name, eventText, { minimumRole: 'admin' });
     return context.json(state.network);
   });
 

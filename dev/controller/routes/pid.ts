@@ -23,7 +23,10 @@ export function createPidRoutes(state: ControllerState): Hono {
     const pidSettings = await parsePidSettings(context.req, key);
     const eventText = describePidChange(state.controlLoops[key], pidSettings);
     state.controlLoops[key].pidSettings = pidSettings;
-    recordChange(state, context.var.session.user.name, eventText, key);
+    recordChange(state, context.var.session.user.name, eventText, {
+      parameterKey: key,
+      minimumRole: 'operator',
+    });
     return context.json(pidSettings);
   });
 

@@ -18,7 +18,8 @@ export function createUserRoutes(state: ControllerState): Hono {
 
   routes.post('/users', requireRole(state, 'admin'), async (context) => {
     const user = addUser(state, await parseNewUser(context.req));
-    recordChange(state, context.var.session.user.name, `User ${user.name} added as ${user.role}`);
+    const eventText = `User ${user.name} added as ${user.role}`;
+    recordChange(state, context.var.session.user.name, eventText, { minimumRole: 'admin' });
     return context.json(readUser(user), 201);
   });
 
@@ -27,14 +28,15 @@ export function createUserRoutes(state: ControllerState): Hono {
     const change = await parseUserChange(context.req);
     const eventText = describeUserChange(user, change);
     changeUser(state, user, change);
-    recordChange(state, context.var.session.user.name, eventText);
+    recordChange(state, context.var.session.user.name, eventText, { minimumRole: 'admin' });
     return context.body(null, 204);
   });
 
   routes.delete('/users/:name', requireRole(state, 'admin'), (context) => {
     const user = getUser(state, context.req.param('name'));
     deleteUser(state, user);
-    recordChange(state, context.var.session.user.name, `User ${user.name} deleted`);
+    const eventText = `User ${user.name} deleted`;
+    recordChange(state, context.var.session.user.name, eventText, { minimumRole: 'admin' });
     return context.body(null, 204);
   });
 

@@ -33,6 +33,15 @@ test('settles at room temperature with temperature control off', () => {
   expect(controller.getParameter('temp').value).toBeCloseTo(25, 0);
 });
 
+test('DO settles near 100 % after the run has ended', () => {
+  const controller = new StandInController();
+
+  controller.endRun();
+  jest.advanceTimersByTime(HOUR_MS);
+
+  expect(controller.getParameter('DO').value).toBeCloseTo(100, -1);
+});
+
 test('follows the output in manual mode', () => {
   const controller = new StandInController();
   controller.changeParameter('gasFlow', { mode: 'manual' });

@@ -1,4 +1,4 @@
-import { getNextAlarmDueAtMs, updateAlarms } from '../alarms/updateAlarms';
+import { getNextAlarmTimeoutMs, updateAlarms } from '../alarms/updateAlarms';
 import { endExpiredCalibrations, getNextCalibrationExpiryMs } from '../calibration/lifecycle';
 import { describeParameterChange } from '../events/controlLoopTexts';
 import { recordChange } from '../events/recordEvent';
@@ -25,7 +25,7 @@ export function advanceSimulation(state: ControllerState, timeMs: number): void 
     advanceProcess(state, dueAtMs);
     const eventText = describeParameterChange(state.controlLoops[key], change);
     applyChange(state, key, change);
-    recordChange(state, userName, eventText, key);
+    recordChange(state, userName, eventText, { parameterKey: key });
   }
   advanceProcess(state, timeMs);
 }
@@ -40,11 +40,13 @@ function advanceProcess(state: ControllerState, timeMs: number): void {
 
 /** Returns the next time at which an alarm, an output or a calibration can change; `Infinity` is never. */
 function getNextStepTimeMs(state: ControllerState): number {
-  const isSteady = Object.values(state.controlLoops).every(isInSteadyState);
+  const isSteady = Object.values(state.controlLoops).every((controlLoop) =>
+    isInSteadyState(state, controlLoop),
+  );
   const maxStepMs = isSteady ? Infinity : TRANSIENT_STEP_MS;
   return Math.min(
     state.currentTimeMs + maxStepMs,
-    getNextAlarmDueAtMs(state),
+    getNextAlarmTimeoutMs(state),
     getNextDoseEndMs(state),
     getNextFeedStepTimeMs(state),
     getNextCalibrationExpiryMs(state),
@@ -57,7 +59,7 @@ function runStep(state: ControllerState, timeMs: number): void {
   state.currentTimeMs = timeMs;
   for (const controlLoop of Object.values(state.controlLoops)) {
     const previousReading = readSensorWithoutNoise(controlLoop);
-    advanceControlLoop(controlLoop, elapsedMs);
+    advanceControlLoop(state, controlLoop, elapsedMs);
     if (readSensorWithoutNoise(controlLoop) !== previousReading) {
       recordReading(state, controlLoop);
     }

@@ -1,4 +1,5 @@
 import type { ParameterKey } from '../../../src/domain/parameter';
+import { beginStartupSuppression } from '../alarms/startupSuppression';
 import type { ControllerState } from '../state';
 import type { ParameterChange } from './controlLoop';
 import { readParameter } from './readParameter';
@@ -16,6 +17,9 @@ export function applyChange(
   } else if ('doseTimeSec' in change) {
     controlLoop.doseTimeSec = change.doseTimeSec;
   } else {
+    if (state.run.state === 'idle' && controlLoop.mode === 'off' && change.mode !== 'off') {
+      beginStartupSuppression(controlLoop, state.currentTimeMs);
+    }
     // Bumpless transfer: manual mode starts from the output of the previous mode.
     controlLoop.manualOutput = readParameter(state, controlLoop).output;
     controlLoop.mode = change.mode;

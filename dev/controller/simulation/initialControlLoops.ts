@@ -3,7 +3,7 @@ import { createAlarmMonitors } from '../alarms/alarmMonitor';
 import { INITIAL_ALARM_LIMITS } from '../alarms/initialAlarmLimits';
 import { createPumpState } from '../pumps/pump';
 import type { ControlLoop, ControlLoops } from './controlLoop';
-import { getIdleValue } from './parameterModels';
+import { getValueWithoutRun } from './parameterModels';
 import { getVessel, INITIAL_VESSEL_ID } from './vessels';
 
 const DEFAULT_PID_TERMS = { p: 25, i: 600, d: 0, deadband: 0 };
@@ -29,7 +29,7 @@ export function createIdleControlLoops(): ControlLoops {
   const controlLoops = createRunningControlLoops();
   for (const controlLoop of Object.values(controlLoops)) {
     controlLoop.mode = 'off';
-    controlLoop.processValue = getIdleValue(controlLoop.key);
+    controlLoop.processValue = getValueWithoutRun(controlLoop.key);
   }
   controlLoops.substrateA.pump.totalVolumeMl = 0;
   return controlLoops;

@@ -16,6 +16,8 @@ export interface ContinuousModel extends BaseModel {
   reverseOutputLabel?: string;
   /** The steady-state value at an output of 0. */
   idleValue: number;
+  /** Replaces `idleValue` while no run is in progress and the control loop is off. */
+  valueWithoutCulture?: number;
   timeConstantSec: number;
   /** How strongly the output reacts to the difference between setpoint and reading. */
   feedbackGain: number;
@@ -28,7 +30,7 @@ interface ContactModel extends BaseModel {
   kind: 'contact';
 }
 
-export type ParameterModel = ContinuousModel | ContactModel;
+type ParameterModel = ContinuousModel | ContactModel;
 
 const SUBSTRATE_PUMP_MODEL: Omit<ContinuousModel, 'label'> = {
   kind: 'continuous',
@@ -90,6 +92,7 @@ export const PARAMETER_MODELS: Record<ParameterKey, ParameterModel> = {
     modes: ['off', 'auto', 'manual'],
     outputLabel: 'Oxygen',
     idleValue: 2,
+    valueWithoutCulture: 100,
     timeConstantSec: 30,
     feedbackGain: 4,
     noiseFraction: 0.012,
@@ -137,8 +140,8 @@ export function isPumpKey(text: string): text is PumpKey {
   return PUMP_KEYS.some((key) => key === text);
 }
 
-/** Returns the value at which the parameter settles while its control loop is off. */
-export function getIdleValue(key: ParameterKey): number {
+/** Returns the value at which the parameter settles with no run and its control loop off. */
+export function getValueWithoutRun(key: ParameterKey): number {
   const model = PARAMETER_MODELS[key];
-  return model.kind === 'contact' ? 0 : model.idleValue;
+  return model.kind === 'contact' ? 0 : (model.valueWithoutCulture ?? model.idleValue);
 }

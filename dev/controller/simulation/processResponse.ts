@@ -1,4 +1,5 @@
 import { addDosedVolume } from '../pumps/pump';
+import type { ControllerState } from '../state';
 import { SECOND_MS } from '../time';
 import type { ControlLoop } from './controlLoop';
 import { calculateOutput } from './output';
@@ -9,13 +10,17 @@ import { readSensorWithoutNoise } from './sensor';
 const STEADY_STATE_TOLERANCE = 0.001;
 
 /** Uses the closed form of the first-order response, so the cost is independent of `elapsedMs`. */
-export function advanceControlLoop(controlLoop: ControlLoop, elapsedMs: number): void {
+export function advanceControlLoop(
+  state: ControllerState,
+  controlLoop: ControlLoop,
+  elapsedMs: number,
+): void {
   const model = PARAMETER_MODELS[controlLoop.key];
   if (model.kind === 'contact') {
     return;
   }
 
-  const targetValue = calculateTargetValue(controlLoop, model);
+  const targetValue = calculateTargetValue(state, controlLoop, model);
   const decayFactor = Math.exp(-elapsedMs / (model.timeConstantSec * SECOND_MS));
   const deviation = (controlLoop.processValue - targetValue) * decayFactor;
   controlLoop.processValue =
@@ -31,15 +36,26 @@ export function advanceControlLoop(controlLoop: ControlLoop, elapsedMs: number):
   }
 }
 
-export function isInSteadyState(controlLoop: ControlLoop): boolean {
+export function isInSteadyState(state: ControllerState, controlLoop: ControlLoop): boolean {
   const model = PARAMETER_MODELS[controlLoop.key];
   return (
     model.kind === 'contact' ||
-    controlLoop.processValue === calculateTargetValue(controlLoop, model)
+    controlLoop.processValue === calculateTargetValue(state, controlLoop, model)
   );
 }
 
-function calculateTargetValue(controlLoop: ControlLoop, { idleValue }: ContinuousModel): number {
+function calculateTargetValue(
+  state: ControllerState,
+  controlLoop: ControlLoop,
+  { idleValue, valueWithoutCulture }: ContinuousModel,
+): number {
+  if (
+    state.run.state === 'idle' &&
+    controlLoop.mode === 'off' &&
+    valueWithoutCulture !== undefined
+  ) {
+    return valueWithoutCulture;
+  }
   const isClosedLoop = controlLoop.mode === 'auto' && readSensorWithoutNoise(controlLoop) !== null;
   return isClosedLoop
     ? controlLoop.setpoint

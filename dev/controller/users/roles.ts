@@ -1,0 +1,8 @@
+import type { Role } from '../../../src/domain/role';
+
+/** Each role has the rights of those before it. */
+export const ROLES: readonly Role[] = ['viewer', 'operator', 'admin'];
+
+export function hasMinimumRole(role: Role, minimumRole: Role): boolean {
+  return ROLES.indexOf(role) >= ROLES.indexOf(minimumRole);
+}
