@@ -1,4 +1,4 @@
-import type { Schema } from 'yup';
+import type { GenericSchema } from 'valibot';
 
 import type { HttpRequestOptions } from '../services/HttpService';
 
@@ -7,7 +7,7 @@ export interface ApiRequest<Result> {
   /** Includes the query; variable parts are already percent-encoded. */
   path: string;
   body?: object;
-  responseSchema: Schema<Result>;
+  responseSchema: GenericSchema<unknown, Result>;
   signal?: AbortSignal;
 }
 

@@ -1,39 +1,28 @@
-import { array, boolean, lazy, object, type Schema, string } from 'yup';
+import * as v from 'valibot';
 
 import type { AlarmLimit } from '../domain/alarmLimit';
-import { isParameterKey, PARAMETER_KEYS } from '../domain/parameter';
+import { PARAMETER_KEYS } from '../domain/parameter';
 import { finiteNumberSchema } from '../domain/schemas';
 import type { ApiClient } from './ApiClient';
+import { createPerParameterSchema } from './perParameterSchema';
 
-const alarmLimitSchema: Schema<AlarmLimit> = object({
-  parameterKey: string().required().oneOf(PARAMETER_KEYS),
+const alarmLimitSchema: v.GenericSchema<AlarmLimit> = v.object({
+  parameterKey: v.picklist(PARAMETER_KEYS),
   low: finiteNumberSchema,
   high: finiteNumberSchema,
-  lowEnabled: boolean().required(),
-  highEnabled: boolean().required(),
+  lowEnabled: v.boolean(),
+  highEnabled: v.boolean(),
   overshootBand: finiteNumberSchema,
-}).required();
+});
 
-const alarmLimitListSchema = array(
-  lazy((entry: { parameterKey?: unknown } | null) =>
-    hasKnownKey(entry)
-      ? alarmLimitSchema
-      : object({ parameterKey: string().required() }).required(),
-  ),
-).required();
+const alarmLimitListSchema = createPerParameterSchema('parameterKey', alarmLimitSchema);
 
-function hasKnownKey(entry: { parameterKey?: unknown } | null): entry is AlarmLimit {
-  return isParameterKey(entry?.parameterKey);
-}
-
-/** Returns the limits of the parameters that the app knows. */
-export async function fetchAlarmLimits(client: ApiClient): Promise<AlarmLimit[]> {
-  const entries = await client.sendRequest({
+export function fetchAlarmLimits(client: ApiClient): Promise<AlarmLimit[]> {
+  return client.sendRequest({
     method: 'GET',
     path: '/alarm-limits',
     responseSchema: alarmLimitListSchema,
   });
-  return entries.filter(hasKnownKey);
 }
 
 export function putAlarmLimit(client: ApiClient, limit: AlarmLimit): Promise<AlarmLimit> {

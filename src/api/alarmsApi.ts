@@ -1,36 +1,36 @@
-import { array, boolean, object, type Schema, string } from 'yup';
+import * as v from 'valibot';
 
 import type { Alarm, AlarmChanges } from '../domain/alarm';
 import type { AlarmFilter } from '../domain/alarmList';
 import type { Page } from '../domain/page';
 import type { ParameterKey } from '../domain/parameter';
-import { finiteNumberSchema, timestampSchema } from '../domain/schemas';
+import { finiteNumberSchema, nonEmptyStringSchema, timestampSchema } from '../domain/schemas';
 import { toTimestamp } from '../domain/time';
 import type { TimeRange } from '../domain/trend';
 import type { ApiClient } from './ApiClient';
 import { formatQuery } from './formatQuery';
 
-const alarmSchema: Schema<Alarm> = object({
-  id: string().required(),
-  parameterKey: string().required(),
-  type: string().required(),
-  value: finiteNumberSchema.nullable(),
-  limit: finiteNumberSchema.nullable(),
+const alarmSchema: v.GenericSchema<Alarm> = v.object({
+  id: nonEmptyStringSchema,
+  parameterKey: nonEmptyStringSchema,
+  type: nonEmptyStringSchema,
+  value: v.nullable(finiteNumberSchema),
+  limit: v.nullable(finiteNumberSchema),
   raisedAt: timestampSchema,
-  clearedAt: timestampSchema.nullable(),
-  acknowledgedBy: string().defined().nullable(),
-  acknowledgedAt: timestampSchema.nullable(),
-}).required();
+  clearedAt: v.nullable(timestampSchema),
+  acknowledgedBy: v.nullable(v.string()),
+  acknowledgedAt: v.nullable(timestampSchema),
+});
 
-const alarmChangesSchema: Schema<AlarmChanges> = object({
-  alarms: array(alarmSchema).required(),
+const alarmChangesSchema: v.GenericSchema<AlarmChanges> = v.object({
+  alarms: v.array(alarmSchema),
   revision: finiteNumberSchema,
-}).required();
+});
 
-const alarmPageSchema = object({
-  alarms: array(alarmSchema).required(),
-  hasMore: boolean().required(),
-}).required();
+const alarmPageSchema = v.object({
+  alarms: v.array(alarmSchema),
+  hasMore: v.boolean(),
+});
 
 /** Without `sinceRevision`, returns every open alarm. */
 export function fetchAlarmChanges(

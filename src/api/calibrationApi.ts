@@ -1,4 +1,4 @@
-import { array, object, type Schema, string } from 'yup';
+import * as v from 'valibot';
 
 import {
   CALIBRATION_TYPES,
@@ -7,33 +7,31 @@ import {
   type ProbeKey,
   type ProbeState,
 } from '../domain/calibration';
-import { finiteNumberSchema, timestampSchema } from '../domain/schemas';
+import { finiteNumberSchema, nonEmptyStringSchema, timestampSchema } from '../domain/schemas';
 import type { ApiClient } from './ApiClient';
 
-const calibrationSchema = object({
-  probeKey: string().required().oneOf(PROBE_KEYS),
-  type: string().required().oneOf(CALIBRATION_TYPES),
-  points: array(object({ ref: finiteNumberSchema, raw: finiteNumberSchema }).required()).required(),
+const calibrationSchema = v.object({
+  probeKey: v.picklist(PROBE_KEYS),
+  type: v.picklist(CALIBRATION_TYPES),
+  points: v.array(v.object({ ref: finiteNumberSchema, raw: finiteNumberSchema })),
   slope: finiteNumberSchema,
   zero: finiteNumberSchema,
-  performedBy: string().required(),
+  performedBy: nonEmptyStringSchema,
   performedAt: timestampSchema,
-  status: string()
-    .required()
-    .oneOf(['saved'] as const),
+  status: v.picklist(['saved']),
 });
 
-const readingSchema = object({
+const readingSchema = v.object({
   raw: finiteNumberSchema,
-  unit: string().defined(),
+  unit: v.string(),
   measuredAt: timestampSchema,
 });
 
-const probeStateSchema: Schema<ProbeState> = object({
-  saved: calibrationSchema.defined().nullable(),
-  calibratingUserName: string().defined().nullable(),
-  reading: readingSchema.defined().nullable(),
-}).required();
+const probeStateSchema: v.GenericSchema<ProbeState> = v.object({
+  saved: v.nullable(calibrationSchema),
+  calibratingUserName: v.nullable(v.string()),
+  reading: v.nullable(readingSchema),
+});
 
 export function fetchProbeState(client: ApiClient, probeKey: ProbeKey): Promise<ProbeState> {
   return client.sendRequest({

@@ -1,25 +1,25 @@
-import { array, boolean, object, type Schema, string } from 'yup';
+import * as v from 'valibot';
 
 import type { ControllerEvent } from '../domain/event';
 import type { Page } from '../domain/page';
-import { timestampSchema } from '../domain/schemas';
+import { nonEmptyStringSchema, timestampSchema } from '../domain/schemas';
 import type { Timestamp } from '../domain/time';
 import type { ApiClient } from './ApiClient';
 import { formatQuery } from './formatQuery';
 
-const eventSchema: Schema<ControllerEvent> = object({
-  id: string().required(),
+const eventSchema: v.GenericSchema<ControllerEvent> = v.object({
+  id: nonEmptyStringSchema,
   createdAt: timestampSchema,
-  userName: string().defined().nullable(),
-  type: string().required(),
-  parameterKey: string().defined().nullable(),
-  text: string().defined(),
-}).required();
+  userName: v.nullable(v.string()),
+  type: nonEmptyStringSchema,
+  parameterKey: v.nullable(v.string()),
+  text: v.string(),
+});
 
-const eventPageSchema = object({
-  events: array(eventSchema).required(),
-  hasMore: boolean().required(),
-}).required();
+const eventPageSchema = v.object({
+  events: v.array(eventSchema),
+  hasMore: v.boolean(),
+});
 
 interface EventQuery {
   from?: Timestamp;

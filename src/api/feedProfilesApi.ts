@@ -1,16 +1,14 @@
-import { array, object, type Schema, string } from 'yup';
+import * as v from 'valibot';
 
 import type { FeedProfile } from '../domain/feedProfile';
 import { PUMP_KEYS, type PumpKey } from '../domain/parameter';
 import { finiteNumberSchema } from '../domain/schemas';
 import type { ApiClient } from './ApiClient';
 
-const feedProfileSchema: Schema<FeedProfile> = object({
-  pumpKey: string().required().oneOf(PUMP_KEYS),
-  steps: array(
-    object({ atMinute: finiteNumberSchema, ratePercent: finiteNumberSchema }).required(),
-  ).required(),
-}).required();
+const feedProfileSchema: v.GenericSchema<FeedProfile> = v.object({
+  pumpKey: v.picklist(PUMP_KEYS),
+  steps: v.array(v.object({ atMinute: finiteNumberSchema, ratePercent: finiteNumberSchema })),
+});
 
 export function fetchFeedProfile(client: ApiClient, key: PumpKey): Promise<FeedProfile> {
   return client.sendRequest({

@@ -1,15 +1,16 @@
-import { array, boolean, object, type Schema, string } from 'yup';
+import * as v from 'valibot';
 
 import type { ControllerInfo } from '../domain/controller';
+import { nonEmptyStringSchema } from '../domain/schemas';
 import type { ApiClient } from './ApiClient';
 
-const infoSchema: Schema<ControllerInfo> = object({
-  id: string().required(),
-  name: string().required(),
-  firmwareVersion: string().required(),
-  advancedLicensed: boolean().required(),
-  userNames: array(string().required()).required(),
-}).required();
+const infoSchema: v.GenericSchema<ControllerInfo> = v.object({
+  id: nonEmptyStringSchema,
+  name: nonEmptyStringSchema,
+  firmwareVersion: nonEmptyStringSchema,
+  advancedLicensed: v.boolean(),
+  userNames: v.array(nonEmptyStringSchema),
+});
 
 export function fetchInfo(client: ApiClient, signal?: AbortSignal): Promise<ControllerInfo> {
   return client.sendRequest({ method: 'GET', path: '/info', responseSchema: infoSchema, signal });

@@ -1,20 +1,20 @@
-import { array, boolean, object, type Schema, string } from 'yup';
+import * as v from 'valibot';
 
 import type { LoggerChange, LoggerConfig } from '../domain/logger';
-import { finiteNumberSchema, timestampSchema } from '../domain/schemas';
+import { finiteNumberSchema, nonEmptyStringSchema, timestampSchema } from '../domain/schemas';
 import type { ApiClient } from './ApiClient';
 
-const loggerSchema: Schema<LoggerConfig> = object({
+const loggerSchema: v.GenericSchema<LoggerConfig> = v.object({
   intervalSec: finiteNumberSchema,
-  running: boolean().required(),
-  files: array(
-    object({
-      name: string().required(),
+  running: v.boolean(),
+  files: v.array(
+    v.object({
+      name: nonEmptyStringSchema,
       sizeBytes: finiteNumberSchema,
       startedAt: timestampSchema,
-    }).required(),
-  ).required(),
-}).required();
+    }),
+  ),
+});
 
 export function fetchLogger(client: ApiClient): Promise<LoggerConfig> {
   return client.sendRequest({ method: 'GET', path: '/logger', responseSchema: loggerSchema });

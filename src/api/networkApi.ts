@@ -1,15 +1,15 @@
-import { boolean, object, type Schema, string } from 'yup';
+import * as v from 'valibot';
 
 import { IP_MODES, type NetworkConfig } from '../domain/network';
 import type { ApiClient } from './ApiClient';
 
-const networkSchema: Schema<NetworkConfig> = object({
-  mode: string().required().oneOf(IP_MODES),
-  ip: string().defined(),
-  mask: string().defined(),
-  gateway: string().defined(),
-  remoteEnabled: boolean().required(),
-}).required();
+const networkSchema: v.GenericSchema<NetworkConfig> = v.object({
+  mode: v.picklist(IP_MODES),
+  ip: v.string(),
+  mask: v.string(),
+  gateway: v.string(),
+  remoteEnabled: v.boolean(),
+});
 
 export function fetchNetwork(client: ApiClient): Promise<NetworkConfig> {
   return client.sendRequest({ method: 'GET', path: '/network', responseSchema: networkSchema });

@@ -1,83 +1,73 @@
-import { array, lazy, object, type Schema, string } from 'yup';
+import * as v from 'valibot';
 
 import {
   ALARM_STATES,
   CONTROL_MODES,
-  isParameterKey,
-  isPumpKey,
   type Parameter,
-  PARAMETER_KEYS,
   type ParameterKey,
+  PUMP_KEYS,
 } from '../domain/parameter';
 import type { ParameterChange } from '../domain/parameterChange';
-import { isContactSensor } from '../domain/parameterTraits';
-import { finiteNumberSchema, ignoredBodySchema, timestampSchema } from '../domain/schemas';
+import {
+  finiteNumberSchema,
+  ignoredBodySchema,
+  nonEmptyStringSchema,
+  timestampSchema,
+} from '../domain/schemas';
 import type { ApiClient } from './ApiClient';
+import { createPerParameterSchema } from './perParameterSchema';
 
-const baseParameterSchema = object({
-  key: string().required().oneOf(PARAMETER_KEYS),
-  label: string().required(),
-  unit: string().defined(),
-  value: finiteNumberSchema.nullable(),
+const commonEntries = {
+  label: nonEmptyStringSchema,
+  unit: v.string(),
+  value: v.nullable(finiteNumberSchema),
   setpoint: finiteNumberSchema,
   min: finiteNumberSchema,
   max: finiteNumberSchema,
-  mode: string().required().oneOf(CONTROL_MODES),
+  mode: v.picklist(CONTROL_MODES),
   output: finiteNumberSchema,
-  outputLabel: string().defined(),
-  alarmState: string().required().oneOf(ALARM_STATES),
+  outputLabel: v.string(),
+  alarmState: v.picklist(ALARM_STATES),
   updatedAt: timestampSchema,
-}).required();
+};
 
-const contactSensorSchema = baseParameterSchema.shape({ doseTimeSec: finiteNumberSchema });
-
-const pumpSchema = baseParameterSchema.shape({
-  totalVolumeMl: finiteNumberSchema,
-  maxFlowMlPerHour: finiteNumberSchema.positive(),
-  profileElapsedSec: finiteNumberSchema,
-  lastDose: object({
-    startedAt: timestampSchema,
-    endsAt: timestampSchema,
-    volumeMl: finiteNumberSchema,
-  })
-    .defined()
-    .nullable(),
+const pidLoopSchema = v.object({
+  ...commonEntries,
+  key: v.picklist(['temp', 'stirrer', 'pH', 'DO', 'gasFlow']),
 });
 
-function selectParameterSchema(key: ParameterKey): Schema<Parameter> {
-  if (isPumpKey(key)) {
-    return pumpSchema;
-  }
-  return isContactSensor(key) ? contactSensorSchema : baseParameterSchema;
-}
+const contactSensorSchema = v.object({
+  ...commonEntries,
+  key: v.picklist(['foam', 'level']),
+  doseTimeSec: finiteNumberSchema,
+});
 
-/** Newer firmware may report more parameters; only their `key` is checked. */
-const unknownParameterSchema = object({ key: string().required() }).required();
-
-const parameterListSchema = array(
-  lazy((entry: { key?: unknown } | null) =>
-    hasKnownKey(entry) ? selectParameterSchema(entry.key) : unknownParameterSchema,
+const pumpSchema = v.object({
+  ...commonEntries,
+  key: v.picklist(PUMP_KEYS),
+  totalVolumeMl: finiteNumberSchema,
+  maxFlowMlPerHour: v.pipe(finiteNumberSchema, v.gtValue(0)),
+  profileElapsedSec: finiteNumberSchema,
+  lastDose: v.nullable(
+    v.object({ startedAt: timestampSchema, endsAt: timestampSchema, volumeMl: finiteNumberSchema }),
   ),
-)
-  .required()
-  .test({ name: 'hasKnownKey', skipAbsent: true, test: (entries) => entries.some(hasKnownKey) });
+});
 
-function hasKnownKey(entry: { key?: unknown } | null): entry is Parameter {
-  return isParameterKey(entry?.key);
-}
+const parameterListSchema = v.pipe(
+  createPerParameterSchema<Parameter>(
+    'key',
+    v.variant('key', [pidLoopSchema, contactSensorSchema, pumpSchema]),
+  ),
+  v.nonEmpty(),
+);
 
-/** Returns the parameters that the app knows. */
-export async function fetchParameters(
-  client: ApiClient,
-  signal: AbortSignal,
-): Promise<Parameter[]> {
-  const entries = await client.sendRequest({
+export function fetchParameters(client: ApiClient, signal: AbortSignal): Promise<Parameter[]> {
+  return client.sendRequest({
     method: 'GET',
     path: '/parameters',
     responseSchema: parameterListSchema,
     signal,
   });
-  return entries.filter(hasKnownKey);
 }
 
 export async function putParameterChange(

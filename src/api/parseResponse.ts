@@ -1,6 +1,7 @@
-import { object, type Schema, string, ValidationError } from 'yup';
+import * as v from 'valibot';
 
 import { ApiError, type Refusal } from '../domain/ApiError';
+import { nonEmptyStringSchema } from '../domain/schemas';
 import { type ApiRequest, formatRoute } from './ApiClient';
 
 export interface RawResponse {
@@ -8,7 +9,7 @@ export interface RawResponse {
   text: string;
 }
 
-const errorBodySchema = object({ code: string(), message: string().min(1) }).required();
+const errorBodySchema = v.partial(v.object({ code: v.string(), message: nonEmptyStringSchema }));
 
 export function isServerError({ status }: RawResponse): boolean {
   return status >= 500;
@@ -27,8 +28,9 @@ export function parseResponse<Result>(request: ApiRequest<Result>, response: Raw
     return parseBody(response.text, request.responseSchema);
   } catch (error) {
     // The parser's and the validator's messages quote the body, which can contain a token.
-    const defect =
-      error instanceof ValidationError ? `is invalid at "${error.path ?? ''}"` : 'is not JSON';
+    const defect = v.isValiError(error)
+      ? `is invalid at "${v.getDotPath(error.issues[0]) ?? ''}"`
+      : 'is not JSON';
     throw new ApiError('invalidResponse', `${summary} with a body that ${defect}`);
   }
 }
@@ -42,6 +44,6 @@ function parseRefusal({ status, text }: RawResponse): Refusal {
   }
 }
 
-function parseBody<Result>(text: string, schema: Schema<Result>): Result {
-  return schema.validateSync(text === '' ? undefined : JSON.parse(text), { strict: true });
+function parseBody<Result>(text: string, schema: v.GenericSchema<unknown, Result>): Result {
+  return v.parse(schema, text === '' ? undefined : JSON.parse(text), { abortEarly: true });
 }

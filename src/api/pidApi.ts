@@ -1,17 +1,17 @@
-import { object, type Schema, string } from 'yup';
+import * as v from 'valibot';
 
 import { PARAMETER_KEYS, type ParameterKey } from '../domain/parameter';
 import type { PidSettings } from '../domain/pid';
 import { finiteNumberSchema } from '../domain/schemas';
 import type { ApiClient } from './ApiClient';
 
-const pidSchema: Schema<PidSettings> = object({
-  parameterKey: string().required().oneOf(PARAMETER_KEYS),
+const pidSchema: v.GenericSchema<PidSettings> = v.object({
+  parameterKey: v.picklist(PARAMETER_KEYS),
   p: finiteNumberSchema,
   i: finiteNumberSchema,
   d: finiteNumberSchema,
   deadband: finiteNumberSchema,
-}).required();
+});
 
 export function fetchPid(client: ApiClient, key: ParameterKey): Promise<PidSettings> {
   return client.sendRequest({ method: 'GET', path: `/pid/${key}`, responseSchema: pidSchema });

@@ -1,4 +1,4 @@
-import { object, type Schema, string } from 'yup';
+import * as v from 'valibot';
 
 import { ROLES } from '../domain/role';
 import { ignoredBodySchema, timestampSchema } from '../domain/schemas';
@@ -6,14 +6,12 @@ import type { SessionGrant } from '../domain/session';
 import type { ApiClient } from './ApiClient';
 import type { HttpClient } from './HttpClient';
 
-const sessionGrantSchema: Schema<SessionGrant> = object({
+const sessionGrantSchema: v.GenericSchema<SessionGrant> = v.object({
   // Visible ASCII only, because the token is sent back in a header.
-  token: string()
-    .required()
-    .matches(/^[!-~]+$/),
-  role: string().required().oneOf(ROLES),
+  token: v.pipe(v.string(), v.regex(/^[!-~]+$/)),
+  role: v.picklist(ROLES),
   expiresAt: timestampSchema,
-}).required();
+});
 
 export function postLogin(
   client: ApiClient,

@@ -1,18 +1,18 @@
-import { object, type Schema, string } from 'yup';
+import * as v from 'valibot';
 
 import { timestampSchema } from '../domain/schemas';
 import { type ControllerStatus, RUN_STATES } from '../domain/status';
 import type { ApiClient } from './ApiClient';
 
-const statusSchema: Schema<ControllerStatus> = object({
+const statusSchema: v.GenericSchema<ControllerStatus> = v.object({
   currentTime: timestampSchema,
   bootedAt: timestampSchema,
-  run: object({
-    state: string().required().oneOf(RUN_STATES),
-    startedAt: timestampSchema.nullable(),
-    endedAt: timestampSchema.nullable(),
-  }).required(),
-}).required();
+  run: v.object({
+    state: v.picklist(RUN_STATES),
+    startedAt: v.nullable(timestampSchema),
+    endedAt: v.nullable(timestampSchema),
+  }),
+});
 
 export function fetchStatus(client: ApiClient, signal?: AbortSignal): Promise<ControllerStatus> {
   return client.sendRequest({

@@ -1,4 +1,4 @@
-import { array, mixed, object, type Schema } from 'yup';
+import * as v from 'valibot';
 
 import type { ParameterKey } from '../domain/parameter';
 import { finiteNumberSchema } from '../domain/schemas';
@@ -7,22 +7,21 @@ import type { TrendQuery } from '../domain/trendView';
 import type { ApiClient } from './ApiClient';
 import { formatQuery } from './formatQuery';
 
-/** A type guard, because yup's `array(number())` is hundreds of times slower per element. */
-const columnSchema = mixed(
-  (column): column is number[] => Array.isArray(column) && column.every(Number.isFinite),
-).required();
+/** One pass over the column, which is several times faster than a schema for each element. */
+const columnSchema = v.custom<number[]>(
+  (column) => Array.isArray(column) && column.every(Number.isFinite),
+);
 
-const seriesSchema: Schema<TrendSeries> = object({
-  bucketStartsMs: columnSchema.test({ name: 'ascending', skipAbsent: true, test: isAscending }),
-  minValues: columnSchema,
-  maxValues: columnSchema,
-  lastValues: columnSchema,
-  gaps: array(
-    object({ fromMs: finiteNumberSchema, toMs: finiteNumberSchema }).required(),
-  ).required(),
-})
-  .required()
-  .test({ name: 'equalLengths', skipAbsent: true, test: hasEqualColumnLengths });
+const seriesSchema: v.GenericSchema<TrendSeries> = v.pipe(
+  v.object({
+    bucketStartsMs: v.pipe(columnSchema, v.check(isAscending)),
+    minValues: columnSchema,
+    maxValues: columnSchema,
+    lastValues: columnSchema,
+    gaps: v.array(v.object({ fromMs: finiteNumberSchema, toMs: finiteNumberSchema })),
+  }),
+  v.check(hasEqualColumnLengths),
+);
 
 function isAscending(column: number[]): boolean {
   return column.every((value, index) => value > (column[index - 1] ?? -Infinity));
@@ -33,9 +32,9 @@ function hasEqualColumnLengths({
   minValues,
   maxValues,
   lastValues,
-}: Partial<TrendSeries>): boolean {
+}: TrendSeries): boolean {
   return [minValues, maxValues, lastValues].every(
-    (column) => column?.length === bucketStartsMs?.length,
+    (column) => column.length === bucketStartsMs.length,
   );
 }
 
@@ -48,9 +47,9 @@ export async function fetchTrend(
   const { series } = await client.sendRequest({
     method: 'GET',
     path: `/trend${formatQuery({ keys: keys.join(','), from: fromMs, to: toMs, bucketMs })}`,
-    responseSchema: object({
-      series: object(Object.fromEntries(keys.map((key) => [key, seriesSchema]))).required(),
-    }).required(),
+    responseSchema: v.object({
+      series: v.object(Object.fromEntries(keys.map((key) => [key, seriesSchema]))),
+    }),
     signal,
   });
   return series;

@@ -1,18 +1,18 @@
-import { array, boolean, object, type Schema, string } from 'yup';
+import * as v from 'valibot';
 
 import { ROLES } from '../domain/role';
-import { ignoredBodySchema, timestampSchema } from '../domain/schemas';
+import { ignoredBodySchema, nonEmptyStringSchema, timestampSchema } from '../domain/schemas';
 import type { ControllerUser, NewUser, UserChange } from '../domain/user';
 import type { ApiClient } from './ApiClient';
 
-const userSchema: Schema<ControllerUser> = object({
-  name: string().required(),
-  role: string().required().oneOf(ROLES),
-  locked: boolean().required(),
+const userSchema: v.GenericSchema<ControllerUser> = v.object({
+  name: nonEmptyStringSchema,
+  role: v.picklist(ROLES),
+  locked: v.boolean(),
   createdAt: timestampSchema,
-}).required();
+});
 
-const userListSchema = array(userSchema).required();
+const userListSchema = v.array(userSchema);
 
 export function fetchUsers(client: ApiClient): Promise<ControllerUser[]> {
   return client.sendRequest({ method: 'GET', path: '/users', responseSchema: userListSchema });

@@ -1,11 +1,12 @@
-import { object, type Schema, string } from 'yup';
+import * as v from 'valibot';
 
+import { nonEmptyStringSchema } from '../domain/schemas';
 import type { VesselSelection } from '../domain/vessel';
 import type { ApiClient } from './ApiClient';
 
-const selectionSchema: Schema<VesselSelection> = object({
-  currentVesselId: string().required(),
-}).required();
+const selectionSchema: v.GenericSchema<VesselSelection> = v.object({
+  currentVesselId: nonEmptyStringSchema,
+});
 
 export function fetchVesselSelection(client: ApiClient): Promise<VesselSelection> {
   return client.sendRequest({ method: 'GET', path: '/vessel', responseSchema: selectionSchema });

@@ -1,19 +1,17 @@
-import { mixed, number, string } from 'yup';
+import * as v from 'valibot';
 
-/** yup checks the pattern only, and would accept month 13. */
-export const timestampSchema = string()
-  .required()
-  .datetime({ allowOffset: true })
-  .test({
-    name: 'calendarDate',
-    skipAbsent: true,
-    test: (text) => !Number.isNaN(Date.parse(text)),
-  });
+const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:\d\d)$/;
 
-/** `JSON.parse` reads 1e999 as Infinity, which yup would accept. */
-export const finiteNumberSchema = number()
-  .required()
-  .test({ name: 'finite', skipAbsent: true, test: Number.isFinite });
+/** Requires a time zone, because `Date.parse` would otherwise assume the phone's. */
+export const timestampSchema = v.custom<string>(
+  (text) =>
+    typeof text === 'string' && TIMESTAMP_PATTERN.test(text) && !Number.isNaN(Date.parse(text)),
+);
+
+/** `JSON.parse` reads 1e999 as Infinity. */
+export const finiteNumberSchema = v.custom<number>(Number.isFinite);
+
+export const nonEmptyStringSchema = v.pipe(v.string(), v.nonEmpty());
 
 /** For responses such as 202 and 204, whose body the app does not read. */
-export const ignoredBodySchema = mixed().nullable();
+export const ignoredBodySchema = v.unknown();

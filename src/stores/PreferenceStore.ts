@@ -1,15 +1,15 @@
 import { makeAutoObservable, runInAction } from 'mobx';
-import { boolean, type InferType, object } from 'yup';
+import * as v from 'valibot';
 
 import { PREFERENCES_KEY } from './storageKeys';
 import type { StorageStore } from './StorageStore';
 
-const preferencesSchema = object({
-  areNotificationsEnabled: boolean().required(),
-  isScreenKeptOn: boolean().required(),
-}).required();
+const preferencesSchema = v.object({
+  areNotificationsEnabled: v.boolean(),
+  isScreenKeptOn: v.boolean(),
+});
 
-type Preferences = InferType<typeof preferencesSchema>;
+type Preferences = v.InferOutput<typeof preferencesSchema>;
 
 export class PreferenceStore {
   preferences: Preferences = { areNotificationsEnabled: true, isScreenKeptOn: false };

@@ -1,24 +1,22 @@
 import { makeAutoObservable, observableShallow, runInAction } from 'mobx';
-import { boolean, number, object, type Schema, string } from 'yup';
+import * as v from 'valibot';
 
 import type { Controller } from '../domain/controller';
-import { timestampSchema } from '../domain/schemas';
+import { nonEmptyStringSchema, timestampSchema } from '../domain/schemas';
 import { CONTROLLER_KEY_PREFIX, TREND_SELECTION_KEY_PREFIX } from './storageKeys';
 import type { StorageStore } from './StorageStore';
 
-const controllerSchema: Schema<Controller> = object({
-  id: string().required(),
-  name: string().required(),
-  scheme: string()
-    .required()
-    .oneOf(['http', 'https'] as const),
-  host: string().required(),
-  port: number().required().integer(),
-  firmwareVersion: string().required(),
-  advancedLicensed: boolean().required(),
+const controllerSchema: v.GenericSchema<Controller> = v.object({
+  id: nonEmptyStringSchema,
+  name: nonEmptyStringSchema,
+  scheme: v.picklist(['http', 'https']),
+  host: nonEmptyStringSchema,
+  port: v.pipe(v.number(), v.integer()),
+  firmwareVersion: nonEmptyStringSchema,
+  advancedLicensed: v.boolean(),
   lastSeenAt: timestampSchema,
-  savedByUser: boolean().required(),
-}).required();
+  savedByUser: v.boolean(),
+});
 
 export class SavedControllerStore {
   private readonly controllersById = new Map<string, Controller>();

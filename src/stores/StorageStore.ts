@@ -1,14 +1,11 @@
 import { makeAutoObservable, runInAction } from 'mobx';
-import { mixed, number, object, type Schema } from 'yup';
+import * as v from 'valibot';
 
 import type { StorageService } from '../services/StorageService';
 
 const FORMAT_VERSION = 1;
 
-const envelopeSchema = object({
-  formatVersion: number().required().oneOf([FORMAT_VERSION]),
-  value: mixed().required(),
-}).required();
+const envelopeSchema = v.object({ formatVersion: v.literal(FORMAT_VERSION), value: v.unknown() });
 
 /** Versioned, validated entries on the phone. Each has its own key, so a corrupt one loses no other. */
 export class StorageStore {
@@ -24,20 +21,19 @@ export class StorageStore {
   }
 
   /** Returns null for an entry that is missing or unreadable; the latter stays in storage. */
-  async readEntry<Value>(key: string, schema: Schema<Value>): Promise<Value | null> {
+  async readEntry<Value>(key: string, schema: v.GenericSchema<Value>): Promise<Value | null> {
     try {
       const text = await this.storage.getItem(key);
       if (text === null) {
         return null;
       }
-      const envelope = envelopeSchema.validateSync(JSON.parse(text), { strict: true });
-      return schema.validateSync(envelope.value, { strict: true });
+      return v.parse(schema, v.parse(envelopeSchema, JSON.parse(text)).value);
     } catch {
       return null;
     }
   }
 
-  async readEntries<Value>(keyPrefix: string, schema: Schema<Value>): Promise<Value[]> {
+  async readEntries<Value>(keyPrefix: string, schema: v.GenericSchema<Value>): Promise<Value[]> {
     const allKeys = await this.storage.getAllKeys().catch(() => []);
     const keys = allKeys.filter((key) => key.startsWith(keyPrefix));
     const values = await Promise.all(keys.map((key) => this.readEntry(key, schema)));

@@ -1,5 +1,5 @@
 import { makeAutoObservable, observableRef, runInAction } from 'mobx';
-import { array, number, object, type Schema, string } from 'yup';
+import * as v from 'valibot';
 
 import { PARAMETER_KEYS } from '../domain/parameter';
 import {
@@ -11,15 +11,15 @@ import {
 import { TREND_SELECTION_KEY_PREFIX } from './storageKeys';
 import type { StorageStore } from './StorageStore';
 
-const colorIndexSchema = number().integer().min(0).lessThan(MAX_SERIES_COUNT);
+const colorIndexSchema = v.optional(
+  v.pipe(v.number(), v.integer(), v.minValue(0), v.ltValue(MAX_SERIES_COUNT)),
+);
 
-const selectionSchema: Schema<TrendSelection> = object({
-  keys: array(string().required().oneOf(PARAMETER_KEYS)).required().max(MAX_SERIES_COUNT),
-  colors: object(
-    Object.fromEntries(PARAMETER_KEYS.map((key) => [key, colorIndexSchema])),
-  ).required(),
-  window: string().required().oneOf(TREND_WINDOWS),
-}).required();
+const selectionSchema: v.GenericSchema<TrendSelection> = v.object({
+  keys: v.pipe(v.array(v.picklist(PARAMETER_KEYS)), v.maxLength(MAX_SERIES_COUNT)),
+  colors: v.object(Object.fromEntries(PARAMETER_KEYS.map((key) => [key, colorIndexSchema]))),
+  window: v.picklist(TREND_WINDOWS),
+});
 
 /** What TREND shows for one controller. */
 export class TrendSelectionStore {
