@@ -10,6 +10,7 @@ import { readProbe } from './calibration/readProbe';
 import { createRouter } from './createRouter';
 import { recordRestart } from './events/recordEvent';
 import { recordReading } from './history/recordReading';
+import { createInitialState, type StateOptions } from './initialState';
 import { stopDose } from './pumps/dose';
 import { isStandInRoute } from './routes/standIn';
 import { setRunState } from './run/setRunState';
@@ -19,12 +20,7 @@ import { applyChange } from './simulation/applyChange';
 import type { ParameterChange, ReadingOverride } from './simulation/controlLoop';
 import { PUMP_KEYS } from './simulation/parameterModels';
 import { readParameter } from './simulation/readParameter';
-import {
-  type ConnectionMode,
-  type ControllerState,
-  createInitialState,
-  type StateOptions,
-} from './state';
+import type { ConnectionMode, ControllerState } from './state';
 
 interface StandInControllerOptions extends ScenarioOptions, StateOptions {
   /** The controller's clock is `Date.now()` plus this offset. */

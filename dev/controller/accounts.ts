@@ -1,12 +1,6 @@
-import type { Role } from '../../src/domain/role';
+import type { NewUser } from '../../src/domain/user';
 
-export interface Account {
-  name: string;
-  password: string;
-  role: Role;
-}
-
-export const ACCOUNTS: readonly Account[] = [
+export const ACCOUNTS: readonly NewUser[] = [
   { name: 'admin', password: 'admin123', role: 'admin' },
   { name: 'operator', password: 'operator123', role: 'operator' },
   { name: 'viewer', password: 'viewer123', role: 'viewer' },

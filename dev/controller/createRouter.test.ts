@@ -1,19 +1,15 @@
 import type { Role } from '../../src/domain/role';
 import { INITIAL_ALARM_LIMITS } from './alarms/initialAlarmLimits';
-import { DHCP_LEASE } from './dhcpLease';
 import { StandInController } from './StandInController';
+import { NETWORK_CONFIG, NEW_USER, PID_SETTINGS } from './testBodies';
 import { sendRequest, sendRequestAs } from './testClient';
+import { ROLES } from './users/roles';
 
 type RouteRow = [method: string, path: string, statusByRole: Record<Role, number>, body?: object];
 
-const ROLES: Role[] = ['viewer', 'operator', 'admin'];
-
-const PID_SETTINGS = { parameterKey: 'pH', p: 40, i: 0, d: 0, deadband: 0 };
 const FEED_PROFILE = { pumpKey: 'substrateB', steps: [] };
 const ALARM_LIMIT = { parameterKey: 'pH', ...INITIAL_ALARM_LIMITS.pH };
-const NEW_USER = { name: 'maria', role: 'viewer', password: 'secret' };
 const VESSEL_CHANGE = { currentVesselId: 'microbial-5l', stopLoops: true };
-const NETWORK_CONFIG = { mode: 'dhcp', ...DHCP_LEASE, remoteEnabled: true };
 
 /** Every route that needs a token: the writes, then the reads. */
 const ROUTES: RouteRow[] = [
@@ -72,4 +68,28 @@ describe.each(ROUTES)('%s %s', (method, path, statusByRole, body?) => {
 
     expect(response).toMatchObject({ status: 401, body: { code: 'UNKNOWN_TOKEN' } });
   });
+});
+
+test('answers an unknown route with NOT_FOUND', async () => {
+  const controller = new StandInController();
+
+  const response = await sendRequest(controller, 'GET', '/unknown');
+
+  expect(response).toMatchObject({ status: 404, body: { code: 'NOT_FOUND' } });
+});
+
+test.each([
+  ['an empty string', ''],
+  ['truncated JSON', '{"user":'],
+  ['null', 'null'],
+  ['an array', '[]'],
+  ['an object with a missing field', '{"user":"admin"}'],
+  ['an object with a number for a string', '{"user":"admin","password":123456}'],
+  ['an object with an unknown field', '{"user":"admin","password":"admin123","role":"admin"}'],
+])('refuses %s as the request body', async (_description, body) => {
+  const controller = new StandInController();
+
+  const response = await controller.fetch('http://localhost/login', { method: 'POST', body });
+
+  expect(await response.json()).toMatchObject({ code: 'INVALID_REQUEST' });
 });

@@ -1,5 +1,10 @@
+import { serializeAlarm } from './alarms/alarmRecord';
+import { createInitialAlarmLog } from './alarms/initialAlarmLog';
+import { createInitialEventLog } from './events/initialEventLog';
+import { FED_BATCH_PROFILES } from './history/fedBatchProfiles';
+import { createRunningControlLoops } from './simulation/initialControlLoops';
 import { StandInController } from './StandInController';
-import { createToken, fetchSeries, sendRequest } from './testClient';
+import { fetchSeries, sendRequestAs } from './testClient';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from './time';
 
 const NOW_MS = Date.parse('2027-01-15T12:00:00Z');
@@ -10,8 +15,7 @@ beforeEach(() => {
 });
 
 async function fetchBody(controller: StandInController, path: string): Promise<unknown> {
-  const token = await createToken(controller, 'viewer');
-  const { body } = await sendRequest(controller, 'GET', path, { token });
+  const { body } = await sendRequestAs(controller, 'viewer', 'GET', path);
   return body;
 }
 
@@ -64,6 +68,82 @@ describe('a fed-batch run', () => {
       expect(series.lastValues[0]).toBeCloseTo(expectedValue, 0);
     },
   );
+});
+
+describe('the initial alarm log', () => {
+  const FROM_MS = Date.parse('2027-01-07T08:00:00Z');
+  const TO_MS = Date.parse('2027-01-07T12:00:00Z');
+  const RUN_RANGE = { fromMs: FROM_MS, toMs: TO_MS };
+
+  test('spaces three different alarms evenly', () => {
+    const alarmLog = createInitialAlarmLog(RUN_RANGE, 3, 0);
+
+    const alarms = alarmLog.getHistoryPage({}).records.map(serializeAlarm);
+
+    expect(alarms).toMatchObject([
+      { parameterKey: 'temp', type: 'overshoot', raisedAt: '2027-01-07T11:00:00.000Z' },
+      { parameterKey: 'DO', type: 'low', raisedAt: '2027-01-07T10:00:00.000Z' },
+      { parameterKey: 'foam', type: 'high', raisedAt: '2027-01-07T09:00:00.000Z' },
+    ]);
+  });
+
+  test.each([
+    [0, []],
+    [2, [2, 3]],
+  ])('leaves the newest %d alarms open', (openAlarmCount, expectedIds) => {
+    const alarmLog = createInitialAlarmLog(RUN_RANGE, 3, openAlarmCount);
+
+    expect(alarmLog.listOpenAlarms().map(({ id }) => id)).toEqual(expectedIds);
+  });
+
+  test('clears the newest of 50,000 alarms no later than toMs', () => {
+    const alarmLog = createInitialAlarmLog(RUN_RANGE, 50_000, 0);
+
+    expect(alarmLog.findAlarm(50_000)?.clearedAtMs).toBeLessThanOrEqual(TO_MS);
+  });
+});
+
+describe('the initial event log', () => {
+  test('omits the note in a run of less than 2 h', () => {
+    const eventLog = createInitialEventLog({ fromMs: 0, toMs: HOUR_MS });
+
+    expect(eventLog.getPage({}, 'viewer').records.map(({ type }) => type)).toEqual([
+      'change',
+      'change',
+    ]);
+  });
+
+  test('sorts the note before a later feed start', () => {
+    const eventLog = createInitialEventLog({ fromMs: 0, toMs: 3 * HOUR_MS });
+
+    expect(eventLog.getPage({}, 'viewer').records.map(({ type }) => type)).toEqual([
+      'change',
+      'note',
+      'change',
+    ]);
+  });
+
+  test('spaces eventCount notes evenly', () => {
+    const eventLog = createInitialEventLog({ fromMs: 1000, toMs: 4000 }, 2);
+
+    expect(eventLog.getPage({}, 'viewer').records).toMatchObject([
+      { createdAtMs: 3000, text: 'Sample 2' },
+      { createdAtMs: 2000, text: 'Sample 1' },
+    ]);
+  });
+});
+
+describe('the fed-batch profile of', () => {
+  test.each(Object.values(createRunningControlLoops()))(
+    '$key ends at the initial value of its control loop',
+    ({ key, processValue }) => {
+      expect(FED_BATCH_PROFILES[key](1)).toBeCloseTo(processValue);
+    },
+  );
+
+  test('DO falls to its setpoint and spikes at the end of the batch phase', () => {
+    expect([0, 0.15, 0.3, 0.41, 0.5].map(FED_BATCH_PROFILES.DO)).toEqual([100, 82.5, 30, 85, 30]);
+  });
 });
 
 describe('with runHours 0', () => {

@@ -15,11 +15,17 @@ import {
 } from './simulation/initialControlLoops';
 import { addNoise } from './simulation/noise';
 import { getValueWithoutRun, PARAMETER_KEYS } from './simulation/parameterModels';
-import type { Scenario } from './state';
+import type { ControllerState } from './state';
 import { HOUR_MS, SECOND_MS } from './time';
 
 const UPTIME_BEFORE_RUN_MS = 2 * HOUR_MS;
 const GENERATED_SAMPLE_INTERVAL_MS = 5 * SECOND_MS;
+
+/** The part of the initial state that depends on what happened before `createdAtMs`. */
+export type Scenario = Pick<
+  ControllerState,
+  'bootedAtMs' | 'run' | 'controlLoops' | 'probes' | 'alarmLog' | 'eventLog' | 'history'
+>;
 
 export interface ScenarioOptions {
   /** How long ago the run started; 0 means that no run was ever started. */

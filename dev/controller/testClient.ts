@@ -40,6 +40,25 @@ export async function sendRequest(
   return { status: response.status, body: text === '' ? null : JSON.parse(text) };
 }
 
+export function sendLogin(
+  controller: StandInController,
+  user: string,
+  password: string,
+  idempotencyKey?: string,
+): Promise<TestResponse> {
+  return sendRequest(controller, 'POST', '/login', { idempotencyKey, body: { user, password } });
+}
+
+export async function sendWrongPasswords(
+  controller: StandInController,
+  user: string,
+  attemptCount: number,
+): Promise<void> {
+  for (let attemptIndex = 0; attemptIndex < attemptCount; attemptIndex += 1) {
+    await sendLogin(controller, user, 'wrong');
+  }
+}
+
 /** Logs in with the account that has `role`, and returns the token. */
 export async function createToken(controller: StandInController, role: Role): Promise<string> {
   const account = ACCOUNTS.find((candidate) => candidate.role === role);
@@ -79,7 +98,7 @@ export async function fetchProbe(
   return body as ProbeState;
 }
 
-/** Logs in and returns the open alarms, oldest first. */
+/** Returns the open alarms, oldest first. */
 export async function fetchOpenAlarms(controller: StandInController): Promise<Alarm[]> {
   const { body } = await sendRequestAs(controller, 'viewer', 'GET', '/alarms');
   return (body as AlarmChanges).alarms;
@@ -91,7 +110,7 @@ export async function fetchEvents(controller: StandInController): Promise<Contro
   return (body as { events: ControllerEvent[] }).events;
 }
 
-/** Logs in and returns one parameter's history. */
+/** Returns one parameter's history. */
 export async function fetchSeries(
   controller: StandInController,
   key: ParameterKey,
@@ -103,7 +122,6 @@ export async function fetchSeries(
   return (body as { series: Record<ParameterKey, TrendSeries> }).series[key];
 }
 
-/** Logs in and returns the logger's settings and files. */
 export async function fetchLogger(controller: StandInController): Promise<LoggerConfig> {
   const { body } = await sendRequestAs(controller, 'viewer', 'GET', '/logger');
   return body as LoggerConfig;

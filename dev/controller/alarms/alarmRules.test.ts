@@ -1,21 +1,19 @@
 import type { AlarmLimit } from '../../../src/domain/alarmLimit';
 import type { ParameterKey } from '../../../src/domain/parameter';
 import { StandInController } from '../StandInController';
-import { createToken, fetchOpenAlarms, sendRequest } from '../testClient';
+import { fetchOpenAlarms, sendRequestAs } from '../testClient';
 import { HOUR_MS, MINUTE_MS } from '../time';
+
+let controller: StandInController;
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-01-07T12:00:00Z') });
+  controller = new StandInController();
 });
 
-async function changeAlarmLimit(
-  controller: StandInController,
-  key: ParameterKey,
-  change: Partial<AlarmLimit>,
-) {
-  const token = await createToken(controller, 'operator');
+async function changeAlarmLimit(key: ParameterKey, change: Partial<AlarmLimit>) {
   const body = { ...controller.state.controlLoops[key].alarmLimit, ...change };
-  await sendRequest(controller, 'PUT', `/alarm-limits/${key}`, { token, body });
+  await sendRequestAs(controller, 'operator', 'PUT', `/alarm-limits/${key}`, body);
 }
 
 describe('a low or high alarm', () => {
@@ -23,8 +21,6 @@ describe('a low or high alarm', () => {
     ['low', 35.9, 36],
     ['high', 38.1, 38],
   ])('is raised as %s at the instant of %d °C', async (type, value, limit) => {
-    const controller = new StandInController();
-
     controller.holdValue('temp', value);
     jest.advanceTimersByTime(5000);
 
@@ -34,25 +30,19 @@ describe('a low or high alarm', () => {
   });
 
   test.each([36, 38])('is not raised at exactly the limit of %d °C', async (value) => {
-    const controller = new StandInController();
-
     controller.holdValue('temp', value);
 
     expect(await fetchOpenAlarms(controller)).toEqual([]);
   });
 
   test.each([-1, 101])('is not raised at %d if the limits are disabled', async (value) => {
-    const controller = new StandInController();
-
     controller.holdValue('substrateA', value);
 
     expect(await fetchOpenAlarms(controller)).toEqual([]);
   });
 
   test('is raised when a new limit excludes the value', async () => {
-    const controller = new StandInController();
-
-    await changeAlarmLimit(controller, 'DO', { low: 40 });
+    await changeAlarmLimit('DO', { low: 40 });
 
     expect(await fetchOpenAlarms(controller)).toMatchObject([
       { type: 'low', value: 30, limit: 40 },
@@ -60,10 +50,9 @@ describe('a low or high alarm', () => {
   });
 
   test('clears when its limit is disabled', async () => {
-    const controller = new StandInController();
     controller.holdValue('DO', 10);
 
-    await changeAlarmLimit(controller, 'DO', { lowEnabled: false });
+    await changeAlarmLimit('DO', { lowEnabled: false });
 
     expect(await fetchOpenAlarms(controller)).toMatchObject([
       { clearedAt: '2027-01-07T12:00:00.000Z' },
@@ -82,7 +71,6 @@ describe.each([
   'the deadband of $key $type',
   ({ key, type, alarmValue, deadbandValue, clearingValue }) => {
     test(`keeps the alarm active at ${deadbandValue}`, () => {
-      const controller = new StandInController();
       controller.holdValue(key, alarmValue);
 
       controller.holdValue(key, deadbandValue);
@@ -91,7 +79,6 @@ describe.each([
     });
 
     test(`lets the alarm clear at ${clearingValue}`, () => {
-      const controller = new StandInController();
       controller.holdValue(key, alarmValue);
 
       controller.holdValue(key, clearingValue);
@@ -106,8 +93,6 @@ describe('an overshoot alarm', () => {
     [7.5, 7.2],
     [6.5, 6.8],
   ])('is raised after 60 s at pH %d, with the limit %d', async (value, limit) => {
-    const controller = new StandInController();
-
     controller.holdValue('pH', value);
     jest.advanceTimersByTime(MINUTE_MS);
 
@@ -117,7 +102,6 @@ describe('an overshoot alarm', () => {
   });
 
   test('restarts its delay when the value returns to the band', async () => {
-    const controller = new StandInController();
     controller.holdValue('pH', 7.5);
     jest.advanceTimersByTime(59_000);
 
@@ -131,7 +115,6 @@ describe('an overshoot alarm', () => {
   });
 
   test('clears at the edge of the band', async () => {
-    const controller = new StandInController();
     controller.holdValue('pH', 7.5);
     jest.advanceTimersByTime(HOUR_MS);
 
@@ -143,8 +126,7 @@ describe('an overshoot alarm', () => {
   });
 
   test.each(['off', 'manual'] as const)('is not raised in %s mode', async (mode) => {
-    const controller = new StandInController();
-    await changeAlarmLimit(controller, 'DO', { overshootBand: 5 });
+    await changeAlarmLimit('DO', { overshootBand: 5 });
     controller.changeParameter('DO', { mode });
 
     controller.holdValue('DO', 90);
@@ -154,8 +136,6 @@ describe('an overshoot alarm', () => {
   });
 
   test('is not raised with a band of 0', async () => {
-    const controller = new StandInController();
-
     controller.holdValue('DO', 90);
     jest.advanceTimersByTime(HOUR_MS);
 
@@ -165,8 +145,6 @@ describe('an overshoot alarm', () => {
 
 describe('a contact sensor', () => {
   test.each(['foam', 'level'] as const)('raises high after 60 s of %s contact', async (key) => {
-    const controller = new StandInController();
-
     controller.holdValue(key, 1);
     jest.advanceTimersByTime(HOUR_MS);
 
@@ -176,7 +154,6 @@ describe('a contact sensor', () => {
   });
 
   test('clears its alarm when the contact ends', async () => {
-    const controller = new StandInController();
     controller.holdValue('foam', 1);
     jest.advanceTimersByTime(HOUR_MS);
 
@@ -188,16 +165,13 @@ describe('a contact sensor', () => {
   });
 
   test('ignores the low limit', async () => {
-    const controller = new StandInController();
-
-    await changeAlarmLimit(controller, 'foam', { low: 0.5, lowEnabled: true });
+    await changeAlarmLimit('foam', { low: 0.5, lowEnabled: true });
 
     expect(await fetchOpenAlarms(controller)).toEqual([]);
   });
 
   test('ignores the overshoot band', async () => {
-    const controller = new StandInController();
-    await changeAlarmLimit(controller, 'foam', { highEnabled: false, overshootBand: 0.5 });
+    await changeAlarmLimit('foam', { highEnabled: false, overshootBand: 0.5 });
 
     controller.holdValue('foam', 1);
     jest.advanceTimersByTime(HOUR_MS);
@@ -208,8 +182,6 @@ describe('a contact sensor', () => {
 
 describe('a sensor fault', () => {
   test('raises an alarm without a value or a limit', async () => {
-    const controller = new StandInController();
-
     controller.holdValue('pH', null);
     jest.advanceTimersByTime(HOUR_MS);
 
@@ -219,7 +191,6 @@ describe('a sensor fault', () => {
   });
 
   test('clears when there is a value again', async () => {
-    const controller = new StandInController();
     controller.holdValue('pH', null);
     jest.advanceTimersByTime(5000);
 
@@ -231,7 +202,6 @@ describe('a sensor fault', () => {
   });
 
   test('does not clear another active alarm', async () => {
-    const controller = new StandInController();
     controller.holdValue('DO', 10);
 
     controller.holdValue('DO', null);
@@ -243,7 +213,6 @@ describe('a sensor fault', () => {
   });
 
   test('cancels a running overshoot delay', async () => {
-    const controller = new StandInController();
     controller.holdValue('pH', 7.5);
     jest.advanceTimersByTime(30_000);
 

@@ -1,16 +1,10 @@
 import type { Role } from '../../../src/domain/role';
 import { StandInController } from '../StandInController';
+import { PUMP_RESULT } from '../testBodies';
 import { fetchProbe, sendRequestAs, writeCalibration } from '../testClient';
 import { HOUR_MS, MINUTE_MS } from '../time';
 
 const PUMP_STEP = { status: 'inProgress', ref: 0 };
-const PUMP_RESULT = {
-  status: 'saved',
-  type: 'pump',
-  points: [{ ref: 4, raw: 120 }],
-  slope: 120,
-  zero: 0,
-};
 
 let controller: StandInController;
 

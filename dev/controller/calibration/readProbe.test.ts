@@ -21,18 +21,28 @@ async function fetchRaw(key: SensorKey): Promise<number | undefined> {
 }
 
 test.each([
-  ['pH', 7, -1.7, 'mV'],
-  ['pH', 4.01, 171.47, 'mV'],
-  ['DO', 0, 0.5, 'nA'],
-  ['DO', 100, 60.5, 'nA'],
-  ['level', 1, 1, ''],
-] as const)('%s at ref %d settles at %d', async (key, ref, expectedRaw, unit) => {
+  ['pH', 7, -1.7],
+  ['pH', 4.01, 171.47],
+  ['DO', 0, 0.5],
+  ['DO', 100, 60.5],
+  ['level', 1, 1],
+] as const)('%s at ref %d settles at %d', async (key, ref, expectedRaw) => {
   await startStep(key, ref);
 
   jest.advanceTimersByTime(12 * SECOND_MS);
 
+  expect(await fetchRaw(key)).toBeCloseTo(expectedRaw, 1);
+});
+
+test.each([
+  ['pH', 'mV'],
+  ['DO', 'nA'],
+  ['level', ''],
+] as const)('%s has a current reading in "%s"', async (key, unit) => {
+  jest.advanceTimersByTime(12 * SECOND_MS);
+
   const { reading } = await fetchProbe(controller, key);
-  expect(reading?.raw).toBeCloseTo(expectedRaw, 1);
+
   expect(reading).toMatchObject({ unit, measuredAt: '2027-01-07T12:00:12.000Z' });
 });
 

@@ -1,29 +1,13 @@
 import { INITIAL_ALARM_LIMITS } from '../alarms/initialAlarmLimits';
-import { DHCP_LEASE } from '../dhcpLease';
 import { StandInController } from '../StandInController';
-import { fetchEvents, sendRequest, sendRequestAs } from '../testClient';
+import { NETWORK_CONFIG, ONE_POINT_RESULT, PID_SETTINGS, PUMP_RESULT } from '../testBodies';
+import { fetchEvents, sendRequestAs, sendWrongPasswords } from '../testClient';
 
 type Write = [method: string, path: string, body?: object];
 
-const PID_SETTINGS = { parameterKey: 'pH', p: 25, i: 600, d: 0, deadband: 0 };
 const ALARM_LIMIT = { parameterKey: 'temp', ...INITIAL_ALARM_LIMITS.temp };
-const NETWORK_CONFIG = { mode: 'dhcp', ...DHCP_LEASE, remoteEnabled: false };
 const FIRST_STEP = { atMinute: 0, ratePercent: 5 };
 const SECOND_STEP = { atMinute: 60, ratePercent: 10 };
-const PH_CORRECTION = {
-  status: 'saved',
-  type: 'pH1pt',
-  points: [{ ref: 7, raw: 3 }],
-  slope: 98.5,
-  zero: 3,
-};
-const PUMP_CALIBRATION = {
-  status: 'saved',
-  type: 'pump',
-  points: [{ ref: 4, raw: 180 }],
-  slope: 80,
-  zero: 0,
-};
 
 const CHANGES: [expectedText: string, expectedKey: string | null, write: Write][] = [
   ['Run ended', null, ['PUT', '/run', { state: 'idle' }]],
@@ -53,7 +37,7 @@ const CHANGES: [expectedText: string, expectedKey: string | null, write: Write][
       { pumpKey: 'substrateB', steps: [FIRST_STEP, SECOND_STEP] },
     ],
   ],
-  ['pH PID: I changed from 600 to 300 s', 'pH', ['PUT', '/pid/pH', { ...PID_SETTINGS, i: 300 }]],
+  ['pH PID: I changed from 600 to 300 s', 'pH', ['PUT', '/pid/pH', PID_SETTINGS]],
   [
     'Temperature low alarm limit changed from 36.0 to 35.0 °C; high alarm changed from On to Off',
     'temp',
@@ -68,7 +52,7 @@ const CHANGES: [expectedText: string, expectedKey: string | null, write: Write][
   [
     'pH calibration saved: zero changed from -2.0 to 3.0 mV',
     'pH',
-    ['PUT', '/calibration/pH', PH_CORRECTION],
+    ['PUT', '/calibration/pH', ONE_POINT_RESULT],
   ],
   [
     'User maria added as viewer',
@@ -94,11 +78,7 @@ const CHANGES: [expectedText: string, expectedKey: string | null, write: Write][
     null,
     ['PUT', '/vessel', { currentVesselId: 'microbial-2l', stopLoops: true }],
   ],
-  [
-    'Network remote access changed from Off to On',
-    null,
-    ['PUT', '/network', { ...NETWORK_CONFIG, remoteEnabled: true }],
-  ],
+  ['Network remote access changed from Off to On', null, ['PUT', '/network', NETWORK_CONFIG]],
 ];
 
 const WRITES_WITHOUT_EFFECT: Write[] = [
@@ -106,13 +86,13 @@ const WRITES_WITHOUT_EFFECT: Write[] = [
   ['PUT', '/parameters/temp', { setpoint: 37 }],
   ['DELETE', '/parameters/substrateB/dose'],
   ['PUT', '/feed-profiles/substrateB', { pumpKey: 'substrateB', steps: [] }],
-  ['PUT', '/pid/pH', PID_SETTINGS],
+  ['PUT', '/pid/pH', { ...PID_SETTINGS, i: 600 }],
   ['PUT', '/alarm-limits/temp', ALARM_LIMIT],
   ['POST', '/alarms/1/ack'],
   ['PUT', '/calibration/pH', { status: 'cancelled' }],
   ['PUT', '/users/viewer', { locked: false }],
   ['PUT', '/logger', { running: true }],
-  ['PUT', '/network', NETWORK_CONFIG],
+  ['PUT', '/network', { ...NETWORK_CONFIG, remoteEnabled: false }],
 ];
 
 let controller: StandInController;
@@ -203,10 +183,7 @@ test('records a removed feed step', async () => {
 });
 
 test('records the unlocking of a user', async () => {
-  const body = { user: 'operator', password: 'wrong' };
-  for (let attemptCount = 0; attemptCount < 5; attemptCount += 1) {
-    await sendRequest(controller, 'POST', '/login', { body });
-  }
+  await sendWrongPasswords(controller, 'operator', 5);
 
   await sendWrite('PUT', '/users/operator', { locked: false });
 
@@ -231,10 +208,10 @@ describe('during a calibration', () => {
   });
 
   test('records the first saved result of a probe', async () => {
-    await sendWrite('PUT', '/calibration/substrateB', PUMP_CALIBRATION);
+    await sendWrite('PUT', '/calibration/substrateB', PUMP_RESULT);
 
     expect(await fetchNewestText()).toBe(
-      'Substrate B calibration saved: maximum flow changed from none to 80.0 mL/h',
+      'Substrate B calibration saved: maximum flow changed from none to 120.0 mL/h',
     );
   });
 });

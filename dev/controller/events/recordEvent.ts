@@ -9,7 +9,7 @@ interface ChangeOptions {
   minimumRole?: Role;
 }
 
-/** A null `text` stands for a write that changed nothing, which is not recorded. */
+/** A null `text` denotes a write that changed nothing, which is not recorded. */
 export function recordChange(
   { eventLog, currentTimeMs }: ControllerState,
   userName: string,

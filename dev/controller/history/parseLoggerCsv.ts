@@ -1,7 +1,7 @@
 import type { ParameterKey } from '../../../src/domain/parameter';
+import { HEADER } from '../logger/csvFormat';
 import { isParameterKey, PARAMETER_KEYS } from '../simulation/parameterModels';
 
-const HEADER = 'time,parameter,value';
 const FIELD_COUNT = 3;
 const UTC_TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?Z$/;
 const DECIMAL_PATTERN = /^-?\d+(\.\d+)?$/;

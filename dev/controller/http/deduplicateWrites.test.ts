@@ -1,26 +1,22 @@
 import { StandInController } from '../StandInController';
-import { createToken, sendRequest } from '../testClient';
+import { createToken, sendLogin, sendRequest } from '../testClient';
+
+let controller: StandInController;
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-01-07T12:00:00Z') });
+  controller = new StandInController();
 });
 
-function sendLogin(controller: StandInController, password: string, idempotencyKey?: string) {
-  const body = { user: 'admin', password };
-  return sendRequest(controller, 'POST', '/login', { idempotencyKey, body });
-}
-
 test('repeats the first response to a retry', async () => {
-  const controller = new StandInController();
-  const firstResponse = await sendLogin(controller, 'admin123', 'key-1');
+  const firstResponse = await sendLogin(controller, 'admin', 'admin123', 'key-1');
 
-  const retryResponse = await sendLogin(controller, 'admin123', 'key-1');
+  const retryResponse = await sendLogin(controller, 'admin', 'admin123', 'key-1');
 
   expect(retryResponse).toEqual(firstResponse);
 });
 
 test('repeats the response to a logout although the token is revoked', async () => {
-  const controller = new StandInController();
   const options = { token: await createToken(controller, 'viewer'), idempotencyKey: 'key-1' };
   await sendRequest(controller, 'POST', '/logout', options);
 
@@ -30,36 +26,29 @@ test('repeats the response to a logout although the token is revoked', async () 
 });
 
 test('counts a retried wrong password once', async () => {
-  const controller = new StandInController();
-
-  await sendLogin(controller, 'wrong', 'key-1');
-  await sendLogin(controller, 'wrong', 'key-1');
+  await sendLogin(controller, 'admin', 'wrong', 'key-1');
+  await sendLogin(controller, 'admin', 'wrong', 'key-1');
 
   expect(controller.state.users[0]).toMatchObject({ name: 'admin', failedLoginCount: 1 });
 });
 
 test('applies concurrent requests with the same key once', async () => {
-  const controller = new StandInController();
-
   await Promise.all([
-    sendLogin(controller, 'admin123', 'key-1'),
-    sendLogin(controller, 'admin123', 'key-1'),
+    sendLogin(controller, 'admin', 'admin123', 'key-1'),
+    sendLogin(controller, 'admin', 'admin123', 'key-1'),
   ]);
 
   expect(controller.state.sessionsByToken.size).toBe(1);
 });
 
 test('applies each request that has no key', async () => {
-  const controller = new StandInController();
-
-  await sendLogin(controller, 'admin123');
-  await sendLogin(controller, 'admin123');
+  await sendLogin(controller, 'admin', 'admin123');
+  await sendLogin(controller, 'admin', 'admin123');
 
   expect(controller.state.sessionsByToken.size).toBe(2);
 });
 
 test('does not repeat a response to a request with another token', async () => {
-  const controller = new StandInController();
   const token = await createToken(controller, 'viewer');
   await sendRequest(controller, 'POST', '/logout', { token, idempotencyKey: 'key-1' });
 
@@ -72,13 +61,12 @@ test('does not repeat a response to a request with another token', async () => {
 });
 
 test('evicts a key after 1,000 newer keys', async () => {
-  const controller = new StandInController();
-  const firstResponse = await sendLogin(controller, 'admin123', 'oldest-key');
+  const firstResponse = await sendLogin(controller, 'admin', 'admin123', 'oldest-key');
   for (let keyIndex = 0; keyIndex < 1000; keyIndex += 1) {
-    await sendLogin(controller, 'admin123', `key-${keyIndex}`);
+    await sendLogin(controller, 'admin', 'admin123', `key-${keyIndex}`);
   }
 
-  const retryResponse = await sendLogin(controller, 'admin123', 'oldest-key');
+  const retryResponse = await sendLogin(controller, 'admin', 'admin123', 'oldest-key');
 
   expect(retryResponse).not.toEqual(firstResponse);
 });

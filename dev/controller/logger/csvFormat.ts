@@ -1,7 +1,8 @@
 import type { ParameterKey } from '../../../src/domain/parameter';
 import type { Timestamp } from '../../../src/domain/time';
 
-export const HEADER_ROW = 'time,parameter,value\n';
+export const HEADER = 'time,parameter,value';
+export const HEADER_ROW = `${HEADER}\n`;
 
 /** Values have a fixed width, so that a file's size is known without formatting its rows. */
 export const VALUE_WIDTH = 6;

@@ -9,7 +9,7 @@ import type { LogFileRecord } from './DataLogger';
 
 const CHUNK_SIZE_BYTES = 64 * 1024;
 
-/** Streams the rows logged so far. A chunk is formatted only when the consumer has room for it. */
+/** Streams the rows logged so far. A chunk is formatted only when the consumer pulls it. */
 export function streamLogFile(
   state: ControllerState,
   file: LogFileRecord,

@@ -9,11 +9,11 @@ export function readPumpFields(pump: PumpState): Partial<Parameter> {
     totalVolumeMl,
     maxFlowMlPerHour,
     profileElapsedSec: profileElapsedMs / SECOND_MS,
-    lastDose: lastDose && formatDose(lastDose),
+    lastDose: lastDose && serializeDose(lastDose),
   };
 }
 
-function formatDose({ startedAtMs, endsAtMs, flowMlPerHour }: DoseRecord): Dose {
+function serializeDose({ startedAtMs, endsAtMs, flowMlPerHour }: DoseRecord): Dose {
   return {
     startedAt: formatTimestamp(startedAtMs),
     endsAt: formatTimestamp(endsAtMs),

@@ -3,7 +3,7 @@ import { Hono } from 'hono';
 import { describeAlarmLimitChange } from '../events/controlLoopTexts';
 import { recordChange } from '../events/recordEvent';
 import { parseAlarmLimit } from '../http/parseAlarmLimit';
-import { parseParameterKey } from '../http/parseParameterKey';
+import { parseParameterKey } from '../http/parsePathKey';
 import { requireRole } from '../http/requireRole';
 import type { ControllerState } from '../state';
 

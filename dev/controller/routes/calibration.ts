@@ -12,7 +12,7 @@ import { describeCalibrationWrite } from '../events/calibrationTexts';
 import { recordChange } from '../events/recordEvent';
 import { assertCalibrationWriteAllowed } from '../http/interlocks';
 import { parseCalibrationWrite } from '../http/parseCalibrationWrite';
-import { parseProbeKey } from '../http/parseProbeKey';
+import { parseProbeKey } from '../http/parsePathKey';
 import { requireRole } from '../http/requireRole';
 import type { ControllerState } from '../state';
 

@@ -5,7 +5,7 @@ import { describeDoseStart, describeDoseStop } from '../events/pumpTexts';
 import { recordChange } from '../events/recordEvent';
 import { assertDoseAllowed } from '../http/interlocks';
 import { parseBody } from '../http/parseBody';
-import { parsePumpKey } from '../http/parsePumpKey';
+import { parsePumpKey } from '../http/parsePathKey';
 import { requireRole } from '../http/requireRole';
 import { startDose, stopDose } from '../pumps/dose';
 import { readParameter } from '../simulation/readParameter';

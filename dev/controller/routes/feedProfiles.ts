@@ -4,7 +4,7 @@ import { describeFeedProfileChange } from '../events/pumpTexts';
 import { recordChange } from '../events/recordEvent';
 import { assertFeedProfileAllowed } from '../http/interlocks';
 import { parseFeedProfile } from '../http/parseFeedProfile';
-import { parsePumpKey } from '../http/parsePumpKey';
+import { parsePumpKey } from '../http/parsePathKey';
 import { requireRole } from '../http/requireRole';
 import type { ControllerState } from '../state';
 

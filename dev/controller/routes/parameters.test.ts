@@ -1,21 +1,20 @@
 import { StandInController } from '../StandInController';
-import { createToken, sendRequest } from '../testClient';
+import { sendRequestAs } from '../testClient';
+
+let controller: StandInController;
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-01-07T12:00:00Z') });
+  controller = new StandInController();
 });
 
-async function writeParameter(controller: StandInController, key: string, body: unknown) {
-  const token = await createToken(controller, 'operator');
-  return sendRequest(controller, 'PUT', `/parameters/${key}`, { token, body });
+async function writeParameter(key: string, body: unknown) {
+  return sendRequestAs(controller, 'operator', 'PUT', `/parameters/${key}`, body);
 }
 
 describe('GET /parameters', () => {
   test('lists the nine parameters of the 2 L microbial vessel', async () => {
-    const controller = new StandInController();
-    const token = await createToken(controller, 'viewer');
-
-    const response = await sendRequest(controller, 'GET', '/parameters', { token });
+    const response = await sendRequestAs(controller, 'viewer', 'GET', '/parameters');
 
     expect(response.body).toMatchObject([
       { key: 'temp', label: 'Temperature', mode: 'auto', setpoint: 37, min: 10, max: 60 },
@@ -33,9 +32,7 @@ describe('GET /parameters', () => {
 
 describe('PUT /parameters/{key}', () => {
   test.each([10, 60])('accepts the boundary setpoint %d with 202 and no body', async (setpoint) => {
-    const controller = new StandInController();
-
-    const response = await writeParameter(controller, 'temp', { setpoint });
+    const response = await writeParameter('temp', { setpoint });
 
     expect(response).toEqual({ status: 202, body: null });
   });
@@ -44,57 +41,47 @@ describe('PUT /parameters/{key}', () => {
     [799, 37],
     [800, 30],
   ])('%d ms after a write of 30, the setpoint is %d', async (elapsedMs, expectedSetpoint) => {
-    const controller = new StandInController();
-
-    await writeParameter(controller, 'temp', { setpoint: 30 });
+    await writeParameter('temp', { setpoint: 30 });
     jest.advanceTimersByTime(elapsedMs);
 
     expect(controller.getParameter('temp').setpoint).toBe(expectedSetpoint);
   });
 
   test('never applies a write with an infinite write delay', async () => {
-    const controller = new StandInController();
     controller.setWriteDelayMs(Infinity);
 
-    await writeParameter(controller, 'temp', { setpoint: 30 });
+    await writeParameter('temp', { setpoint: 30 });
     jest.advanceTimersByTime(60_000);
 
     expect(controller.getParameter('temp').setpoint).toBe(37);
   });
 
   test('applies two writes in the order of their arrival', async () => {
-    const controller = new StandInController();
-
-    await writeParameter(controller, 'temp', { setpoint: 30 });
-    await writeParameter(controller, 'temp', { setpoint: 32 });
+    await writeParameter('temp', { setpoint: 30 });
+    await writeParameter('temp', { setpoint: 32 });
     jest.advanceTimersByTime(800);
 
     expect(controller.getParameter('temp').setpoint).toBe(32);
   });
 
   test('changes the mode', async () => {
-    const controller = new StandInController();
-
-    await writeParameter(controller, 'pH', { mode: 'off' });
+    await writeParameter('pH', { mode: 'off' });
     jest.advanceTimersByTime(800);
 
     expect(controller.getParameter('pH').mode).toBe('off');
   });
 
   test('changes the output in manual mode', async () => {
-    const controller = new StandInController();
     controller.changeParameter('stirrer', { mode: 'manual' });
 
-    await writeParameter(controller, 'stirrer', { output: 25 });
+    await writeParameter('stirrer', { output: 25 });
     jest.advanceTimersByTime(800);
 
     expect(controller.getParameter('stirrer').output).toBe(25);
   });
 
   test('changes the dose time', async () => {
-    const controller = new StandInController();
-
-    await writeParameter(controller, 'foam', { doseTimeSec: 12 });
+    await writeParameter('foam', { doseTimeSec: 12 });
     jest.advanceTimersByTime(800);
 
     expect(controller.getParameter('foam').doseTimeSec).toBe(12);
@@ -121,17 +108,13 @@ describe('PUT /parameters/{key}', () => {
       'body must have exactly one of setpoint, mode, output, doseTimeSec',
     ],
   ])('refuses %s %j', async (key, body, message) => {
-    const controller = new StandInController();
-
-    const response = await writeParameter(controller, key, body);
+    const response = await writeParameter(key, body);
 
     expect(response).toEqual({ status: 400, body: { code: 'INVALID_REQUEST', message } });
   });
 
   test.each(['pressure', 'constructor'])('refuses the unknown key "%s"', async (key) => {
-    const controller = new StandInController();
-
-    const response = await writeParameter(controller, key, { setpoint: 1 });
+    const response = await writeParameter(key, { setpoint: 1 });
 
     expect(response).toMatchObject({ status: 404, body: { code: 'NOT_FOUND' } });
   });

@@ -2,7 +2,7 @@ import { Hono } from 'hono';
 
 import { assertModeAllowed } from '../http/interlocks';
 import { parseParameterChange } from '../http/parseParameterChange';
-import { parseParameterKey } from '../http/parseParameterKey';
+import { parseParameterKey } from '../http/parsePathKey';
 import { requireRole } from '../http/requireRole';
 import { readParameter } from '../simulation/readParameter';
 import type { ControllerState } from '../state';

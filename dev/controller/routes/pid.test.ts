@@ -1,7 +1,6 @@
 import { StandInController } from '../StandInController';
+import { PID_SETTINGS } from '../testBodies';
 import { sendRequestAs } from '../testClient';
-
-const PH_SETTINGS = { parameterKey: 'pH', p: 40, i: 0, d: 2, deadband: 0.05 };
 
 let controller: StandInController;
 
@@ -26,17 +25,17 @@ test.each(['foam', 'level', 'substrateA', 'substrateB'])('%s has no settings', a
 });
 
 test('answers a write with the settings', async () => {
-  const response = await sendRequestAs(controller, 'admin', 'PUT', '/pid/pH', PH_SETTINGS);
+  const response = await sendRequestAs(controller, 'admin', 'PUT', '/pid/pH', PID_SETTINGS);
 
-  expect(response).toEqual({ status: 200, body: PH_SETTINGS });
+  expect(response).toEqual({ status: 200, body: PID_SETTINGS });
 });
 
 test('stores written settings', async () => {
-  await sendRequestAs(controller, 'admin', 'PUT', '/pid/pH', PH_SETTINGS);
+  await sendRequestAs(controller, 'admin', 'PUT', '/pid/pH', PID_SETTINGS);
 
   const response = await sendRequestAs(controller, 'operator', 'GET', '/pid/pH');
 
-  expect(response.body).toEqual(PH_SETTINGS);
+  expect(response.body).toEqual(PID_SETTINGS);
 });
 
 test.each([
@@ -47,7 +46,7 @@ test.each([
   { p: undefined },
   { parameterKey: 'DO' },
 ])('refuses %p', async (fields) => {
-  const body = { ...PH_SETTINGS, ...fields };
+  const body = { ...PID_SETTINGS, ...fields };
 
   const response = await sendRequestAs(controller, 'admin', 'PUT', '/pid/pH', body);
 

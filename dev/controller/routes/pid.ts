@@ -3,7 +3,7 @@ import { Hono } from 'hono';
 import type { ParameterKey } from '../../../src/domain/parameter';
 import { describePidChange } from '../events/controlLoopTexts';
 import { recordChange } from '../events/recordEvent';
-import { parseParameterKey } from '../http/parseParameterKey';
+import { parseParameterKey } from '../http/parsePathKey';
 import { parsePidSettings } from '../http/parsePidSettings';
 import { RefusalError } from '../http/RefusalError';
 import { requireRole } from '../http/requireRole';

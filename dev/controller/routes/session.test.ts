@@ -1,24 +1,16 @@
 import { StandInController } from '../StandInController';
-import { createToken, sendRequest } from '../testClient';
+import { createToken, sendLogin, sendRequest, sendWrongPasswords } from '../testClient';
+import { HOUR_MS } from '../time';
+
+let controller: StandInController;
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-01-07T12:00:00Z') });
+  controller = new StandInController();
 });
-
-function sendLogin(controller: StandInController, user: string, password: string) {
-  return sendRequest(controller, 'POST', '/login', { body: { user, password } });
-}
-
-async function sendWrongPasswords(controller: StandInController, user: string, count: number) {
-  for (let attemptIndex = 0; attemptIndex < count; attemptIndex += 1) {
-    await sendLogin(controller, user, 'wrong');
-  }
-}
 
 describe('POST /login', () => {
   test('grants a session of 8 h with the role of the user', async () => {
-    const controller = new StandInController();
-
     const response = await sendLogin(controller, 'operator', 'operator123');
 
     expect(response).toEqual({
@@ -32,15 +24,12 @@ describe('POST /login', () => {
     ['an empty password', 'operator', ''],
     ['an unknown user', 'unknown', 'operator123'],
   ])('refuses %s', async (_description, user, password) => {
-    const controller = new StandInController();
-
     const response = await sendLogin(controller, user, password);
 
     expect(response).toMatchObject({ status: 401, body: { code: 'INVALID_CREDENTIALS' } });
   });
 
   test('refuses the correct password without a licence', async () => {
-    const controller = new StandInController();
     controller.setLicensed(false);
 
     const response = await sendLogin(controller, 'operator', 'operator123');
@@ -51,7 +40,6 @@ describe('POST /login', () => {
 
 describe('lockout', () => {
   test('starts with the fifth wrong password', async () => {
-    const controller = new StandInController();
     await sendWrongPasswords(controller, 'operator', 4);
 
     const response = await sendLogin(controller, 'operator', 'wrong');
@@ -60,7 +48,6 @@ describe('lockout', () => {
   });
 
   test('refuses the correct password', async () => {
-    const controller = new StandInController();
     await sendWrongPasswords(controller, 'operator', 5);
 
     const response = await sendLogin(controller, 'operator', 'operator123');
@@ -69,7 +56,6 @@ describe('lockout', () => {
   });
 
   test('counts only the failures since the last successful login', async () => {
-    const controller = new StandInController();
     await sendWrongPasswords(controller, 'operator', 4);
     await sendLogin(controller, 'operator', 'operator123');
 
@@ -79,7 +65,6 @@ describe('lockout', () => {
   });
 
   test('does not affect other users', async () => {
-    const controller = new StandInController();
     await sendWrongPasswords(controller, 'operator', 5);
 
     const response = await sendLogin(controller, 'viewer', 'viewer123');
@@ -88,7 +73,6 @@ describe('lockout', () => {
   });
 
   test('keeps the existing sessions of the user', async () => {
-    const controller = new StandInController();
     const token = await createToken(controller, 'operator');
     await sendWrongPasswords(controller, 'operator', 5);
 
@@ -98,7 +82,6 @@ describe('lockout', () => {
   });
 
   test('persists across a reboot', async () => {
-    const controller = new StandInController();
     await sendWrongPasswords(controller, 'operator', 5);
     controller.reboot();
 
@@ -110,7 +93,6 @@ describe('lockout', () => {
 
 describe('POST /logout', () => {
   test('revokes the token', async () => {
-    const controller = new StandInController();
     const token = await createToken(controller, 'viewer');
 
     await sendRequest(controller, 'POST', '/logout', { token });
@@ -120,7 +102,6 @@ describe('POST /logout', () => {
   });
 
   test('keeps the other sessions of the user', async () => {
-    const controller = new StandInController();
     const firstToken = await createToken(controller, 'viewer');
     const secondToken = await createToken(controller, 'viewer');
 
@@ -128,5 +109,37 @@ describe('POST /logout', () => {
 
     const response = await sendRequest(controller, 'GET', '/status', { token: secondToken });
     expect(response.status).toBe(200);
+  });
+});
+
+describe('a request with a token', () => {
+  test('is accepted 1 ms before the expiry', async () => {
+    const token = await createToken(controller, 'viewer');
+    jest.advanceTimersByTime(8 * HOUR_MS - 1);
+
+    const response = await sendRequest(controller, 'GET', '/status', { token });
+
+    expect(response.status).toBe(200);
+  });
+
+  test('is refused 8 h after the login', async () => {
+    const token = await createToken(controller, 'viewer');
+    jest.advanceTimersByTime(8 * HOUR_MS);
+
+    const response = await sendRequest(controller, 'GET', '/status', { token });
+
+    expect(response).toMatchObject({ status: 401, body: { code: 'SESSION_EXPIRED' } });
+  });
+
+  test('is checked against the current role of the user, not the role at login', async () => {
+    const token = await createToken(controller, 'operator');
+    controller.setUserRole('operator', 'viewer');
+
+    const response = await sendRequest(controller, 'PUT', '/parameters/temp', {
+      token,
+      body: { setpoint: 30 },
+    });
+
+    expect(response).toMatchObject({ status: 403, body: { code: 'NOT_PERMITTED' } });
   });
 });

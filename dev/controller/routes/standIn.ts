@@ -3,7 +3,7 @@ import { number, object, string } from 'yup';
 
 import type { ParameterKey } from '../../../src/domain/parameter';
 import { parseBody } from '../http/parseBody';
-import { parseParameterKey } from '../http/parseParameterKey';
+import { parseParameterKey } from '../http/parsePathKey';
 import { CONNECTION_MODES, type ConnectionMode } from '../state';
 
 const heldValueSchema = object({ value: number().nullable().defined() });

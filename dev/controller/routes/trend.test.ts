@@ -1,5 +1,5 @@
 import { StandInController } from '../StandInController';
-import { createToken, fetchSeries, sendRequest } from '../testClient';
+import { fetchSeries, sendRequestAs } from '../testClient';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
 
 const NOW_MS = Date.parse('2027-01-07T12:00:00Z');
@@ -14,8 +14,7 @@ beforeEach(() => {
 });
 
 async function requestTrend(query: string) {
-  const token = await createToken(controller, 'viewer');
-  return sendRequest(controller, 'GET', `/trend?${query}`, { token });
+  return sendRequestAs(controller, 'viewer', 'GET', `/trend?${query}`);
 }
 
 describe('query', () => {

@@ -1,13 +1,14 @@
 import { StandInController } from '../StandInController';
+import { NEW_USER } from '../testBodies';
 import {
   createToken,
   fetchProbe,
+  sendLogin,
   sendRequest,
   sendRequestAs,
+  sendWrongPasswords,
   writeCalibration,
 } from '../testClient';
-
-const NEW_USER = { name: 'maria', role: 'operator', password: 'secret' };
 
 let controller: StandInController;
 
@@ -24,16 +25,6 @@ function addUser(fields: object) {
   return sendAdminRequest('POST', '/users', { ...NEW_USER, ...fields });
 }
 
-function sendLogin(user: string, password: string) {
-  return sendRequest(controller, 'POST', '/login', { body: { user, password } });
-}
-
-async function lockOperator() {
-  for (let attemptIndex = 0; attemptIndex < 5; attemptIndex += 1) {
-    await sendLogin('operator', 'wrong');
-  }
-}
-
 describe('GET /users', () => {
   test('lists the users without their passwords', async () => {
     const response = await sendAdminRequest('GET', '/users');
@@ -46,7 +37,7 @@ describe('GET /users', () => {
   });
 
   test('reports a locked user', async () => {
-    await lockOperator();
+    await sendWrongPasswords(controller, 'operator', 5);
 
     const response = await sendAdminRequest('GET', '/users');
 
@@ -70,7 +61,7 @@ describe('POST /users', () => {
       status: 201,
       body: {
         name: 'maria',
-        role: 'operator',
+        role: 'viewer',
         locked: false,
         createdAt: '2027-01-07T12:00:00.000Z',
       },
@@ -88,7 +79,7 @@ describe('POST /users', () => {
     async (password) => {
       await addUser({ password });
 
-      const response = await sendLogin('maria', password);
+      const response = await sendLogin(controller, 'maria', password);
 
       expect(response.status).toBe(200);
     },
@@ -130,7 +121,7 @@ describe('PUT /users/{name}', () => {
   test('changes the role', async () => {
     await sendAdminRequest('PUT', '/users/viewer', { role: 'operator' });
 
-    const response = await sendLogin('viewer', 'viewer123');
+    const response = await sendLogin(controller, 'viewer', 'viewer123');
 
     expect(response.body).toMatchObject({ role: 'operator' });
   });
@@ -138,16 +129,16 @@ describe('PUT /users/{name}', () => {
   test('changes the password', async () => {
     await sendAdminRequest('PUT', '/users/viewer', { password: 'secret' });
 
-    const response = await sendLogin('viewer', 'secret');
+    const response = await sendLogin(controller, 'viewer', 'secret');
 
     expect(response.status).toBe(200);
   });
 
   test('unlocks a user', async () => {
-    await lockOperator();
+    await sendWrongPasswords(controller, 'operator', 5);
     await sendAdminRequest('PUT', '/users/operator', { locked: false });
 
-    const response = await sendLogin('operator', 'operator123');
+    const response = await sendLogin(controller, 'operator', 'operator123');
 
     expect(response.status).toBe(200);
   });

@@ -6,21 +6,21 @@ import { parseNewUser, parseUserChange } from '../http/parseUserWrite';
 import { RefusalError } from '../http/RefusalError';
 import { requireRole } from '../http/requireRole';
 import type { ControllerState } from '../state';
-import { readUser, type User } from '../users/user';
+import { serializeUser, type User } from '../users/user';
 import { addUser, changeUser, deleteUser } from '../users/userManagement';
 
 export function createUserRoutes(state: ControllerState): Hono {
   const routes = new Hono();
 
   routes.get('/users', requireRole(state, 'admin'), (context) => {
-    return context.json(state.users.map(readUser));
+    return context.json(state.users.map(serializeUser));
   });
 
   routes.post('/users', requireRole(state, 'admin'), async (context) => {
     const user = addUser(state, await parseNewUser(context.req));
     const eventText = `User ${user.name} added as ${user.role}`;
     recordChange(state, context.var.session.user.name, eventText, { minimumRole: 'admin' });
-    return context.json(readUser(user), 201);
+    return context.json(serializeUser(user), 201);
   });
 
   routes.put('/users/:name', requireRole(state, 'admin'), async (context) => {

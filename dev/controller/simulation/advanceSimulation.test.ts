@@ -1,14 +1,15 @@
 import { StandInController } from '../StandInController';
-import { fetchOpenAlarms } from '../testClient';
+import { fetchOpenAlarms, sendRequestAs } from '../testClient';
 import { HOUR_MS } from '../time';
+
+let controller: StandInController;
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-01-07T12:00:00Z') });
+  controller = new StandInController();
 });
 
 test('covers 63 % of a setpoint step in one time constant', () => {
-  const controller = new StandInController();
-
   controller.changeParameter('gasFlow', { setpoint: 3 });
   jest.advanceTimersByTime(3000);
 
@@ -16,8 +17,6 @@ test('covers 63 % of a setpoint step in one time constant', () => {
 });
 
 test('is at the setpoint after a jump of 24 h', () => {
-  const controller = new StandInController();
-
   controller.changeParameter('temp', { setpoint: 30 });
   jest.advanceTimersByTime(24 * HOUR_MS);
 
@@ -25,8 +24,6 @@ test('is at the setpoint after a jump of 24 h', () => {
 });
 
 test('settles at room temperature with temperature control off', () => {
-  const controller = new StandInController();
-
   controller.changeParameter('temp', { mode: 'off' });
   jest.advanceTimersByTime(HOUR_MS);
 
@@ -34,8 +31,6 @@ test('settles at room temperature with temperature control off', () => {
 });
 
 test('DO settles near 100 % after the run has ended', () => {
-  const controller = new StandInController();
-
   controller.endRun();
   jest.advanceTimersByTime(HOUR_MS);
 
@@ -43,7 +38,6 @@ test('DO settles near 100 % after the run has ended', () => {
 });
 
 test('follows the output in manual mode', () => {
-  const controller = new StandInController();
   controller.changeParameter('gasFlow', { mode: 'manual' });
 
   controller.changeParameter('gasFlow', { output: 25 });
@@ -53,7 +47,6 @@ test('follows the output in manual mode', () => {
 });
 
 test('does not diverge when the system clock is set back', () => {
-  const controller = new StandInController();
   controller.changeParameter('temp', { setpoint: 30 });
 
   jest.setSystemTime(new Date('2027-01-07T09:00:00Z'));
@@ -62,17 +55,14 @@ test('does not diverge when the system clock is set back', () => {
 });
 
 test('adds 20 mL per hour for a pump at 20 %', () => {
-  const controller = new StandInController();
-
   jest.advanceTimersByTime(HOUR_MS);
 
   expect(controller.getParameter('substrateA').totalVolumeMl).toBe(138);
 });
 
-test('adds volume only until a delayed write switches the pump off', () => {
-  const controller = new StandInController();
-  const dueAtMs = Date.parse('2027-01-07T12:30:00Z');
-  controller.state.pendingWrites.push({ key: 'substrateA', change: { mode: 'off' }, dueAtMs });
+test('adds volume only until a delayed write switches the pump off', async () => {
+  controller.setWriteDelayMs(HOUR_MS / 2);
+  await sendRequestAs(controller, 'operator', 'PUT', '/parameters/substrateA', { mode: 'off' });
 
   jest.advanceTimersByTime(24 * HOUR_MS);
 
@@ -81,8 +71,6 @@ test('adds volume only until a delayed write switches the pump off', () => {
 
 describe('after 24 h without a request', () => {
   test('raisedAt is within 1 s of the limit crossing', async () => {
-    const controller = new StandInController();
-
     // DO falls from 30 toward 2 % and crosses 15 % after 30 s * ln(28 / 13) = 23.02 s.
     controller.changeParameter('DO', { mode: 'off' });
     jest.advanceTimersByTime(24 * HOUR_MS);
@@ -93,8 +81,6 @@ describe('after 24 h without a request', () => {
   });
 
   test('clearedAt is within 1 s of the return to the overshoot band', async () => {
-    const controller = new StandInController();
-
     // The deviation falls from 0.8 to the band of 0.2 in 60 s * ln(4) = 83.2 s.
     controller.changeParameter('pH', { setpoint: 7.8 });
     jest.advanceTimersByTime(24 * HOUR_MS);
@@ -105,7 +91,6 @@ describe('after 24 h without a request', () => {
   });
 
   test('the overshoot delay of a held value is exact to the millisecond', async () => {
-    const controller = new StandInController();
     jest.advanceTimersByTime(250);
 
     controller.holdValue('pH', 7.5);

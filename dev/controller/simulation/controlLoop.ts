@@ -7,7 +7,7 @@ import type { PumpState } from '../pumps/pump';
 export type ParameterChange =
   { setpoint: number } | { mode: ControlMode } | { output: number } | { doseTimeSec: number };
 
-/** Replaces the sensor's reading. The simulated process continues underneath. */
+/** Replaces the sensor's reading. The simulated process continues to advance. */
 export interface ReadingOverride {
   /** Null is a sensor fault. */
   value: number | null;

@@ -1,4 +1,5 @@
-import { type Account, ACCOUNTS } from '../accounts';
+import type { NewUser } from '../../../src/domain/user';
+import { ACCOUNTS } from '../accounts';
 import { createUser, type User } from './user';
 
 /** Returns `userCount` users: those of `ACCOUNTS`, then numbered viewers. */
@@ -8,6 +9,6 @@ export function createInitialUsers(userCount: number, createdAtMs: number): User
   );
 }
 
-function createViewerAccount(userNumber: number): Account {
+function createViewerAccount(userNumber: number): NewUser {
   return { name: `user${userNumber}`, password: 'viewer123', role: 'viewer' };
 }

@@ -1,17 +1,16 @@
-import type { ControllerUser } from '../../../src/domain/user';
-import type { Account } from '../accounts';
+import type { ControllerUser, NewUser } from '../../../src/domain/user';
 import { formatTimestamp } from '../time';
 
 const LOCKOUT_FAILURE_COUNT = 5;
 
-export interface User extends Account {
+export interface User extends NewUser {
   createdAtMs: number;
   /** Wrong passwords since the last successful login or unlock. */
   failedLoginCount: number;
 }
 
-export function createUser(account: Account, createdAtMs: number): User {
-  return { ...account, createdAtMs, failedLoginCount: 0 };
+export function createUser(newUser: NewUser, createdAtMs: number): User {
+  return { ...newUser, createdAtMs, failedLoginCount: 0 };
 }
 
 export function isUserLocked(user: User): boolean {
@@ -19,7 +18,7 @@ export function isUserLocked(user: User): boolean {
 }
 
 /** Returns the user in the wire format. */
-export function readUser(user: User): ControllerUser {
+export function serializeUser(user: User): ControllerUser {
   const { name, role, createdAtMs } = user;
   return { name, role, locked: isUserLocked(user), createdAt: formatTimestamp(createdAtMs) };
 }
