@@ -24,6 +24,9 @@ const CORE_FLOWS = [
   'viewerLimits',
 ];
 
+/** Tests that need no React Native, or that need a real fetch, which the phone presets replace. */
+const NODE_TESTS = '<rootDir>/{dev,src/domain,src/ui,test/socket}/**/*.test.ts';
+
 function createPhoneProject(platform, testMatch) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   return {
@@ -46,19 +49,16 @@ module.exports = {
   maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
-    createPhoneProject('android', [
-      '<rootDir>/{src/api,src/native,src/stores,test/acceptance,test/faults}/**/*.test.{ts,tsx}',
-    ]),
+    createPhoneProject('android', ['<rootDir>/{src,test}/**/*.test.{ts,tsx}', `!${NODE_TESTS}`]),
     createPhoneProject('ios', [
       '<rootDir>/src/native/*.test.ts',
       `<rootDir>/test/acceptance/{${CORE_FLOWS.join()}}.test.{ts,tsx}`,
     ]),
     {
-      // The phone presets replace fetch with a stub, so tests over a real socket run here too.
       displayName: 'node',
       testEnvironment: 'node',
       transform: { '\\.(m?js|ts)$': 'babel-jest' },
-      testMatch: ['<rootDir>/{dev,src/domain,src/ui,test/socket}/**/*.test.ts'],
+      testMatch: [NODE_TESTS],
       transformIgnorePatterns,
     },
   ],

@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import { runExpoCli } from './expoCli';
 
 const PLATFORMS = ['android', 'ios'] as const;
 const OUTPUT_DIRECTORY = 'dist/phone';
+const MAX_BYTECODE_BYTES = 5_000_000;
 /** Source maps name each module by its path from the project root, such as `/src/App.tsx`. */
 const ENTRY_MODULE_PATH = '/index.tsx';
 const DEVELOPMENT_MODULE_PATTERN = /^\/(dev|test)\//;
@@ -29,14 +30,18 @@ function readExportedJson(filePath: string): unknown {
   return JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, filePath), 'utf8'));
 }
 
-function readModulePaths(platform: Platform): string[] {
+function readBundlePath(platform: Platform): string {
   const { fileMetadata } = readExportedJson('metadata.json') as ExportMetadata;
-  const sourceMapPath = `${fileMetadata[platform].bundle}.map`;
+  return fileMetadata[platform].bundle;
+}
+
+function readModulePaths(platform: Platform): string[] {
+  const sourceMapPath = `${readBundlePath(platform)}.map`;
   const { sources } = readExportedJson(sourceMapPath) as { sources: string[] };
   return sources;
 }
 
-function checkBundle(platform: Platform): void {
+function checkBundleModules(platform: Platform): void {
   const modulePaths = readModulePaths(platform);
   // If the path format changed, DEVELOPMENT_MODULE_PATTERN would match nothing and always pass.
   assert(
@@ -54,5 +59,15 @@ function checkBundle(platform: Platform): void {
   console.log(`The ${platform} bundle contains no module from dev/ or test/`);
 }
 
+function checkBundleSize(platform: Platform): void {
+  const { size } = statSync(path.join(OUTPUT_DIRECTORY, readBundlePath(platform)));
+  assert(
+    size <= MAX_BYTECODE_BYTES,
+    `The ${platform} bundle must be at most ${MAX_BYTECODE_BYTES} bytes, got ${size}`,
+  );
+  console.log(`The ${platform} bundle has ${size} bytes`);
+}
+
 exportBundles();
-PLATFORMS.forEach(checkBundle);
+PLATFORMS.forEach(checkBundleModules);
+PLATFORMS.forEach(checkBundleSize);

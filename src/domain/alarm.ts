@@ -25,10 +25,6 @@ export interface AlarmChanges {
   revision: number;
 }
 
-export function isAlarmType(type: string): type is AlarmType {
-  return ALARM_TYPES.some((knownType) => knownType === type);
-}
-
 export function isAlarmOpen({ clearedAt, acknowledgedAt }: Alarm): boolean {
   return clearedAt === null || acknowledgedAt === null;
 }
