@@ -1,7 +1,6 @@
 import { makeAutoObservable, observableRef, runInAction } from 'mobx';
 
 import type { ApiClient } from '../api/ApiClient';
-import type { HttpClient } from '../api/HttpClient';
 import { fetchStatus } from '../api/statusApi';
 import type { Controller } from '../domain/controller';
 import { hasRole, type Role } from '../domain/role';
@@ -15,7 +14,8 @@ const EXPIRY_WARNING_MS = 15 * MINUTE_MS;
 
 interface AccountDependencies {
   controller: Controller;
-  httpClient: HttpClient;
+  /** Ends with the session as `client` does, but the 401 for a wrong password ends nothing. */
+  loginClient: ApiClient;
   client: ApiClient;
   connectionStore: ConnectionStore;
   poller: Poller;
@@ -62,9 +62,8 @@ export class AccountStore {
   }
 
   async renewSession(password: string): Promise<void> {
-    const { controller, httpClient, client, poller } = this.dependencies;
-    // Bypasses the session's client, so that the 401 for a wrong password ends nothing.
-    const { session } = await authenticateUser(httpClient, controller, {
+    const { controller, loginClient, client, poller } = this.dependencies;
+    const { session } = await authenticateUser(loginClient, controller, {
       userName: this.session.userName,
       password,
     });

@@ -18,6 +18,7 @@ import { ChartStore } from './ChartStore';
 import { ConnectionStore } from './ConnectionStore';
 import { EventLogStore } from './EventLogStore';
 import { FeedStore } from './FeedStore';
+import { limitDataAge } from './limitDataAge';
 import { LoggerStore } from './LoggerStore';
 import { NetworkStore } from './NetworkStore';
 import { ParameterStore } from './ParameterStore';
@@ -97,7 +98,7 @@ export function createSessionStores(
 
   const accountStore = new AccountStore(session, {
     controller,
-    httpClient,
+    loginClient: { sendRequest: (request) => httpClient.sendRequest(request, { signal }) },
     client,
     connectionStore,
     poller,
@@ -134,6 +135,7 @@ export function createSessionStores(
 
   stores.alertStore.startAlerts(signal);
   announceNewAlarms(stores, deviceStore, signal);
+  limitDataAge(connectionStore, signal);
   reaction(
     () => deviceStore.isForeground,
     () => {
