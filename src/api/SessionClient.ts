@@ -36,8 +36,9 @@ export class SessionClient implements ApiClient {
       });
     } catch (error) {
       const refusal = getRefusal(error);
-      // A token that a renewal has replaced may expire while its request is in flight.
-      if (refusal?.status === UNAUTHORIZED_STATUS && token === getToken()) {
+      // During the request, the session may have ended or a renewal may have replaced the token.
+      const isTokenInUse = !signal.aborted && token === getToken();
+      if (refusal?.status === UNAUTHORIZED_STATUS && isTokenInUse) {
         onUnauthorized(refusal);
       }
       throw error;
