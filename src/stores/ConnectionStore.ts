@@ -16,8 +16,8 @@ export class ConnectionStore {
   lastUpdateMs: number | null = null;
   /** Why the last failed poll failed. */
   pollError: unknown = null;
-  /** When a poll last reported a new `currentTime`, on the phone's clock. */
-  private lastClockChangeMs = 0;
+  /** How long the controller, or a cache before it, has been repeating one `currentTime`. */
+  clockStallMs = 0;
 
   constructor(private readonly deviceStore: DeviceStore) {
     makeAutoObservable(this, {
@@ -29,11 +29,6 @@ export class ConnectionStore {
 
   get isLive(): boolean {
     return this.status === 'live';
-  }
-
-  /** How long the controller, or a cache before it, has been repeating one `currentTime`. */
-  get clockStallMs(): number {
-    return Math.max(0, (this.lastUpdateMs ?? 0) - this.lastClockChangeMs);
   }
 
   get run(): Run | undefined {
@@ -72,10 +67,12 @@ export class ConnectionStore {
     if (this.status === 'lost') {
       this.deviceStore.announceToScreenReader('Connection restored');
     }
-    this.lastUpdateMs = Date.now();
-    if (controllerStatus.currentTime !== this.controllerStatus?.currentTime) {
-      this.lastClockChangeMs = this.lastUpdateMs;
-    }
+    const phoneTimeMs = Date.now();
+    // The difference is negative if the phone's clock was set back since the last poll.
+    const elapsedMs = Math.max(0, phoneTimeMs - (this.lastUpdateMs ?? phoneTimeMs));
+    const isClockStalled = controllerStatus.currentTime === this.controllerStatus?.currentTime;
+    this.clockStallMs = isClockStalled ? this.clockStallMs + elapsedMs : 0;
+    this.lastUpdateMs = phoneTimeMs;
     this.controllerStatus = controllerStatus;
     // The last frame drawn in the background is the first one seen on return, possibly hours later.
     this.status = this.deviceStore.isForeground ? 'live' : 'connecting';

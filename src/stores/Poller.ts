@@ -33,7 +33,8 @@ export class Poller {
   }
 
   private async runPoll(signal: AbortSignal): Promise<void> {
-    const startedAtMs = Date.now();
+    // Unlike `Date.now()`, this does not jump when the phone's clock is set.
+    const startedAtMs = performance.now();
     await this.options.poll(signal);
     if (signal !== this.pollAbortController.signal) {
       return this.latestPoll;
@@ -42,8 +43,7 @@ export class Poller {
   }
 
   private async scheduleNextPoll(startedAtMs: number, signal: AbortSignal): Promise<void> {
-    // The difference is negative if the phone's clock was set back during the poll.
-    const elapsedMs = Math.max(0, Date.now() - startedAtMs);
+    const elapsedMs = performance.now() - startedAtMs;
     await waitForDelay(Math.max(0, this.options.getIntervalMs() - elapsedMs), signal);
     if (!signal.aborted) {
       await this.pollNow();
