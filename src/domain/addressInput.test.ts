@@ -27,6 +27,7 @@ test.each([
   '172.16.0.1',
   '169.254.1.1',
   '100.64.0.1',
+  '::ffff:10.0.0.1',
   'reactor',
   'a.lan',
   'a.internal',
@@ -55,6 +56,9 @@ test.each([
   'a b',
   'user@host',
   'fe80::1%en0',
+  'fd00::00001',
+  '::ffff:010.0.0.1',
+  '::10.0.0.1',
   'a..b',
   ':8080',
 ])('refuses the malformed host "%s"', (text) => {

@@ -13,6 +13,8 @@ const AUTHORITY_PATTERN = /^(?:\[(.+:.*)\]|([^:]+))(?::([^:]+))?$/;
 const HOST_LABEL_PATTERN = /^[a-z0-9_]([a-z0-9_-]{0,61}[a-z0-9_])?$/;
 /** URL parsers read a host that ends in a number as IPv4, including octal and hexadecimal. */
 const NUMERIC_LAST_LABEL_PATTERN = /(^|\.)(\d+|0x[0-9a-f]*)$/;
+const IPV6_GROUP_PATTERN = /^[0-9a-f]{0,4}$/;
+const IPV4_MAPPED_PREFIX = '::ffff:';
 const PRIVATE_IP_RANGES = ['loopback', 'private', 'linkLocal', 'carrierGradeNat', 'uniqueLocal'];
 const PRIVATE_DOMAIN_SUFFIXES = ['.local', '.lan', '.internal', '.home.arpa'];
 
@@ -76,12 +78,22 @@ export function getImpliedPort(hostInput: HostInput): number {
 export function isValidHost(host: string): boolean {
   const lowerCaseHost = host.toLowerCase();
   if (host.includes(':')) {
-    return ipaddr.IPv6.isValid(host) && !host.includes('%');
+    return isValidIpv6Host(lowerCaseHost);
   }
   if (NUMERIC_LAST_LABEL_PATTERN.test(lowerCaseHost)) {
     return ipaddr.IPv4.isValidFourPartDecimal(host);
   }
   return lowerCaseHost.split('.').every((label) => HOST_LABEL_PATTERN.test(label));
+}
+
+/** ipaddr.js alone also accepts zones, long groups and octal parts, which URL parsers refuse. */
+function isValidIpv6Host(host: string): boolean {
+  if (host.startsWith(IPV4_MAPPED_PREFIX) && host.includes('.')) {
+    return ipaddr.IPv4.isValidFourPartDecimal(host.slice(IPV4_MAPPED_PREFIX.length));
+  }
+  return (
+    ipaddr.IPv6.isValid(host) && host.split(':').every((group) => IPV6_GROUP_PATTERN.test(group))
+  );
 }
 
 function splitAuthority(authority: string): { host: string; portText?: string } {
