@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 
 import { createApp } from '../../src/createApp';
 import type { Services } from '../../src/services/Services';
+import { addPreviewStyles } from './addPreviewStyles';
 import { previewBackground } from './previewBackground';
 import { previewDevice } from './previewDevice';
 import { previewDiscovery } from './previewDiscovery';
@@ -19,4 +20,5 @@ const services: Services = {
   storage: previewStorage,
 };
 
+addPreviewStyles();
 registerRootComponent(createApp(services));
