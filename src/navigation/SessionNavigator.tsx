@@ -26,20 +26,22 @@ import { AddUserScreen } from '../screens/users/AddUserScreen';
 import { EditUserScreen } from '../screens/users/EditUserScreen';
 import { UsersScreen } from '../screens/users/UsersScreen';
 import { VesselScreen } from '../screens/vessel/VesselScreen';
-import { STACK_SCREEN_OPTIONS, useNavigationTheme } from './navigationTheme';
 import { TabNavigator } from './TabNavigator';
+import { useNavigationTheme } from './useNavigationTheme';
+import { useStackScreenOptions } from './useStackScreenOptions';
 
 const Stack = createNativeStackNavigator<SessionRoutes>();
 
 export const SessionNavigator = observer(function SessionNavigator() {
   const theme = useNavigationTheme();
+  const screenOptions = useStackScreenOptions();
   const { accountStore, parameterStore } = useSessionStores();
   useKeepScreenOn(useAppStores().preferenceStore.preferences.isScreenKeptOn);
   const getLabel = ({ parameterKey }: { parameterKey: ParameterKey }): string =>
     parameterStore.getLabel(parameterKey);
   return (
     <NavigationContainer theme={theme}>
-      <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
+      <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Screen
           name="Tabs"
           component={TabNavigator}

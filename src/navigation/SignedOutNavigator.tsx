@@ -7,7 +7,8 @@ import { ConnectScreen } from '../screens/connect/ConnectScreen';
 import { ManualEntryScreen } from '../screens/manualEntry/ManualEntryScreen';
 import type { SignedOutRoutes } from '../screens/routes';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
-import { STACK_SCREEN_OPTIONS, useNavigationTheme } from './navigationTheme';
+import { useNavigationTheme } from './useNavigationTheme';
+import { useStackScreenOptions } from './useStackScreenOptions';
 
 const Stack = createNativeStackNavigator<SignedOutRoutes>();
 
@@ -17,13 +18,14 @@ export function SignedOutNavigator({
   signInPrompt: SignInPrompt | null;
 }): ReactNode {
   const theme = useNavigationTheme();
+  const screenOptions = useStackScreenOptions();
   const signInRoutes = signInPrompt ? [{ name: 'SignIn', params: signInPrompt }] : [];
   return (
     <NavigationContainer
       theme={theme}
       initialState={{ routes: [{ name: 'Connect' }, ...signInRoutes] }}
     >
-      <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
+      <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Screen name="Connect" component={ConnectScreen} />
         <Stack.Screen
           name="ManualEntry"

@@ -2,6 +2,7 @@ import {
   type BottomTabNavigationOptions,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
+import { PlatformPressable } from '@react-navigation/elements';
 import type { LucideIcon } from 'lucide-react-native';
 import Bell from 'lucide-react-native/icons/bell';
 import ChartLine from 'lucide-react-native/icons/chart-line';
@@ -9,6 +10,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Settings from 'lucide-react-native/icons/settings';
 import { observer } from 'mobx-react-lite';
 import { useEffect } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AlarmScreen } from '../screens/alarm/AlarmScreen';
 import { MainScreen } from '../screens/main/MainScreen';
@@ -17,7 +19,7 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { useAppStores, useSessionStores } from '../screens/shared/storeContexts';
 import { TabHeader } from '../screens/shared/TabHeader';
 import { TrendScreen } from '../screens/trend/TrendScreen';
-import { type Colors, useColors } from '../ui/theme';
+import { type Colors, MIN_TOUCH_SIZE, SPACING, useColors } from '../ui/theme';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -29,11 +31,14 @@ const TAB_ICONS: Record<keyof TabRoutes, LucideIcon> = {
 };
 
 const MAX_BADGE_COUNT = 99;
+/** The default is only 32 points on an iPhone in landscape. */
+const TAB_BAR_HEIGHT = MIN_TOUCH_SIZE + SPACING.tiny;
 
 export const TabNavigator = observer(function TabNavigator({
   navigation,
 }: SessionScreenProps<'Tabs'>) {
   const colors = useColors();
+  const insets = useSafeAreaInsets();
   const { notificationStore } = useAppStores();
   const { alarmStore } = useSessionStores();
 
@@ -50,27 +55,37 @@ export const TabNavigator = observer(function TabNavigator({
     }
   }, [hasUnhandledTap, navigation, notificationStore]);
   return (
-    <Tab.Navigator screenOptions={({ route }) => getTabOptions(route.name, colors)}>
+    <Tab.Navigator screenOptions={({ route }) => getTabOptions(route.name, colors, insets.bottom)}>
       <Tab.Screen name="MAIN" component={MainScreen} />
       <Tab.Screen name="TREND" component={TrendScreen} />
       <Tab.Screen name="SETTINGS" component={SettingsScreen} />
       <Tab.Screen
         name="ALARM"
         component={AlarmScreen}
-        options={{ tabBarBadge: formatBadge(alarmStore.unacknowledgedAlarms.length) }}
+        options={getBadgeOptions(alarmStore.unacknowledgedAlarms.length)}
       />
     </Tab.Navigator>
   );
 });
 
-function formatBadge(count: number): string | undefined {
-  if (count === 0) {
-    return undefined;
+function getBadgeOptions(alarmCount: number): BottomTabNavigationOptions {
+  if (alarmCount === 0) {
+    return {};
   }
-  return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
+  return {
+    tabBarBadge: alarmCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : alarmCount,
+    // The tab's accessible name replaces its content, so screen readers skip the badge.
+    tabBarButton: (props) => (
+      <PlatformPressable {...props} aria-valuetext={`${alarmCount} not acknowledged`} />
+    ),
+  };
 }
 
-function getTabOptions(tabName: keyof TabRoutes, colors: Colors): BottomTabNavigationOptions {
+function getTabOptions(
+  tabName: keyof TabRoutes,
+  colors: Colors,
+  bottomInset: number,
+): BottomTabNavigationOptions {
   const Icon = TAB_ICONS[tabName];
   return {
     header: () => <TabHeader />,
@@ -78,6 +93,8 @@ function getTabOptions(tabName: keyof TabRoutes, colors: Colors): BottomTabNavig
     tabBarAccessibilityLabel: tabName,
     tabBarInactiveTintColor: colors.secondaryText,
     tabBarLabelStyle: { fontSize: 11, fontWeight: '600' },
-    tabBarStyle: { backgroundColor: colors.surface },
+    // Four larger labels would not fit across a phone, and the badge has a fixed height.
+    tabBarAllowFontScaling: false,
+    tabBarStyle: { height: TAB_BAR_HEIGHT + bottomInset, backgroundColor: colors.surface },
   };
 }

@@ -21,6 +21,8 @@ interface ButtonProps {
   label: string;
   /** For a `label` that several buttons on one screen share. */
   accessibleName?: string;
+  /** Spoken after the name, to identify what the button acts on. */
+  accessibleHint?: string;
   onPress: () => void;
   variant?: ButtonVariant;
   /** Shown after the label. */
@@ -32,6 +34,7 @@ interface ButtonProps {
 export function Button({
   label,
   accessibleName = label,
+  accessibleHint,
   onPress,
   variant = 'primary',
   icon: Icon,
@@ -44,6 +47,7 @@ export function Button({
     <Pressable
       role="button"
       aria-label={accessibleName}
+      accessibilityHint={accessibleHint}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}

@@ -31,6 +31,7 @@ export function CheckboxRow({
     <Pressable
       role="checkbox"
       aria-label={title}
+      accessibilityHint={restriction ?? undefined}
       aria-checked={isChecked}
       disabled={isDisabled}
       onPress={() => onToggle()}

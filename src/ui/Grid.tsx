@@ -1,7 +1,8 @@
 import { Children, isValidElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from './theme';
+import { useScaledWidth } from './useScaledWidth';
 
 const MIN_TWO_COLUMN_WIDTH = 300;
 const PREFERRED_COLUMN_WIDTH = 200;
@@ -9,8 +10,7 @@ const MAX_COLUMN_COUNT = 5;
 
 /** Equal columns; their count follows the window width and the text size. */
 export function Grid({ children }: { children: ReactNode }): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const columnCount = getColumnCount(width / fontScale);
+  const columnCount = getColumnCount(useScaledWidth());
   // Rounded down, because three widths of 33.333… % can add up to more than the row.
   const columnPercent = Math.floor(10_000 / columnCount) / 100;
   const cells = Children.toArray(children).filter(isValidElement);

@@ -10,6 +10,7 @@ interface IconLabelProps {
   label: string;
   color: ColorName;
   variant?: 'heading' | 'label' | 'captionStrong' | 'caption';
+  maxFontSizeMultiplier?: number;
 }
 
 export function IconLabel({
@@ -17,6 +18,7 @@ export function IconLabel({
   label,
   color,
   variant = 'captionStrong',
+  maxFontSizeMultiplier,
 }: IconLabelProps): ReactNode {
   const colors = useColors();
   return (
@@ -24,7 +26,7 @@ export function IconLabel({
       <View>
         <Icon size={TEXT_STYLES[variant].fontSize + 2} color={colors[color]} />
       </View>
-      <Text variant={variant} color={color}>
+      <Text variant={variant} color={color} maxFontSizeMultiplier={maxFontSizeMultiplier}>
         {label}
       </Text>
     </View>

@@ -1,13 +1,13 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { HeaderHeightContext } from '@react-navigation/elements';
 import { type ReactNode, use } from 'react';
-import { KeyboardAvoidingView, type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_READABLE_WIDTH, SPACING } from './theme';
 
 export interface ScreenFrameProps {
-  /** Stays above the content while that scrolls. */
+  /** Stays above the content while that scrolls. Takes at most half the height, then scrolls too. */
   banner?: ReactNode;
   /** Uses the whole width of a tablet; otherwise the content keeps a readable width. */
   isFullWidth?: boolean;
@@ -34,7 +34,15 @@ export function ScreenFrame({
       keyboardVerticalOffset={headerHeight}
       style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}
     >
-      <View style={columnStyle}>{banner}</View>
+      <ScrollView
+        alwaysBounceVertical={false}
+        scrollsToTop={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.banner}
+        contentContainerStyle={columnStyle}
+      >
+        {banner}
+      </ScrollView>
       {children({
         keyboardShouldPersistTaps: 'handled',
         contentContainerStyle: [columnStyle, { paddingTop: SPACING.tiny, paddingBottom }],
@@ -45,6 +53,7 @@ export function ScreenFrame({
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  banner: { flexGrow: 0, flexShrink: 0, maxHeight: '50%' },
   column: { width: '100%', alignSelf: 'center', paddingHorizontal: SPACING.medium },
   readableWidth: { maxWidth: MAX_READABLE_WIDTH },
 });

@@ -40,7 +40,14 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.backdrop, { paddingTop: insets.top + SPACING.large }]}
+        style={[
+          styles.backdrop,
+          {
+            paddingTop: insets.top + SPACING.large,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
+        ]}
       >
         <Pressable
           aria-hidden

@@ -4,8 +4,18 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 import { IconLabel } from './IconLabel';
 import { SEVERITY_ICONS } from './severityIcons';
 import { Text } from './Text';
-import { createThemedStyles, MIN_TOUCH_SIZE, RADII, SPACING, useColors } from './theme';
+import {
+  createThemedStyles,
+  MAX_VALUE_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  RADII,
+  SPACING,
+  useColors,
+} from './theme';
 import { useAnnouncement } from './useAnnouncement';
+import { useScaledWidth } from './useScaledWidth';
+
+const MIN_INLINE_WIDTH = 300;
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'editable'> {
   label: string;
@@ -17,7 +27,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'editable
   /** Replaces `hint`. */
   error?: string | null;
   isDisabled?: boolean;
-  /** A button beside the input. */
+  /** A button beside the input, or below it in a narrow window. */
   accessory?: ReactNode;
 }
 
@@ -34,6 +44,7 @@ export function TextField({
   const colors = useColors();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const isInline = useScaledWidth() >= MIN_INLINE_WIDTH;
   useAnnouncement(error);
   return (
     <View style={styles.field}>
@@ -49,10 +60,12 @@ export function TextField({
         >
           <TextInput
             aria-label={label}
+            aria-disabled={isDisabled}
             accessibilityHint={error ?? hint}
             autoCapitalize="none"
             autoCorrect={false}
             editable={!isDisabled}
+            maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}
             placeholderTextColor={colors.secondaryText}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
@@ -65,7 +78,7 @@ export function TextField({
             </Text>
           )}
         </View>
-        {accessory}
+        {isInline && accessory}
       </View>
       {error !== null && (
         <IconLabel icon={SEVERITY_ICONS.critical} label={error} color="critical" />
@@ -75,6 +88,7 @@ export function TextField({
           {hint}
         </Text>
       )}
+      {!isInline && accessory}
     </View>
   );
 }
@@ -98,7 +112,8 @@ const useStyles = createThemedStyles((colors) => ({
     flex: 1,
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: SPACING.medium,
+    paddingLeft: SPACING.medium,
+    paddingRight: SPACING.tiny,
     paddingVertical: SPACING.small,
     fontSize: 19,
     color: colors.text,

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
-import { SPACING, useColors } from './theme';
+import { MAX_VALUE_FONT_SCALE, SPACING, useColors } from './theme';
 
 interface ValueChangeProps {
   oldValue: string;
@@ -18,14 +18,16 @@ export function ValueChange({ oldValue, newValue }: ValueChangeProps): ReactNode
         <Text variant="captionStrong" color="secondaryText">
           Old
         </Text>
-        <Text variant="value">{oldValue}</Text>
+        <Text variant="value" maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}>
+          {oldValue}
+        </Text>
       </View>
       <ArrowRight color={colors.text} />
       <View>
         <Text variant="captionStrong" color="secondaryText">
           New
         </Text>
-        <Text variant="value" color="accent">
+        <Text variant="value" maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE} color="accent">
           {newValue}
         </Text>
       </View>

@@ -45,6 +45,10 @@ export const RADII = { tag: 8, control: 12, card: 14, sheet: 24 };
 /** Large enough for a gloved finger. */
 export const MIN_TOUCH_SIZE = 48;
 export const MAX_READABLE_WIDTH = 600;
+/** Values are large already; at a higher scale one would no longer fit on its line. */
+export const MAX_VALUE_FONT_SCALE = 1.6;
+/** A header does not scroll, so at a higher scale it would displace the content or lose its title. */
+export const MAX_HEADER_FONT_SCALE = 1.2;
 export const PRESSED_STYLE = { opacity: 0.6 };
 
 export const TEXT_STYLES = {

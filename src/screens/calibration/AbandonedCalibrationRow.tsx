@@ -2,8 +2,8 @@ import { type ReactNode, useState } from 'react';
 
 import type { ProbeKey } from '../../domain/calibration';
 import { PARAMETER_TRAITS } from '../../domain/parameterTraits';
+import { ActionRow } from '../../ui/ActionRow';
 import { Button } from '../../ui/Button';
-import { ListRowContent } from '../../ui/ListRowContent';
 import { Text } from '../../ui/Text';
 import { ConfirmationSheet } from '../shared/ConfirmationSheet';
 import { useSessionStores } from '../shared/storeContexts';
@@ -18,14 +18,16 @@ export function AbandonedCalibrationRow({
 }): ReactNode {
   const { calibrationStore } = useSessionStores();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { noun } = PARAMETER_TRAITS[probeKey];
   return (
     <>
-      <ListRowContent
+      <ActionRow
         title="Your unfinished calibration"
-        accessory={
+        button={
           <Button
             variant="destructive"
             label="End it"
+            accessibleHint={`Ends the ${noun} calibration`}
             isDisabled={isDisabled}
             onPress={() => setIsSheetOpen(true)}
           />
@@ -33,7 +35,7 @@ export function AbandonedCalibrationRow({
       />
       {isSheetOpen && (
         <ConfirmationSheet
-          title={`End the ${PARAMETER_TRAITS[probeKey].noun} calibration?`}
+          title={`End the ${noun} calibration?`}
           requiredRole="operator"
           onConfirm={() => calibrationStore.cancelCalibration(probeKey)}
           onClose={() => setIsSheetOpen(false)}

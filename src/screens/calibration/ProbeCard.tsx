@@ -3,9 +3,9 @@ import { observer } from 'mobx-react-lite';
 import type { ProbeKey, ProbeState } from '../../domain/calibration';
 import { NEVER_CALIBRATED_LABEL, summarizeCalibration } from '../../domain/calibrationFormat';
 import { formatDateTime } from '../../domain/timeFormat';
+import { ActionRow } from '../../ui/ActionRow';
 import { Button } from '../../ui/Button';
 import { List } from '../../ui/List';
-import { ListRowContent } from '../../ui/ListRowContent';
 import { useSessionNavigation } from '../routes';
 import { useSessionStores } from '../shared/storeContexts';
 import { AbandonedCalibrationRow } from './AbandonedCalibrationRow';
@@ -29,7 +29,7 @@ export const ProbeCard = observer(function ProbeCard({
     : NEVER_CALIBRATED_LABEL;
   return (
     <List>
-      <ListRowContent
+      <ActionRow
         title={label}
         detail={detail}
         warning={
@@ -37,7 +37,7 @@ export const ProbeCard = observer(function ProbeCard({
             ? undefined
             : `${calibratingUserName} is calibrating; alarms are off`
         }
-        accessory={
+        button={
           <Button
             variant="secondary"
             label="Calibrate"
@@ -51,10 +51,10 @@ export const ProbeCard = observer(function ProbeCard({
         <AbandonedCalibrationRow probeKey={probeKey} isDisabled={isDisabled} />
       )}
       {probeKey === 'pH' && (
-        <ListRowContent
+        <ActionRow
           title="pH during a run"
           detail="Correct drift against a sample"
-          accessory={
+          button={
             <Button
               variant="secondary"
               label="Correct"

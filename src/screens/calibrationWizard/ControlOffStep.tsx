@@ -5,9 +5,9 @@ import type { Parameter } from '../../domain/parameter';
 import type { ParameterChange } from '../../domain/parameterChange';
 import { MODE_LABELS } from '../../domain/parameterFormat';
 import { PARAMETER_TRAITS } from '../../domain/parameterTraits';
+import { ActionRow } from '../../ui/ActionRow';
 import { Button } from '../../ui/Button';
 import { List } from '../../ui/List';
-import { ListRowContent } from '../../ui/ListRowContent';
 import { ParameterChangeSheet } from '../shared/ParameterChangeSheet';
 import { useSessionStores } from '../shared/storeContexts';
 import { UnconfirmedWriteBanner } from '../shared/UnconfirmedWriteBanner';
@@ -47,9 +47,9 @@ export const ControlOffStep = observer(function ControlOffStep({
       onNext={() => wizard.store.startStep(initialRef).then(wizard.goToNextStep)}
     >
       <List>
-        <ListRowContent
+        <ActionRow
           title={`Mode: ${MODE_LABELS[parameter.mode]}`}
-          accessory={
+          button={
             !isOff && (
               <Button
                 label="Switch off"

@@ -7,6 +7,10 @@ import { IconButton } from '../../ui/IconButton';
 import { NumberField } from '../../ui/NumberField';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
+import { useScaledWidth } from '../../ui/useScaledWidth';
+
+/** Below this, two fields on one line would clip a four-digit minute. */
+const MIN_INLINE_WIDTH = 350;
 
 interface StepRowProps extends StepDraft {
   stepNumber: number;
@@ -29,38 +33,41 @@ export const StepRow = memo(function StepRow({
   onDelete,
 }: StepRowProps) {
   const rateInput = useRef<TextInput>(null);
+  const isInline = useScaledWidth() >= MIN_INLINE_WIDTH;
   return (
     <View style={styles.row}>
       <Text aria-hidden variant="caption" color="secondaryText" style={styles.stepNumber}>
         {stepNumber}
       </Text>
-      <View style={styles.field}>
-        <NumberField
-          label={`Minute of step ${stepNumber}`}
-          isLabelHidden
-          unit="min"
-          keyboardType="number-pad"
-          returnKeyType="next"
-          submitBehavior="submit"
-          autoFocus={minute === ''}
-          value={minute}
-          error={minuteError}
-          isDisabled={isDisabled}
-          onChangeText={(text) => onChange({ id, minute: text, rate })}
-          onSubmitEditing={() => rateInput.current?.focus()}
-        />
-      </View>
-      <View style={styles.field}>
-        <NumberField
-          ref={rateInput}
-          label={`Rate of step ${stepNumber}`}
-          isLabelHidden
-          unit="%"
-          value={rate}
-          error={rateError}
-          isDisabled={isDisabled}
-          onChangeText={(text) => onChange({ id, minute, rate: text })}
-        />
+      <View style={[styles.fields, isInline && styles.inlineFields]}>
+        <View style={isInline && styles.inlineField}>
+          <NumberField
+            label={`Minute of step ${stepNumber}`}
+            isLabelHidden
+            unit="min"
+            keyboardType="number-pad"
+            returnKeyType="next"
+            submitBehavior="submit"
+            autoFocus={minute === ''}
+            value={minute}
+            error={minuteError}
+            isDisabled={isDisabled}
+            onChangeText={(text) => onChange({ id, minute: text, rate })}
+            onSubmitEditing={() => rateInput.current?.focus()}
+          />
+        </View>
+        <View style={isInline && styles.inlineField}>
+          <NumberField
+            ref={rateInput}
+            label={`Rate of step ${stepNumber}`}
+            isLabelHidden
+            unit="%"
+            value={rate}
+            error={rateError}
+            isDisabled={isDisabled}
+            onChangeText={(text) => onChange({ id, minute, rate: text })}
+          />
+        </View>
       </View>
       <IconButton
         icon={Trash}
@@ -75,5 +82,7 @@ export const StepRow = memo(function StepRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.small, marginRight: -SPACING.small },
   stepNumber: { minWidth: SPACING.large, paddingTop: SPACING.large, textAlign: 'right' },
-  field: { flex: 1 },
+  fields: { flex: 1, rowGap: SPACING.tiny, columnGap: SPACING.small },
+  inlineFields: { flexDirection: 'row' },
+  inlineField: { flex: 1 },
 });

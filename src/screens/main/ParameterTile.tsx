@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { Pressable } from 'react-native';
 
 import { getAlarmSeverity } from '../../domain/severity';
+import { Column } from '../../ui/Column';
 import { IconLabel } from '../../ui/IconLabel';
 import { ModeTag } from '../../ui/ModeTag';
 import { ParameterReading } from '../../ui/ParameterReading';
@@ -45,18 +46,20 @@ export const ParameterTile = memo(function ParameterTile(content: TileContent) {
       {writeStatus === 'unconfirmed' && (
         <IconLabel icon={SEVERITY_ICONS.critical} label={UNCONFIRMED_LABEL} color="critical" />
       )}
-      <Row>
-        <Text
-          variant={isPending ? 'captionStrong' : 'caption'}
-          color={isPending ? 'accent' : 'secondaryText'}
-        >
-          {content.targetText}
-        </Text>
-        <Text variant="caption" color="secondaryText">
-          {content.outputText}
-        </Text>
-      </Row>
-      <ProgressBar percent={content.outputPercent} color="secondaryText" />
+      <Column gap="tiny">
+        <Row>
+          <Text
+            variant={isPending ? 'captionStrong' : 'caption'}
+            color={isPending ? 'accent' : 'secondaryText'}
+          >
+            {content.targetText}
+          </Text>
+          <Text variant="caption" color="secondaryText">
+            {content.outputText}
+          </Text>
+        </Row>
+        <ProgressBar percent={content.outputPercent} color="secondaryText" />
+      </Column>
     </Pressable>
   );
 });

@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 
 import type { Alarm } from '../../domain/alarm';
+import { formatAlarmTitle } from '../../domain/alarmFormat';
 import { formatErrorMessage } from '../../domain/errorMessage';
 import { getAlarmSeverity } from '../../domain/severity';
 import { Button } from '../../ui/Button';
@@ -20,10 +21,11 @@ interface AlarmCardProps {
 }
 
 export const AlarmCard = observer(function AlarmCard({ alarm, onOpenDetails }: AlarmCardProps) {
-  const { alarmStore } = useSessionStores();
+  const { alarmStore, parameterStore } = useSessionStores();
   const restriction = useWriteRestriction('operator');
   const acknowledgement = useAsyncAction(() => alarmStore.acknowledgeAlarm(alarm.id));
   const isUnacknowledged = alarm.acknowledgedAt === null;
+  const title = formatAlarmTitle(alarm, parameterStore.findDescriptor(alarm.parameterKey));
   return (
     <Card severity={isUnacknowledged ? getAlarmSeverity(alarm.type) : undefined}>
       <AlarmSummary alarm={alarm} />
@@ -32,10 +34,18 @@ export const AlarmCard = observer(function AlarmCard({ alarm, onOpenDetails }: A
         <ErrorBanner message={formatErrorMessage(acknowledgement.error)} />
       )}
       <ButtonRow>
-        {onOpenDetails && <Button variant="secondary" label="Details" onPress={onOpenDetails} />}
+        {onOpenDetails && (
+          <Button
+            variant="secondary"
+            label="Details"
+            accessibleHint={title}
+            onPress={onOpenDetails}
+          />
+        )}
         {isUnacknowledged && (
           <Button
             label="Acknowledge"
+            accessibleHint={title}
             isDisabled={restriction !== null || alarmStore.isAcknowledgeDebounced}
             isBusy={acknowledgement.isRunning}
             onPress={acknowledgement.runAction}

@@ -1,10 +1,10 @@
 import { observer } from 'mobx-react-lite';
 
+import { ActionRow } from '../../ui/ActionRow';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { List } from '../../ui/List';
-import { ListRowContent } from '../../ui/ListRowContent';
 import { useSessionStores } from './storeContexts';
 
 interface AlertStatusCardProps {
@@ -35,7 +35,7 @@ export const AlertStatusCard = observer(function AlertStatusCard({
   }
   return (
     <List>
-      <ListRowContent {...message} accessory={renewButton} />
+      <ActionRow {...message} button={renewButton} />
     </List>
   );
 });

@@ -21,6 +21,8 @@ export function ListScreen({ header, rows, footer, onEndReached }: ListScreenPro
       {(scrollProps) => (
         <FlatList
           {...scrollProps}
+          // Android's default detaches off-screen views, which takes the focus from a field in `header`.
+          removeClippedSubviews={false}
           data={rows}
           renderItem={renderRow}
           ListHeaderComponent={header}

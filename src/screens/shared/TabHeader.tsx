@@ -10,7 +10,14 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import type { ConnectionStatus } from '../../domain/connection';
 import { IconLabel } from '../../ui/IconLabel';
 import { Text } from '../../ui/Text';
-import { type ColorName, MIN_TOUCH_SIZE, PRESSED_STYLE, SPACING, useColors } from '../../ui/theme';
+import {
+  type ColorName,
+  MAX_HEADER_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  PRESSED_STYLE,
+  SPACING,
+  useColors,
+} from '../../ui/theme';
 import { useSessionNavigation } from '../routes';
 import { useSessionStores } from './storeContexts';
 
@@ -34,17 +41,21 @@ export const TabHeader = observer(function TabHeader() {
         onPress={() => navigation.navigate('Run')}
         style={({ pressed }) => [styles.titles, pressed && PRESSED_STYLE]}
       >
-        <Text variant="title" numberOfLines={2}>
+        <Text variant="title" numberOfLines={2} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           {controller.name}
         </Text>
         <View style={styles.runSummary}>
-          <Text variant="detail" color="accent">
+          <Text variant="detail" color="accent" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
             {runSummary}
           </Text>
           <ChevronRight size={16} color={colors.accent} />
         </View>
       </Pressable>
-      <IconLabel variant="label" {...INDICATORS[status]} />
+      <IconLabel
+        variant="label"
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        {...INDICATORS[status]}
+      />
     </SafeAreaView>
   );
 });

@@ -42,7 +42,9 @@ export function Subplot({ model, layout, height, crosshairMs }: SubplotProps): R
           <View style={[styles.swatch, { backgroundColor: color }]} />
           <Text variant="caption">{model.label}</Text>
         </View>
-        <Text variant="captionStrong">{model.valueText}</Text>
+        <Text variant="captionStrong" style={styles.value}>
+          {model.valueText}
+        </Text>
       </Row>
       <View style={{ height }}>
         {geometry.ticks.map(({ y, label }) => (
@@ -89,6 +91,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.tiny,
     marginLeft: VALUE_AXIS_WIDTH,
   },
+  value: { marginLeft: 'auto' },
   swatch: { width: 12, height: 4, borderRadius: 2 },
   tick: { position: 'absolute', left: 0, right: 0, flexDirection: 'row', alignItems: 'center' },
   tickLabel: { minWidth: VALUE_AXIS_WIDTH, paddingRight: SPACING.tiny, textAlign: 'right' },
