@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { Column } from './Column';
+import { ScrollViewRefContext } from './Screen';
 import { Text } from './Text';
 import { createThemedStyles, SPACING } from './theme';
 import { useAnnouncement } from './useAnnouncement';
@@ -25,7 +26,12 @@ export function WizardLayout({
   children,
 }: WizardLayoutProps): ReactNode {
   const styles = useStyles();
+  const scrollViewRef = use(ScrollViewRefContext);
   useAnnouncement(title);
+  // The previous step's scroll offset would hide this step's instruction in a short window.
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollViewRef, stepIndex]);
   return (
     <>
       <View style={styles.progress}>
