@@ -1,0 +1,39 @@
+import { StandInController } from '../../dev/controller/StandInController';
+import { createAppStores } from '../../src/stores/createAppStores';
+import {
+  CONTROLLER_ORIGIN,
+  CONTROLLER_RECORD,
+  createTestEnvironment,
+} from '../createTestEnvironment';
+import { FaultInjector } from './FaultInjector';
+import { Operator } from './Operator';
+import { PhoneClock } from './PhoneClock';
+import { TrafficMonitor } from './TrafficMonitor';
+
+/** A signed-in phone whose requests pass through `monitor`, then `injector`, to the stand-in. */
+export async function createFaultEnvironment() {
+  const environment = createTestEnvironment(new StandInController({ openAlarmCount: 2 }));
+  const { controller, device, http } = environment;
+  const { discoveryStore, sessionStore } = await createAppStores(environment);
+
+  const clock = new PhoneClock();
+  const injector = new FaultInjector({
+    fetch: (url, options) => clock.runAtControllerTime(() => controller.fetch(url, options)),
+  });
+  const monitor = new TrafficMonitor(injector, {
+    clock,
+    device,
+    isShownAsLive: () => sessionStore.sessionStores?.connectionStore.status === 'live',
+  });
+  http.serversByOrigin.set(CONTROLLER_ORIGIN, monitor);
+
+  const operator = new Operator(
+    sessionStore,
+    await discoveryStore.identifyController({ scheme: 'http', ...CONTROLLER_RECORD }),
+    monitor,
+  );
+  await operator.signIn();
+  return { ...environment, clock, injector, monitor, operator, sessionStore };
+}
+
+export type FaultEnvironment = Awaited<ReturnType<typeof createFaultEnvironment>>;
