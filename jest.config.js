@@ -25,7 +25,7 @@ const CORE_FLOWS = [
 ];
 
 /** Tests that need no React Native, or that need a real fetch, which the phone presets replace. */
-const NODE_TESTS = '<rootDir>/{dev,src/domain,src/ui,test/socket}/**/*.test.ts';
+const NODE_TEST_DIRECTORIES = ['dev', 'src/domain', 'src/ui/chart', 'test/socket'];
 
 function createPhoneProject(platform, testMatch) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
@@ -49,7 +49,10 @@ module.exports = {
   maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
-    createPhoneProject('android', ['<rootDir>/{src,test}/**/*.test.{ts,tsx}', `!${NODE_TESTS}`]),
+    {
+      ...createPhoneProject('android', ['<rootDir>/{src,test}/**/*.test.{ts,tsx}']),
+      testPathIgnorePatterns: NODE_TEST_DIRECTORIES.map((directory) => `<rootDir>/${directory}/`),
+    },
     createPhoneProject('ios', [
       '<rootDir>/src/native/*.test.ts',
       `<rootDir>/test/acceptance/{${CORE_FLOWS.join()}}.test.{ts,tsx}`,
@@ -58,7 +61,7 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       transform: { '\\.(m?js|ts)$': 'babel-jest' },
-      testMatch: [NODE_TESTS],
+      testMatch: [`<rootDir>/{${NODE_TEST_DIRECTORIES.join()}}/**/*.test.{ts,tsx}`],
       transformIgnorePatterns,
     },
   ],

@@ -27,6 +27,12 @@ export async function renderSignedInApp({
   return environment;
 }
 
+/** Signs in without rendering, which is much faster for a test that runs many polls. */
+export async function startHeadlessSession(environment = createTestEnvironment()) {
+  await createSignedInStores(environment, 'operator');
+  return environment;
+}
+
 /** Discards the app's memory and timers, as when its process is killed. */
 export function closeApp() {
   screen.unmount();

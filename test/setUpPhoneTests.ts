@@ -1,3 +1,5 @@
+import { setMaxListeners } from 'node:events';
+
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
@@ -5,6 +7,9 @@ jest.mock(
 
 // React's development build captures a stack for every element, which is slow at Jest's depth of 100.
 Error.stackTraceLimit = 8;
+
+// A session's signal has one listener per reaction and request, and Node warns from the eleventh.
+setMaxListeners(100);
 
 let consoleSpies: jest.SpyInstance[] = [];
 

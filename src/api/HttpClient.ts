@@ -36,11 +36,15 @@ export class HttpClient implements ApiClient {
     context: RequestContext = {},
   ): Promise<Result> {
     const abortController = new AbortController();
-    const signal = AbortSignal.any(
-      [abortController.signal, request.signal, context.signal].filter(
-        (source) => source !== undefined,
-      ),
+    const { signal } = abortController;
+    const abortRequest = (): void => abortController.abort();
+    const callerSignals = [request.signal, context.signal].filter(
+      (callerSignal) => callerSignal !== undefined,
     );
+    if (callerSignals.some(({ aborted }) => aborted)) {
+      throw new ApiError('aborted', `${formatRoute(request)} was aborted before it was sent`);
+    }
+    callerSignals.forEach((callerSignal) => callerSignal.addEventListener('abort', abortRequest));
     try {
       const response = await Promise.race([
         this.fetchWithRetries(request, context, signal),
@@ -49,7 +53,10 @@ export class HttpClient implements ApiClient {
       return parseResponse(request, response);
     } finally {
       // Cancels whichever is still running: the timer or the fetch.
-      abortController.abort();
+      abortRequest();
+      callerSignals.forEach((callerSignal) =>
+        callerSignal.removeEventListener('abort', abortRequest),
+      );
     }
   }
 

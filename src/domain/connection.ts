@@ -1,6 +1,6 @@
 import { SECOND_MS } from './time';
 
-/** `connecting`: no poll has answered since sign-in, or since the app left the foreground. */
+/** `connecting`: no poll has answered since sign-in, since the app left the foreground, or for 7 s. */
 export type ConnectionStatus = 'connecting' | 'live' | 'lost';
 
 export const CONNECTION_LOST_TITLE = 'Connection lost – values may be stale';

@@ -1,5 +1,4 @@
 import * as fc from 'fast-check';
-import { setMaxListeners } from 'node:events';
 
 import { createFaultEnvironment, type FaultEnvironment } from './createFaultEnvironment';
 import { runStep } from './runStep';
@@ -7,9 +6,6 @@ import { sequenceArbitrary } from './sequenceArbitrary';
 
 const RUN_COUNT = Number(process.env.FAULT_RUN_COUNT ?? 25);
 const SEED = Number(process.env.FAULT_SEED ?? 1);
-
-// Each reaction and pending delay listens to the session's signal; Node warns above 10 listeners.
-setMaxListeners(25);
 
 /** Includes the time to shrink a failing sequence. */
 export const PROPERTY_TIMEOUT_MS = 60_000 + RUN_COUNT * 1000;

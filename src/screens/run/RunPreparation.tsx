@@ -8,7 +8,7 @@ import { SectionTitle } from '../../ui/SectionTitle';
 import { Text } from '../../ui/Text';
 import { ValueChange } from '../../ui/ValueChange';
 import { ConfirmationSheet } from '../shared/ConfirmationSheet';
-import { LoadStatus } from '../shared/LoadStatus';
+import { SessionLoadStatus } from '../shared/SessionLoadStatus';
 import { useSessionStores } from '../shared/storeContexts';
 import { useWriteRestriction } from '../shared/useWriteRestriction';
 import { ChecklistRow } from './ChecklistRow';
@@ -26,7 +26,7 @@ export const RunPreparation = observer(function RunPreparation() {
   return (
     <>
       <SectionTitle title="Before you start" />
-      <LoadStatus
+      <SessionLoadStatus
         isIncomplete={items === null}
         error={resources.find(({ error }) => error !== null)?.error ?? null}
         onRetry={() => resources.forEach((resource) => void resource.loadValue())}

@@ -21,11 +21,14 @@ export const AlertStatusCard = observer(function AlertStatusCard({
   const renewButton = problem !== 'connection' && !accountStore.isExpiringSoon && (
     <Button variant="secondary" label="Renew" onPress={() => accountStore.setIsRenewing(true)} />
   );
-  if (problem === 'settings' || problem === 'staleValues') {
+  if (problem === 'staleValues') {
+    return <Banner severity="warning" {...message} />;
+  }
+  if (problem === 'settings') {
     return (
       <Banner severity="warning" {...message}>
         <ButtonRow>
-          {problem === 'settings' && onFixSettings && (
+          {onFixSettings && (
             <Button variant="secondary" label="Alert settings" onPress={onFixSettings} />
           )}
           {renewButton}

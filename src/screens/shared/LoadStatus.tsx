@@ -5,7 +5,7 @@ import { Button } from '../../ui/Button';
 import { ErrorBanner } from '../../ui/ErrorBanner';
 import { LoadingIndicator } from '../../ui/LoadingIndicator';
 
-interface LoadStatusProps {
+export interface LoadStatusProps {
   /** Whether data is still to come. */
   isIncomplete: boolean;
   error: unknown;

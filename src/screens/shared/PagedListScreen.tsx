@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import type { PagedList } from '../../stores/PagedList';
 import { ListScreen, type ListScreenProps } from './ListScreen';
-import { LoadStatus } from './LoadStatus';
+import { SessionLoadStatus } from './SessionLoadStatus';
 import { useIsScreenLive } from './useReloadWhenLive';
 
 interface PagedListScreenProps extends Pick<ListScreenProps, 'header' | 'rows'> {
@@ -29,7 +29,7 @@ export const PagedListScreen = observer(function PagedListScreen({
       {...listProps}
       // After a failure the changing footer would trigger this again, in an endless loop.
       onEndReached={error === null ? loadNextPage : undefined}
-      footer={<LoadStatus isIncomplete={hasMore} error={error} onRetry={loadNextPage} />}
+      footer={<SessionLoadStatus isIncomplete={hasMore} error={error} onRetry={loadNextPage} />}
     />
   );
 });
