@@ -15,8 +15,8 @@ interface NumberStepProps {
   instruction: string;
   label: string;
   unit?: string;
-  /** NaN leaves the field empty. */
-  initialValue: number;
+  /** Null leaves the field empty. */
+  initialValue: number | null;
   canGoBack?: boolean;
   /** Usual values, offered for one tap. */
   presets?: readonly string[];
@@ -37,9 +37,10 @@ export function NumberStep({
   parseText,
   onSubmit,
 }: NumberStepProps): ReactNode {
-  const initialText = Number.isNaN(initialValue)
-    ? ''
-    : (presets?.find((preset) => Number(preset) === initialValue) ?? String(initialValue));
+  const initialText =
+    initialValue === null
+      ? ''
+      : (presets?.find((preset) => Number(preset) === initialValue) ?? String(initialValue));
   const form = useForm({ number: initialText }, ({ number }) =>
     combineFields({ number: parseText(number) }),
   );

@@ -9,6 +9,7 @@ import { formatExactDuration } from '../../domain/timeFormat';
 import { ControlOffStep } from './ControlOffStep';
 import { NumberStep } from './NumberStep';
 import { PumpRunStep } from './PumpRunStep';
+import { requireStepValue } from './requireStepValue';
 import { ResultStep } from './ResultStep';
 import { useWizard } from './useWizard';
 
@@ -16,8 +17,8 @@ const STEPS = ['controlOff', 'fillTubing', 'timedRun', 'volume', 'result'] as co
 
 export function PumpWizard({ pump }: { pump: Pump }): ReactNode {
   const { wizard, step } = useWizard(pump.key, STEPS);
-  const [durationSec, setDurationSec] = useState(NaN);
-  const [volumeMl, setVolumeMl] = useState(NaN);
+  const [measuredDurationSec, setMeasuredDurationSec] = useState<number | null>(null);
+  const [enteredVolumeMl, setEnteredVolumeMl] = useState<number | null>(null);
 
   switch (step) {
     case 'controlOff':
@@ -42,7 +43,7 @@ export function PumpWizard({ pump }: { pump: Pump }): ReactNode {
           title="Pump into a cylinder"
           instruction="Lead the tubing into an empty measuring cylinder and run the pump once."
           initialDurationSec={120}
-          onMeasure={setDurationSec}
+          onMeasure={setMeasuredDurationSec}
         />
       );
     case 'volume':
@@ -52,14 +53,16 @@ export function PumpWizard({ pump }: { pump: Pump }): ReactNode {
           title="Read the cylinder"
           instruction="Enter the volume that the pump delivered."
           label="Measured volume"
-          initialValue={volumeMl}
+          initialValue={enteredVolumeMl}
           canGoBack
           unit={MEASURED_VOLUME_RANGE.unit}
           parseText={(text) => parseQuantity(text, MEASURED_VOLUME_RANGE)}
-          onSubmit={setVolumeMl}
+          onSubmit={setEnteredVolumeMl}
         />
       );
-    default:
+    default: {
+      const durationSec = requireStepValue(measuredDurationSec, 'measuredDurationSec');
+      const volumeMl = requireStepValue(enteredVolumeMl, 'enteredVolumeMl');
       return (
         <ResultStep
           wizard={wizard}
@@ -67,5 +70,6 @@ export function PumpWizard({ pump }: { pump: Pump }): ReactNode {
           note={`From ${formatVolume(volumeMl)} in ${formatExactDuration(durationSec * SECOND_MS)}. The controller now assumes ${formatFlow(pump.maxFlowMlPerHour)}.`}
         />
       );
+    }
   }
 }

@@ -11,8 +11,8 @@ const USUAL_BUFFERS = ['4.01', '7.00', '9.21', '10.01'];
 interface ReferenceStepProps {
   wizard: Wizard;
   instructions: PointInstructions;
-  /** What the user entered on an earlier visit of this step, or NaN. */
-  enteredRef: number;
+  /** What the user entered on an earlier visit of this step, or null. */
+  enteredRef: number | null;
   /** For the second point, the reference value of the first. */
   firstRef?: number;
   onStart: (ref: number) => void;
@@ -45,7 +45,7 @@ export function ReferenceStep({
     <NumberStep
       {...stepProps}
       label="Buffer pH"
-      initialValue={Number.isNaN(enteredRef) ? instructions.ref : enteredRef}
+      initialValue={enteredRef ?? instructions.ref}
       presets={USUAL_BUFFERS}
       parseText={(text) => parseBufferPh(text, firstRef)}
       onSubmit={startPoint}

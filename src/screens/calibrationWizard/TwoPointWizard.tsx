@@ -9,6 +9,7 @@ import { MeasureStep } from './MeasureStep';
 import { NumberStep } from './NumberStep';
 import { createProbeProcedure, type TwoPointProbeKey } from './probeProcedures';
 import { ReferenceStep } from './ReferenceStep';
+import { requireStepValue } from './requireStepValue';
 import { ResultStep } from './ResultStep';
 import { useWizard } from './useWizard';
 
@@ -25,7 +26,14 @@ const OTHER_STEPS = PH_STEPS.filter((step) => step !== 'bufferTemperature');
 
 const DEFAULT_BUFFER_CELSIUS = 25;
 const BUFFER_TEMPERATURE_RANGE = { min: 0, max: 60, decimalCount: 1, unit: '°C' };
-const UNMEASURED_POINT: CalibrationPoint = { ref: NaN, raw: NaN };
+
+/** A `CalibrationPoint` whose fields are null until their steps are complete. */
+interface PointDraft {
+  ref: number | null;
+  raw: number | null;
+}
+
+const UNMEASURED_POINT: PointDraft = { ref: null, raw: null };
 
 export const TwoPointWizard = observer(function TwoPointWizard({
   probeKey,
@@ -90,7 +98,7 @@ export const TwoPointWizard = observer(function TwoPointWizard({
           wizard={wizard}
           instructions={secondInstructions}
           enteredRef={secondPoint.ref}
-          firstRef={firstPoint.ref}
+          firstRef={requirePoint(firstPoint).ref}
           onStart={(ref) => setSecondPoint({ ...secondPoint, ref })}
         />
       );
@@ -107,9 +115,13 @@ export const TwoPointWizard = observer(function TwoPointWizard({
       return (
         <ResultStep
           wizard={wizard}
-          evaluation={procedure.evaluatePoints(firstPoint, secondPoint)}
+          evaluation={procedure.evaluatePoints(requirePoint(firstPoint), requirePoint(secondPoint))}
           onRestart={() => goToStep(probeKey === 'pH' ? 'bufferTemperature' : 'firstReference')}
         />
       );
   }
 });
+
+function requirePoint({ ref, raw }: PointDraft): CalibrationPoint {
+  return { ref: requireStepValue(ref, 'ref'), raw: requireStepValue(raw, 'raw') };
+}
