@@ -1,5 +1,6 @@
 import type { Alarm } from './alarm';
 import type { Parameter, ParameterKey } from './parameter';
+import { isPumpDosing } from './parameterState';
 
 const PUMP_CHECKS = {
   low: ['Are the mode, the setpoint and the feed profile as you intend?'],
@@ -42,14 +43,12 @@ const LIMIT_CHECKS: Record<ParameterKey, { low?: string[]; high: string[] }> = {
 };
 
 /** Returns what `parameter`'s present state says about the cause of an active `alarm`, or null. */
-export function findAlarmEvidence(
-  alarm: Alarm,
-  { label, mode, output, outputLabel }: Parameter,
-): string | null {
+export function findAlarmEvidence(alarm: Alarm, parameter: Parameter): string | null {
+  const { label, mode, output, outputLabel } = parameter;
   if (alarm.clearedAt !== null || alarm.type === 'sensorFault') {
     return null;
   }
-  if (mode === 'off' && output > 0) {
+  if (isPumpDosing(parameter)) {
     return 'A dose is running.';
   }
   if (mode === 'off') {

@@ -1,6 +1,5 @@
 import type { ControlMode, Parameter, ParameterKey } from './parameter';
 import type { QuantityFormat, QuantityRange } from './quantity';
-import { SECOND_MS } from './time';
 
 /** What is fixed about a parameter and is not reported by the controller. */
 interface ParameterTraits {
@@ -81,8 +80,6 @@ export const PARAMETER_TRAITS: Record<ParameterKey, ParameterTraits> = {
 
 export const OUTPUT_RANGE: QuantityRange = { min: 0, max: 100, decimalCount: 0, unit: '%' };
 
-const MAX_VALUE_AGE_MS = 10 * SECOND_MS;
-
 export function isContactSensor(key: ParameterKey): boolean {
   return PARAMETER_TRAITS[key].kind === 'contactSensor';
 }
@@ -105,8 +102,4 @@ export function getMinChartSpan({ key, max }: Pick<Parameter, 'key' | 'max'>): n
     substrateB: 5,
   };
   return spans[key];
-}
-
-export function isParameterStale(parameter: Parameter, controllerTimeMs: number): boolean {
-  return controllerTimeMs - Date.parse(parameter.updatedAt) > MAX_VALUE_AGE_MS;
 }

@@ -3,6 +3,7 @@ import type { Calibration } from './calibration';
 import { NEVER_CALIBRATED_LABEL } from './calibrationFormat';
 import { isPump, type Parameter, type ParameterKey } from './parameter';
 import { formatLabels, formatReadingWithUnit, MODE_LABELS } from './parameterFormat';
+import { isParameterRunning } from './parameterState';
 import type { Timestamp } from './time';
 import type { Vessel } from './vessel';
 
@@ -60,9 +61,7 @@ export function createChecklist(state: ChecklistState): ChecklistItem[] {
     createAbsenceItem(
       'Substrate pumps off',
       'On',
-      parameters.filter(
-        (parameter) => isPump(parameter) && (parameter.mode !== 'off' || parameter.output > 0),
-      ),
+      parameters.filter(isPump).filter(isParameterRunning),
     ),
   ];
 }

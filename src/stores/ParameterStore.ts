@@ -1,13 +1,7 @@
 import { computedStruct, makeAutoObservable, observableRef } from 'mobx';
 
-import { findRunningDose } from '../domain/dose';
-import {
-  isPump,
-  type Parameter,
-  type ParameterDescriptor,
-  type ParameterKey,
-} from '../domain/parameter';
-import { isParameterStale } from '../domain/parameterTraits';
+import type { Parameter, ParameterDescriptor, ParameterKey } from '../domain/parameter';
+import { isParameterRunning, isParameterStale } from '../domain/parameterState';
 import type { ConnectionStore } from './ConnectionStore';
 
 /** The parameters exactly as the controller last reported them. */
@@ -28,14 +22,8 @@ export class ParameterStore {
     return this.parameters.map(({ key, label, unit, max }) => ({ key, label, unit, max }));
   }
 
-  /** The parameters whose control loop is on, or whose pump is dosing. */
   get runningParameters(): Parameter[] {
-    const { controllerTimeMs } = this.connectionStore;
-    return this.parameters.filter(
-      (parameter) =>
-        parameter.mode !== 'off' ||
-        (isPump(parameter) && findRunningDose(parameter, controllerTimeMs)),
-    );
+    return this.parameters.filter(isParameterRunning);
   }
 
   /** Whether a run is in progress or any control loop is on. */
