@@ -60,14 +60,11 @@ export function parseFeedCurveDraft(
   if (maxRate < startRate) {
     return rejectField('maxRate', 'The maximum rate cannot be below the start rate.');
   }
+  const baseCurve = { startMlPerHour: startRate, durationHours: duration, maxMlPerHour: maxRate };
   return {
     isValid: true,
-    value: {
-      shape: draft.shape,
-      startMlPerHour: startRate,
-      increase: isExponential ? growthRate : slope,
-      durationHours: duration,
-      maxMlPerHour: maxRate,
-    },
+    value: isExponential
+      ? { ...baseCurve, shape: 'exponential', growthRatePerHour: growthRate }
+      : { ...baseCurve, shape: 'linear', slopeMlPerHourSquared: slope },
   };
 }

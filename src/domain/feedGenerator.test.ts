@@ -4,14 +4,14 @@ import { calculateFeedVolumeMl } from './feedProfile';
 const EXPONENTIAL: FeedCurve = {
   shape: 'exponential',
   startMlPerHour: 5.1,
-  increase: 0.15,
+  growthRatePerHour: 0.15,
   durationHours: 10,
   maxMlPerHour: Infinity,
 };
 const LINEAR: FeedCurve = {
   shape: 'linear',
   startMlPerHour: 10,
-  increase: 2,
+  slopeMlPerHourSquared: 2,
   durationHours: 10,
   maxMlPerHour: Infinity,
 };

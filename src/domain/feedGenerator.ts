@@ -11,15 +11,24 @@ export const FEED_SHAPES = ['exponential', 'linear'] as const;
 
 export type FeedShape = (typeof FEED_SHAPES)[number];
 
-export interface FeedCurve {
-  shape: FeedShape;
+interface BaseCurve {
   startMlPerHour: number;
-  /** The growth rate in 1/h, or the slope in mL/h per hour. */
-  increase: number;
   durationHours: number;
   /** `Infinity` for no limit but the pump's. */
   maxMlPerHour: number;
 }
+
+interface ExponentialCurve extends BaseCurve {
+  shape: 'exponential';
+  growthRatePerHour: number;
+}
+
+interface LinearCurve extends BaseCurve {
+  shape: 'linear';
+  slopeMlPerHourSquared: number;
+}
+
+export type FeedCurve = ExponentialCurve | LinearCurve;
 
 /** Each step has the mean rate of its interval, so the volume is right. The last holds the end rate. */
 export function generateSteps(
@@ -46,25 +55,19 @@ export function generateSteps(
 
 /** Returns the minute from which `curve` asks for more than the pump delivers, or null. */
 export function findPumpLimitMinute(curve: FeedCurve, pumpMaxMlPerHour: number): number | null {
-  const { shape, startMlPerHour, increase, durationHours } = curve;
-  if (calculateFlow(curve, 60 * durationHours) <= pumpMaxMlPerHour) {
+  if (calculateFlow(curve, 60 * curve.durationHours) <= pumpMaxMlPerHour) {
     return null;
   }
-  const requiredIncrease =
-    shape === 'exponential'
-      ? Math.log(pumpMaxMlPerHour / startMlPerHour)
-      : pumpMaxMlPerHour - startMlPerHour;
-  return (60 * requiredIncrease) / increase;
+  return curve.shape === 'exponential'
+    ? (60 * Math.log(pumpMaxMlPerHour / curve.startMlPerHour)) / curve.growthRatePerHour
+    : (60 * (pumpMaxMlPerHour - curve.startMlPerHour)) / curve.slopeMlPerHourSquared;
 }
 
-function calculateFlow(
-  { shape, startMlPerHour, increase, maxMlPerHour }: FeedCurve,
-  minute: number,
-): number {
+function calculateFlow(curve: FeedCurve, minute: number): number {
   const hours = minute / 60;
   const flow =
-    shape === 'exponential'
-      ? startMlPerHour * Math.exp(increase * hours)
-      : startMlPerHour + increase * hours;
-  return Math.min(flow, maxMlPerHour);
+    curve.shape === 'exponential'
+      ? curve.startMlPerHour * Math.exp(curve.growthRatePerHour * hours)
+      : curve.startMlPerHour + curve.slopeMlPerHourSquared * hours;
+  return Math.min(flow, curve.maxMlPerHour);
 }
