@@ -50,7 +50,7 @@ export class SavedControllerStore {
   removeController(controllerId: string): void {
     this.controllersById.delete(controllerId);
     for (const keyPrefix of [CONTROLLER_KEY_PREFIX, TREND_SELECTION_KEY_PREFIX]) {
-      void this.storageStore.writeEntry(keyPrefix + controllerId, null);
+      void this.storageStore.removeEntry(keyPrefix + controllerId);
     }
   }
 

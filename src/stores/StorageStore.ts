@@ -1,4 +1,4 @@
-import { makeAutoObservable, runInAction } from 'mobx';
+import { makeAutoObservable, observableShallow, runInAction } from 'mobx';
 import * as v from 'valibot';
 
 import type { StorageService } from '../services/StorageService';
@@ -9,15 +9,18 @@ const envelopeSchema = v.object({ formatVersion: v.literal(FORMAT_VERSION), valu
 
 /** Versioned, validated entries on the phone. Each has its own key, so a corrupt one loses no other. */
 export class StorageStore {
-  /** The values whose last write failed, by key. */
-  private readonly unsavedValues = new Map<string, object | null>();
+  /** Holds the last write or removal of a key only if it failed. */
+  private readonly failedWritesByKey = new Map<string, () => Promise<void>>();
 
   constructor(private readonly storage: StorageService) {
-    makeAutoObservable<this, 'storage'>(this, { storage: false });
+    makeAutoObservable<this, 'storage' | 'failedWritesByKey'>(this, {
+      storage: false,
+      failedWritesByKey: observableShallow,
+    });
   }
 
   get hasUnsavedEntries(): boolean {
-    return this.unsavedValues.size > 0;
+    return this.failedWritesByKey.size > 0;
   }
 
   /** Returns null for an entry that is missing or unreadable; the latter stays in storage. */
@@ -40,19 +43,27 @@ export class StorageStore {
     return values.filter((value) => value !== null);
   }
 
-  /** A null `value` removes the entry. Never rejects; a failure sets `hasUnsavedEntries`. */
-  async writeEntry(key: string, value: object | null): Promise<void> {
-    try {
-      await (value === null
-        ? this.storage.removeItem(key)
-        : this.storage.setItem(key, JSON.stringify({ formatVersion: FORMAT_VERSION, value })));
-      runInAction(() => this.unsavedValues.delete(key));
-    } catch {
-      runInAction(() => this.unsavedValues.set(key, value));
-    }
+  /** Never rejects; a failure sets `hasUnsavedEntries`. */
+  async writeEntry(key: string, value: object): Promise<void> {
+    const text = JSON.stringify({ formatVersion: FORMAT_VERSION, value });
+    await this.runWrite(key, () => this.storage.setItem(key, text));
+  }
+
+  /** Never rejects; a failure sets `hasUnsavedEntries`. */
+  async removeEntry(key: string): Promise<void> {
+    await this.runWrite(key, () => this.storage.removeItem(key));
   }
 
   async retryWrites(): Promise<void> {
-    await Promise.all([...this.unsavedValues].map(([key, value]) => this.writeEntry(key, value)));
+    await Promise.all([...this.failedWritesByKey].map(([key, write]) => this.runWrite(key, write)));
+  }
+
+  private async runWrite(key: string, write: () => Promise<void>): Promise<void> {
+    try {
+      await write();
+      runInAction(() => this.failedWritesByKey.delete(key));
+    } catch {
+      runInAction(() => this.failedWritesByKey.set(key, write));
+    }
   }
 }
