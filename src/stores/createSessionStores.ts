@@ -14,7 +14,7 @@ import { AlarmStore } from './AlarmStore';
 import { type AlertDependencies, AlertStore } from './alerts/AlertStore';
 import { announceNewAlarms } from './alerts/announceNewAlarms';
 import { CalibrationStore } from './CalibrationStore';
-import { ChartStore } from './ChartStore';
+import { ChartStore } from './chart/ChartStore';
 import { ConnectionStore } from './ConnectionStore';
 import { EventLogStore } from './EventLogStore';
 import { FeedStore } from './FeedStore';

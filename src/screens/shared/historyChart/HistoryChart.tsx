@@ -11,7 +11,7 @@ import {
   getVisibleRange,
   type TrendView,
 } from '../../../domain/trendView';
-import { MAX_MARKED_EVENT_COUNT } from '../../../stores/ChartStore';
+import { MAX_MARKED_EVENT_COUNT } from '../../../stores/chart/EventMarkerStore';
 import { Button } from '../../../ui/Button';
 import { Chart } from '../../../ui/chart/Chart';
 import type { ReferenceLine } from '../../../ui/chart/chartModel';
@@ -61,8 +61,10 @@ export const HistoryChart = observer(function HistoryChart({
   const isScreenLive = useIsScreenLive();
   const request = useMemo(() => ({ keys, view, includesEvents }), [keys, view, includesEvents]);
   const { chartStore, retryLoad } = useChartStore(request, isScreenLive);
-  const { data, alarms, events, staleKeys, currentTimeMs, error } = chartStore;
-  const isLoaded = chartStore.loadedRequest === request;
+  const { data, loadedRequest, staleKeys, currentTimeMs } = chartStore.seriesStore;
+  const { alarms } = chartStore.alarmMarkerStore;
+  const { events } = chartStore.eventMarkerStore;
+  const isLoaded = loadedRequest === request;
   const isFollowingLive = isScreenLive && view.type !== 'fixed';
   const range = getVisibleRange(view, currentTimeMs);
   const crosshairMs =
@@ -92,7 +94,7 @@ export const HistoryChart = observer(function HistoryChart({
 
   return (
     <>
-      <LoadStatus isIncomplete={false} error={error} onRetry={retryLoad} />
+      <LoadStatus isIncomplete={false} error={chartStore.error} onRetry={retryLoad} />
       <Column gap="tiny">
         <Text variant="caption" color="secondaryText" style={styles.caption}>
           {crosshairMs === null

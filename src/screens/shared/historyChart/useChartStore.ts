@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import type { ChartRequest, ChartStore } from '../../../stores/ChartStore';
+import type { ChartRequest } from '../../../stores/chart/ChartRequest';
+import type { ChartStore } from '../../../stores/chart/ChartStore';
 import { useSessionStores } from '../storeContexts';
 
 /** Keeps a chart's data current while `isActive`. A new `request` object reloads it. */
