@@ -1,5 +1,5 @@
-import type { UserMessage } from './errorMessage';
 import { formatClockTime } from './timeFormat';
+import type { UserMessage } from './userMessage';
 
 interface AlertConditions {
   areNotificationsEnabled: boolean;

@@ -2,7 +2,7 @@ import { StandInController } from '../../dev/controller/StandInController';
 import { type ChangeContext, getDisabledAlarmsWarning, listChangeWarnings } from './changeWarnings';
 import type { ParameterKey } from './parameter';
 import type { ParameterChange } from './parameterChange';
-import { VESSELS } from './vesselChange';
+import { VESSELS } from './vessel';
 
 const ALARM_LIMIT = {
   parameterKey: 'temp',

@@ -2,12 +2,7 @@ import { formatAddress } from './address';
 import { ApiError, isApiError, isWriteRejected, type Refusal } from './ApiError';
 import type { ControllerAddress } from './controller';
 import { ControllerMismatchError } from './ControllerMismatchError';
-
-/** Text for users: what happened, and what to do about it. */
-export interface UserMessage {
-  title: string;
-  detail?: string;
-}
+import type { UserMessage } from './userMessage';
 
 export function formatErrorMessage(error: unknown): UserMessage {
   if (error instanceof ControllerMismatchError) {

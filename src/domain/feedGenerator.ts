@@ -1,7 +1,6 @@
 import { mean, range } from 'd3-array';
 
-import { type FeedStep, MAX_STEP_COUNT } from './feedProfile';
-import { STEP_RATE_RANGE } from './feedProfileForm';
+import { type FeedStep, MAX_STEP_COUNT, STEP_RATE_RANGE } from './feedProfile';
 import { roundNumber } from './quantity';
 
 /** The samples from which a step's mean rate is calculated. */

@@ -1,6 +1,8 @@
 import type { Pump, PumpKey } from './parameter';
+import type { QuantityRange } from './quantity';
 
 export const MAX_STEP_COUNT = 50;
+export const STEP_RATE_RANGE: QuantityRange = { min: 0, max: 100, decimalCount: 2, unit: '%' };
 
 export interface FeedStep {
   atMinute: number;

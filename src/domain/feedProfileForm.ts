@@ -1,10 +1,8 @@
-import type { FeedStep } from './feedProfile';
+import { type FeedStep, STEP_RATE_RANGE } from './feedProfile';
 import type { FormResult } from './formResult';
 import { parseQuantity } from './numberInput';
-import { formatExactNumber, formatExactQuantity, type QuantityRange } from './quantity';
-import type { SettingChange } from './settingChange';
+import { formatExactNumber, type QuantityRange } from './quantity';
 
-export const STEP_RATE_RANGE: QuantityRange = { min: 0, max: 100, decimalCount: 2, unit: '%' };
 const STEP_MINUTE_RANGE: QuantityRange = { min: 0, max: 999_999, decimalCount: 0, unit: 'min' };
 
 export interface StepDraft {
@@ -57,29 +55,4 @@ export function parseStepDrafts(drafts: readonly StepDraft[]): FormResult<FeedSt
   return Object.keys(errors).length === 0
     ? { isValid: true, value: steps }
     : { isValid: false, errors };
-}
-
-export function formatStepRate(ratePercent: number): string {
-  return formatExactQuantity(ratePercent, { decimalCount: 1, unit: '%' });
-}
-
-export function listStepChanges(
-  oldSteps: readonly FeedStep[],
-  newSteps: readonly FeedStep[],
-): SettingChange[] {
-  const minutes = [...new Set([...oldSteps, ...newSteps].map(({ atMinute }) => atMinute))].sort(
-    (first, second) => first - second,
-  );
-  return minutes
-    .map((minute) => ({
-      label: `Step at minute ${minute}`,
-      oldValue: formatStepAt(oldSteps, minute),
-      newValue: formatStepAt(newSteps, minute),
-    }))
-    .filter(({ oldValue, newValue }) => oldValue !== newValue);
-}
-
-function formatStepAt(steps: readonly FeedStep[], minute: number): string {
-  const step = steps.find(({ atMinute }) => atMinute === minute);
-  return step ? formatStepRate(step.ratePercent) : 'None';
 }

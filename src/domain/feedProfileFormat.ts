@@ -7,9 +7,9 @@ import {
   getProfileMinute,
   getRatePercentAt,
 } from './feedProfile';
-import { formatStepRate } from './feedProfileForm';
 import type { Pump } from './parameter';
 import { formatFlow, formatVolume } from './parameterFormat';
+import { formatExactQuantity } from './quantity';
 import type { SettingChange } from './settingChange';
 import { MINUTE_MS } from './time';
 import { formatDuration } from './timeFormat';
@@ -72,4 +72,29 @@ export function formatProfileProgress(steps: readonly FeedStep[], pump: Pump): s
     return `${position}. No further change.`;
   }
   return `${position}. Next: ${formatStepRate(nextStep.ratePercent)} in ${formatDuration((nextStep.atMinute - minute) * MINUTE_MS)}.`;
+}
+
+export function formatStepRate(ratePercent: number): string {
+  return formatExactQuantity(ratePercent, { decimalCount: 1, unit: '%' });
+}
+
+export function listStepChanges(
+  oldSteps: readonly FeedStep[],
+  newSteps: readonly FeedStep[],
+): SettingChange[] {
+  const minutes = [...new Set([...oldSteps, ...newSteps].map(({ atMinute }) => atMinute))].sort(
+    (first, second) => first - second,
+  );
+  return minutes
+    .map((minute) => ({
+      label: `Step at minute ${minute}`,
+      oldValue: formatStepAt(oldSteps, minute),
+      newValue: formatStepAt(newSteps, minute),
+    }))
+    .filter(({ oldValue, newValue }) => oldValue !== newValue);
+}
+
+function formatStepAt(steps: readonly FeedStep[], minute: number): string {
+  const step = steps.find(({ atMinute }) => atMinute === minute);
+  return step ? formatStepRate(step.ratePercent) : 'None';
 }

@@ -1,4 +1,5 @@
-import type { QuantityRange } from './quantity';
+import { formatQuantity, type QuantityRange } from './quantity';
+import type { SettingsDescription } from './settingChange';
 import type { Timestamp } from './time';
 
 export interface LogFile {
@@ -17,3 +18,10 @@ export interface LoggerConfig {
 export type LoggerChange = { intervalSec: number } | { running: boolean };
 
 export const LOG_INTERVAL_RANGE: QuantityRange = { min: 1, max: 3600, decimalCount: 0, unit: 's' };
+
+export function describeLogger({ running, intervalSec }: LoggerConfig): SettingsDescription {
+  return {
+    Logging: running ? 'On' : 'Off',
+    Interval: formatQuantity(intervalSec, LOG_INTERVAL_RANGE),
+  };
+}

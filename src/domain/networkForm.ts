@@ -1,7 +1,6 @@
 import ipaddr from 'ipaddr.js';
 import { string, type StringSchema } from 'yup';
 
-import type { Controller } from './controller';
 import { combineFields, type FormResult, rejectField } from './formResult';
 import type { NetworkConfig } from './network';
 import { validateInput } from './parseResult';
@@ -76,18 +75,6 @@ export function describeNetwork({
     Gateway: describeAddress(gateway),
     'Remote access': remoteEnabled ? 'On' : 'Off',
   };
-}
-
-/** Returns `controller` at its new static address, or null if the app keeps its address. */
-export function findMovedController(
-  controller: Controller,
-  saved: NetworkConfig,
-  changed: NetworkConfig,
-): Controller | null {
-  // Any other host is a name, a proxy or a forwarded port, which the new address may not replace.
-  const hasMoved =
-    changed.mode === 'static' && changed.ip !== saved.ip && controller.host === saved.ip;
-  return hasMoved ? { ...controller, host: changed.ip } : null;
 }
 
 /** Each stage relies on the one before it: the format, then the mask, then the subnet. */

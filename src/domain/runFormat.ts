@@ -1,8 +1,8 @@
-import type { UserMessage } from './errorMessage';
 import type { Parameter } from './parameter';
 import { formatLabels } from './parameterFormat';
 import type { ControllerStatus } from './status';
 import { formatDateTime, formatDuration } from './timeFormat';
+import type { UserMessage } from './userMessage';
 
 /** Formats the run state and the elapsed time, on the controller's clock. */
 export function formatRunSummary({ run, currentTime }: ControllerStatus): string {

@@ -1,6 +1,6 @@
 import type { Refusal } from './ApiError';
 import type { Controller } from './controller';
-import type { UserMessage } from './errorMessage';
+import type { UserMessage } from './userMessage';
 
 /** Why the controller ended a session. */
 export type SessionEndReason = 'expired' | 'restarted' | 'revoked';

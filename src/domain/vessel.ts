@@ -1,4 +1,5 @@
 import type { ParameterKey } from './parameter';
+import vessels from './vessels.json';
 
 export interface ParameterDefaults {
   min: number;
@@ -16,3 +17,5 @@ export interface Vessel {
 export interface VesselSelection {
   currentVesselId: string;
 }
+
+export const VESSELS: readonly Vessel[] = vessels;

@@ -3,9 +3,6 @@ import { getValueFormat, isContactSensor } from './parameterTraits';
 import { formatQuantity, formatRange } from './quantity';
 import { listChanges, type SettingChange, type SettingsDescription } from './settingChange';
 import type { ParameterDefaults, Vessel } from './vessel';
-import vessels from './vessels.json';
-
-export const VESSELS: readonly Vessel[] = vessels;
 
 /** Lists each range and setpoint that selecting `vessel` would change. */
 export function listVesselChanges(

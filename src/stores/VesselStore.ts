@@ -1,7 +1,6 @@
 import type { ApiClient } from '../api/ApiClient';
 import { fetchVesselSelection, putVesselSelection } from '../api/vesselApi';
-import type { Vessel } from '../domain/vessel';
-import { VESSELS } from '../domain/vesselChange';
+import { type Vessel, VESSELS } from '../domain/vessel';
 import type { Poller } from './Poller';
 import { Resource } from './Resource';
 

@@ -2,8 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { UserMessage } from '../domain/errorMessage';
 import type { Severity } from '../domain/severity';
+import type { UserMessage } from '../domain/userMessage';
 import { SEVERITY_ICONS } from './severityIcons';
 import { Text } from './Text';
 import { RADII, SPACING, useColors } from './theme';

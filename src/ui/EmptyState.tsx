@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { UserMessage } from '../domain/errorMessage';
+import type { UserMessage } from '../domain/userMessage';
 import { Card } from './Card';
 import { Text } from './Text';
 import { SPACING, useColors } from './theme';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { UserMessage } from '../domain/errorMessage';
+import type { UserMessage } from '../domain/userMessage';
 import { Banner } from './Banner';
 import { useAnnouncement } from './useAnnouncement';
 

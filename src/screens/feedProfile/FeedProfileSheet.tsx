@@ -2,8 +2,11 @@ import { observer } from 'mobx-react-lite';
 
 import { getFeedVolumeWarning } from '../../domain/changeWarnings';
 import { calculateDailyVolumeMl, type FeedStep } from '../../domain/feedProfile';
-import { listStepChanges } from '../../domain/feedProfileForm';
-import { compareProfiles, formatProfileForecast } from '../../domain/feedProfileFormat';
+import {
+  compareProfiles,
+  formatProfileForecast,
+  listStepChanges,
+} from '../../domain/feedProfileFormat';
 import type { Pump } from '../../domain/parameter';
 import { PARAMETER_TRAITS } from '../../domain/parameterTraits';
 import { ChangeList } from '../../ui/ChangeList';

@@ -2,10 +2,15 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 
 import { combineFields } from '../../domain/formResult';
-import { LOG_INTERVAL_RANGE, type LoggerChange, type LoggerConfig } from '../../domain/logger';
+import {
+  describeLogger,
+  LOG_INTERVAL_RANGE,
+  type LoggerChange,
+  type LoggerConfig,
+} from '../../domain/logger';
 import { parseQuantity } from '../../domain/numberInput';
-import { formatQuantity, formatRange } from '../../domain/quantity';
-import { listChanges, type SettingsDescription } from '../../domain/settingChange';
+import { formatRange } from '../../domain/quantity';
+import { listChanges } from '../../domain/settingChange';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { ChangeList } from '../../ui/ChangeList';
@@ -97,10 +102,3 @@ export const LoggerControls = observer(function LoggerControls({
     </>
   );
 });
-
-function describeLogger({ running, intervalSec }: LoggerConfig): SettingsDescription {
-  return {
-    Logging: running ? 'On' : 'Off',
-    Interval: formatQuantity(intervalSec, LOG_INTERVAL_RANGE),
-  };
-}

@@ -3,8 +3,8 @@ import { useState } from 'react';
 
 import { isWriteRejected } from '../../domain/ApiError';
 import type { Controller } from '../../domain/controller';
-import { IP_MODES, type NetworkConfig } from '../../domain/network';
-import { findMovedController, IP_MODE_LABELS, parseNetworkDraft } from '../../domain/networkForm';
+import { findMovedController, IP_MODES, type NetworkConfig } from '../../domain/network';
+import { IP_MODE_LABELS, parseNetworkDraft } from '../../domain/networkForm';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';

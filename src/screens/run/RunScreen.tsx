@@ -5,7 +5,7 @@ import { SectionTitle } from '../../ui/SectionTitle';
 import { Text } from '../../ui/Text';
 import { PagedListScreen } from '../shared/PagedListScreen';
 import { useSessionStores } from '../shared/storeContexts';
-import { useIsScreenLive } from '../shared/useReloadWhenLive';
+import { useIsScreenLive } from '../shared/useIsScreenLive';
 import { ActiveRunCard } from './ActiveRunCard';
 import { EventRow } from './EventRow';
 import { NoteForm } from './NoteForm';

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import type { PagedList } from '../../stores/PagedList';
 import { ListScreen, type ListScreenProps } from './ListScreen';
 import { SessionLoadStatus } from './SessionLoadStatus';
-import { useIsScreenLive } from './useReloadWhenLive';
+import { useIsScreenLive } from './useIsScreenLive';
 
 interface PagedListScreenProps extends Pick<ListScreenProps, 'header' | 'rows'> {
   pages: PagedList<{ id: string }>;

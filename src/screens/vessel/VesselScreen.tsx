@@ -1,8 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 
-import type { Vessel } from '../../domain/vessel';
-import { VESSELS } from '../../domain/vesselChange';
+import { type Vessel, VESSELS } from '../../domain/vessel';
 import { List } from '../../ui/List';
 import { RadioRow } from '../../ui/RadioRow';
 import { RestrictionNote } from '../../ui/RestrictionNote';

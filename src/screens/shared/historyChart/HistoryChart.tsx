@@ -19,7 +19,7 @@ import { Column } from '../../../ui/Column';
 import { Text } from '../../../ui/Text';
 import { LoadStatus } from '../LoadStatus';
 import { useSessionStores } from '../storeContexts';
-import { useIsScreenLive } from '../useReloadWhenLive';
+import { useIsScreenLive } from '../useIsScreenLive';
 import { formatCrosshairCaption, formatRangeCaption } from './chartCaption';
 import { CrosshairEvents } from './CrosshairEvents';
 import { createSubplotModel } from './subplotModel';

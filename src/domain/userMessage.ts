@@ -1,0 +1,5 @@
+/** Text for users: what happened, and what to do about it. */
+export interface UserMessage {
+  title: string;
+  detail?: string;
+}
