@@ -1,28 +1,31 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { FlatList } from 'react-native';
+import type { ReactTestInstance } from 'react-test-renderer';
 import { flushPromises } from './advanceTime';
 
 type Name = string | RegExp;
+
+async function pressElement(element: ReactTestInstance) {
+  await userEvent.press(element);
+  await flushPromises();
+}
 
 export function getButton(name: Name) {
   return screen.getByRole('button', { name });
 }
 
 export async function pressButton(name: Name) {
-  await userEvent.press(getButton(name));
-  await flushPromises();
+  await pressElement(getButton(name));
 }
 
 export async function selectRadio(name: Name) {
-  await userEvent.press(screen.getByRole('radio', { name }));
-  await flushPromises();
+  await pressElement(screen.getByRole('radio', { name }));
 }
 
 /** Presses a control of any role. */
 export async function pressControl(name: Name) {
-  await userEvent.press(screen.getByLabelText(name));
-  await flushPromises();
+  await pressElement(screen.getByLabelText(name));
 }
 
 /** A tab has the role `button` on iOS and `tab` on Android. */
@@ -61,13 +64,11 @@ export async function goBack() {
 }
 
 export async function toggleSwitch(name: Name) {
-  await userEvent.press(screen.getByRole('switch', { name }));
-  await flushPromises();
+  await pressElement(screen.getByRole('switch', { name }));
 }
 
 export async function toggleCheckbox(name: Name) {
-  await userEvent.press(screen.getByRole('checkbox', { name }));
-  await flushPromises();
+  await pressElement(screen.getByRole('checkbox', { name }));
 }
 
 export async function saveAndConfirm() {

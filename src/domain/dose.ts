@@ -1,9 +1,8 @@
 import type { Dose, Pump } from './parameter';
 import { formatVolume } from './parameterFormat';
 import type { QuantityRange } from './quantity';
+import { SECONDS_PER_HOUR } from './time';
 import { formatDateTime } from './timeFormat';
-
-const SECONDS_PER_HOUR = 3600;
 
 /** The controller times a dose in whole seconds, from one second to one hour. */
 export function getDoseRange({ maxFlowMlPerHour }: Pump): QuantityRange {

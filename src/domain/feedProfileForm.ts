@@ -1,5 +1,5 @@
 import { type FeedStep, STEP_RATE_RANGE } from './feedProfile';
-import type { FormResult } from './formResult';
+import { createFormResult, type FormResult } from './formResult';
 import { parseQuantity } from './numberInput';
 import { formatExactNumber, type QuantityRange } from './quantity';
 
@@ -52,7 +52,5 @@ export function parseStepDrafts(drafts: readonly StepDraft[]): FormResult<FeedSt
     }
   }
   steps.sort((first, second) => first.atMinute - second.atMinute);
-  return Object.keys(errors).length === 0
-    ? { isValid: true, value: steps }
-    : { isValid: false, errors };
+  return createFormResult(steps, errors);
 }

@@ -11,6 +11,11 @@ export function rejectField(fieldName: string, message: string): FormResult<neve
   return { isValid: false, errors: { [fieldName]: message } };
 }
 
+/** The result is valid only if `errors` is empty. */
+export function createFormResult<Value>(value: Value, errors: FieldErrors): FormResult<Value> {
+  return Object.keys(errors).length === 0 ? { isValid: true, value } : { isValid: false, errors };
+}
+
 /** Returns the values of all `fields`, or the errors of all invalid ones. */
 export function combineFields<Value extends object>(fields: {
   [Name in keyof Value]: ParseResult<Value[Name]>;
@@ -24,7 +29,5 @@ export function combineFields<Value extends object>(fields: {
       errors[name] = result.message;
     }
   }
-  return Object.keys(errors).length === 0
-    ? { isValid: true, value: values as Value }
-    : { isValid: false, errors };
+  return createFormResult(values as Value, errors);
 }

@@ -1,6 +1,7 @@
 import type { CalibrationEvaluation } from './calibration';
 import { evaluateResult } from './calibrationLimits';
 import type { QuantityRange } from './quantity';
+import { SECONDS_PER_HOUR } from './time';
 
 export const MEASURED_VOLUME_RANGE: QuantityRange = {
   min: 0.01,
@@ -16,7 +17,7 @@ export function evaluatePumpCalibration(
   return evaluateResult({
     type: 'pump',
     points: [{ ref: volumeMl, raw: durationSec }],
-    slope: (3600 * volumeMl) / durationSec,
+    slope: (SECONDS_PER_HOUR * volumeMl) / durationSec,
     zero: 0,
   });
 }

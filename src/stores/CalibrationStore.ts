@@ -26,6 +26,7 @@ export class CalibrationStore {
       client,
       connectionStore,
       userName,
+      cancelCalibration: () => this.cancelCalibration(probeKey),
     });
   }
 }

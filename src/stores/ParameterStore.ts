@@ -31,8 +31,12 @@ export class ParameterStore {
     return this.connectionStore.isRunInProgress || this.runningParameters.length > 0;
   }
 
+  get staleParameters(): Parameter[] {
+    return this.parameters.filter((parameter) => this.isStale(parameter));
+  }
+
   get staleLabels(): string[] {
-    return this.parameters.filter((parameter) => this.isStale(parameter)).map(({ label }) => label);
+    return this.staleParameters.map(({ label }) => label);
   }
 
   get hasFreshValue(): boolean {

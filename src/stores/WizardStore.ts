@@ -15,6 +15,7 @@ interface WizardDependencies {
   client: ApiClient;
   connectionStore: ConnectionStore;
   userName: string;
+  cancelCalibration: () => Promise<void>;
 }
 
 /** One attempt to calibrate a probe. The previous calibration stays in force until `saveResult`. */
@@ -85,7 +86,7 @@ export class WizardStore {
     );
     return () => {
       abortController.abort();
-      void this.cancelCalibration();
+      void this.endAttempt();
     };
   }
 
@@ -124,14 +125,12 @@ export class WizardStore {
     });
   }
 
-  private async cancelCalibration(): Promise<void> {
+  private async endAttempt(): Promise<void> {
     if (!this.needsCancel) {
       return;
     }
     try {
-      this.probe.setValue(
-        await putCalibration(this.dependencies.client, this.probeKey, { status: 'cancelled' }),
-      );
+      await this.dependencies.cancelCalibration();
     } catch {
       // The controller cancels it by itself after 10 min, and the list shows it until then.
     }

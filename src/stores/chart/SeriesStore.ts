@@ -38,9 +38,7 @@ export class SeriesStore {
     const unsubscribe = reaction(
       () => parameterStore.parameters,
       (parameters) => {
-        this.staleKeys = parameters
-          .filter((parameter) => parameterStore.isStale(parameter))
-          .map(({ key }) => key);
+        this.staleKeys = parameterStore.staleParameters.map(({ key }) => key);
         queuedPolls.push({ timeMs: connectionStore.controllerTimeMs, parameters });
         if (this.loadedRequest) {
           this.appendPolls(queuedPolls.splice(0), request.view);
