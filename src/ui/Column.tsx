@@ -3,11 +3,7 @@ import { View } from 'react-native';
 
 import { SPACING } from './theme';
 
-interface ColumnProps {
-  gap: keyof typeof SPACING;
-  children: ReactNode;
-}
-
-export function Column({ gap, children }: ColumnProps): ReactNode {
-  return <View style={{ gap: SPACING[gap], flexShrink: 1 }}>{children}</View>;
+/** Stacks related lines closer together than a `Card` or a `Screen` does. */
+export function Column({ children }: { children: ReactNode }): ReactNode {
+  return <View style={{ gap: SPACING.tiny, flexShrink: 1 }}>{children}</View>;
 }

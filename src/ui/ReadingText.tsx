@@ -6,7 +6,7 @@ import { Text } from './Text';
 import { type ColorName, MAX_VALUE_FONT_SCALE } from './theme';
 
 interface ReadingTextProps extends Reading {
-  variant: 'title' | 'value' | 'largeValue';
+  variant: 'value' | 'largeValue';
   color: ColorName;
 }
 

@@ -39,7 +39,7 @@ export function WizardLayout({
           <View key={index} style={[styles.segment, index <= stepIndex && styles.reached]} />
         ))}
       </View>
-      <Column gap="tiny">
+      <Column>
         <Text variant="detail" color="secondaryText">
           Step {stepIndex + 1} of {stepCount}
         </Text>

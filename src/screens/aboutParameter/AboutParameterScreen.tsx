@@ -26,7 +26,7 @@ export function AboutParameterScreen({ route }: SessionScreenProps<'AboutParamet
       <SectionTitle title="Modes" />
       <Card>
         {PARAMETER_TRAITS[parameterKey].modes.map((mode) => (
-          <Column key={mode} gap="tiny">
+          <Column key={mode}>
             <Text variant="label">{MODE_LABELS[mode]}</Text>
             <Text>{modes[mode]}</Text>
           </Column>

@@ -28,7 +28,7 @@ export const AlarmAdvice = observer(function AlarmAdvice({
     <>
       <SectionTitle title="What to check" />
       <Card>
-        <Column gap="tiny">
+        <Column>
           {evidence !== null && <Text variant="heading">{evidence}</Text>}
           {checks.map((check) => (
             <Text key={check}>• {check}</Text>

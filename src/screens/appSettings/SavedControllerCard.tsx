@@ -22,7 +22,7 @@ export function SavedControllerCard({ controller }: { controller: Controller }):
   const closeSheet = (): void => setOpenSheet(null);
   return (
     <Card>
-      <Column gap="tiny">
+      <Column>
         <Row>
           <Text variant="label">{controller.name}</Text>
           {isCurrent && (

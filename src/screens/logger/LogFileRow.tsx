@@ -33,7 +33,7 @@ export const LogFileRow = observer(function LogFileRow({
     : CONNECTION_RESTRICTIONS[connectionStore.status];
   return (
     <Card>
-      <Column gap="tiny">
+      <Column>
         <Text variant="label">{file.name}</Text>
         <Text variant="caption" color="secondaryText">
           {formatFileSize(file.sizeBytes)} · Started:{' '}

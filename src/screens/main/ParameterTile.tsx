@@ -46,7 +46,7 @@ export const ParameterTile = memo(function ParameterTile(content: TileContent) {
       {writeStatus === 'unconfirmed' && (
         <IconLabel icon={SEVERITY_ICONS.critical} label={UNCONFIRMED_LABEL} color="critical" />
       )}
-      <Column gap="tiny">
+      <Column>
         <Row>
           <Text
             variant={isPending ? 'captionStrong' : 'caption'}

@@ -35,7 +35,7 @@ export const AlarmSummary = observer(function AlarmSummary({ alarm }: { alarm: A
   }
 
   return (
-    <Column gap="tiny">
+    <Column>
       <Row>
         <IconLabel
           icon={SEVERITY_ICONS[severity]}

@@ -95,7 +95,7 @@ export const HistoryChart = observer(function HistoryChart({
   return (
     <>
       <LoadStatus isIncomplete={false} error={chartStore.error} onRetry={retryLoad} />
-      <Column gap="tiny">
+      <Column>
         <Text variant="caption" color="secondaryText" style={styles.caption}>
           {crosshairMs === null
             ? formatRangeCaption(range, isFollowingLive, currentTimeMs)
