@@ -7,7 +7,7 @@ import { evaluateResult } from './calibrationLimits';
 
 const MAX_DRIFT_FRACTION = 0.005;
 
-/** Stands in for a probe that was never calibrated. */
+/** The default for a probe that was never calibrated. */
 export const TYPICAL_OXYGEN_PROBE: CalibrationCoefficients = { slope: 60, zero: 0 };
 
 /** Refers to air saturation, because the reading itself is near 0 at the zero point. */

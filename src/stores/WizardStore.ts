@@ -53,7 +53,7 @@ export class WizardStore {
   }
 
   /** The newest reading of the current step; null unless it is fresh. */
-  get currentRaw(): number | null {
+  get currentRawReading(): number | null {
     const { isLive, controllerTimeMs } = this.dependencies.connectionStore;
     const sample = this.samples.at(-1);
     return isLive && sample && isReadingFresh(sample.timeMs, controllerTimeMs)

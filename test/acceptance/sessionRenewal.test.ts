@@ -30,7 +30,7 @@ test('says until when this phone alerts', async () => {
 test('gives no warning 16 min before expiry', async () => {
   const { notifications } = await renderBeforeExpiry(16);
 
-  expect(notifications.getDisplayed()).toEqual([]);
+  expect(notifications.getDisplayedNotifications()).toEqual([]);
   expect(screen.queryByRole('alert')).toBeNull();
 });
 
@@ -65,7 +65,7 @@ test('removes the expiry notification after a renewal', async () => {
 
   await renewSession('operator123');
 
-  expect(notifications.getDisplayed()).toEqual([]);
+  expect(notifications.getDisplayedNotifications()).toEqual([]);
 });
 
 test('keeps the session after a mistyped password', async () => {

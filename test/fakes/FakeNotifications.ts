@@ -15,12 +15,12 @@ export class FakeNotifications implements NotificationService {
   tapNotification = () => {};
   private readonly entriesById = new Map<string, LocalNotification & { dueAtMs: number }>();
 
-  getDisplayed() {
+  getDisplayedNotifications() {
     return [...this.entriesById.values()].filter(({ dueAtMs }) => dueAtMs <= Date.now());
   }
 
   getDisplayedTitles() {
-    return this.getDisplayed().map(({ title }) => title);
+    return this.getDisplayedNotifications().map(({ title }) => title);
   }
 
   async getPermission() {

@@ -20,14 +20,14 @@ const SWITCH_OFF: ParameterChange = { field: 'mode', value: 'off' };
 interface ControlOffStepProps {
   wizard: Wizard;
   parameter: Parameter;
-  initialRef: number;
+  initialReferenceValue: number;
 }
 
 /** Starts the calibration before the user moves the probe, so that moving it raises no alarm. */
 export const ControlOffStep = observer(function ControlOffStep({
   wizard,
   parameter,
-  initialRef,
+  initialReferenceValue,
 }: ControlOffStepProps) {
   const { parameterWriteStore } = useSessionStores();
   const writeRestriction = useWriteRestriction('operator');
@@ -44,7 +44,7 @@ export const ControlOffStep = observer(function ControlOffStep({
       }
       instruction="Control must stay off while you calibrate, or the controller would act on the culture. This parameter raises no alarms until you finish."
       restriction={isOff ? null : 'Available once control is off.'}
-      onNext={() => wizard.store.startStep(initialRef).then(wizard.goToNextStep)}
+      onNext={() => wizard.store.startStep(initialReferenceValue).then(wizard.goToNextStep)}
     >
       <List>
         <ActionRow

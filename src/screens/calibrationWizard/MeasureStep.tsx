@@ -29,14 +29,14 @@ export const MeasureStep = observer(function MeasureStep({
   onMeasure,
 }: MeasureStepProps) {
   const { store } = wizard;
-  const { currentRaw } = store;
+  const { currentRawReading } = store;
   const steadyMs = store.getSteadyDurationMs(procedure.maxDrift);
   const isStable = steadyMs >= STABILITY_WINDOW_MS;
   useAnnouncement(isStable ? STABLE_TEXT : null);
 
   function acceptReading(): void {
-    if (currentRaw !== null) {
-      onMeasure(currentRaw);
+    if (currentRawReading !== null) {
+      onMeasure(currentRawReading);
       wizard.goToNextStep();
     }
   }
@@ -51,14 +51,18 @@ export const MeasureStep = observer(function MeasureStep({
       canGoBack
     >
       <Card>
-        {currentRaw === null ? (
+        {currentRawReading === null ? (
           <Text color="secondaryText">
             Waiting for a reading. If none comes while connected, check the probe’s cable.
           </Text>
         ) : (
           <Row>
-            <ReadingText {...procedure.formatRaw(currentRaw)} variant="largeValue" color="text" />
-            <Text color="secondaryText">{procedure.formatEstimate?.(currentRaw)}</Text>
+            <ReadingText
+              {...procedure.formatRaw(currentRawReading)}
+              variant="largeValue"
+              color="text"
+            />
+            <Text color="secondaryText">{procedure.formatEstimate?.(currentRawReading)}</Text>
           </Row>
         )}
         <SampleChart samples={store.samples} maxDrift={procedure.maxDrift} />

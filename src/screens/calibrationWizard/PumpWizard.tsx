@@ -22,7 +22,7 @@ export function PumpWizard({ pump }: { pump: Pump }): ReactNode {
 
   switch (step) {
     case 'controlOff':
-      return <ControlOffStep wizard={wizard} parameter={pump} initialRef={0} />;
+      return <ControlOffStep wizard={wizard} parameter={pump} initialReferenceValue={0} />;
     case 'fillTubing':
       return (
         <PumpRunStep

@@ -12,9 +12,9 @@ interface ReferenceStepProps {
   wizard: Wizard;
   instructions: PointInstructions;
   /** What the user entered on an earlier visit of this step, or null. */
-  enteredRef: number | null;
+  enteredReferenceValue: number | null;
   /** For the second point, the reference value of the first. */
-  firstRef?: number;
+  firstReferenceValue?: number;
   onStart: (ref: number) => void;
 }
 
@@ -22,8 +22,8 @@ interface ReferenceStepProps {
 export function ReferenceStep({
   wizard,
   instructions,
-  enteredRef,
-  firstRef,
+  enteredReferenceValue,
+  firstReferenceValue,
   onStart,
 }: ReferenceStepProps): ReactNode {
   const stepProps = { wizard, title: instructions.title, instruction: instructions.instruction };
@@ -45,9 +45,9 @@ export function ReferenceStep({
     <NumberStep
       {...stepProps}
       label="Buffer pH"
-      initialValue={enteredRef ?? instructions.ref}
+      initialValue={enteredReferenceValue ?? instructions.ref}
       presets={USUAL_BUFFERS}
-      parseText={(text) => parseBufferPh(text, firstRef)}
+      parseText={(text) => parseBufferPh(text, firstReferenceValue)}
       onSubmit={startPoint}
     />
   );

@@ -22,7 +22,7 @@ const PH_STEPS = [
   'secondReading',
   'result',
 ] as const;
-const OTHER_STEPS = PH_STEPS.filter((step) => step !== 'bufferTemperature');
+const STEPS_WITHOUT_BUFFERS = PH_STEPS.filter((step) => step !== 'bufferTemperature');
 
 const DEFAULT_BUFFER_CELSIUS = 25;
 const BUFFER_TEMPERATURE_RANGE = { min: 0, max: 60, decimalCount: 1, unit: '°C' };
@@ -44,7 +44,7 @@ export const TwoPointWizard = observer(function TwoPointWizard({
 }) {
   const { wizard, step, goToStep } = useWizard(
     probeKey,
-    probeKey === 'pH' ? PH_STEPS : OTHER_STEPS,
+    probeKey === 'pH' ? PH_STEPS : STEPS_WITHOUT_BUFFERS,
   );
   const [bufferCelsius, setBufferCelsius] = useState(DEFAULT_BUFFER_CELSIUS);
   const [firstPoint, setFirstPoint] = useState(UNMEASURED_POINT);
@@ -59,7 +59,11 @@ export const TwoPointWizard = observer(function TwoPointWizard({
   switch (step) {
     case 'controlOff':
       return (
-        <ControlOffStep wizard={wizard} parameter={parameter} initialRef={firstInstructions.ref} />
+        <ControlOffStep
+          wizard={wizard}
+          parameter={parameter}
+          initialReferenceValue={firstInstructions.ref}
+        />
       );
     case 'bufferTemperature':
       return (
@@ -79,7 +83,7 @@ export const TwoPointWizard = observer(function TwoPointWizard({
         <ReferenceStep
           wizard={wizard}
           instructions={firstInstructions}
-          enteredRef={firstPoint.ref}
+          enteredReferenceValue={firstPoint.ref}
           onStart={(ref) => setFirstPoint({ ...firstPoint, ref })}
         />
       );
@@ -97,8 +101,8 @@ export const TwoPointWizard = observer(function TwoPointWizard({
         <ReferenceStep
           wizard={wizard}
           instructions={secondInstructions}
-          enteredRef={secondPoint.ref}
-          firstRef={requirePoint(firstPoint).ref}
+          enteredReferenceValue={secondPoint.ref}
+          firstReferenceValue={requirePoint(firstPoint).ref}
           onStart={(ref) => setSecondPoint({ ...secondPoint, ref })}
         />
       );

@@ -27,7 +27,7 @@ export const ParameterTile = memo(function ParameterTile(content: TileContent) {
       style={({ pressed }) => [
         styles.tile,
         alarmState !== 'none' && styles[getAlarmSeverity(alarmState)],
-        (isStale || !isLive) && styles.greyed,
+        (isStale || !isLive) && styles.outdated,
         pressed && PRESSED_STYLE,
       ]}
     >
@@ -77,5 +77,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   critical: { borderColor: colors.critical, backgroundColor: colors.criticalBackground },
   warning: { borderColor: colors.warning, backgroundColor: colors.warningBackground },
-  greyed: { borderColor: colors.border, backgroundColor: colors.background },
+  outdated: { borderColor: colors.border, backgroundColor: colors.background },
 }));
