@@ -110,15 +110,26 @@ describe('a download that takes 50 s', () => {
   });
 });
 
-test.each([
+describe.each([
   ['a truncated log', 'time,parameter,value\n2027-01'],
   ['a web page', '<html>'.padEnd(100_000)],
-])('discards %s', async (_, body) => {
-  const { fileExport, fileRoute, http } = await renderLogger();
-  http.interceptRoute(fileRoute, () => createResponse(200, body));
+])('when the download is %s', (_, body) => {
+  async function exportInvalidFile() {
+    const { fileExport, fileRoute, http } = await renderLogger();
+    http.interceptRoute(fileRoute, () => createResponse(200, body));
+    await pressButton(/^Export/);
+    return fileExport;
+  }
 
-  await pressButton(/^Export/);
+  test('says that the export failed', async () => {
+    await exportInvalidFile();
 
-  expect(screen.getByText(FAILURE_TITLE)).toBeVisible();
-  expect(fileExport).toMatchObject({ sharedFiles: [], cachedFiles: new Set() });
+    expect(screen.getByText(FAILURE_TITLE)).toBeVisible();
+  });
+
+  test('discards the file', async () => {
+    const fileExport = await exportInvalidFile();
+
+    expect(fileExport).toMatchObject({ sharedFiles: [], cachedFiles: new Set() });
+  });
 });

@@ -38,12 +38,17 @@ describe('acceptance check 9: calibration limits', () => {
     return controller;
   }
 
-  test('blocks Save for a slope of 80 %', async () => {
+  test('shows a slope of 80 % beside its limits', async () => {
     await renderResultWithLowSlope();
 
     expect(
       screen.getByLabelText('Slope (limits 85.0 to 105.0 %): old 98.5 %, new 80.0 %'),
     ).toBeVisible();
+  });
+
+  test('blocks Save for a slope of 80 %', async () => {
+    await renderResultWithLowSlope();
+
     expect(getButton('Save')).toBeDisabled();
   });
 

@@ -27,10 +27,15 @@ test('says until when this phone alerts', async () => {
   expect(screen.getByText('Alerts until 02:00')).toBeVisible();
 });
 
-test('gives no warning 16 min before expiry', async () => {
+test('does not notify 16 min before expiry', async () => {
   const { notifications } = await renderBeforeExpiry(16);
 
   expect(notifications.getDisplayedNotifications()).toEqual([]);
+});
+
+test('shows no notice 16 min before expiry', async () => {
+  await renderBeforeExpiry(16);
+
   expect(screen.queryByRole('alert')).toBeNull();
 });
 
