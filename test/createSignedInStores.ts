@@ -1,4 +1,4 @@
-import type { Role } from '../src/domain/role';
+import type { Role } from '../src/domain/users/role';
 import { createAppStores } from '../src/stores/createAppStores';
 import { CONTROLLER_RECORD, type TestEnvironment } from './createTestEnvironment';
 

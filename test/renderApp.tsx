@@ -2,7 +2,7 @@ import { act, render, screen } from '@testing-library/react-native';
 
 import { App } from '../src/App';
 import { createApp } from '../src/createApp';
-import type { Role } from '../src/domain/role';
+import type { Role } from '../src/domain/users/role';
 import type { AppState } from '../src/services/DeviceService';
 import { flushPromises } from './advanceTime';
 import { createSignedInStores } from './createSignedInStores';

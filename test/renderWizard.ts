@@ -1,4 +1,4 @@
-import type { ProbeKey } from '../src/domain/calibration';
+import type { ProbeKey } from '../src/domain/calibration/calibration';
 import { advanceTime } from './advanceTime';
 import { createTestEnvironment } from './createTestEnvironment';
 import { renderSignedInApp } from './renderApp';

@@ -1,4 +1,4 @@
-import type { Role } from '../src/domain/role';
+import type { Role } from '../src/domain/users/role';
 import { sendAsAdmin } from './controllerRequests';
 import { createTestEnvironment } from './createTestEnvironment';
 import { renderSignedInApp } from './renderApp';

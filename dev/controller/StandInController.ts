@@ -1,8 +1,8 @@
 import type { Hono } from 'hono';
 
-import type { Parameter, ParameterKey } from '../../src/domain/parameter';
-import type { Role } from '../../src/domain/role';
-import type { TimeRange } from '../../src/domain/trend';
+import type { Parameter, ParameterKey } from '../../src/domain/parameters/parameter';
+import type { TimeRange } from '../../src/domain/trend/trend';
+import type { Role } from '../../src/domain/users/role';
 import { endCalibration } from './calibration/lifecycle';
 import { isProbeKey, PROBE_KEYS } from './calibration/probe';
 import type { SensorKey } from './calibration/probeModels';

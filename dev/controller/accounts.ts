@@ -1,4 +1,4 @@
-import type { NewUser } from '../../src/domain/user';
+import type { NewUser } from '../../src/domain/users/user';
 
 export const ACCOUNTS: readonly NewUser[] = [
   { name: 'admin', password: 'admin123', role: 'admin' },

@@ -1,4 +1,4 @@
-import type { Role } from '../../src/domain/role';
+import type { Role } from '../../src/domain/users/role';
 import { INITIAL_ALARM_LIMITS } from './alarms/initialAlarmLimits';
 import { StandInController } from './StandInController';
 import { NETWORK_CONFIG, NEW_USER, PID_SETTINGS } from './testBodies';

@@ -1,5 +1,5 @@
-import type { ParameterKey } from '../../src/domain/parameter';
-import type { TimeRange } from '../../src/domain/trend';
+import type { ParameterKey } from '../../src/domain/parameters/parameter';
+import type { TimeRange } from '../../src/domain/trend/trend';
 import { AlarmLog } from './alarms/AlarmLog';
 import { createInitialAlarmLog } from './alarms/initialAlarmLog';
 import { createCalibratedProbes, createUncalibratedProbes } from './calibration/initialProbes';

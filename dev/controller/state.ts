@@ -1,7 +1,7 @@
-import type { ProbeKey } from '../../src/domain/calibration';
-import type { NetworkConfig } from '../../src/domain/network';
-import type { ParameterKey } from '../../src/domain/parameter';
-import type { Run } from '../../src/domain/status';
+import type { ProbeKey } from '../../src/domain/calibration/calibration';
+import type { ParameterKey } from '../../src/domain/parameters/parameter';
+import type { Run } from '../../src/domain/run/status';
+import type { NetworkConfig } from '../../src/domain/settings/network';
 import type { AlarmLog } from './alarms/AlarmLog';
 import type { Probe } from './calibration/probe';
 import type { EventLog } from './events/EventLog';

@@ -1,8 +1,8 @@
 // Valid request bodies that several test files send. Each differs from the initial state.
-import type { CalibrationWrite } from '../../src/domain/calibration';
-import type { NetworkConfig } from '../../src/domain/network';
-import type { PidSettings } from '../../src/domain/pid';
-import type { NewUser } from '../../src/domain/user';
+import type { CalibrationWrite } from '../../src/domain/calibration/calibration';
+import type { PidSettings } from '../../src/domain/parameters/pid';
+import type { NetworkConfig } from '../../src/domain/settings/network';
+import type { NewUser } from '../../src/domain/users/user';
 import { DHCP_LEASE } from './dhcpLease';
 
 export const NEW_USER: NewUser = { name: 'maria', role: 'viewer', password: 'secret' };

@@ -1,11 +1,11 @@
-import type { Alarm, AlarmChanges } from '../../src/domain/alarm';
-import type { ProbeKey, ProbeState } from '../../src/domain/calibration';
-import type { ControllerEvent } from '../../src/domain/event';
-import type { LoggerConfig } from '../../src/domain/logger';
-import type { ParameterKey } from '../../src/domain/parameter';
-import type { Role } from '../../src/domain/role';
-import type { SessionGrant } from '../../src/domain/session';
-import type { TimeRange, TrendSeries } from '../../src/domain/trend';
+import type { Alarm, AlarmChanges } from '../../src/domain/alarms/alarm';
+import type { ProbeKey, ProbeState } from '../../src/domain/calibration/calibration';
+import type { SessionGrant } from '../../src/domain/connection/session';
+import type { ParameterKey } from '../../src/domain/parameters/parameter';
+import type { ControllerEvent } from '../../src/domain/run/event';
+import type { LoggerConfig } from '../../src/domain/settings/logger';
+import type { TimeRange, TrendSeries } from '../../src/domain/trend/trend';
+import type { Role } from '../../src/domain/users/role';
 import { ACCOUNTS } from './accounts';
 import type { StandInController } from './StandInController';
 

@@ -1,6 +1,6 @@
-import { formatBaseUrl } from '../domain/address';
-import { ApiError } from '../domain/ApiError';
-import type { ControllerAddress } from '../domain/controller';
+import { formatBaseUrl } from '../domain/connection/address';
+import type { ControllerAddress } from '../domain/connection/controller';
+import { ApiError } from '../domain/errors/ApiError';
 import { waitForDelay } from '../domain/waitForDelay';
 import type { DownloadRequest } from '../services/FileExportService';
 import type { HttpRequestOptions } from '../services/HttpService';

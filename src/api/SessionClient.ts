@@ -1,4 +1,4 @@
-import { ApiError, getRefusal, type Refusal } from '../domain/ApiError';
+import { ApiError, getRefusal, type Refusal } from '../domain/errors/ApiError';
 import { type ApiClient, type ApiRequest, formatRoute } from './ApiClient';
 import type { DownloadSource, HttpClient } from './HttpClient';
 

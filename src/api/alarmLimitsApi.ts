@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import type { AlarmLimit } from '../domain/alarmLimit';
-import { PARAMETER_KEYS } from '../domain/parameter';
+import type { AlarmLimit } from '../domain/alarms/alarmLimit';
+import { PARAMETER_KEYS } from '../domain/parameters/parameter';
 import { finiteNumberSchema } from '../domain/schemas';
 import type { ApiClient } from './ApiClient';
 import { createPerParameterSchema } from './perParameterSchema';

@@ -1,12 +1,12 @@
 import * as v from 'valibot';
 
-import type { Alarm, AlarmChanges } from '../domain/alarm';
-import type { AlarmFilter } from '../domain/alarmList';
+import type { Alarm, AlarmChanges } from '../domain/alarms/alarm';
+import type { AlarmFilter } from '../domain/alarms/alarmList';
 import type { Page } from '../domain/page';
-import type { ParameterKey } from '../domain/parameter';
+import type { ParameterKey } from '../domain/parameters/parameter';
 import { finiteNumberSchema, nonEmptyStringSchema, timestampSchema } from '../domain/schemas';
 import { toTimestamp } from '../domain/time';
-import type { TimeRange } from '../domain/trend';
+import type { TimeRange } from '../domain/trend/trend';
 import type { ApiClient } from './ApiClient';
 import { formatQuery } from './formatQuery';
 

@@ -6,7 +6,7 @@ import {
   PROBE_KEYS,
   type ProbeKey,
   type ProbeState,
-} from '../domain/calibration';
+} from '../domain/calibration/calibration';
 import { finiteNumberSchema, nonEmptyStringSchema, timestampSchema } from '../domain/schemas';
 import type { ApiClient } from './ApiClient';
 

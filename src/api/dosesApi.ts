@@ -1,4 +1,4 @@
-import type { PumpKey } from '../domain/parameter';
+import type { PumpKey } from '../domain/parameters/parameter';
 import { ignoredBodySchema } from '../domain/schemas';
 import type { ApiClient } from './ApiClient';
 

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import type { ControllerEvent } from '../domain/event';
 import type { Page } from '../domain/page';
+import type { ControllerEvent } from '../domain/run/event';
 import { nonEmptyStringSchema, timestampSchema } from '../domain/schemas';
 import type { Timestamp } from '../domain/time';
 import type { ApiClient } from './ApiClient';

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import type { FeedProfile } from '../domain/feedProfile';
-import { PUMP_KEYS, type PumpKey } from '../domain/parameter';
+import type { FeedProfile } from '../domain/feed/feedProfile';
+import { PUMP_KEYS, type PumpKey } from '../domain/parameters/parameter';
 import { finiteNumberSchema } from '../domain/schemas';
 import type { ApiClient } from './ApiClient';
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import type { ControllerInfo } from '../domain/controller';
+import type { ControllerInfo } from '../domain/connection/controller';
 import { nonEmptyStringSchema } from '../domain/schemas';
 import type { ApiClient } from './ApiClient';
 

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import type { LoggerChange, LoggerConfig } from '../domain/logger';
 import { finiteNumberSchema, nonEmptyStringSchema, timestampSchema } from '../domain/schemas';
+import type { LoggerChange, LoggerConfig } from '../domain/settings/logger';
 import type { ApiClient } from './ApiClient';
 
 const loggerSchema: v.GenericSchema<LoggerConfig> = v.object({

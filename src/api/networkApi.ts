@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { IP_MODES, type NetworkConfig } from '../domain/network';
+import { IP_MODES, type NetworkConfig } from '../domain/settings/network';
 import type { ApiClient } from './ApiClient';
 
 const networkSchema: v.GenericSchema<NetworkConfig> = v.object({

@@ -6,8 +6,8 @@ import {
   type Parameter,
   type ParameterKey,
   PUMP_KEYS,
-} from '../domain/parameter';
-import type { ParameterChange } from '../domain/parameterChange';
+} from '../domain/parameters/parameter';
+import type { ParameterChange } from '../domain/parameters/parameterChange';
 import {
   finiteNumberSchema,
   ignoredBodySchema,

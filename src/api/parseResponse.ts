@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { ApiError, type Refusal } from '../domain/ApiError';
+import { ApiError, type Refusal } from '../domain/errors/ApiError';
 import { nonEmptyStringSchema } from '../domain/schemas';
 import { type ApiRequest, formatRoute } from './ApiClient';
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { isParameterKey } from '../domain/parameter';
+import { isParameterKey } from '../domain/parameters/parameter';
 
 /** Returns a list schema that drops the entries of parameters that only newer firmware has. */
 export function createPerParameterSchema<Entry>(

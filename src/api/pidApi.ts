@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import { PARAMETER_KEYS, type ParameterKey } from '../domain/parameter';
-import type { PidSettings } from '../domain/pid';
+import { PARAMETER_KEYS, type ParameterKey } from '../domain/parameters/parameter';
+import type { PidSettings } from '../domain/parameters/pid';
 import { finiteNumberSchema } from '../domain/schemas';
 import type { ApiClient } from './ApiClient';
 

@@ -1,5 +1,5 @@
+import type { Run } from '../domain/run/status';
 import { ignoredBodySchema } from '../domain/schemas';
-import type { Run } from '../domain/status';
 import type { ApiClient } from './ApiClient';
 
 export async function putRunState(client: ApiClient, state: Run['state']): Promise<void> {

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
-import { ROLES } from '../domain/role';
+import type { SessionGrant } from '../domain/connection/session';
 import { ignoredBodySchema, timestampSchema } from '../domain/schemas';
-import type { SessionGrant } from '../domain/session';
+import { ROLES } from '../domain/users/role';
 import type { ApiClient } from './ApiClient';
 import type { HttpClient } from './HttpClient';
 

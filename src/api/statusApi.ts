@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
+import { type ControllerStatus, RUN_STATES } from '../domain/run/status';
 import { timestampSchema } from '../domain/schemas';
-import { type ControllerStatus, RUN_STATES } from '../domain/status';
 import type { ApiClient } from './ApiClient';
 
 const statusSchema: v.GenericSchema<ControllerStatus> = v.object({

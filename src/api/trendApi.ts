@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 
-import type { ParameterKey } from '../domain/parameter';
+import type { ParameterKey } from '../domain/parameters/parameter';
 import { finiteNumberSchema } from '../domain/schemas';
-import type { SeriesByKey, TrendSeries } from '../domain/trend';
-import type { TrendQuery } from '../domain/trendView';
+import type { SeriesByKey, TrendSeries } from '../domain/trend/trend';
+import type { TrendQuery } from '../domain/trend/trendView';
 import type { ApiClient } from './ApiClient';
 import { formatQuery } from './formatQuery';
 

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
-import { ROLES } from '../domain/role';
 import { ignoredBodySchema, nonEmptyStringSchema, timestampSchema } from '../domain/schemas';
-import type { ControllerUser, NewUser, UserChange } from '../domain/user';
+import { ROLES } from '../domain/users/role';
+import type { ControllerUser, NewUser, UserChange } from '../domain/users/user';
 import type { ApiClient } from './ApiClient';
 
 const userSchema: v.GenericSchema<ControllerUser> = v.object({

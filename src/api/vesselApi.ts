@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { nonEmptyStringSchema } from '../domain/schemas';
-import type { VesselSelection } from '../domain/vessel';
+import type { VesselSelection } from '../domain/settings/vessel';
 import type { ApiClient } from './ApiClient';
 
 const selectionSchema: v.GenericSchema<VesselSelection> = v.object({

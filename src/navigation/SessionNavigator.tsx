@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { observer } from 'mobx-react-lite';
 
-import type { ParameterKey } from '../domain/parameter';
+import type { ParameterKey } from '../domain/parameters/parameter';
 import { AboutParameterScreen } from '../screens/aboutParameter/AboutParameterScreen';
 import { AlarmScreen } from '../screens/alarm/AlarmScreen';
 import { AlarmDetailScreen } from '../screens/alarmDetail/AlarmDetailScreen';
@@ -19,7 +19,7 @@ import { ParameterDetailScreen } from '../screens/parameterDetail/ParameterDetai
 import { PidScreen } from '../screens/pid/PidScreen';
 import type { SessionRoutes } from '../screens/routes';
 import { RunScreen } from '../screens/run/RunScreen';
-import { RenewSheet } from '../screens/shared/RenewSheet';
+import { RenewSheet } from '../screens/shared/session/RenewSheet';
 import { useAppStores, useSessionStores } from '../screens/shared/storeContexts';
 import { useKeepScreenOn } from '../screens/shared/useKeepScreenOn';
 import { AddUserScreen } from '../screens/users/AddUserScreen';

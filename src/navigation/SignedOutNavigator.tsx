@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
-import type { SignInPrompt } from '../domain/sessionEnd';
+import type { SignInPrompt } from '../domain/connection/sessionEnd';
 import { ConnectScreen } from '../screens/connect/ConnectScreen';
 import { ManualEntryScreen } from '../screens/manualEntry/ManualEntryScreen';
 import type { SignedOutRoutes } from '../screens/routes';

@@ -16,8 +16,8 @@ import { AlarmScreen } from '../screens/alarm/AlarmScreen';
 import { MainScreen } from '../screens/main/MainScreen';
 import type { SessionScreenProps, TabRoutes } from '../screens/routes';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { TabHeader } from '../screens/shared/layout/TabHeader';
 import { useAppStores, useSessionStores } from '../screens/shared/storeContexts';
-import { TabHeader } from '../screens/shared/TabHeader';
 import { TrendScreen } from '../screens/trend/TrendScreen';
 import { type Colors, MIN_TOUCH_SIZE, SPACING, useColors } from '../ui/theme';
 

@@ -4,10 +4,10 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-import type { Alarm } from '../domain/alarm';
-import type { ProbeKey } from '../domain/calibration';
-import type { ParameterKey, PumpKey } from '../domain/parameter';
-import type { SignInPrompt } from '../domain/sessionEnd';
+import type { Alarm } from '../domain/alarms/alarm';
+import type { ProbeKey } from '../domain/calibration/calibration';
+import type { SignInPrompt } from '../domain/connection/sessionEnd';
+import type { ParameterKey, PumpKey } from '../domain/parameters/parameter';
 
 export type SignedOutRoutes = {
   Connect: undefined;

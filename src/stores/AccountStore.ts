@@ -2,10 +2,10 @@ import { makeAutoObservable, observableRef, runInAction } from 'mobx';
 
 import type { ApiClient } from '../api/ApiClient';
 import { fetchStatus } from '../api/statusApi';
-import type { Controller } from '../domain/controller';
-import { hasRole, type Role } from '../domain/role';
-import type { Session } from '../domain/session';
+import type { Controller } from '../domain/connection/controller';
+import type { Session } from '../domain/connection/session';
 import { MINUTE_MS } from '../domain/time';
+import { hasRole, type Role } from '../domain/users/role';
 import { authenticateUser } from './authentication';
 import type { ConnectionStore } from './ConnectionStore';
 import type { Poller } from './Poller';

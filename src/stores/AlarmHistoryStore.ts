@@ -2,8 +2,12 @@ import { makeAutoObservable, observableRef, observableShallow } from 'mobx';
 
 import { fetchAlarmHistory } from '../api/alarmsApi';
 import type { ApiClient } from '../api/ApiClient';
-import type { Alarm } from '../domain/alarm';
-import { type AlarmFilter, matchesAlarmFilter, mergeAlarmHistory } from '../domain/alarmList';
+import type { Alarm } from '../domain/alarms/alarm';
+import {
+  type AlarmFilter,
+  matchesAlarmFilter,
+  mergeAlarmHistory,
+} from '../domain/alarms/alarmList';
 import { PagedList } from './PagedList';
 
 /** The filtered alarm history: pages from the controller, kept current by polls. */

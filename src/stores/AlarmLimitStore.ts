@@ -1,7 +1,7 @@
 import { fetchAlarmLimits, putAlarmLimit } from '../api/alarmLimitsApi';
 import type { ApiClient } from '../api/ApiClient';
-import type { AlarmLimit } from '../domain/alarmLimit';
-import type { ParameterKey } from '../domain/parameter';
+import type { AlarmLimit } from '../domain/alarms/alarmLimit';
+import type { ParameterKey } from '../domain/parameters/parameter';
 import { Resource } from './Resource';
 
 export class AlarmLimitStore {

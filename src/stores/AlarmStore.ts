@@ -2,9 +2,9 @@ import { makeAutoObservable, observableShallow } from 'mobx';
 
 import { postAcknowledgement } from '../api/alarmsApi';
 import type { ApiClient } from '../api/ApiClient';
-import { type Alarm, type AlarmChanges, isAlarmOpen } from '../domain/alarm';
-import { type AlarmGroup, groupAlarms } from '../domain/alarmGroup';
-import { compareMostUrgentFirst } from '../domain/alarmList';
+import { type Alarm, type AlarmChanges, isAlarmOpen } from '../domain/alarms/alarm';
+import { type AlarmGroup, groupAlarms } from '../domain/alarms/alarmGroup';
+import { compareMostUrgentFirst } from '../domain/alarms/alarmList';
 import { waitForDelay } from '../domain/waitForDelay';
 import type { Poller } from './Poller';
 

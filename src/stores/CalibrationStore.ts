@@ -1,6 +1,6 @@
 import type { ApiClient } from '../api/ApiClient';
 import { fetchProbeState, putCalibration } from '../api/calibrationApi';
-import type { ProbeKey } from '../domain/calibration';
+import type { ProbeKey } from '../domain/calibration/calibration';
 import type { ConnectionStore } from './ConnectionStore';
 import { ResourceMap } from './ResourceMap';
 import { WizardStore } from './WizardStore';

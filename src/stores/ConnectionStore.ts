@@ -1,8 +1,8 @@
 import { computedStruct, makeAutoObservable, observableRef } from 'mobx';
 
-import { CONNECTION_LOST_TITLE, type ConnectionStatus } from '../domain/connection';
-import { formatRunSummary } from '../domain/runFormat';
-import type { ControllerStatus, Run } from '../domain/status';
+import { CONNECTION_LOST_TITLE, type ConnectionStatus } from '../domain/connection/connection';
+import { formatRunSummary } from '../domain/run/runFormat';
+import type { ControllerStatus, Run } from '../domain/run/status';
 import { SECOND_MS } from '../domain/time';
 import type { DeviceStore } from './DeviceStore';
 

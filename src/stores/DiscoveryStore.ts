@@ -2,8 +2,12 @@ import { makeAutoObservable, observableShallow, runInAction } from 'mobx';
 
 import { HttpClient } from '../api/HttpClient';
 import { fetchInfo } from '../api/infoApi';
-import { isValidHost } from '../domain/addressInput';
-import { type Controller, type ControllerAddress, createController } from '../domain/controller';
+import { isValidHost } from '../domain/connection/addressInput';
+import {
+  type Controller,
+  type ControllerAddress,
+  createController,
+} from '../domain/connection/controller';
 import { SECOND_MS, toTimestamp } from '../domain/time';
 import { waitForDelay } from '../domain/waitForDelay';
 import type { ScanFailure, ServiceRecord } from '../services/DiscoveryService';

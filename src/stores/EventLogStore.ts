@@ -2,7 +2,7 @@ import { makeAutoObservable, runInAction } from 'mobx';
 
 import type { ApiClient } from '../api/ApiClient';
 import { fetchEvents, postNote } from '../api/eventsApi';
-import { type ControllerEvent, prependEvents } from '../domain/event';
+import { type ControllerEvent, prependEvents } from '../domain/run/event';
 import { PagedList } from './PagedList';
 
 /** The event log: pages from the controller, and the events recorded since the first page. */

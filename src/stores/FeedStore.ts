@@ -1,8 +1,8 @@
 import type { ApiClient } from '../api/ApiClient';
 import { deleteDose, postDose } from '../api/dosesApi';
 import { fetchFeedProfile, putFeedProfile } from '../api/feedProfilesApi';
-import type { FeedProfile } from '../domain/feedProfile';
-import type { PumpKey } from '../domain/parameter';
+import type { FeedProfile } from '../domain/feed/feedProfile';
+import type { PumpKey } from '../domain/parameters/parameter';
 import type { Poller } from './Poller';
 import { ResourceMap } from './ResourceMap';
 

@@ -1,7 +1,7 @@
 import { fetchLogger, getLogFilePath, putLoggerChange } from '../api/loggerApi';
 import type { SessionClient } from '../api/SessionClient';
-import { createExportFileName, LOG_HEADER } from '../domain/logFile';
-import type { LoggerChange } from '../domain/logger';
+import { createExportFileName, LOG_HEADER } from '../domain/settings/logFile';
+import type { LoggerChange } from '../domain/settings/logger';
 import { SECOND_MS } from '../domain/time';
 import type { DownloadedFile, FileExportService } from '../services/FileExportService';
 import { Resource } from './Resource';

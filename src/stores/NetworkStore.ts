@@ -1,6 +1,6 @@
 import type { ApiClient } from '../api/ApiClient';
 import { fetchNetwork, putNetwork } from '../api/networkApi';
-import type { NetworkConfig } from '../domain/network';
+import type { NetworkConfig } from '../domain/settings/network';
 import { Resource } from './Resource';
 
 export class NetworkStore {

@@ -1,7 +1,7 @@
 import { computedStruct, makeAutoObservable, observableRef } from 'mobx';
 
-import type { Parameter, ParameterDescriptor, ParameterKey } from '../domain/parameter';
-import { isParameterRunning, isParameterStale } from '../domain/parameterState';
+import type { Parameter, ParameterDescriptor, ParameterKey } from '../domain/parameters/parameter';
+import { isParameterRunning, isParameterStale } from '../domain/parameters/parameterState';
 import type { ConnectionStore } from './ConnectionStore';
 
 /** The parameters exactly as the controller last reported them. */

@@ -2,13 +2,13 @@ import { makeAutoObservable, observableShallow, runInAction, when } from 'mobx';
 
 import type { ApiClient } from '../api/ApiClient';
 import { putParameterChange } from '../api/parametersApi';
-import { isApiError, isWriteRejected } from '../domain/ApiError';
-import type { Parameter, ParameterKey } from '../domain/parameter';
+import { isApiError, isWriteRejected } from '../domain/errors/ApiError';
+import type { Parameter, ParameterKey } from '../domain/parameters/parameter';
 import {
   isChangeApplied,
   type ParameterChange,
   type ParameterWrite,
-} from '../domain/parameterChange';
+} from '../domain/parameters/parameterChange';
 import { SECOND_MS } from '../domain/time';
 import { waitForDelay } from '../domain/waitForDelay';
 import type { Poller } from './Poller';

@@ -1,7 +1,7 @@
 import type { ApiClient } from '../api/ApiClient';
 import { fetchPid, putPid } from '../api/pidApi';
-import type { ParameterKey } from '../domain/parameter';
-import type { PidSettings } from '../domain/pid';
+import type { ParameterKey } from '../domain/parameters/parameter';
+import type { PidSettings } from '../domain/parameters/pid';
 import { ResourceMap } from './ResourceMap';
 
 export class PidStore {

@@ -1,6 +1,6 @@
 import type { ApiClient } from '../api/ApiClient';
 import { putRunState } from '../api/runApi';
-import type { Run } from '../domain/status';
+import type { Run } from '../domain/run/status';
 import type { Poller } from './Poller';
 
 export class RunStore {

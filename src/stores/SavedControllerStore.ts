@@ -1,7 +1,7 @@
 import { makeAutoObservable, observableShallow, runInAction } from 'mobx';
 import * as v from 'valibot';
 
-import type { Controller } from '../domain/controller';
+import type { Controller } from '../domain/connection/controller';
 import { nonEmptyStringSchema, timestampSchema } from '../domain/schemas';
 import { CONTROLLER_KEY_PREFIX, TREND_SELECTION_KEY_PREFIX } from './storageKeys';
 import type { StorageStore } from './StorageStore';

@@ -2,9 +2,13 @@ import { makeAutoObservable, observableRef } from 'mobx';
 
 import { HttpClient } from '../api/HttpClient';
 import { postLogout } from '../api/sessionApi';
-import { type Controller, type ControllerInfo, createController } from '../domain/controller';
-import type { Credentials, Session } from '../domain/session';
-import { getSessionEndReason, type SignInPrompt } from '../domain/sessionEnd';
+import {
+  type Controller,
+  type ControllerInfo,
+  createController,
+} from '../domain/connection/controller';
+import type { Credentials, Session } from '../domain/connection/session';
+import { getSessionEndReason, type SignInPrompt } from '../domain/connection/sessionEnd';
 import { toTimestamp } from '../domain/time';
 import { authenticateUser, fetchVerifiedInfo } from './authentication';
 import {

@@ -1,13 +1,13 @@
 import { makeAutoObservable, observableRef, runInAction } from 'mobx';
 import * as v from 'valibot';
 
-import { PARAMETER_KEYS } from '../domain/parameter';
+import { PARAMETER_KEYS } from '../domain/parameters/parameter';
 import {
   EMPTY_SELECTION,
   MAX_SERIES_COUNT,
   TREND_WINDOWS,
   type TrendSelection,
-} from '../domain/trendSelection';
+} from '../domain/trend/trendSelection';
 import { TREND_SELECTION_KEY_PREFIX } from './storageKeys';
 import type { StorageStore } from './StorageStore';
 

@@ -1,6 +1,6 @@
 import type { ApiClient } from '../api/ApiClient';
 import { deleteUser, fetchUsers, postUser, putUserChange } from '../api/usersApi';
-import type { ControllerUser, NewUser, UserChange } from '../domain/user';
+import type { ControllerUser, NewUser, UserChange } from '../domain/users/user';
 import { Resource } from './Resource';
 
 export class UserStore {

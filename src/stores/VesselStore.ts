@@ -1,6 +1,6 @@
 import type { ApiClient } from '../api/ApiClient';
 import { fetchVesselSelection, putVesselSelection } from '../api/vesselApi';
-import { type Vessel, VESSELS } from '../domain/vessel';
+import { type Vessel, VESSELS } from '../domain/settings/vessel';
 import type { Poller } from './Poller';
 import { Resource } from './Resource';
 

@@ -2,10 +2,15 @@ import { makeAutoObservable, observableRef, reaction, runInAction } from 'mobx';
 
 import type { ApiClient } from '../api/ApiClient';
 import { fetchProbeState, putCalibration } from '../api/calibrationApi';
-import type { CalibrationResult, ProbeKey, ProbeReading, ProbeState } from '../domain/calibration';
-import { calculateSteadyDurationMs, isReadingFresh } from '../domain/stability';
+import type {
+  CalibrationResult,
+  ProbeKey,
+  ProbeReading,
+  ProbeState,
+} from '../domain/calibration/calibration';
+import { calculateSteadyDurationMs, isReadingFresh } from '../domain/calibration/stability';
 import { MINUTE_MS } from '../domain/time';
-import type { Sample } from '../domain/trend';
+import type { Sample } from '../domain/trend/trend';
 import type { ConnectionStore } from './ConnectionStore';
 import type { Resource } from './Resource';
 

@@ -1,9 +1,9 @@
 import type { ApiClient } from '../api/ApiClient';
 import { fetchInfo } from '../api/infoApi';
 import { postLogin } from '../api/sessionApi';
-import type { Controller, ControllerInfo } from '../domain/controller';
-import { ControllerMismatchError } from '../domain/ControllerMismatchError';
-import type { Credentials, Session } from '../domain/session';
+import type { Controller, ControllerInfo } from '../domain/connection/controller';
+import type { Credentials, Session } from '../domain/connection/session';
+import { ControllerMismatchError } from '../domain/errors/ControllerMismatchError';
 
 /** Rejects with `ControllerMismatchError` if another controller has `controller`'s address. */
 export async function fetchVerifiedInfo(

@@ -2,10 +2,10 @@ import { reaction } from 'mobx';
 
 import { HttpClient } from '../api/HttpClient';
 import { SessionClient } from '../api/SessionClient';
-import type { Refusal } from '../domain/ApiError';
-import { getPollIntervalMs } from '../domain/connection';
-import type { Controller } from '../domain/controller';
-import type { Session } from '../domain/session';
+import { getPollIntervalMs } from '../domain/connection/connection';
+import type { Controller } from '../domain/connection/controller';
+import type { Session } from '../domain/connection/session';
+import type { Refusal } from '../domain/errors/ApiError';
 import type { Services } from '../services/Services';
 import { AccountStore } from './AccountStore';
 import { AlarmHistoryStore } from './AlarmHistoryStore';

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Severity } from '../domain/severity';
+import type { Severity } from '../domain/alarms/severity';
 import type { UserMessage } from '../domain/userMessage';
 import { SEVERITY_ICONS } from './severityIcons';
 import { Text } from './Text';

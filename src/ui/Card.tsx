@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { Severity } from '../domain/severity';
+import type { Severity } from '../domain/alarms/severity';
 import { createThemedStyles, RADII, SPACING } from './theme';
 
 interface CardProps {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { SettingChange } from '../domain/settingChange';
+import type { SettingChange } from '../domain/settings/settingChange';
 import { List } from './List';
 import { Text } from './Text';
 import { SPACING } from './theme';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { ControlMode } from '../domain/parameter';
-import { MODE_LABELS } from '../domain/parameterFormat';
+import type { ControlMode } from '../domain/parameters/parameter';
+import { MODE_LABELS } from '../domain/parameters/parameterFormat';
 import { Text } from './Text';
 import { createThemedStyles, RADII } from './theme';
 

@@ -1,9 +1,9 @@
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 
-import type { AlarmState } from '../domain/parameter';
-import { ALARM_LABELS, type Reading } from '../domain/parameterFormat';
-import { getAlarmSeverity } from '../domain/severity';
+import { getAlarmSeverity } from '../domain/alarms/severity';
+import type { AlarmState } from '../domain/parameters/parameter';
+import { ALARM_LABELS, type Reading } from '../domain/parameters/parameterFormat';
 import { IconLabel } from './IconLabel';
 import { ReadingText } from './ReadingText';
 import { Row } from './Row';

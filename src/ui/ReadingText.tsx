@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { Reading } from '../domain/parameterFormat';
+import type { Reading } from '../domain/parameters/parameterFormat';
 import { NO_BREAK_SPACE } from '../domain/quantity';
 import { Text } from './Text';
 import { type ColorName, MAX_VALUE_FONT_SCALE } from './theme';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import type { FeedStep } from '../../src/domain/feedProfile';
+import type { FeedStep } from '../../src/domain/feed/feedProfile';
 import { advanceTime, skipTime } from '../advanceTime';
 import { sendAsAdmin } from '../controllerRequests';
 import { renderSignedInApp } from '../renderApp';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { PARAMETER_KEYS } from '../../src/domain/parameter';
+import { PARAMETER_KEYS } from '../../src/domain/parameters/parameter';
 import { advanceTime, skipTime } from '../advanceTime';
 import { changeAppState, closeApp, renderSignedInApp, startHeadlessSession } from '../renderApp';
 import { openTab, pressButton, signOut } from '../userActions';

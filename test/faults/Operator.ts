@@ -1,4 +1,4 @@
-import type { Controller } from '../../src/domain/controller';
+import type { Controller } from '../../src/domain/connection/controller';
 import type { SessionStore } from '../../src/stores/SessionStore';
 import type { TrafficMonitor } from './TrafficMonitor';
 

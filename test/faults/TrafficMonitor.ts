@@ -1,4 +1,4 @@
-import type { Parameter } from '../../src/domain/parameter';
+import type { Parameter } from '../../src/domain/parameters/parameter';
 import type { HttpRequestOptions, HttpService } from '../../src/services/HttpService';
 import type { FakeDevice } from '../fakes/FakeDevice';
 import { createResponse } from '../fakes/FakeNetwork';

@@ -1,5 +1,5 @@
 import { serializeAlarm } from '../../dev/controller/alarms/alarmRecord';
-import type { ControllerEvent } from '../../src/domain/event';
+import type { ControllerEvent } from '../../src/domain/run/event';
 import { MINUTE_MS } from '../../src/domain/time';
 import { sendAsAdmin } from '../controllerRequests';
 import { checkAfterSequences, PROPERTY_TIMEOUT_MS } from './checkAfterSequences';

@@ -1,4 +1,4 @@
-import { ApiError } from '../../src/domain/ApiError';
+import { ApiError } from '../../src/domain/errors/ApiError';
 import type { FaultEnvironment } from './createFaultEnvironment';
 import type { Action, Step } from './sequenceArbitrary';
 

@@ -1,7 +1,7 @@
 import { StandInController } from '../../dev/controller/StandInController';
 import { type RunningServer, startServer } from '../../dev/controller/startServer';
 import { createToken, fetchLogger } from '../../dev/controller/testClient';
-import type { LogFile } from '../../src/domain/logger';
+import type { LogFile } from '../../src/domain/settings/logger';
 
 const HOSTNAME = '127.0.0.1';
 

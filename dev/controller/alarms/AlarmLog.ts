@@ -1,4 +1,4 @@
-import type { AlarmType } from '../../../src/domain/alarm';
+import type { AlarmType } from '../../../src/domain/alarms/alarm';
 import { matchesPageQuery, type Page, type PageQuery, selectPage } from '../paging';
 import type { AlarmCause, AlarmRecord } from './alarmRecord';
 

@@ -1,4 +1,4 @@
-import type { AlarmType } from '../../../src/domain/alarm';
+import type { AlarmType } from '../../../src/domain/alarms/alarm';
 import type { AlarmRecord } from './alarmRecord';
 
 /** Most severe first. */

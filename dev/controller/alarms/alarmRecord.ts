@@ -1,5 +1,5 @@
-import type { Alarm, AlarmType } from '../../../src/domain/alarm';
-import type { ParameterKey } from '../../../src/domain/parameter';
+import type { Alarm, AlarmType } from '../../../src/domain/alarms/alarm';
+import type { ParameterKey } from '../../../src/domain/parameters/parameter';
 import { formatOptionalTimestamp, formatTimestamp } from '../time';
 
 export interface AlarmCause {

@@ -1,5 +1,5 @@
-import type { AlarmLimit } from '../../../src/domain/alarmLimit';
-import type { ParameterKey } from '../../../src/domain/parameter';
+import type { AlarmLimit } from '../../../src/domain/alarms/alarmLimit';
+import type { ParameterKey } from '../../../src/domain/parameters/parameter';
 import { StandInController } from '../StandInController';
 import { fetchOpenAlarms, sendRequestAs } from '../testClient';
 import { HOUR_MS, MINUTE_MS } from '../time';

@@ -1,5 +1,5 @@
-import type { AlarmType } from '../../../src/domain/alarm';
-import type { ParameterKey } from '../../../src/domain/parameter';
+import type { AlarmType } from '../../../src/domain/alarms/alarm';
+import type { ParameterKey } from '../../../src/domain/parameters/parameter';
 import type { ControlLoop } from '../simulation/controlLoop';
 import { PARAMETER_MODELS } from '../simulation/parameterModels';
 import { readSensorWithoutNoise } from '../simulation/sensor';

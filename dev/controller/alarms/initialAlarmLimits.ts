@@ -1,5 +1,5 @@
-import type { AlarmLimit } from '../../../src/domain/alarmLimit';
-import type { ParameterKey } from '../../../src/domain/parameter';
+import type { AlarmLimit } from '../../../src/domain/alarms/alarmLimit';
+import type { ParameterKey } from '../../../src/domain/parameters/parameter';
 
 const ALL_DISABLED = { lowEnabled: false, highEnabled: false, overshootBand: 0 };
 

@@ -1,4 +1,4 @@
-import type { TimeRange } from '../../../src/domain/trend';
+import type { TimeRange } from '../../../src/domain/trend/trend';
 import { MINUTE_MS } from '../time';
 import { AlarmLog } from './AlarmLog';
 import type { AlarmCause } from './alarmRecord';

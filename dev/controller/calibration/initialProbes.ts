@@ -1,4 +1,4 @@
-import type { CalibrationResult, ProbeKey } from '../../../src/domain/calibration';
+import type { CalibrationResult, ProbeKey } from '../../../src/domain/calibration/calibration';
 import { formatTimestamp, HOUR_MS } from '../time';
 import type { Probe } from './probe';
 

@@ -1,4 +1,4 @@
-import type { Role } from '../../../src/domain/role';
+import type { Role } from '../../../src/domain/users/role';
 import { StandInController } from '../StandInController';
 import { PUMP_RESULT } from '../testBodies';
 import { fetchProbe, sendRequestAs, writeCalibration } from '../testClient';

@@ -1,4 +1,4 @@
-import type { CalibrationResult, ProbeKey } from '../../../src/domain/calibration';
+import type { CalibrationResult, ProbeKey } from '../../../src/domain/calibration/calibration';
 import { stopDose } from '../pumps/dose';
 import { isPumpKey } from '../simulation/parameterModels';
 import type { ControllerState } from '../state';

@@ -1,4 +1,7 @@
-import type { CalibrationPoint, CalibrationResult } from '../../../src/domain/calibration';
+import type {
+  CalibrationPoint,
+  CalibrationResult,
+} from '../../../src/domain/calibration/calibration';
 import { assertWithinLimits } from './limits';
 
 type CalibrationType = CalibrationResult['type'];

@@ -2,7 +2,7 @@ import type {
   Calibration,
   CalibrationPoint,
   CalibrationResult,
-} from '../../../src/domain/calibration';
+} from '../../../src/domain/calibration/calibration';
 import { RefusalError } from '../http/RefusalError';
 
 const UNCALIBRATED_PH_SLOPE_PERCENT = 100;

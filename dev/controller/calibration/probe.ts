@@ -1,5 +1,5 @@
-import type { Calibration, ProbeKey } from '../../../src/domain/calibration';
-import type { ParameterKey } from '../../../src/domain/parameter';
+import type { Calibration, ProbeKey } from '../../../src/domain/calibration/calibration';
+import type { ParameterKey } from '../../../src/domain/parameters/parameter';
 import type { ControllerState } from '../state';
 
 export const PROBE_KEYS: readonly ProbeKey[] = ['pH', 'DO', 'level', 'substrateA', 'substrateB'];

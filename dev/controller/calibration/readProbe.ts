@@ -1,4 +1,8 @@
-import type { ProbeKey, ProbeReading, ProbeState } from '../../../src/domain/calibration';
+import type {
+  ProbeKey,
+  ProbeReading,
+  ProbeState,
+} from '../../../src/domain/calibration/calibration';
 import { getNoise } from '../simulation/noise';
 import { isPumpKey } from '../simulation/parameterModels';
 import { readSensorWithoutNoise } from '../simulation/sensor';

@@ -1,4 +1,4 @@
-import type { Role } from '../../../src/domain/role';
+import type { Role } from '../../../src/domain/users/role';
 import { matchesPageQuery, type Page, type PageQuery, selectPage } from '../paging';
 import { hasMinimumRole } from '../users/roles';
 import type { EventRecord, NewEvent } from './eventRecord';

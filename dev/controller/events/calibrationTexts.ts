@@ -3,7 +3,7 @@ import type {
   CalibrationResult,
   CalibrationWrite,
   ProbeKey,
-} from '../../../src/domain/calibration';
+} from '../../../src/domain/calibration/calibration';
 import type { Probe } from '../calibration/probe';
 import { PARAMETER_MODELS } from '../simulation/parameterModels';
 import { describeChangedFields, type Field } from './describeChangedFields';

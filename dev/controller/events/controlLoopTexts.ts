@@ -1,7 +1,7 @@
 // Each function takes the control loop before the write, and returns null if nothing changes.
-import type { AlarmLimit } from '../../../src/domain/alarmLimit';
-import type { ControlMode } from '../../../src/domain/parameter';
-import type { PidSettings } from '../../../src/domain/pid';
+import type { AlarmLimit } from '../../../src/domain/alarms/alarmLimit';
+import type { ControlMode } from '../../../src/domain/parameters/parameter';
+import type { PidSettings } from '../../../src/domain/parameters/pid';
 import type { ControlLoop, ParameterChange } from '../simulation/controlLoop';
 import { PARAMETER_MODELS } from '../simulation/parameterModels';
 import { describeChangedFields } from './describeChangedFields';

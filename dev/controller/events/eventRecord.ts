@@ -1,6 +1,6 @@
-import type { ControllerEvent } from '../../../src/domain/event';
-import type { ParameterKey } from '../../../src/domain/parameter';
-import type { Role } from '../../../src/domain/role';
+import type { ParameterKey } from '../../../src/domain/parameters/parameter';
+import type { ControllerEvent } from '../../../src/domain/run/event';
+import type { Role } from '../../../src/domain/users/role';
 import { formatTimestamp } from '../time';
 
 export interface NewEvent {

@@ -1,4 +1,4 @@
-import type { TimeRange } from '../../../src/domain/trend';
+import type { TimeRange } from '../../../src/domain/trend/trend';
 import { FEED_START_PROGRESS } from '../history/fedBatchProfiles';
 import { HOUR_MS } from '../time';
 import { EventLog } from './EventLog';

@@ -1,5 +1,5 @@
 // Each function takes the control loop before the write, and returns null if nothing changes.
-import type { FeedStep } from '../../../src/domain/feedProfile';
+import type { FeedStep } from '../../../src/domain/feed/feedProfile';
 import type { PumpControlLoop } from '../simulation/controlLoop';
 import { PARAMETER_MODELS } from '../simulation/parameterModels';
 import { SECOND_MS } from '../time';

@@ -1,5 +1,5 @@
-import type { ParameterKey } from '../../../src/domain/parameter';
-import type { Role } from '../../../src/domain/role';
+import type { ParameterKey } from '../../../src/domain/parameters/parameter';
+import type { Role } from '../../../src/domain/users/role';
 import type { ControllerState } from '../state';
 import type { EventRecord } from './eventRecord';
 

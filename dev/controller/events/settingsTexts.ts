@@ -1,8 +1,8 @@
 // Each function takes the state before the write, and returns null if nothing changes.
-import type { LoggerChange } from '../../../src/domain/logger';
-import type { NetworkConfig } from '../../../src/domain/network';
-import type { UserChange } from '../../../src/domain/user';
-import type { Vessel } from '../../../src/domain/vessel';
+import type { LoggerChange } from '../../../src/domain/settings/logger';
+import type { NetworkConfig } from '../../../src/domain/settings/network';
+import type { Vessel } from '../../../src/domain/settings/vessel';
+import type { UserChange } from '../../../src/domain/users/user';
 import type { DataLogger } from '../logger/DataLogger';
 import { isUserLocked, type User } from '../users/user';
 import { describeChangedFields } from './describeChangedFields';

@@ -1,5 +1,5 @@
-import type { ParameterKey } from '../../../src/domain/parameter';
-import type { TimeRange } from '../../../src/domain/trend';
+import type { ParameterKey } from '../../../src/domain/parameters/parameter';
+import type { TimeRange } from '../../../src/domain/trend/trend';
 import { getSegmentValue, type SampleVisitor, type Segment, visitSegmentSamples } from './segment';
 
 /** The samples and gaps of every parameter. A parameter's last segment has no end. */

@@ -1,5 +1,5 @@
-import type { ParameterKey } from '../../../src/domain/parameter';
-import type { TimeRange } from '../../../src/domain/trend';
+import type { ParameterKey } from '../../../src/domain/parameters/parameter';
+import type { TimeRange } from '../../../src/domain/trend/trend';
 import type { AlarmLog } from '../alarms/AlarmLog';
 import type { AlarmRecord } from '../alarms/alarmRecord';
 import { PARAMETER_MODELS } from '../simulation/parameterModels';

@@ -1,4 +1,4 @@
-import type { ParameterKey } from '../../../src/domain/parameter';
+import type { ParameterKey } from '../../../src/domain/parameters/parameter';
 
 /** Maps the run's progress, from 0 to 1, to a value without noise. */
 type Profile = (progress: number) => number;

@@ -1,4 +1,4 @@
-import type { ParameterKey } from '../../../src/domain/parameter';
+import type { ParameterKey } from '../../../src/domain/parameters/parameter';
 import { HEADER } from '../logger/csvFormat';
 import { isParameterKey, PARAMETER_KEYS } from '../simulation/parameterModels';
 

@@ -1,5 +1,5 @@
-import type { ParameterKey } from '../../../src/domain/parameter';
-import type { TimeRange, TrendSeries } from '../../../src/domain/trend';
+import type { ParameterKey } from '../../../src/domain/parameters/parameter';
+import type { TimeRange, TrendSeries } from '../../../src/domain/trend/trend';
 import type { ControllerState } from '../state';
 
 // Called for every sample or bucket, and each lookup of the global `Math` is slow in Jest's sandbox.

@@ -1,4 +1,4 @@
-import type { TimeRange } from '../../../src/domain/trend';
+import type { TimeRange } from '../../../src/domain/trend/trend';
 
 export type ValueFunction = (timeMs: number) => number;
 export type SampleVisitor = (timeMs: number, value: number) => void;

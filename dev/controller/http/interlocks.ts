@@ -1,7 +1,7 @@
 // Each function throws a RefusalError if a valid write conflicts with the controller's state.
-import type { CalibrationWrite, ProbeKey } from '../../../src/domain/calibration';
-import type { FeedProfile } from '../../../src/domain/feedProfile';
-import type { ControlMode, ParameterKey, PumpKey } from '../../../src/domain/parameter';
+import type { CalibrationWrite, ProbeKey } from '../../../src/domain/calibration/calibration';
+import type { FeedProfile } from '../../../src/domain/feed/feedProfile';
+import type { ControlMode, ParameterKey, PumpKey } from '../../../src/domain/parameters/parameter';
 import { getCalibratingUserName } from '../calibration/probe';
 import { PARAMETER_KEYS, PARAMETER_MODELS } from '../simulation/parameterModels';
 import type { ControllerState } from '../state';

@@ -1,8 +1,8 @@
 import type { HonoRequest } from 'hono';
 import { boolean, number, object, string } from 'yup';
 
-import type { AlarmLimit } from '../../../src/domain/alarmLimit';
-import type { ParameterKey } from '../../../src/domain/parameter';
+import type { AlarmLimit } from '../../../src/domain/alarms/alarmLimit';
+import type { ParameterKey } from '../../../src/domain/parameters/parameter';
 import { parseBody } from './parseBody';
 import { RefusalError } from './RefusalError';
 

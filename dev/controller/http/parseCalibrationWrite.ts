@@ -5,7 +5,7 @@ import type {
   CalibrationResult,
   CalibrationWrite,
   ProbeKey,
-} from '../../../src/domain/calibration';
+} from '../../../src/domain/calibration/calibration';
 import { readJsonBody } from './parseBody';
 import { RefusalError } from './RefusalError';
 import { validateFields } from './validateFields';

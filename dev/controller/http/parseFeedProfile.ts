@@ -1,8 +1,8 @@
 import type { HonoRequest } from 'hono';
 import { array, number, object, string } from 'yup';
 
-import type { FeedProfile } from '../../../src/domain/feedProfile';
-import type { PumpKey } from '../../../src/domain/parameter';
+import type { FeedProfile } from '../../../src/domain/feed/feedProfile';
+import type { PumpKey } from '../../../src/domain/parameters/parameter';
 import { parseBody } from './parseBody';
 import { RefusalError } from './RefusalError';
 

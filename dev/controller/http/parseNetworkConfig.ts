@@ -2,7 +2,7 @@ import type { HonoRequest } from 'hono';
 import { IPv4 } from 'ipaddr.js';
 import { boolean, object, string } from 'yup';
 
-import type { NetworkConfig } from '../../../src/domain/network';
+import type { NetworkConfig } from '../../../src/domain/settings/network';
 import { parseBody } from './parseBody';
 import { RefusalError } from './RefusalError';
 

@@ -1,5 +1,5 @@
-import type { ProbeKey } from '../../../src/domain/calibration';
-import type { ParameterKey, PumpKey } from '../../../src/domain/parameter';
+import type { ProbeKey } from '../../../src/domain/calibration/calibration';
+import type { ParameterKey, PumpKey } from '../../../src/domain/parameters/parameter';
 import { PROBE_KEYS } from '../calibration/probe';
 import { PARAMETER_KEYS, PUMP_KEYS } from '../simulation/parameterModels';
 import { RefusalError } from './RefusalError';

@@ -1,8 +1,8 @@
 import type { HonoRequest } from 'hono';
 import { number, object, string } from 'yup';
 
-import type { ParameterKey } from '../../../src/domain/parameter';
-import type { PidSettings } from '../../../src/domain/pid';
+import type { ParameterKey } from '../../../src/domain/parameters/parameter';
+import type { PidSettings } from '../../../src/domain/parameters/pid';
 import { parseBody } from './parseBody';
 
 /** Returns the settings in the request's body, which must be those of the parameter `key`. */

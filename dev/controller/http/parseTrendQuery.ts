@@ -1,8 +1,8 @@
 import type { HonoRequest } from 'hono';
 import { object, string } from 'yup';
 
-import type { ParameterKey } from '../../../src/domain/parameter';
-import type { TimeRange } from '../../../src/domain/trend';
+import type { ParameterKey } from '../../../src/domain/parameters/parameter';
+import type { TimeRange } from '../../../src/domain/trend/trend';
 import { isParameterKey } from '../simulation/parameterModels';
 import { integerSchema } from './integerSchema';
 import { RefusalError } from './RefusalError';

@@ -1,7 +1,7 @@
 import type { HonoRequest } from 'hono';
 import { boolean, object, string } from 'yup';
 
-import type { NewUser, UserChange } from '../../../src/domain/user';
+import type { NewUser, UserChange } from '../../../src/domain/users/user';
 import { ROLES } from '../users/roles';
 import { parseBody, parseSingleFieldBody } from './parseBody';
 

@@ -1,6 +1,6 @@
 import type { MiddlewareHandler } from 'hono';
 
-import type { Role } from '../../../src/domain/role';
+import type { Role } from '../../../src/domain/users/role';
 import type { ControllerState, Session } from '../state';
 import { hasMinimumRole } from '../users/roles';
 import { RefusalError } from './RefusalError';

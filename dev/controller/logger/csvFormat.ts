@@ -1,4 +1,4 @@
-import type { ParameterKey } from '../../../src/domain/parameter';
+import type { ParameterKey } from '../../../src/domain/parameters/parameter';
 import type { Timestamp } from '../../../src/domain/time';
 
 export const HEADER = 'time,parameter,value';

@@ -1,6 +1,6 @@
 import { ReadableStream as NodeReadableStream } from 'node:stream/web';
 
-import type { ParameterKey } from '../../../src/domain/parameter';
+import type { ParameterKey } from '../../../src/domain/parameters/parameter';
 import { PARAMETER_KEYS } from '../simulation/parameterModels';
 import type { ControllerState } from '../state';
 import { formatTimestamp } from '../time';

@@ -1,4 +1,4 @@
-import type { PumpKey } from '../../../src/domain/parameter';
+import type { PumpKey } from '../../../src/domain/parameters/parameter';
 import { recordReading } from '../history/recordReading';
 import { PUMP_KEYS } from '../simulation/parameterModels';
 import type { ControllerState } from '../state';

@@ -1,4 +1,4 @@
-import type { FeedStep } from '../../../src/domain/feedProfile';
+import type { FeedStep } from '../../../src/domain/feed/feedProfile';
 import { HOUR_MS } from '../time';
 
 const NOMINAL_MAX_FLOW_ML_PER_HOUR = 100;

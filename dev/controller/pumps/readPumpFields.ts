@@ -1,4 +1,4 @@
-import type { Dose, Parameter } from '../../../src/domain/parameter';
+import type { Dose, Parameter } from '../../../src/domain/parameters/parameter';
 import { formatTimestamp, HOUR_MS, SECOND_MS } from '../time';
 import type { DoseRecord, PumpState } from './pump';
 

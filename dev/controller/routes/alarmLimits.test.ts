@@ -1,4 +1,4 @@
-import type { AlarmLimit } from '../../../src/domain/alarmLimit';
+import type { AlarmLimit } from '../../../src/domain/alarms/alarmLimit';
 import { StandInController } from '../StandInController';
 import { sendRequestAs } from '../testClient';
 

@@ -1,5 +1,5 @@
-import type { AlarmChanges } from '../../../src/domain/alarm';
-import type { Role } from '../../../src/domain/role';
+import type { AlarmChanges } from '../../../src/domain/alarms/alarm';
+import type { Role } from '../../../src/domain/users/role';
 import { StandInController } from '../StandInController';
 import { fetchOpenAlarms, sendRequestAs } from '../testClient';
 

@@ -1,6 +1,6 @@
 import { Hono } from 'hono';
 
-import type { AlarmChanges } from '../../../src/domain/alarm';
+import type { AlarmChanges } from '../../../src/domain/alarms/alarm';
 import { serializeAlarm } from '../alarms/alarmRecord';
 import { describeAcknowledgement } from '../events/alarmTexts';
 import { recordChange } from '../events/recordEvent';

@@ -1,4 +1,4 @@
-import type { FeedStep } from '../../../src/domain/feedProfile';
+import type { FeedStep } from '../../../src/domain/feed/feedProfile';
 import { StandInController } from '../StandInController';
 import { fetchSeries, sendRequestAs } from '../testClient';
 import { HOUR_MS, MINUTE_MS } from '../time';

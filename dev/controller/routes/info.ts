@@ -1,6 +1,6 @@
 import { Hono } from 'hono';
 
-import type { ControllerInfo } from '../../../src/domain/controller';
+import type { ControllerInfo } from '../../../src/domain/connection/controller';
 import type { ControllerState } from '../state';
 
 export function createInfoRoutes(state: ControllerState): Hono {

@@ -1,7 +1,7 @@
 import { Hono } from 'hono';
 import { boolean, number, object } from 'yup';
 
-import type { LoggerChange, LoggerConfig } from '../../../src/domain/logger';
+import type { LoggerChange, LoggerConfig } from '../../../src/domain/settings/logger';
 import { recordChange } from '../events/recordEvent';
 import { describeLoggerChange } from '../events/settingsTexts';
 import { parseSingleFieldBody } from '../http/parseBody';

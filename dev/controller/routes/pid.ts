@@ -1,6 +1,6 @@
 import { Hono } from 'hono';
 
-import type { ParameterKey } from '../../../src/domain/parameter';
+import type { ParameterKey } from '../../../src/domain/parameters/parameter';
 import { describePidChange } from '../events/controlLoopTexts';
 import { recordChange } from '../events/recordEvent';
 import { parseParameterKey } from '../http/parsePathKey';

@@ -1,7 +1,7 @@
 import { Hono } from 'hono';
 import { object, string } from 'yup';
 
-import type { Run } from '../../../src/domain/status';
+import type { Run } from '../../../src/domain/run/status';
 import { parseBody } from '../http/parseBody';
 import { requireRole } from '../http/requireRole';
 import { readRun } from '../run/readRun';

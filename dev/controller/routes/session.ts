@@ -1,7 +1,7 @@
 import { Hono } from 'hono';
 import { object, string } from 'yup';
 
-import type { SessionGrant } from '../../../src/domain/session';
+import type { SessionGrant } from '../../../src/domain/connection/session';
 import { endUserCalibrations } from '../calibration/lifecycle';
 import { parseBody } from '../http/parseBody';
 import { RefusalError } from '../http/RefusalError';

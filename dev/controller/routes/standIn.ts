@@ -1,7 +1,7 @@
 import { Hono } from 'hono';
 import { number, object, string } from 'yup';
 
-import type { ParameterKey } from '../../../src/domain/parameter';
+import type { ParameterKey } from '../../../src/domain/parameters/parameter';
 import { parseBody } from '../http/parseBody';
 import { parseParameterKey } from '../http/parsePathKey';
 import { CONNECTION_MODES, type ConnectionMode } from '../state';

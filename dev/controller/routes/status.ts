@@ -1,6 +1,6 @@
 import { Hono } from 'hono';
 
-import type { ControllerStatus } from '../../../src/domain/status';
+import type { ControllerStatus } from '../../../src/domain/run/status';
 import { requireRole } from '../http/requireRole';
 import { readRun } from '../run/readRun';
 import type { ControllerState } from '../state';

@@ -1,6 +1,6 @@
 import { Hono } from 'hono';
 
-import type { SeriesByKey } from '../../../src/domain/trend';
+import type { SeriesByKey } from '../../../src/domain/trend/trend';
 import { readSeries } from '../history/readSeries';
 import { parseTrendQuery } from '../http/parseTrendQuery';
 import { requireRole } from '../http/requireRole';

@@ -1,4 +1,4 @@
-import type { Run } from '../../../src/domain/status';
+import type { Run } from '../../../src/domain/run/status';
 import type { ControllerState } from '../state';
 import { formatOptionalTimestamp } from '../time';
 

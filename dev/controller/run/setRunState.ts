@@ -1,4 +1,4 @@
-import type { Run } from '../../../src/domain/status';
+import type { Run } from '../../../src/domain/run/status';
 import { recordChange } from '../events/recordEvent';
 import { PUMP_KEYS } from '../simulation/parameterModels';
 import { stopControlLoops } from '../simulation/stopControlLoops';

@@ -1,4 +1,4 @@
-import type { ParameterKey } from '../../../src/domain/parameter';
+import type { ParameterKey } from '../../../src/domain/parameters/parameter';
 import { beginStartupSuppression } from '../alarms/startupSuppression';
 import type { ControllerState } from '../state';
 import type { ParameterChange } from './controlLoop';

@@ -1,5 +1,5 @@
-import type { ParameterKey } from '../../../src/domain/parameter';
-import type { Vessel } from '../../../src/domain/vessel';
+import type { ParameterKey } from '../../../src/domain/parameters/parameter';
+import type { Vessel } from '../../../src/domain/settings/vessel';
 import type { ControllerState } from '../state';
 import type { ControlLoop } from './controlLoop';
 

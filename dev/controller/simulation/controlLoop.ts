@@ -1,6 +1,6 @@
-import type { AlarmLimit } from '../../../src/domain/alarmLimit';
-import type { ControlMode, ParameterKey, PumpKey } from '../../../src/domain/parameter';
-import type { PidSettings } from '../../../src/domain/pid';
+import type { AlarmLimit } from '../../../src/domain/alarms/alarmLimit';
+import type { ControlMode, ParameterKey, PumpKey } from '../../../src/domain/parameters/parameter';
+import type { PidSettings } from '../../../src/domain/parameters/pid';
 import type { AlarmMonitor } from '../alarms/alarmMonitor';
 import type { PumpState } from '../pumps/pump';
 

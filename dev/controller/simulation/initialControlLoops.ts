@@ -1,4 +1,4 @@
-import type { ControlMode, ParameterKey } from '../../../src/domain/parameter';
+import type { ControlMode, ParameterKey } from '../../../src/domain/parameters/parameter';
 import { createAlarmMonitors } from '../alarms/alarmMonitor';
 import { INITIAL_ALARM_LIMITS } from '../alarms/initialAlarmLimits';
 import { createPumpState } from '../pumps/pump';

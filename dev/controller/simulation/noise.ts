@@ -1,4 +1,4 @@
-import type { ParameterKey } from '../../../src/domain/parameter';
+import type { ParameterKey } from '../../../src/domain/parameters/parameter';
 import { SECOND_MS } from '../time';
 import { PARAMETER_KEYS, PARAMETER_MODELS } from './parameterModels';
 

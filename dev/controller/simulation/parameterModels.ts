@@ -1,4 +1,4 @@
-import type { ControlMode, ParameterKey, PumpKey } from '../../../src/domain/parameter';
+import type { ControlMode, ParameterKey, PumpKey } from '../../../src/domain/parameters/parameter';
 
 interface BaseModel {
   label: string;

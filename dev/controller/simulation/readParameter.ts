@@ -1,4 +1,4 @@
-import type { AlarmState, Parameter } from '../../../src/domain/parameter';
+import type { AlarmState, Parameter } from '../../../src/domain/parameters/parameter';
 import { readPumpFields } from '../pumps/readPumpFields';
 import type { ControllerState } from '../state';
 import { formatTimestamp } from '../time';

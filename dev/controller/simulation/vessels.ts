@@ -1,4 +1,4 @@
-import type { Vessel } from '../../../src/domain/vessel';
+import type { Vessel } from '../../../src/domain/settings/vessel';
 import vessels from '../../../src/domain/vessels.json';
 
 export const INITIAL_VESSEL_ID = 'microbial-2l';

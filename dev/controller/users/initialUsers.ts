@@ -1,4 +1,4 @@
-import type { NewUser } from '../../../src/domain/user';
+import type { NewUser } from '../../../src/domain/users/user';
 import { ACCOUNTS } from '../accounts';
 import { createUser, type User } from './user';
 

@@ -1,4 +1,4 @@
-import type { Role } from '../../../src/domain/role';
+import type { Role } from '../../../src/domain/users/role';
 
 /** Each role has the rights of those before it. */
 export const ROLES: readonly Role[] = ['viewer', 'operator', 'admin'];

@@ -1,4 +1,4 @@
-import type { ControllerUser, NewUser } from '../../../src/domain/user';
+import type { ControllerUser, NewUser } from '../../../src/domain/users/user';
 import { formatTimestamp } from '../time';
 
 const LOCKOUT_FAILURE_COUNT = 5;

@@ -1,4 +1,4 @@
-import type { NewUser, UserChange } from '../../../src/domain/user';
+import type { NewUser, UserChange } from '../../../src/domain/users/user';
 import { endUserCalibrations } from '../calibration/lifecycle';
 import { RefusalError } from '../http/RefusalError';
 import type { ControllerState } from '../state';

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
-import { PARAMETER_EXPLANATIONS } from '../../domain/parameterExplanations';
-import { MODE_LABELS } from '../../domain/parameterFormat';
-import { PARAMETER_TRAITS } from '../../domain/parameterTraits';
+import { PARAMETER_EXPLANATIONS } from '../../domain/parameters/parameterExplanations';
+import { MODE_LABELS } from '../../domain/parameters/parameterFormat';
+import { PARAMETER_TRAITS } from '../../domain/parameters/parameterTraits';
 import { Card } from '../../ui/Card';
 import { Column } from '../../ui/Column';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Text } from '../../ui/Text';
 import type { SessionScreenProps } from '../routes';
-import { SessionScreen } from '../shared/SessionScreen';
+import { SessionScreen } from '../shared/layout/SessionScreen';
 
 export function AboutParameterScreen({ route }: SessionScreenProps<'AboutParameter'>): ReactNode {
   const { parameterKey } = route.params;

@@ -4,7 +4,7 @@ import { List } from '../../ui/List';
 import { ListRow } from '../../ui/ListRow';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { useSessionNavigation } from '../routes';
-import { AlertStatusCard } from '../shared/AlertStatusCard';
+import { AlertStatusCard } from '../shared/alarms/AlertStatusCard';
 import { useSessionStores } from '../shared/storeContexts';
 
 export const ActiveHeader = observer(function ActiveHeader() {

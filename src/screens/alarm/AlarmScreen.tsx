@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
 
 import { useSessionNavigation } from '../routes';
-import { AlarmCard } from '../shared/AlarmCard';
-import { PagedListScreen } from '../shared/PagedListScreen';
+import { AlarmCard } from '../shared/alarms/AlarmCard';
+import { PagedListScreen } from '../shared/layout/PagedListScreen';
 import { useSessionStores } from '../shared/storeContexts';
 import { ActiveHeader } from './ActiveHeader';
 import { HistoryHeader } from './HistoryHeader';

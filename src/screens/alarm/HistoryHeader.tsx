@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 
-import { ALARM_TYPES } from '../../domain/alarm';
-import { ALARM_LABELS } from '../../domain/parameterFormat';
+import { ALARM_TYPES } from '../../domain/alarms/alarm';
+import { ALARM_LABELS } from '../../domain/parameters/parameterFormat';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { FilterPicker } from '../../ui/FilterPicker';
 import { List } from '../../ui/List';

@@ -1,11 +1,11 @@
 import { observer } from 'mobx-react-lite';
 
-import type { Alarm } from '../../domain/alarm';
+import type { Alarm } from '../../domain/alarms/alarm';
 import {
   formatAcknowledgement,
   formatAlarmDuration,
   formatAlarmTitle,
-} from '../../domain/alarmFormat';
+} from '../../domain/alarms/alarmFormat';
 import { formatDateTime } from '../../domain/timeFormat';
 import { List } from '../../ui/List';
 import { ListRow } from '../../ui/ListRow';

@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
 
-import type { Alarm } from '../../domain/alarm';
-import { findAlarmEvidence, listAlarmChecks } from '../../domain/alarmAdvice';
-import type { ParameterKey } from '../../domain/parameter';
+import type { Alarm } from '../../domain/alarms/alarm';
+import { findAlarmEvidence, listAlarmChecks } from '../../domain/alarms/alarmAdvice';
+import type { ParameterKey } from '../../domain/parameters/parameter';
 import { Card } from '../../ui/Card';
 import { Column } from '../../ui/Column';
 import { SectionTitle } from '../../ui/SectionTitle';

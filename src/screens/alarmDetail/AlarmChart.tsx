@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 
-import type { Alarm } from '../../domain/alarm';
-import type { ParameterKey } from '../../domain/parameter';
-import { createViewAroundTime } from '../../domain/trendView';
+import type { Alarm } from '../../domain/alarms/alarm';
+import type { ParameterKey } from '../../domain/parameters/parameter';
+import { createViewAroundTime } from '../../domain/trend/trendView';
 import { Card } from '../../ui/Card';
 import { HistoryChart } from '../shared/historyChart/HistoryChart';
 import { useSessionStores } from '../shared/storeContexts';

@@ -1,11 +1,11 @@
 import { observer } from 'mobx-react-lite';
 
-import { isParameterKey } from '../../domain/parameter';
+import { isParameterKey } from '../../domain/parameters/parameter';
 import { List } from '../../ui/List';
 import { ListRow } from '../../ui/ListRow';
 import type { SessionScreenProps } from '../routes';
-import { AlarmCard } from '../shared/AlarmCard';
-import { SessionScreen } from '../shared/SessionScreen';
+import { AlarmCard } from '../shared/alarms/AlarmCard';
+import { SessionScreen } from '../shared/layout/SessionScreen';
 import { useSessionStores } from '../shared/storeContexts';
 import { AlarmAdvice } from './AlarmAdvice';
 import { AlarmChart } from './AlarmChart';

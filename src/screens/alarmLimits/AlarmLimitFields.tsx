@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
-import type { AlarmLimit } from '../../domain/alarmLimit';
-import type { AlarmLimitDraft } from '../../domain/alarmLimitForm';
-import type { Parameter } from '../../domain/parameter';
-import { isContactSensor } from '../../domain/parameterTraits';
+import type { AlarmLimit } from '../../domain/alarms/alarmLimit';
+import type { AlarmLimitDraft } from '../../domain/alarms/alarmLimitForm';
+import type { Parameter } from '../../domain/parameters/parameter';
+import { isContactSensor } from '../../domain/parameters/parameterTraits';
 import { Card } from '../../ui/Card';
 import { List } from '../../ui/List';
 import { NumberField } from '../../ui/NumberField';
 import { SwitchRow } from '../../ui/SwitchRow';
-import type { Form } from '../shared/useForm';
+import type { Form } from '../shared/forms/useForm';
 
 interface AlarmLimitFieldsProps {
   parameter: Parameter;

@@ -1,21 +1,21 @@
 import { observer } from 'mobx-react-lite';
 
-import type { AlarmLimit } from '../../domain/alarmLimit';
+import type { AlarmLimit } from '../../domain/alarms/alarmLimit';
 import {
   createAlarmLimitDraft,
   describeAlarmLimit,
   parseAlarmLimitDraft,
-} from '../../domain/alarmLimitForm';
-import { getDisabledAlarmsWarning } from '../../domain/changeWarnings';
-import type { Parameter } from '../../domain/parameter';
-import { PARAMETER_TRAITS } from '../../domain/parameterTraits';
-import { listChanges } from '../../domain/settingChange';
+} from '../../domain/alarms/alarmLimitForm';
+import { getDisabledAlarmsWarning } from '../../domain/parameters/changeWarnings';
+import type { Parameter } from '../../domain/parameters/parameter';
+import { PARAMETER_TRAITS } from '../../domain/parameters/parameterTraits';
+import { listChanges } from '../../domain/settings/settingChange';
 import { ChangeList } from '../../ui/ChangeList';
-import { ConfirmationSheet } from '../shared/ConfirmationSheet';
-import { SaveButton } from '../shared/SaveButton';
+import { SaveButton } from '../shared/forms/SaveButton';
+import { useForm } from '../shared/forms/useForm';
 import { useSessionStores } from '../shared/storeContexts';
-import { useForm } from '../shared/useForm';
-import { useWriteRestriction } from '../shared/useWriteRestriction';
+import { ConfirmationSheet } from '../shared/writes/ConfirmationSheet';
+import { useWriteRestriction } from '../shared/writes/useWriteRestriction';
 import { AlarmLimitFields } from './AlarmLimitFields';
 
 interface AlarmLimitFormProps {

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '../../ui/Banner';
 import type { SessionScreenProps } from '../routes';
-import { ParameterScreen } from '../shared/ParameterScreen';
-import { ResourceView } from '../shared/ResourceView';
+import { ParameterScreen } from '../shared/layout/ParameterScreen';
+import { ResourceView } from '../shared/loading/ResourceView';
 import { useSessionStores } from '../shared/storeContexts';
 import { AlarmLimitForm } from './AlarmLimitForm';
 

@@ -6,7 +6,7 @@ import { ListRow } from '../../ui/ListRow';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
-import { AlertStatusCard } from '../shared/AlertStatusCard';
+import { AlertStatusCard } from '../shared/alarms/AlertStatusCard';
 import { useAppStores } from '../shared/storeContexts';
 
 export const AlertSettings = observer(function AlertSettings() {

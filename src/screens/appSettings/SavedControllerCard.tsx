@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
-import type { Controller } from '../../domain/controller';
-import { formatControllerDetails } from '../../domain/controllerList';
+import type { Controller } from '../../domain/connection/controller';
+import { formatControllerDetails } from '../../domain/connection/controllerList';
 import { MINUTE_MS } from '../../domain/time';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
@@ -10,7 +10,7 @@ import { Column } from '../../ui/Column';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { SignOutSheet } from '../shared/SignOutSheet';
+import { SignOutSheet } from '../shared/session/SignOutSheet';
 import { useAppStores, useSessionStores } from '../shared/storeContexts';
 import { usePhoneTimeMs } from '../shared/usePhoneTimeMs';
 

@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from 'react';
 
-import type { ProbeKey } from '../../domain/calibration';
-import { PARAMETER_TRAITS } from '../../domain/parameterTraits';
+import type { ProbeKey } from '../../domain/calibration/calibration';
+import { PARAMETER_TRAITS } from '../../domain/parameters/parameterTraits';
 import { ActionRow } from '../../ui/ActionRow';
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
-import { ConfirmationSheet } from '../shared/ConfirmationSheet';
 import { useSessionStores } from '../shared/storeContexts';
+import { ConfirmationSheet } from '../shared/writes/ConfirmationSheet';
 
 /** For the user's own calibration, left in progress by a closed app or a lost connection. */
 export function AbandonedCalibrationRow({

@@ -1,10 +1,10 @@
 import { observer } from 'mobx-react-lite';
-import { PROBE_KEYS } from '../../domain/calibration';
+import { PROBE_KEYS } from '../../domain/calibration/calibration';
 import { RestrictionNote } from '../../ui/RestrictionNote';
-import { ResourceView } from '../shared/ResourceView';
-import { SessionScreen } from '../shared/SessionScreen';
+import { SessionScreen } from '../shared/layout/SessionScreen';
+import { ResourceView } from '../shared/loading/ResourceView';
 import { useSessionStores } from '../shared/storeContexts';
-import { useWriteRestriction } from '../shared/useWriteRestriction';
+import { useWriteRestriction } from '../shared/writes/useWriteRestriction';
 import { ProbeCard } from './ProbeCard';
 
 export const CalibrationScreen = observer(function CalibrationScreen() {

@@ -1,7 +1,10 @@
 import { observer } from 'mobx-react-lite';
 
-import type { ProbeKey, ProbeState } from '../../domain/calibration';
-import { NEVER_CALIBRATED_LABEL, summarizeCalibration } from '../../domain/calibrationFormat';
+import type { ProbeKey, ProbeState } from '../../domain/calibration/calibration';
+import {
+  NEVER_CALIBRATED_LABEL,
+  summarizeCalibration,
+} from '../../domain/calibration/calibrationFormat';
 import { formatDateTime } from '../../domain/timeFormat';
 import { ActionRow } from '../../ui/ActionRow';
 import { Button } from '../../ui/Button';

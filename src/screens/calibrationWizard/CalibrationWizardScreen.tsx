@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { isPump, isPumpKey } from '../../domain/parameter';
+import { isPump, isPumpKey } from '../../domain/parameters/parameter';
 import type { SessionScreenProps } from '../routes';
-import { ParameterScreen } from '../shared/ParameterScreen';
+import { ParameterScreen } from '../shared/layout/ParameterScreen';
 import { PumpWizard } from './PumpWizard';
 import { TwoPointWizard } from './TwoPointWizard';
 

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 
-import type { ProbeKey } from '../../domain/calibration';
+import type { ProbeKey } from '../../domain/calibration/calibration';
 import { Banner } from '../../ui/Banner';
 import { useSessionStores } from '../shared/storeContexts';
 

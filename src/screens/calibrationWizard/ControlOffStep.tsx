@@ -1,17 +1,17 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 
-import type { Parameter } from '../../domain/parameter';
-import type { ParameterChange } from '../../domain/parameterChange';
-import { MODE_LABELS } from '../../domain/parameterFormat';
-import { PARAMETER_TRAITS } from '../../domain/parameterTraits';
+import type { Parameter } from '../../domain/parameters/parameter';
+import type { ParameterChange } from '../../domain/parameters/parameterChange';
+import { MODE_LABELS } from '../../domain/parameters/parameterFormat';
+import { PARAMETER_TRAITS } from '../../domain/parameters/parameterTraits';
 import { ActionRow } from '../../ui/ActionRow';
 import { Button } from '../../ui/Button';
 import { List } from '../../ui/List';
-import { ParameterChangeSheet } from '../shared/ParameterChangeSheet';
 import { useSessionStores } from '../shared/storeContexts';
-import { UnconfirmedWriteBanner } from '../shared/UnconfirmedWriteBanner';
-import { useWriteRestriction } from '../shared/useWriteRestriction';
+import { ParameterChangeSheet } from '../shared/writes/ParameterChangeSheet';
+import { UnconfirmedWriteBanner } from '../shared/writes/UnconfirmedWriteBanner';
+import { useWriteRestriction } from '../shared/writes/useWriteRestriction';
 import type { Wizard } from './useWizard';
 import { WizardStep } from './WizardStep';
 

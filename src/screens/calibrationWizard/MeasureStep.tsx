@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 
-import { STABILITY_WINDOW_MS } from '../../domain/stability';
+import { STABILITY_WINDOW_MS } from '../../domain/calibration/stability';
 import { SECOND_MS } from '../../domain/time';
 import { Card } from '../../ui/Card';
 import { ProgressBar } from '../../ui/ProgressBar';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { combineFields } from '../../domain/formResult';
-import type { ParseResult } from '../../domain/parseResult';
+import { combineFields } from '../../domain/input/formResult';
+import type { ParseResult } from '../../domain/input/parseResult';
 import { Card } from '../../ui/Card';
 import { NumberField } from '../../ui/NumberField';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { useForm } from '../shared/useForm';
+import { useForm } from '../shared/forms/useForm';
 import type { Wizard } from './useWizard';
 import { WizardStep } from './WizardStep';
 

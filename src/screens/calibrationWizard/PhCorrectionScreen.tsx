@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { SessionScreen } from '../shared/SessionScreen';
+import { SessionScreen } from '../shared/layout/SessionScreen';
 import { PhCorrectionWizard } from './PhCorrectionWizard';
 
 export function PhCorrectionScreen(): ReactNode {

@@ -1,13 +1,13 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 
-import { parseQuantity } from '../../domain/numberInput';
 import {
   calculatePh,
   evaluatePhCorrection,
   IDEAL_PH_PROBE,
   PH_RANGE,
-} from '../../domain/phCalibration';
+} from '../../domain/calibration/phCalibration';
+import { parseQuantity } from '../../domain/input/numberInput';
 import { formatQuantity } from '../../domain/quantity';
 import { ErrorBanner } from '../../ui/ErrorBanner';
 import { useSessionStores } from '../shared/storeContexts';

@@ -1,18 +1,18 @@
 import { observer } from 'mobx-react-lite';
 
-import { combineFields } from '../../domain/formResult';
-import { parseQuantity } from '../../domain/numberInput';
-import type { Pump } from '../../domain/parameter';
+import { combineFields } from '../../domain/input/formResult';
+import { parseQuantity } from '../../domain/input/numberInput';
+import type { Pump } from '../../domain/parameters/parameter';
 import { formatQuantity } from '../../domain/quantity';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { NumberField } from '../../ui/NumberField';
 import { Text } from '../../ui/Text';
 import { ValueChange } from '../../ui/ValueChange';
-import { ConfirmationSheet } from '../shared/ConfirmationSheet';
+import { useForm } from '../shared/forms/useForm';
 import { useSessionStores } from '../shared/storeContexts';
-import { useForm } from '../shared/useForm';
-import { useWriteRestriction } from '../shared/useWriteRestriction';
+import { ConfirmationSheet } from '../shared/writes/ConfirmationSheet';
+import { useWriteRestriction } from '../shared/writes/useWriteRestriction';
 
 const DURATION_RANGE = { min: 1, max: 3600, decimalCount: 0, unit: 's' };
 

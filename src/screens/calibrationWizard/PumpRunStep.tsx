@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 
-import { getDoseDurationMs, getDoseRestriction } from '../../domain/dose';
-import type { Pump } from '../../domain/parameter';
+import { getDoseDurationMs, getDoseRestriction } from '../../domain/feed/dose';
+import type { Pump } from '../../domain/parameters/parameter';
 import { SECOND_MS } from '../../domain/time';
 import { formatExactDuration } from '../../domain/timeFormat';
 import { List } from '../../ui/List';

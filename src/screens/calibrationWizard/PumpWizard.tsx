@@ -1,9 +1,12 @@
 import { type ReactNode, useState } from 'react';
 
-import { parseQuantity } from '../../domain/numberInput';
-import type { Pump } from '../../domain/parameter';
-import { formatFlow, formatVolume } from '../../domain/parameterFormat';
-import { evaluatePumpCalibration, MEASURED_VOLUME_RANGE } from '../../domain/pumpCalibration';
+import {
+  evaluatePumpCalibration,
+  MEASURED_VOLUME_RANGE,
+} from '../../domain/calibration/pumpCalibration';
+import { parseQuantity } from '../../domain/input/numberInput';
+import type { Pump } from '../../domain/parameters/parameter';
+import { formatFlow, formatVolume } from '../../domain/parameters/parameterFormat';
 import { SECOND_MS } from '../../domain/time';
 import { formatExactDuration } from '../../domain/timeFormat';
 import { ControlOffStep } from './ControlOffStep';

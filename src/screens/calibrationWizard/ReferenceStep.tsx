@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { parseBufferPh } from '../../domain/phCalibration';
+import { parseBufferPh } from '../../domain/calibration/phCalibration';
 import { NumberStep } from './NumberStep';
 import type { PointInstructions } from './probeProcedures';
 import type { Wizard } from './useWizard';

@@ -1,16 +1,19 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 
-import type { CalibrationEvaluation } from '../../domain/calibration';
-import { compareCalibrations, summarizeCalibration } from '../../domain/calibrationFormat';
-import { PARAMETER_TRAITS } from '../../domain/parameterTraits';
+import type { CalibrationEvaluation } from '../../domain/calibration/calibration';
+import {
+  compareCalibrations,
+  summarizeCalibration,
+} from '../../domain/calibration/calibrationFormat';
+import { PARAMETER_TRAITS } from '../../domain/parameters/parameterTraits';
 import { Button } from '../../ui/Button';
 import { ChangeList } from '../../ui/ChangeList';
 import { ErrorBanner } from '../../ui/ErrorBanner';
 import { Text } from '../../ui/Text';
 import { WizardLayout } from '../../ui/WizardLayout';
 import { useSessionNavigation } from '../routes';
-import { ConfirmationSheet } from '../shared/ConfirmationSheet';
+import { ConfirmationSheet } from '../shared/writes/ConfirmationSheet';
 import { ControlOffNotice } from './ControlOffNotice';
 import type { Wizard } from './useWizard';
 import { WizardStep } from './WizardStep';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { MINUTE_MS } from '../../domain/time';
-import type { Sample } from '../../domain/trend';
-import { createSeries } from '../../domain/trendSeries';
+import type { Sample } from '../../domain/trend/trend';
+import { createSeries } from '../../domain/trend/trendSeries';
 import { Chart } from '../../ui/chart/Chart';
 
 /** At this scale a stable reading looks flat. */

@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 
-import type { CalibrationPoint } from '../../domain/calibration';
-import { parseQuantity } from '../../domain/numberInput';
-import type { Parameter } from '../../domain/parameter';
+import type { CalibrationPoint } from '../../domain/calibration/calibration';
+import { parseQuantity } from '../../domain/input/numberInput';
+import type { Parameter } from '../../domain/parameters/parameter';
 import { ControlOffStep } from './ControlOffStep';
 import { MeasureStep } from './MeasureStep';
 import { NumberStep } from './NumberStep';

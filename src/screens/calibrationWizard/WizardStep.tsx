@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 
-import { formatErrorMessage } from '../../domain/errorMessage';
+import { formatErrorMessage } from '../../domain/errors/errorMessage';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { ErrorBanner } from '../../ui/ErrorBanner';
@@ -9,9 +9,9 @@ import { RestrictionNote } from '../../ui/RestrictionNote';
 import { Text } from '../../ui/Text';
 import { WizardLayout } from '../../ui/WizardLayout';
 import { useSessionNavigation } from '../routes';
-import { LeaveGuard } from '../shared/LeaveGuard';
+import { LeaveGuard } from '../shared/forms/LeaveGuard';
 import { useAsyncAction } from '../shared/useAsyncAction';
-import { useWriteRestriction } from '../shared/useWriteRestriction';
+import { useWriteRestriction } from '../shared/writes/useWriteRestriction';
 import { ControlOffNotice } from './ControlOffNotice';
 import type { Wizard } from './useWizard';
 

@@ -2,21 +2,21 @@ import type {
   Calibration,
   CalibrationEvaluation,
   CalibrationPoint,
-} from '../../domain/calibration';
-import { evaluateLevelCheck } from '../../domain/levelCalibration';
+} from '../../domain/calibration/calibration';
+import { evaluateLevelCheck } from '../../domain/calibration/levelCalibration';
 import {
   calculateOxygenPercent,
   evaluateOxygenCalibration,
   getMaxOxygenDriftNa,
   TYPICAL_OXYGEN_PROBE,
-} from '../../domain/oxygenCalibration';
-import type { Reading } from '../../domain/parameterFormat';
+} from '../../domain/calibration/oxygenCalibration';
 import {
   calculatePh,
   evaluatePhCalibration,
   getMaxPhDriftMv,
   IDEAL_PH_PROBE,
-} from '../../domain/phCalibration';
+} from '../../domain/calibration/phCalibration';
+import type { Reading } from '../../domain/parameters/parameterFormat';
 import { appendUnit, formatNumber } from '../../domain/quantity';
 
 export type TwoPointProbeKey = 'pH' | 'DO' | 'level';

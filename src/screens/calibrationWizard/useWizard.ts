@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import type { ProbeKey } from '../../domain/calibration';
+import type { ProbeKey } from '../../domain/calibration/calibration';
 import type { WizardStore } from '../../stores/WizardStore';
 import { useSessionStores } from '../shared/storeContexts';
 import { useKeepScreenOn } from '../shared/useKeepScreenOn';

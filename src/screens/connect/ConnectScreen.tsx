@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect } from 'react';
 
-import { mergeControllerLists } from '../../domain/controllerList';
+import { mergeControllerLists } from '../../domain/connection/controllerList';
 import { Button } from '../../ui/Button';
 import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import type { Controller } from '../../domain/controller';
-import { formatControllerDetails } from '../../domain/controllerList';
+import type { Controller } from '../../domain/connection/controller';
+import { formatControllerDetails } from '../../domain/connection/controllerList';
 import { MINUTE_MS } from '../../domain/time';
 import { ListRow } from '../../ui/ListRow';
 import { usePhoneTimeMs } from '../shared/usePhoneTimeMs';

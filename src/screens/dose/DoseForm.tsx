@@ -1,10 +1,10 @@
 import { observer } from 'mobx-react-lite';
 
-import { formatLastDose, getDoseRange, getDoseRestriction, planDose } from '../../domain/dose';
-import { combineFields } from '../../domain/formResult';
-import { parseQuantity } from '../../domain/numberInput';
-import type { Pump } from '../../domain/parameter';
-import { PARAMETER_TRAITS } from '../../domain/parameterTraits';
+import { formatLastDose, getDoseRange, getDoseRestriction, planDose } from '../../domain/feed/dose';
+import { combineFields } from '../../domain/input/formResult';
+import { parseQuantity } from '../../domain/input/numberInput';
+import type { Pump } from '../../domain/parameters/parameter';
+import { PARAMETER_TRAITS } from '../../domain/parameters/parameterTraits';
 import { formatQuantity, formatRange } from '../../domain/quantity';
 import { SECOND_MS } from '../../domain/time';
 import { formatExactDuration } from '../../domain/timeFormat';
@@ -14,11 +14,11 @@ import { ChangeList } from '../../ui/ChangeList';
 import { NumberField } from '../../ui/NumberField';
 import { RestrictionNote } from '../../ui/RestrictionNote';
 import { Text } from '../../ui/Text';
-import { ConfirmationSheet } from '../shared/ConfirmationSheet';
+import { UnsavedEditsGuard } from '../shared/forms/UnsavedEditsGuard';
+import { useForm } from '../shared/forms/useForm';
 import { useSessionStores } from '../shared/storeContexts';
-import { UnsavedEditsGuard } from '../shared/UnsavedEditsGuard';
-import { useForm } from '../shared/useForm';
-import { useWriteRestriction } from '../shared/useWriteRestriction';
+import { ConfirmationSheet } from '../shared/writes/ConfirmationSheet';
+import { useWriteRestriction } from '../shared/writes/useWriteRestriction';
 
 export const DoseForm = observer(function DoseForm({ pump }: { pump: Pump }) {
   const { calibrationStore, connectionStore, feedStore } = useSessionStores();

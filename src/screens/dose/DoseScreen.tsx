@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { isPump } from '../../domain/parameter';
+import { isPump } from '../../domain/parameters/parameter';
 import type { SessionScreenProps } from '../routes';
 import { DoseProgress } from '../shared/DoseProgress';
-import { ParameterScreen } from '../shared/ParameterScreen';
+import { ParameterScreen } from '../shared/layout/ParameterScreen';
 import { DoseForm } from './DoseForm';
 
 export function DoseScreen({ route }: SessionScreenProps<'Dose'>): ReactNode {

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
 
-import { EMPTY_CURVE_DRAFT, parseFeedCurveDraft } from '../../domain/feedCurveForm';
-import { FEED_SHAPES, findPumpLimitMinute, generateSteps } from '../../domain/feedGenerator';
-import { type FeedStep, getProfileMinute } from '../../domain/feedProfile';
-import { formatProfileForecast } from '../../domain/feedProfileFormat';
-import type { Pump } from '../../domain/parameter';
-import { formatFlow } from '../../domain/parameterFormat';
+import { EMPTY_CURVE_DRAFT, parseFeedCurveDraft } from '../../domain/feed/feedCurveForm';
+import { FEED_SHAPES, findPumpLimitMinute, generateSteps } from '../../domain/feed/feedGenerator';
+import { type FeedStep, getProfileMinute } from '../../domain/feed/feedProfile';
+import { formatProfileForecast } from '../../domain/feed/feedProfileFormat';
+import type { Pump } from '../../domain/parameters/parameter';
+import { formatFlow } from '../../domain/parameters/parameterFormat';
 import { MINUTE_MS } from '../../domain/time';
 import { formatDuration } from '../../domain/timeFormat';
 import { Banner } from '../../ui/Banner';
@@ -15,7 +15,7 @@ import { NumberField } from '../../ui/NumberField';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { useForm } from '../shared/useForm';
+import { useForm } from '../shared/forms/useForm';
 
 const SHAPE_LABELS = { exponential: 'Exponential', linear: 'Linear' };
 

@@ -1,12 +1,12 @@
 import { observer } from 'mobx-react-lite';
 
-import type { FeedStep } from '../../domain/feedProfile';
-import { createStepDrafts, parseStepDrafts } from '../../domain/feedProfileForm';
-import type { Pump } from '../../domain/parameter';
+import type { FeedStep } from '../../domain/feed/feedProfile';
+import { createStepDrafts, parseStepDrafts } from '../../domain/feed/feedProfileForm';
+import type { Pump } from '../../domain/parameters/parameter';
 import { SectionTitle } from '../../ui/SectionTitle';
-import { SaveButton } from '../shared/SaveButton';
-import { useForm } from '../shared/useForm';
-import { useWriteRestriction } from '../shared/useWriteRestriction';
+import { SaveButton } from '../shared/forms/SaveButton';
+import { useForm } from '../shared/forms/useForm';
+import { useWriteRestriction } from '../shared/writes/useWriteRestriction';
 import { FeedGenerator } from './FeedGenerator';
 import { FeedProfileSheet } from './FeedProfileSheet';
 import { ProfilePreview } from './ProfilePreview';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { isPump } from '../../domain/parameter';
+import { isPump } from '../../domain/parameters/parameter';
 import type { SessionScreenProps } from '../routes';
-import { ParameterScreen } from '../shared/ParameterScreen';
-import { ResourceView } from '../shared/ResourceView';
+import { ParameterScreen } from '../shared/layout/ParameterScreen';
+import { ResourceView } from '../shared/loading/ResourceView';
 import { useSessionStores } from '../shared/storeContexts';
 import { FeedProfileForm } from './FeedProfileForm';
 

@@ -1,18 +1,18 @@
 import { observer } from 'mobx-react-lite';
 
-import { getFeedVolumeWarning } from '../../domain/changeWarnings';
-import { calculateDailyVolumeMl, type FeedStep } from '../../domain/feedProfile';
+import { calculateDailyVolumeMl, type FeedStep } from '../../domain/feed/feedProfile';
 import {
   compareProfiles,
   formatProfileForecast,
   listStepChanges,
-} from '../../domain/feedProfileFormat';
-import type { Pump } from '../../domain/parameter';
-import { PARAMETER_TRAITS } from '../../domain/parameterTraits';
+} from '../../domain/feed/feedProfileFormat';
+import { getFeedVolumeWarning } from '../../domain/parameters/changeWarnings';
+import type { Pump } from '../../domain/parameters/parameter';
+import { PARAMETER_TRAITS } from '../../domain/parameters/parameterTraits';
 import { ChangeList } from '../../ui/ChangeList';
 import { Text } from '../../ui/Text';
-import { ConfirmationSheet } from '../shared/ConfirmationSheet';
 import { useSessionStores } from '../shared/storeContexts';
+import { ConfirmationSheet } from '../shared/writes/ConfirmationSheet';
 
 /** More changed steps than this are summarised instead of listed. */
 const MAX_LISTED_STEP_COUNT = 4;

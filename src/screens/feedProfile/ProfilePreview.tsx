@@ -1,11 +1,15 @@
 import type { ReactNode } from 'react';
 
-import { calculateFlowMlPerHour, type FeedStep, getProfileMinute } from '../../domain/feedProfile';
-import { formatProfileForecast, formatProfileProgress } from '../../domain/feedProfileFormat';
-import type { Pump } from '../../domain/parameter';
+import {
+  calculateFlowMlPerHour,
+  type FeedStep,
+  getProfileMinute,
+} from '../../domain/feed/feedProfile';
+import { formatProfileForecast, formatProfileProgress } from '../../domain/feed/feedProfileFormat';
+import type { Pump } from '../../domain/parameters/parameter';
 import { MINUTE_MS } from '../../domain/time';
-import type { TrendSeries } from '../../domain/trend';
-import { createSeries } from '../../domain/trendSeries';
+import type { TrendSeries } from '../../domain/trend/trend';
+import { createSeries } from '../../domain/trend/trendSeries';
 import { Card } from '../../ui/Card';
 import { Chart } from '../../ui/chart/Chart';
 import { calculateHourTicks } from '../../ui/chart/timeTicks';

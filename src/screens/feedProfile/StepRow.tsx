@@ -2,7 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { memo, useRef } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
-import type { StepDraft } from '../../domain/feedProfileForm';
+import type { StepDraft } from '../../domain/feed/feedProfileForm';
 import { IconButton } from '../../ui/IconButton';
 import { NumberField } from '../../ui/NumberField';
 import { Text } from '../../ui/Text';

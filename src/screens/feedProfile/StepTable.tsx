@@ -1,9 +1,13 @@
 import { type ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
-import { MAX_STEP_COUNT } from '../../domain/feedProfile';
-import { appendEmptyStep, getStepFieldName, type StepDraft } from '../../domain/feedProfileForm';
-import type { FieldErrors } from '../../domain/formResult';
+import { MAX_STEP_COUNT } from '../../domain/feed/feedProfile';
+import {
+  appendEmptyStep,
+  getStepFieldName,
+  type StepDraft,
+} from '../../domain/feed/feedProfileForm';
+import type { FieldErrors } from '../../domain/input/formResult';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { RestrictionNote } from '../../ui/RestrictionNote';

@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react-lite';
 
-import { formatFileSize } from '../../domain/logFile';
-import type { LogFile } from '../../domain/logger';
+import { CONNECTION_RESTRICTIONS } from '../../domain/connection/writeRestriction';
+import { formatFileSize } from '../../domain/settings/logFile';
+import type { LogFile } from '../../domain/settings/logger';
 import { formatDateTime } from '../../domain/timeFormat';
-import { CONNECTION_RESTRICTIONS } from '../../domain/writeRestriction';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Column } from '../../ui/Column';

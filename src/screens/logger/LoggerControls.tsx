@@ -1,16 +1,16 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 
-import { combineFields } from '../../domain/formResult';
+import { combineFields } from '../../domain/input/formResult';
+import { parseQuantity } from '../../domain/input/numberInput';
+import { formatRange } from '../../domain/quantity';
 import {
   describeLogger,
   LOG_INTERVAL_RANGE,
   type LoggerChange,
   type LoggerConfig,
-} from '../../domain/logger';
-import { parseQuantity } from '../../domain/numberInput';
-import { formatRange } from '../../domain/quantity';
-import { listChanges } from '../../domain/settingChange';
+} from '../../domain/settings/logger';
+import { listChanges } from '../../domain/settings/settingChange';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { ChangeList } from '../../ui/ChangeList';
@@ -19,12 +19,12 @@ import { RestrictionNote } from '../../ui/RestrictionNote';
 import { Row } from '../../ui/Row';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Text } from '../../ui/Text';
-import { ConfirmationSheet } from '../shared/ConfirmationSheet';
-import { LeaveGuard } from '../shared/LeaveGuard';
+import { LeaveGuard } from '../shared/forms/LeaveGuard';
+import { UnsavedEditsGuard } from '../shared/forms/UnsavedEditsGuard';
+import { useForm } from '../shared/forms/useForm';
 import { useSessionStores } from '../shared/storeContexts';
-import { UnsavedEditsGuard } from '../shared/UnsavedEditsGuard';
-import { useForm } from '../shared/useForm';
-import { useWriteRestriction } from '../shared/useWriteRestriction';
+import { ConfirmationSheet } from '../shared/writes/ConfirmationSheet';
+import { useWriteRestriction } from '../shared/writes/useWriteRestriction';
 
 export const LoggerControls = observer(function LoggerControls({
   config,

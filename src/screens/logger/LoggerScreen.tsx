@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 
-import { ListScreen } from '../shared/ListScreen';
-import { ResourceView } from '../shared/ResourceView';
+import { ListScreen } from '../shared/layout/ListScreen';
+import { ResourceView } from '../shared/loading/ResourceView';
 import { useSessionStores } from '../shared/storeContexts';
 import { LogFileRow } from './LogFileRow';
 import { LoggerControls } from './LoggerControls';

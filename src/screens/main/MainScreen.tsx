@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { SessionScreen } from '../shared/SessionScreen';
+import { SessionScreen } from '../shared/layout/SessionScreen';
 import { RestartNotice } from './RestartNotice';
 import { StorageNotice } from './StorageNotice';
 import { TileGrid } from './TileGrid';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import type { ParameterKey } from '../../domain/parameter';
-import { PARAMETER_TRAITS } from '../../domain/parameterTraits';
+import type { ParameterKey } from '../../domain/parameters/parameter';
+import { PARAMETER_TRAITS } from '../../domain/parameters/parameterTraits';
 import { Banner } from '../../ui/Banner';
 
 export function MissingParameterTile({ parameterKey }: { parameterKey: ParameterKey }): ReactNode {

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { Pressable } from 'react-native';
 
-import { getAlarmSeverity } from '../../domain/severity';
+import { getAlarmSeverity } from '../../domain/alarms/severity';
 import { Column } from '../../ui/Column';
 import { IconLabel } from '../../ui/IconLabel';
 import { ModeTag } from '../../ui/ModeTag';

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 
-import { describeRestart } from '../../domain/runFormat';
+import { describeRestart } from '../../domain/run/runFormat';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { useSessionStores } from '../shared/storeContexts';

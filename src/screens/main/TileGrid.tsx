@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 
-import { PARAMETER_KEYS } from '../../domain/parameter';
+import { PARAMETER_KEYS } from '../../domain/parameters/parameter';
 import { Grid } from '../../ui/Grid';
 import { LoadingIndicator } from '../../ui/LoadingIndicator';
 import { useSessionStores } from '../shared/storeContexts';

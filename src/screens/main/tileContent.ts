@@ -1,5 +1,10 @@
-import type { AlarmState, ControlMode, Parameter, ParameterKey } from '../../domain/parameter';
-import { formatChange, type ParameterWrite } from '../../domain/parameterChange';
+import type {
+  AlarmState,
+  ControlMode,
+  Parameter,
+  ParameterKey,
+} from '../../domain/parameters/parameter';
+import { formatChange, type ParameterWrite } from '../../domain/parameters/parameterChange';
 import {
   ALARM_LABELS,
   formatOutput,
@@ -7,8 +12,12 @@ import {
   formatVolume,
   getDisplayedAlarmState,
   MODE_LABELS,
-} from '../../domain/parameterFormat';
-import { isContactSensor, OUTPUT_RANGE, PARAMETER_TRAITS } from '../../domain/parameterTraits';
+} from '../../domain/parameters/parameterFormat';
+import {
+  isContactSensor,
+  OUTPUT_RANGE,
+  PARAMETER_TRAITS,
+} from '../../domain/parameters/parameterTraits';
 import { appendUnit, formatNumber, formatQuantity } from '../../domain/quantity';
 
 export const UNCONFIRMED_LABEL = 'Change not confirmed';

@@ -5,10 +5,10 @@ import {
   getImpliedPort,
   parseHostInput,
   resolveAddress,
-} from '../../domain/addressInput';
-import type { ControllerAddress } from '../../domain/controller';
-import { formatConnectErrorMessage } from '../../domain/errorMessage';
-import { getInputError } from '../../domain/parseResult';
+} from '../../domain/connection/addressInput';
+import type { ControllerAddress } from '../../domain/connection/controller';
+import { formatConnectErrorMessage } from '../../domain/errors/errorMessage';
+import { getInputError } from '../../domain/input/parseResult';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { ErrorBanner } from '../../ui/ErrorBanner';

@@ -1,10 +1,10 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 
-import { isWriteRejected } from '../../domain/ApiError';
-import type { Controller } from '../../domain/controller';
-import { findMovedController, IP_MODES, type NetworkConfig } from '../../domain/network';
-import { IP_MODE_LABELS, parseNetworkDraft } from '../../domain/networkForm';
+import type { Controller } from '../../domain/connection/controller';
+import { isWriteRejected } from '../../domain/errors/ApiError';
+import { findMovedController, IP_MODES, type NetworkConfig } from '../../domain/settings/network';
+import { IP_MODE_LABELS, parseNetworkDraft } from '../../domain/settings/networkForm';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -13,10 +13,10 @@ import { RestrictionNote } from '../../ui/RestrictionNote';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { TextField } from '../../ui/TextField';
-import { SaveButton } from '../shared/SaveButton';
+import { SaveButton } from '../shared/forms/SaveButton';
+import { useForm } from '../shared/forms/useForm';
 import { useAppStores, useSessionStores } from '../shared/storeContexts';
-import { useForm } from '../shared/useForm';
-import { useWriteRestriction } from '../shared/useWriteRestriction';
+import { useWriteRestriction } from '../shared/writes/useWriteRestriction';
 import { NetworkSheet } from './NetworkSheet';
 
 const ADDRESS_FIELDS = [

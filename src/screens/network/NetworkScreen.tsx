@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { ResourceView } from '../shared/ResourceView';
-import { SessionScreen } from '../shared/SessionScreen';
+import { SessionScreen } from '../shared/layout/SessionScreen';
+import { ResourceView } from '../shared/loading/ResourceView';
 import { useSessionStores } from '../shared/storeContexts';
 import { NetworkForm } from './NetworkForm';
 

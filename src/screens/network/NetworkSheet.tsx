@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
-import type { NetworkConfig } from '../../domain/network';
-import { describeNetwork } from '../../domain/networkForm';
-import { listChanges } from '../../domain/settingChange';
+import type { NetworkConfig } from '../../domain/settings/network';
+import { describeNetwork } from '../../domain/settings/networkForm';
+import { listChanges } from '../../domain/settings/settingChange';
 import { Banner } from '../../ui/Banner';
 import { ChangeList } from '../../ui/ChangeList';
-import { ConfirmationSheet } from '../shared/ConfirmationSheet';
 import { useSessionStores } from '../shared/storeContexts';
+import { ConfirmationSheet } from '../shared/writes/ConfirmationSheet';
 
 interface NetworkSheetProps {
   savedConfig: NetworkConfig;

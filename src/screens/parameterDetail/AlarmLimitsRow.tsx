@@ -1,13 +1,13 @@
 import { observer } from 'mobx-react-lite';
 
-import { summarizeAlarmLimit } from '../../domain/alarmLimitForm';
-import type { Parameter } from '../../domain/parameter';
-import { getValueFormat } from '../../domain/parameterTraits';
+import { summarizeAlarmLimit } from '../../domain/alarms/alarmLimitForm';
+import type { Parameter } from '../../domain/parameters/parameter';
+import { getValueFormat } from '../../domain/parameters/parameterTraits';
 import { formatExactQuantity } from '../../domain/quantity';
 import { ListRow } from '../../ui/ListRow';
 import { useSessionNavigation } from '../routes';
+import { useReloadWhenLive } from '../shared/loading/useReloadWhenLive';
 import { useSessionStores } from '../shared/storeContexts';
-import { useReloadWhenLive } from '../shared/useReloadWhenLive';
 
 export const AlarmLimitsRow = observer(function AlarmLimitsRow({
   parameter,

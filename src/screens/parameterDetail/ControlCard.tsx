@@ -1,21 +1,21 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 
-import type { ControlMode, Parameter } from '../../domain/parameter';
+import type { ControlMode, Parameter } from '../../domain/parameters/parameter';
 import {
   getEditableFields,
   type NumericField,
   type ParameterChange,
-} from '../../domain/parameterChange';
-import { MODE_LABELS } from '../../domain/parameterFormat';
-import { PARAMETER_TRAITS } from '../../domain/parameterTraits';
+} from '../../domain/parameters/parameterChange';
+import { MODE_LABELS } from '../../domain/parameters/parameterFormat';
+import { PARAMETER_TRAITS } from '../../domain/parameters/parameterTraits';
 import { Card } from '../../ui/Card';
 import { RestrictionNote } from '../../ui/RestrictionNote';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { ParameterChangeSheet } from '../shared/ParameterChangeSheet';
+import { UnsavedEditsGuard } from '../shared/forms/UnsavedEditsGuard';
 import { useSessionStores } from '../shared/storeContexts';
-import { UnsavedEditsGuard } from '../shared/UnsavedEditsGuard';
-import { useWriteRestriction } from '../shared/useWriteRestriction';
+import { ParameterChangeSheet } from '../shared/writes/ParameterChangeSheet';
+import { useWriteRestriction } from '../shared/writes/useWriteRestriction';
 import { NumericFieldEditor } from './NumericFieldEditor';
 
 export const ControlCard = observer(function ControlCard({ parameter }: { parameter: Parameter }) {

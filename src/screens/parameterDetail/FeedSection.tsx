@@ -1,17 +1,17 @@
 import { observer } from 'mobx-react-lite';
 
-import { formatLastDose } from '../../domain/dose';
-import { calculateFlowMlPerHour } from '../../domain/feedProfile';
-import { formatProfileProgress } from '../../domain/feedProfileFormat';
-import type { Pump } from '../../domain/parameter';
-import { formatFlow, formatVolume } from '../../domain/parameterFormat';
+import { formatLastDose } from '../../domain/feed/dose';
+import { calculateFlowMlPerHour } from '../../domain/feed/feedProfile';
+import { formatProfileProgress } from '../../domain/feed/feedProfileFormat';
+import type { Pump } from '../../domain/parameters/parameter';
+import { formatFlow, formatVolume } from '../../domain/parameters/parameterFormat';
 import { List } from '../../ui/List';
 import { ListRow } from '../../ui/ListRow';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { useSessionNavigation } from '../routes';
 import { DoseProgress } from '../shared/DoseProgress';
+import { useReloadWhenLive } from '../shared/loading/useReloadWhenLive';
 import { useSessionStores } from '../shared/storeContexts';
-import { useReloadWhenLive } from '../shared/useReloadWhenLive';
 
 export const FeedSection = observer(function FeedSection({ pump }: { pump: Pump }) {
   const navigation = useSessionNavigation();

@@ -1,12 +1,12 @@
 import { observer } from 'mobx-react-lite';
 import { useMemo } from 'react';
 
-import type { AlarmLimit } from '../../domain/alarmLimit';
-import type { ParameterKey } from '../../domain/parameter';
-import { isContactSensor, PARAMETER_TRAITS } from '../../domain/parameterTraits';
+import type { AlarmLimit } from '../../domain/alarms/alarmLimit';
+import type { ParameterKey } from '../../domain/parameters/parameter';
+import { isContactSensor, PARAMETER_TRAITS } from '../../domain/parameters/parameterTraits';
 import { formatExactNumber } from '../../domain/quantity';
 import { HOUR_MS } from '../../domain/time';
-import type { TrendView } from '../../domain/trendView';
+import type { TrendView } from '../../domain/trend/trendView';
 import type { ReferenceLine } from '../../ui/chart/chartModel';
 import { HistoryChart } from '../shared/historyChart/HistoryChart';
 import { useSessionStores } from '../shared/storeContexts';

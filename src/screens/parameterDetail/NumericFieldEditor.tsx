@@ -1,13 +1,13 @@
 import { type ReactNode, useState } from 'react';
 
-import { parseQuantity } from '../../domain/numberInput';
-import type { Parameter } from '../../domain/parameter';
+import { parseQuantity } from '../../domain/input/numberInput';
+import { getInputError } from '../../domain/input/parseResult';
+import type { Parameter } from '../../domain/parameters/parameter';
 import {
   getFieldRange,
   type NumericField,
   type ParameterChange,
-} from '../../domain/parameterChange';
-import { getInputError } from '../../domain/parseResult';
+} from '../../domain/parameters/parameterChange';
 import { formatRange } from '../../domain/quantity';
 import { Button } from '../../ui/Button';
 import { NumberField } from '../../ui/NumberField';

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
-import { isPump } from '../../domain/parameter';
-import { PARAMETER_TRAITS } from '../../domain/parameterTraits';
+import { isPump } from '../../domain/parameters/parameter';
+import { PARAMETER_TRAITS } from '../../domain/parameters/parameterTraits';
 import { List } from '../../ui/List';
 import { ListRow } from '../../ui/ListRow';
 import { SectionTitle } from '../../ui/SectionTitle';
 import type { SessionScreenProps } from '../routes';
-import { ParameterScreen } from '../shared/ParameterScreen';
+import { ParameterScreen } from '../shared/layout/ParameterScreen';
 import { useSessionStores } from '../shared/storeContexts';
-import { UnconfirmedWriteBanner } from '../shared/UnconfirmedWriteBanner';
+import { UnconfirmedWriteBanner } from '../shared/writes/UnconfirmedWriteBanner';
 import { AlarmLimitsRow } from './AlarmLimitsRow';
 import { ControlCard } from './ControlCard';
 import { FeedSection } from './FeedSection';

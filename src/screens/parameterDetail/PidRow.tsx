@@ -1,11 +1,11 @@
 import { observer } from 'mobx-react-lite';
 
-import type { ParameterKey } from '../../domain/parameter';
-import { summarizePid } from '../../domain/pidForm';
+import type { ParameterKey } from '../../domain/parameters/parameter';
+import { summarizePid } from '../../domain/parameters/pidForm';
 import { ListRow } from '../../ui/ListRow';
 import { useSessionNavigation } from '../routes';
+import { useReloadWhenLive } from '../shared/loading/useReloadWhenLive';
 import { useSessionStores } from '../shared/storeContexts';
-import { useReloadWhenLive } from '../shared/useReloadWhenLive';
 
 export const PidRow = observer(function PidRow({ parameterKey }: { parameterKey: ParameterKey }) {
   const navigation = useSessionNavigation();

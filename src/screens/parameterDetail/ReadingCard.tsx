@@ -1,9 +1,13 @@
 import { observer } from 'mobx-react-lite';
 
-import type { Parameter } from '../../domain/parameter';
-import { formatChange, formatField } from '../../domain/parameterChange';
-import { formatOutput, formatReading, getDisplayedAlarmState } from '../../domain/parameterFormat';
-import { isContactSensor } from '../../domain/parameterTraits';
+import type { Parameter } from '../../domain/parameters/parameter';
+import { formatChange, formatField } from '../../domain/parameters/parameterChange';
+import {
+  formatOutput,
+  formatReading,
+  getDisplayedAlarmState,
+} from '../../domain/parameters/parameterFormat';
+import { isContactSensor } from '../../domain/parameters/parameterTraits';
 import { Card } from '../../ui/Card';
 import { ParameterReading } from '../../ui/ParameterReading';
 import { Row } from '../../ui/Row';

@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
 
-import type { Parameter } from '../../domain/parameter';
-import { PARAMETER_TRAITS } from '../../domain/parameterTraits';
-import type { PidSettings } from '../../domain/pid';
+import type { Parameter } from '../../domain/parameters/parameter';
+import { PARAMETER_TRAITS } from '../../domain/parameters/parameterTraits';
+import type { PidSettings } from '../../domain/parameters/pid';
 import {
   createPidDraft,
   describePid,
@@ -11,16 +11,16 @@ import {
   PID_LABELS,
   PID_TERMS,
   type PidTerm,
-} from '../../domain/pidForm';
-import { listChanges } from '../../domain/settingChange';
+} from '../../domain/parameters/pidForm';
+import { listChanges } from '../../domain/settings/settingChange';
 import { Card } from '../../ui/Card';
 import { ChangeList } from '../../ui/ChangeList';
 import { NumberField } from '../../ui/NumberField';
-import { ConfirmationSheet } from '../shared/ConfirmationSheet';
-import { SaveButton } from '../shared/SaveButton';
+import { SaveButton } from '../shared/forms/SaveButton';
+import { useForm } from '../shared/forms/useForm';
 import { useSessionStores } from '../shared/storeContexts';
-import { useForm } from '../shared/useForm';
-import { useWriteRestriction } from '../shared/useWriteRestriction';
+import { ConfirmationSheet } from '../shared/writes/ConfirmationSheet';
+import { useWriteRestriction } from '../shared/writes/useWriteRestriction';
 
 const TERM_HINTS: Record<PidTerm, string> = {
   p: 'How strongly the output reacts to a deviation. Too high makes it oscillate.',

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import type { SessionScreenProps } from '../routes';
-import { ParameterScreen } from '../shared/ParameterScreen';
-import { ResourceView } from '../shared/ResourceView';
+import { ParameterScreen } from '../shared/layout/ParameterScreen';
+import { ResourceView } from '../shared/loading/ResourceView';
 import { useSessionStores } from '../shared/storeContexts';
 import { PidForm } from './PidForm';
 

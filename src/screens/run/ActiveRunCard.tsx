@@ -1,15 +1,15 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 
-import { formatLabels } from '../../domain/parameterFormat';
+import { formatLabels } from '../../domain/parameters/parameterFormat';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { RestrictionNote } from '../../ui/RestrictionNote';
 import { Text } from '../../ui/Text';
 import { ValueChange } from '../../ui/ValueChange';
-import { ConfirmationSheet } from '../shared/ConfirmationSheet';
 import { useSessionStores } from '../shared/storeContexts';
-import { useWriteRestriction } from '../shared/useWriteRestriction';
+import { ConfirmationSheet } from '../shared/writes/ConfirmationSheet';
+import { useWriteRestriction } from '../shared/writes/useWriteRestriction';
 
 export const ActiveRunCard = observer(function ActiveRunCard() {
   const { connectionStore, parameterStore, runStore } = useSessionStores();

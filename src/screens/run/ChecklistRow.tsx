@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { ChecklistItem, ChecklistTarget } from '../../domain/runChecklist';
+import type { ChecklistItem, ChecklistTarget } from '../../domain/run/runChecklist';
 import { ListRow } from '../../ui/ListRow';
 import { useSessionNavigation } from '../routes';
 

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 
-import type { ControllerEvent } from '../../domain/event';
+import type { ControllerEvent } from '../../domain/run/event';
 import { formatDateTime } from '../../domain/timeFormat';
 import { List } from '../../ui/List';
 import { ListRow } from '../../ui/ListRow';

@@ -1,18 +1,18 @@
 import { observer } from 'mobx-react-lite';
 
-import { formatWriteErrorMessage } from '../../domain/errorMessage';
-import { parseNote } from '../../domain/event';
-import { combineFields } from '../../domain/formResult';
+import { formatWriteErrorMessage } from '../../domain/errors/errorMessage';
+import { combineFields } from '../../domain/input/formResult';
+import { parseNote } from '../../domain/run/event';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { ErrorBanner } from '../../ui/ErrorBanner';
 import { RestrictionNote } from '../../ui/RestrictionNote';
 import { TextField } from '../../ui/TextField';
+import { UnsavedEditsGuard } from '../shared/forms/UnsavedEditsGuard';
+import { useForm } from '../shared/forms/useForm';
 import { useSessionStores } from '../shared/storeContexts';
-import { UnsavedEditsGuard } from '../shared/UnsavedEditsGuard';
 import { useAsyncAction } from '../shared/useAsyncAction';
-import { useForm } from '../shared/useForm';
-import { useWriteRestriction } from '../shared/useWriteRestriction';
+import { useWriteRestriction } from '../shared/writes/useWriteRestriction';
 
 export const NoteForm = observer(function NoteForm() {
   const { accountStore, eventLogStore } = useSessionStores();

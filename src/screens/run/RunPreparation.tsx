@@ -7,10 +7,10 @@ import { RestrictionNote } from '../../ui/RestrictionNote';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Text } from '../../ui/Text';
 import { ValueChange } from '../../ui/ValueChange';
-import { ConfirmationSheet } from '../shared/ConfirmationSheet';
-import { SessionLoadStatus } from '../shared/SessionLoadStatus';
+import { SessionLoadStatus } from '../shared/loading/SessionLoadStatus';
 import { useSessionStores } from '../shared/storeContexts';
-import { useWriteRestriction } from '../shared/useWriteRestriction';
+import { ConfirmationSheet } from '../shared/writes/ConfirmationSheet';
+import { useWriteRestriction } from '../shared/writes/useWriteRestriction';
 import { ChecklistRow } from './ChecklistRow';
 import { useChecklist } from './useChecklist';
 

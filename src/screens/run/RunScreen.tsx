@@ -3,9 +3,9 @@ import { useEffect } from 'react';
 
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Text } from '../../ui/Text';
-import { PagedListScreen } from '../shared/PagedListScreen';
+import { PagedListScreen } from '../shared/layout/PagedListScreen';
+import { useIsScreenLive } from '../shared/loading/useIsScreenLive';
 import { useSessionStores } from '../shared/storeContexts';
-import { useIsScreenLive } from '../shared/useIsScreenLive';
 import { ActiveRunCard } from './ActiveRunCard';
 import { EventRow } from './EventRow';
 import { NoteForm } from './NoteForm';

@@ -1,7 +1,7 @@
-import { type ChecklistItem, createChecklist } from '../../domain/runChecklist';
+import { type ChecklistItem, createChecklist } from '../../domain/run/runChecklist';
 import type { Resource } from '../../stores/Resource';
+import { useReloadWhenLive } from '../shared/loading/useReloadWhenLive';
 import { useSessionStores } from '../shared/storeContexts';
-import { useReloadWhenLive } from '../shared/useReloadWhenLive';
 
 /** `items` is null until all `resources` have loaded. The calling component must be an observer. */
 export function useChecklist(): { items: ChecklistItem[] | null; resources: Resource<unknown>[] } {

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { ROLE_LABELS } from '../../domain/role';
+import { ROLE_LABELS } from '../../domain/users/role';
 import { List } from '../../ui/List';
 import { ListRow } from '../../ui/ListRow';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { useSessionNavigation } from '../routes';
-import { SessionScreen } from '../shared/SessionScreen';
-import { SignOutButton } from '../shared/SignOutButton';
+import { SessionScreen } from '../shared/layout/SessionScreen';
+import { SignOutButton } from '../shared/session/SignOutButton';
 import { useSessionStores } from '../shared/storeContexts';
 
 export function SettingsScreen(): ReactNode {

@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 
-import { findRunningDose, getDoseDurationMs } from '../../domain/dose';
-import type { Pump } from '../../domain/parameter';
+import { findRunningDose, getDoseDurationMs } from '../../domain/feed/dose';
+import type { Pump } from '../../domain/parameters/parameter';
 import type { Timestamp } from '../../domain/time';
 import { formatExactDuration } from '../../domain/timeFormat';
 import { Button } from '../../ui/Button';
@@ -11,9 +11,9 @@ import { ProgressBar } from '../../ui/ProgressBar';
 import { RestrictionNote } from '../../ui/RestrictionNote';
 import { Text } from '../../ui/Text';
 import { ValueChange } from '../../ui/ValueChange';
-import { ConfirmationSheet } from './ConfirmationSheet';
 import { useSessionStores } from './storeContexts';
-import { useWriteRestriction } from './useWriteRestriction';
+import { ConfirmationSheet } from './writes/ConfirmationSheet';
+import { useWriteRestriction } from './writes/useWriteRestriction';
 
 /** The running dose of `pump`, with a way to stop it; renders nothing without one. */
 export const DoseProgress = observer(function DoseProgress({ pump }: { pump: Pump }) {

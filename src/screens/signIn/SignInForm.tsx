@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
-import type { Controller } from '../../domain/controller';
+import type { Controller } from '../../domain/connection/controller';
 import { Card } from '../../ui/Card';
 import { ErrorBanner } from '../../ui/ErrorBanner';
-import { PasswordForm } from '../shared/PasswordForm';
+import { PasswordForm } from '../shared/session/PasswordForm';
 import { useAppStores } from '../shared/storeContexts';
 import { UserPicker } from './UserPicker';
 

@@ -2,14 +2,14 @@ import { observer } from 'mobx-react-lite';
 import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatAddress } from '../../domain/address';
-import { SESSION_END_MESSAGES } from '../../domain/sessionEnd';
+import { formatAddress } from '../../domain/connection/address';
+import { SESSION_END_MESSAGES } from '../../domain/connection/sessionEnd';
 import { Banner } from '../../ui/Banner';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import type { SignedOutScreenProps } from '../routes';
-import { LoadStatus } from '../shared/LoadStatus';
+import { LoadStatus } from '../shared/loading/LoadStatus';
 import { useAppStores } from '../shared/storeContexts';
 import { SignInForm } from './SignInForm';
 

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { normalizeUserName } from '../../domain/userForm';
+import { normalizeUserName } from '../../domain/users/userForm';
 import { List } from '../../ui/List';
 import { RadioRow } from '../../ui/RadioRow';
 import { SectionTitle } from '../../ui/SectionTitle';

@@ -1,12 +1,12 @@
 import { observer } from 'mobx-react-lite';
 
-import { PARAMETER_KEYS } from '../../domain/parameter';
+import { PARAMETER_KEYS } from '../../domain/parameters/parameter';
 import {
   addKey,
   MAX_SERIES_COUNT,
   removeKey,
   type TrendSelection,
-} from '../../domain/trendSelection';
+} from '../../domain/trend/trendSelection';
 import { Button } from '../../ui/Button';
 import { CheckboxRow } from '../../ui/CheckboxRow';
 import { List } from '../../ui/List';

@@ -3,7 +3,7 @@ import { observer } from 'mobx-react-lite';
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { getWindowView, type TrendSelection } from '../../domain/trendSelection';
+import { getWindowView, type TrendSelection } from '../../domain/trend/trendSelection';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { HistoryChart } from '../shared/historyChart/HistoryChart';

@@ -7,11 +7,11 @@ import {
   SUGGESTED_KEYS,
   TREND_WINDOWS,
   type TrendWindow,
-} from '../../domain/trendSelection';
+} from '../../domain/trend/trendSelection';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { SessionScreen } from '../shared/SessionScreen';
+import { SessionScreen } from '../shared/layout/SessionScreen';
 import { useSessionStores } from '../shared/storeContexts';
 import { ParameterSelectionSheet } from './ParameterSelectionSheet';
 import { TrendChart } from './TrendChart';

@@ -1,20 +1,20 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState } from 'react';
 
-import { ROLE_LABELS } from '../../domain/role';
-import type { NewUser } from '../../domain/user';
-import { NAME_RULE, parseNewUser, PASSWORD_RULE } from '../../domain/userForm';
+import { ROLE_LABELS } from '../../domain/users/role';
+import type { NewUser } from '../../domain/users/user';
+import { NAME_RULE, parseNewUser, PASSWORD_RULE } from '../../domain/users/userForm';
 import { Card } from '../../ui/Card';
 import { ChangeList } from '../../ui/ChangeList';
 import { PasswordField } from '../../ui/PasswordField';
 import { TextField } from '../../ui/TextField';
 import type { SessionScreenProps } from '../routes';
-import { ConfirmationSheet } from '../shared/ConfirmationSheet';
-import { SaveButton } from '../shared/SaveButton';
-import { SessionScreen } from '../shared/SessionScreen';
+import { SaveButton } from '../shared/forms/SaveButton';
+import { useForm } from '../shared/forms/useForm';
+import { SessionScreen } from '../shared/layout/SessionScreen';
 import { useSessionStores } from '../shared/storeContexts';
-import { useForm } from '../shared/useForm';
-import { useWriteRestriction } from '../shared/useWriteRestriction';
+import { ConfirmationSheet } from '../shared/writes/ConfirmationSheet';
+import { useWriteRestriction } from '../shared/writes/useWriteRestriction';
 import { RolePicker } from './RolePicker';
 
 const EMPTY_USER: NewUser = { name: '', password: '', role: 'viewer' };

@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect } from 'react';
 import type { SessionScreenProps } from '../routes';
-import { ResourceView } from '../shared/ResourceView';
-import { SessionScreen } from '../shared/SessionScreen';
+import { SessionScreen } from '../shared/layout/SessionScreen';
+import { ResourceView } from '../shared/loading/ResourceView';
 import { useSessionStores } from '../shared/storeContexts';
 import { UserEditor } from './UserEditor';
 

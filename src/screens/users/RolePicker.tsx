@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { type Role, ROLE_LABELS, ROLES } from '../../domain/role';
+import { type Role, ROLE_LABELS, ROLES } from '../../domain/users/role';
 import { List } from '../../ui/List';
 import { RadioRow } from '../../ui/RadioRow';
 import { SectionTitle } from '../../ui/SectionTitle';

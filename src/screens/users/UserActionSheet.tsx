@@ -1,12 +1,12 @@
 import { observer } from 'mobx-react-lite';
 
-import { ROLE_LABELS } from '../../domain/role';
-import type { SettingChange } from '../../domain/settingChange';
-import { type ControllerUser, isLastAdmin, type UserChange } from '../../domain/user';
+import type { SettingChange } from '../../domain/settings/settingChange';
+import { ROLE_LABELS } from '../../domain/users/role';
+import { type ControllerUser, isLastAdmin, type UserChange } from '../../domain/users/user';
 import { Banner } from '../../ui/Banner';
 import { ChangeList } from '../../ui/ChangeList';
-import { ConfirmationSheet } from '../shared/ConfirmationSheet';
 import { useSessionStores } from '../shared/storeContexts';
+import { ConfirmationSheet } from '../shared/writes/ConfirmationSheet';
 
 export type UserAction = UserChange | { isDeletion: true };
 

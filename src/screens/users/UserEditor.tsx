@@ -1,17 +1,17 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 
-import { combineFields } from '../../domain/formResult';
-import type { ControllerUser } from '../../domain/user';
-import { parsePassword, PASSWORD_RULE } from '../../domain/userForm';
+import { combineFields } from '../../domain/input/formResult';
+import type { ControllerUser } from '../../domain/users/user';
+import { parsePassword, PASSWORD_RULE } from '../../domain/users/userForm';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { PasswordField } from '../../ui/PasswordField';
 import { RestrictionNote } from '../../ui/RestrictionNote';
-import { UnsavedEditsGuard } from '../shared/UnsavedEditsGuard';
-import { useForm } from '../shared/useForm';
-import { useWriteRestriction } from '../shared/useWriteRestriction';
+import { UnsavedEditsGuard } from '../shared/forms/UnsavedEditsGuard';
+import { useForm } from '../shared/forms/useForm';
+import { useWriteRestriction } from '../shared/writes/useWriteRestriction';
 import { RolePicker } from './RolePicker';
 import { type UserAction, UserActionSheet } from './UserActionSheet';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { ROLE_LABELS } from '../../domain/role';
-import type { ControllerUser } from '../../domain/user';
+import { ROLE_LABELS } from '../../domain/users/role';
+import type { ControllerUser } from '../../domain/users/user';
 import { List } from '../../ui/List';
 import { ListRow } from '../../ui/ListRow';
 import { useSessionNavigation } from '../routes';

@@ -2,8 +2,8 @@ import { observer } from 'mobx-react-lite';
 
 import { Button } from '../../ui/Button';
 import type { SessionScreenProps } from '../routes';
-import { ListScreen } from '../shared/ListScreen';
-import { ResourceView } from '../shared/ResourceView';
+import { ListScreen } from '../shared/layout/ListScreen';
+import { ResourceView } from '../shared/loading/ResourceView';
 import { useSessionStores } from '../shared/storeContexts';
 import { UserRow } from './UserRow';
 

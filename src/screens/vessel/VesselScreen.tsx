@@ -1,15 +1,15 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 
-import { type Vessel, VESSELS } from '../../domain/vessel';
+import { type Vessel, VESSELS } from '../../domain/settings/vessel';
 import { List } from '../../ui/List';
 import { RadioRow } from '../../ui/RadioRow';
 import { RestrictionNote } from '../../ui/RestrictionNote';
 import { Text } from '../../ui/Text';
-import { ResourceView } from '../shared/ResourceView';
-import { SessionScreen } from '../shared/SessionScreen';
+import { SessionScreen } from '../shared/layout/SessionScreen';
+import { ResourceView } from '../shared/loading/ResourceView';
 import { useSessionStores } from '../shared/storeContexts';
-import { useWriteRestriction } from '../shared/useWriteRestriction';
+import { useWriteRestriction } from '../shared/writes/useWriteRestriction';
 import { VesselSheet } from './VesselSheet';
 
 export const VesselScreen = observer(function VesselScreen() {

@@ -1,16 +1,16 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 
-import { formatLabels } from '../../domain/parameterFormat';
-import type { Vessel } from '../../domain/vessel';
-import { listVesselChanges } from '../../domain/vesselChange';
+import { formatLabels } from '../../domain/parameters/parameterFormat';
+import type { Vessel } from '../../domain/settings/vessel';
+import { listVesselChanges } from '../../domain/settings/vesselChange';
 import { Banner } from '../../ui/Banner';
 import { ChangeList } from '../../ui/ChangeList';
 import { CheckboxRow } from '../../ui/CheckboxRow';
 import { List } from '../../ui/List';
 import { Text } from '../../ui/Text';
-import { ConfirmationSheet } from '../shared/ConfirmationSheet';
 import { useSessionStores } from '../shared/storeContexts';
+import { ConfirmationSheet } from '../shared/writes/ConfirmationSheet';
 
 export const VesselSheet = observer(function VesselSheet({
   vessel,

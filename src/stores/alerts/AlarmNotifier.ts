@@ -1,5 +1,5 @@
-import { formatAlarmCause, formatAlarmTitle } from '../../domain/alarmFormat';
-import { type AlarmGroup, type AlarmSound, isSoundDue } from '../../domain/alarmGroup';
+import { formatAlarmCause, formatAlarmTitle } from '../../domain/alarms/alarmFormat';
+import { type AlarmGroup, type AlarmSound, isSoundDue } from '../../domain/alarms/alarmGroup';
 import { formatClockTime } from '../../domain/timeFormat';
 import type { LocalNotification } from '../../services/NotificationService';
 import type { NotificationStore } from '../NotificationStore';

@@ -1,4 +1,4 @@
-import type { Controller } from '../../domain/controller';
+import type { Controller } from '../../domain/connection/controller';
 import type { AccountStore } from '../AccountStore';
 import type { AlarmStore } from '../AlarmStore';
 import type { ConnectionStore } from '../ConnectionStore';

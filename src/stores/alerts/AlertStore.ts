@@ -1,7 +1,7 @@
 import { compareShallow, reaction } from 'mobx';
 
-import { type AlertStatus, getAlertStatus } from '../../domain/alertStatus';
-import { SESSION_END_MESSAGES, type SessionEndReason } from '../../domain/sessionEnd';
+import { type AlertStatus, getAlertStatus } from '../../domain/alarms/alertStatus';
+import { SESSION_END_MESSAGES, type SessionEndReason } from '../../domain/connection/sessionEnd';
 import type { BackgroundStore } from '../BackgroundStore';
 import type { DeviceStore } from '../DeviceStore';
 import type { NotificationStore } from '../NotificationStore';

@@ -1,6 +1,6 @@
 import { reaction } from 'mobx';
 
-import { formatAlarmTitle } from '../../domain/alarmFormat';
+import { formatAlarmTitle } from '../../domain/alarms/alarmFormat';
 import type { DeviceStore } from '../DeviceStore';
 import type { AlertSources } from './AlertSources';
 

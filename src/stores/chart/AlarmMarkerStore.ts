@@ -2,9 +2,9 @@ import { makeAutoObservable, reaction } from 'mobx';
 
 import { fetchAlarmsInRange } from '../../api/alarmsApi';
 import type { ApiClient } from '../../api/ApiClient';
-import type { Alarm } from '../../domain/alarm';
-import { addMarkedAlarms } from '../../domain/alarmList';
-import { getVisibleRange } from '../../domain/trendView';
+import type { Alarm } from '../../domain/alarms/alarm';
+import { addMarkedAlarms } from '../../domain/alarms/alarmList';
+import { getVisibleRange } from '../../domain/trend/trendView';
 import type { AlarmStore } from '../AlarmStore';
 import type { ConnectionStore } from '../ConnectionStore';
 import type { ChartRequest } from './ChartRequest';

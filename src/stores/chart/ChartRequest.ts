@@ -1,5 +1,5 @@
-import type { ParameterKey } from '../../domain/parameter';
-import type { TrendView } from '../../domain/trendView';
+import type { ParameterKey } from '../../domain/parameters/parameter';
+import type { TrendView } from '../../domain/trend/trendView';
 
 export interface ChartRequest {
   keys: readonly ParameterKey[];

@@ -2,9 +2,9 @@ import { makeAutoObservable, reaction, runInAction } from 'mobx';
 
 import type { ApiClient } from '../../api/ApiClient';
 import { fetchEvents } from '../../api/eventsApi';
-import { type ControllerEvent, prependEvents } from '../../domain/event';
+import { type ControllerEvent, prependEvents } from '../../domain/run/event';
 import { toTimestamp } from '../../domain/time';
-import { getVisibleRange } from '../../domain/trendView';
+import { getVisibleRange } from '../../domain/trend/trendView';
 import type { ConnectionStore } from '../ConnectionStore';
 import type { ChartRequest } from './ChartRequest';
 

@@ -2,9 +2,9 @@ import { makeAutoObservable, reaction, runInAction, untracked } from 'mobx';
 
 import type { ApiClient } from '../../api/ApiClient';
 import { fetchTrend } from '../../api/trendApi';
-import type { ParameterKey } from '../../domain/parameter';
-import { appendPoll, type PollSnapshot, type TrendData } from '../../domain/trendData';
-import { createTrendQuery, getVisibleRange, type TrendView } from '../../domain/trendView';
+import type { ParameterKey } from '../../domain/parameters/parameter';
+import { appendPoll, type PollSnapshot, type TrendData } from '../../domain/trend/trendData';
+import { createTrendQuery, getVisibleRange, type TrendView } from '../../domain/trend/trendView';
 import type { ConnectionStore } from '../ConnectionStore';
 import type { ParameterStore } from '../ParameterStore';
 import type { ChartRequest } from './ChartRequest';

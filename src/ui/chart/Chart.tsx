@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import type { TimeRange } from '../../domain/trend';
+import type { TimeRange } from '../../domain/trend/trend';
 import { Text } from '../Text';
 import { SPACING, TEXT_STYLES } from '../theme';
 import { type SubplotModel, VALUE_AXIS_WIDTH } from './chartModel';

@@ -1,7 +1,7 @@
 import type { SharedValue } from 'react-native-reanimated';
 
-import type { Severity } from '../../domain/severity';
-import type { TimeRange, TrendSeries } from '../../domain/trend';
+import type { Severity } from '../../domain/alarms/severity';
+import type { TimeRange, TrendSeries } from '../../domain/trend/trend';
 
 /** The width in points of the value labels, left of the plots. */
 export const VALUE_AXIS_WIDTH = 36;

@@ -1,7 +1,7 @@
 import { scaleLinear } from 'd3-scale';
 
-import type { TimeRange, TrendSeries } from '../../domain/trend';
-import { calculateExtent, sliceSeries } from '../../domain/trendSeries';
+import type { TimeRange, TrendSeries } from '../../domain/trend/trend';
+import { calculateExtent, sliceSeries } from '../../domain/trend/trendSeries';
 import { buildLinePath } from './linePath';
 
 export const LINE_WIDTH = 1.5;

@@ -2,7 +2,7 @@ import { scaleLinear, scaleTime } from 'd3-scale';
 
 import { HOUR_MS, MINUTE_MS } from '../../domain/time';
 import { formatClockTime, formatDay } from '../../domain/timeFormat';
-import type { TimeRange } from '../../domain/trend';
+import type { TimeRange } from '../../domain/trend/trend';
 
 const PREFERRED_TICK_SPACING = 90;
 const MIN_TICK_SPACING = 42;

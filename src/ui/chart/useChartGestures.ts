@@ -3,8 +3,8 @@ import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { TimeRange } from '../../domain/trend';
-import { panRange, zoomRange } from '../../domain/trendView';
+import type { TimeRange } from '../../domain/trend/trend';
+import { panRange, zoomRange } from '../../domain/trend/trendView';
 import { VALUE_AXIS_WIDTH } from './chartModel';
 import { getTimeAtX } from './subplotGeometry';
 

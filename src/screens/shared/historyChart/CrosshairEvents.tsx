@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import type { ControllerEvent } from '../../../domain/event';
+import type { ControllerEvent } from '../../../domain/run/event';
 import { formatClockTime } from '../../../domain/timeFormat';
-import { isInRange, type TimeRange } from '../../../domain/trend';
+import { isInRange, type TimeRange } from '../../../domain/trend/trend';
 import { Text } from '../../../ui/Text';
 
 const MAX_LISTED_EVENT_COUNT = 4;

@@ -2,24 +2,24 @@ import { observer } from 'mobx-react-lite';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { ParameterKey } from '../../../domain/parameter';
-import { isInRange, type TimeRange } from '../../../domain/trend';
-import type { TrendSelection } from '../../../domain/trendSelection';
+import type { ParameterKey } from '../../../domain/parameters/parameter';
+import { isInRange, type TimeRange } from '../../../domain/trend/trend';
+import type { TrendSelection } from '../../../domain/trend/trendSelection';
 import {
   createViewFromRange,
   getCrosshairRange,
   getVisibleRange,
   type TrendView,
-} from '../../../domain/trendView';
+} from '../../../domain/trend/trendView';
 import { MAX_MARKED_EVENT_COUNT } from '../../../stores/chart/EventMarkerStore';
 import { Button } from '../../../ui/Button';
 import { Chart } from '../../../ui/chart/Chart';
 import type { ReferenceLine } from '../../../ui/chart/chartModel';
 import { Column } from '../../../ui/Column';
 import { Text } from '../../../ui/Text';
-import { LoadStatus } from '../LoadStatus';
+import { LoadStatus } from '../loading/LoadStatus';
+import { useIsScreenLive } from '../loading/useIsScreenLive';
 import { useSessionStores } from '../storeContexts';
-import { useIsScreenLive } from '../useIsScreenLive';
 import { formatCrosshairCaption, formatRangeCaption } from './chartCaption';
 import { CrosshairEvents } from './CrosshairEvents';
 import { createSubplotModel } from './subplotModel';

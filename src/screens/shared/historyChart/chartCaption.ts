@@ -1,6 +1,6 @@
-import type { Run } from '../../../domain/status';
+import type { Run } from '../../../domain/run/status';
 import { formatDateTime, formatDuration } from '../../../domain/timeFormat';
-import type { TimeRange } from '../../../domain/trend';
+import type { TimeRange } from '../../../domain/trend/trend';
 
 export function formatRangeCaption(
   { fromMs, toMs }: TimeRange,

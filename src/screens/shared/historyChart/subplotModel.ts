@@ -1,13 +1,18 @@
-import type { Alarm } from '../../../domain/alarm';
-import type { ParameterDescriptor, ParameterKey } from '../../../domain/parameter';
-import { formatReading, formatReadingWithUnit } from '../../../domain/parameterFormat';
-import { getMinChartSpan } from '../../../domain/parameterTraits';
-import { getAlarmSeverity } from '../../../domain/severity';
+import type { Alarm } from '../../../domain/alarms/alarm';
+import { getAlarmSeverity } from '../../../domain/alarms/severity';
+import type { ParameterDescriptor, ParameterKey } from '../../../domain/parameters/parameter';
+import { formatReading, formatReadingWithUnit } from '../../../domain/parameters/parameterFormat';
+import { getMinChartSpan } from '../../../domain/parameters/parameterTraits';
 import { formatClockTime } from '../../../domain/timeFormat';
-import { EMPTY_SERIES, isInRange, type TimeRange, type TrendSeries } from '../../../domain/trend';
-import type { TrendData } from '../../../domain/trendData';
-import { calculateExtent, findBucketAt } from '../../../domain/trendSeries';
-import { getCrosshairRange } from '../../../domain/trendView';
+import {
+  EMPTY_SERIES,
+  isInRange,
+  type TimeRange,
+  type TrendSeries,
+} from '../../../domain/trend/trend';
+import type { TrendData } from '../../../domain/trend/trendData';
+import { calculateExtent, findBucketAt } from '../../../domain/trend/trendSeries';
+import { getCrosshairRange } from '../../../domain/trend/trendView';
 import type { Marker, SubplotModel } from '../../../ui/chart/chartModel';
 
 /** The share of the scale from which a minimum and a maximum look different. */

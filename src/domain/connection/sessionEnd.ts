@@ -1,0 +1,42 @@
+import type { Refusal } from '../errors/ApiError';
+import type { UserMessage } from '../userMessage';
+import type { Controller } from './controller';
+
+/** Why the controller ended a session. */
+export type SessionEndReason = 'expired' | 'restarted' | 'revoked';
+
+/** What the Sign-in screen opens with. */
+export interface SignInPrompt {
+  controller: Controller;
+  /** The user to preselect. */
+  userName?: string;
+  reason?: SessionEndReason;
+  /** Whether the session ended before the controller had echoed a parameter change. */
+  hasUnconfirmedWrite?: boolean;
+}
+
+export const SESSION_END_MESSAGES: Record<SessionEndReason, Required<UserMessage>> = {
+  expired: {
+    title: 'Your session expired',
+    detail: 'A sign-in lasts 8 hours. Sign in again to keep monitoring.',
+  },
+  restarted: {
+    title: 'The controller restarted',
+    detail: 'Sign in again and check your control loops.',
+  },
+  revoked: {
+    title: 'The controller signed you out',
+    detail: 'Your account may have been changed. Sign in again to keep monitoring.',
+  },
+};
+
+export function getSessionEndReason({ code }: Refusal): SessionEndReason {
+  switch (code) {
+    case 'SESSION_EXPIRED':
+      return 'expired';
+    case 'UNKNOWN_TOKEN':
+      return 'restarted';
+    default:
+      return 'revoked';
+  }
+}

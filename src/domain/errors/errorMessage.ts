@@ -1,0 +1,97 @@
+import { formatAddress } from '../connection/address';
+import type { ControllerAddress } from '../connection/controller';
+import type { UserMessage } from '../userMessage';
+import { ApiError, isApiError, isWriteRejected, type Refusal } from './ApiError';
+import { ControllerMismatchError } from './ControllerMismatchError';
+
+export function formatErrorMessage(error: unknown): UserMessage {
+  if (error instanceof ControllerMismatchError) {
+    return {
+      title: 'A different controller has this address',
+      detail: `${formatAddress(error.expected)} now belongs to another device, named ${error.actual.name}. No password was sent. Go back and find ${error.expected.name} again.`,
+    };
+  }
+  if (!(error instanceof ApiError)) {
+    return { title: 'Something went wrong', detail: 'Try again.' };
+  }
+  if (error.refusal) {
+    return formatRefusal(error.refusal);
+  }
+  switch (error.kind) {
+    case 'server':
+      return {
+        title: 'The controller reported a fault',
+        detail: 'Try again. If it keeps happening, check the controller.',
+      };
+    case 'invalidResponse':
+      return {
+        title: 'The controller’s answer could not be read',
+        detail: 'Try again. If this Wi-Fi has a login page, open it first.',
+      };
+    case 'notSent':
+      return {
+        title: 'Nothing was sent',
+        detail: 'Wait until the connection is back, then try again.',
+      };
+    default:
+      return {
+        title: 'The controller did not answer',
+        detail: 'Check that it is switched on and that this phone is on the same network or VPN.',
+      };
+  }
+}
+
+/** Like `formatErrorMessage`, but warns when the controller may have applied the write. */
+export function formatWriteErrorMessage(error: unknown): UserMessage {
+  if (error instanceof ApiError && !isWriteRejected(error)) {
+    return {
+      title: 'The change was not confirmed',
+      detail: 'It may still have reached the controller. Check before you try again.',
+    };
+  }
+  return formatErrorMessage(error);
+}
+
+/** Explains why a manually entered `address` led to no controller. */
+export function formatConnectErrorMessage(error: unknown, address: ControllerAddress): UserMessage {
+  const addressText = formatAddress(address);
+  if (isApiError(error, 'invalidResponse', 'refused')) {
+    return {
+      title: 'This is not a controller',
+      detail: `Something else answered at ${addressText}. Check the host and the port.`,
+    };
+  }
+  if (!isApiError(error, 'network', 'timeout')) {
+    return formatErrorMessage(error);
+  }
+  const httpsAdvice =
+    'Addresses outside a private network use HTTPS with a trusted certificate, to protect your password. If you trust this network, type http:// before the host.';
+  return {
+    title: `No answer from ${addressText}`,
+    detail: address.scheme === 'https' ? httpsAdvice : formatErrorMessage(error).detail,
+  };
+}
+
+function formatRefusal({ status, code, message }: Refusal): UserMessage {
+  switch (code) {
+    case 'INVALID_CREDENTIALS':
+      return { title: 'Wrong password', detail: 'Five wrong passwords in a row lock the account.' };
+    case 'ACCOUNT_LOCKED':
+      return {
+        title: 'Too many wrong passwords: account locked',
+        detail: 'Ask an administrator to unlock it.',
+      };
+    case 'NOT_LICENSED':
+      return {
+        title: 'Mobile operation is not licensed on this controller',
+        detail: 'Ask an administrator about the advanced package.',
+      };
+    case 'NOT_PERMITTED':
+      return {
+        title: 'Not permitted',
+        detail: 'Your role does not allow this. Ask an administrator.',
+      };
+    default:
+      return { title: message ?? `The controller refused the request (error ${status})` };
+  }
+}

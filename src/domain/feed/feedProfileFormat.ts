@@ -1,0 +1,100 @@
+import type { Pump } from '../parameters/parameter';
+import { formatFlow, formatVolume } from '../parameters/parameterFormat';
+import { formatExactQuantity } from '../quantity';
+import type { SettingChange } from '../settings/settingChange';
+import { MINUTE_MS } from '../time';
+import { formatDuration } from '../timeFormat';
+import {
+  calculateDailyVolumeMl,
+  calculateFeedVolumeMl,
+  calculateFlowMlPerHour,
+  type FeedStep,
+  findStepIndex,
+  getProfileMinute,
+  getRatePercentAt,
+} from './feedProfile';
+
+/** Formats as "20.0 % (24.0 mL/h)". */
+export function formatPumpRate(ratePercent: number, { maxFlowMlPerHour }: Pump): string {
+  return `${formatStepRate(ratePercent)} (${formatFlow(calculateFlowMlPerHour(ratePercent, maxFlowMlPerHour))})`;
+}
+
+/** Says what `steps` feed from the profile's current time on. */
+export function formatProfileForecast(steps: readonly FeedStep[], pump: Pump): string {
+  const lastStep = steps.at(-1);
+  if (!lastStep) {
+    return 'The profile has no steps.';
+  }
+  const minute = getProfileMinute(pump);
+  const ending =
+    lastStep.ratePercent === 0
+      ? 'feeds nothing'
+      : `holds ${formatPumpRate(lastStep.ratePercent, pump)} until you stop it`;
+  if (lastStep.atMinute <= minute) {
+    return `The profile is at its last step, which ${ending}.`;
+  }
+  const volumeMl = calculateFeedVolumeMl(steps, pump.maxFlowMlPerHour, minute, lastStep.atMinute);
+  return `Feeds ${formatVolume(volumeMl)} in the next ${formatDuration((lastStep.atMinute - minute) * MINUTE_MS)}, then ${ending}.`;
+}
+
+export function compareProfiles(
+  oldSteps: readonly FeedStep[],
+  newSteps: readonly FeedStep[],
+  pump: Pump,
+): SettingChange[] {
+  const compareMetric = (
+    label: string,
+    formatMetric: (steps: readonly FeedStep[]) => string,
+  ): SettingChange => ({
+    label,
+    oldValue: formatMetric(oldSteps),
+    newValue: formatMetric(newSteps),
+  });
+  return [
+    compareMetric('Steps', (steps) => String(steps.length)),
+    compareMetric('Rate at the current minute', (steps) =>
+      formatStepRate(getRatePercentAt(steps, getProfileMinute(pump))),
+    ),
+    compareMetric('Volume in the next 24 h', (steps) =>
+      formatVolume(calculateDailyVolumeMl(steps, pump)),
+    ),
+  ];
+}
+
+/** Names the current step and the next change of a running profile. */
+export function formatProfileProgress(steps: readonly FeedStep[], pump: Pump): string {
+  const minute = getProfileMinute(pump);
+  const stepIndex = findStepIndex(steps, minute);
+  const nextStep = steps[stepIndex + 1];
+  const position =
+    stepIndex === -1 ? 'Before the first step' : `Step ${stepIndex + 1} of ${steps.length}`;
+  if (!nextStep) {
+    return `${position}. No further change.`;
+  }
+  return `${position}. Next: ${formatStepRate(nextStep.ratePercent)} in ${formatDuration((nextStep.atMinute - minute) * MINUTE_MS)}.`;
+}
+
+export function formatStepRate(ratePercent: number): string {
+  return formatExactQuantity(ratePercent, { decimalCount: 1, unit: '%' });
+}
+
+export function listStepChanges(
+  oldSteps: readonly FeedStep[],
+  newSteps: readonly FeedStep[],
+): SettingChange[] {
+  const minutes = [...new Set([...oldSteps, ...newSteps].map(({ atMinute }) => atMinute))].sort(
+    (first, second) => first - second,
+  );
+  return minutes
+    .map((minute) => ({
+      label: `Step at minute ${minute}`,
+      oldValue: formatStepAt(oldSteps, minute),
+      newValue: formatStepAt(newSteps, minute),
+    }))
+    .filter(({ oldValue, newValue }) => oldValue !== newValue);
+}
+
+function formatStepAt(steps: readonly FeedStep[], minute: number): string {
+  const step = steps.find(({ atMinute }) => atMinute === minute);
+  return step ? formatStepRate(step.ratePercent) : 'None';
+}

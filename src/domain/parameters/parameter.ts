@@ -1,0 +1,81 @@
+import type { Timestamp } from '../time';
+
+/** In display order. */
+export const PARAMETER_KEYS = [
+  'temp',
+  'stirrer',
+  'pH',
+  'DO',
+  'gasFlow',
+  'foam',
+  'substrateA',
+  'substrateB',
+  'level',
+] as const;
+export const CONTROL_MODES = ['off', 'auto', 'manual', 'profile'] as const;
+export const ALARM_STATES = ['none', 'low', 'high', 'overshoot', 'sensorFault'] as const;
+
+export type ParameterKey = (typeof PARAMETER_KEYS)[number];
+export type ControlMode = (typeof CONTROL_MODES)[number];
+export type AlarmState = (typeof ALARM_STATES)[number];
+
+export const PUMP_KEYS = ['substrateA', 'substrateB'] as const;
+
+export type PumpKey = (typeof PUMP_KEYS)[number];
+
+export interface Dose {
+  startedAt: Timestamp;
+  /** Stopping a dose early moves `endsAt` and reduces `volumeMl`. */
+  endsAt: Timestamp;
+  /** 0 for a run during a pump calibration, which feeds nothing into the vessel. */
+  volumeMl: number;
+}
+
+/** The fields that only substrate pumps have. */
+interface PumpFields {
+  totalVolumeMl: number;
+  /** The flow at 100 %; nominal until the pump is calibrated. */
+  maxFlowMlPerHour: number;
+  /** Advances only in `profile` mode. */
+  profileElapsedSec: number;
+  lastDose: Dose | null;
+}
+
+export interface Parameter extends Partial<PumpFields> {
+  key: ParameterKey;
+  label: string;
+  unit: string;
+  /** Null is a sensor fault. Foam and level report 1 for contact, otherwise 0. */
+  value: number | null;
+  setpoint: number;
+  /** `min` and `max` limit the setpoint, never the measured value. */
+  min: number;
+  max: number;
+  mode: ControlMode;
+  /** 0 to 100 %. */
+  output: number;
+  /** What the output drives now, such as "Heat"; may be empty. */
+  outputLabel: string;
+  alarmState: AlarmState;
+  updatedAt: Timestamp;
+  /** Foam and level only: how long their pump runs on contact. */
+  doseTimeSec?: number;
+}
+
+export type Pump = Parameter & PumpFields & { key: PumpKey };
+
+/** The fields of a parameter that do not change between polls. */
+export type ParameterDescriptor = Pick<Parameter, 'key' | 'label' | 'unit' | 'max'>;
+
+export function isParameterKey(key: unknown): key is ParameterKey {
+  return PARAMETER_KEYS.some((knownKey) => knownKey === key);
+}
+
+export function isPumpKey(key: unknown): key is PumpKey {
+  return PUMP_KEYS.some((pumpKey) => pumpKey === key);
+}
+
+/** The API's schema guarantees the pump fields for these keys. */
+export function isPump(parameter: Parameter): parameter is Pump {
+  return isPumpKey(parameter.key);
+}

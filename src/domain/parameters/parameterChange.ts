@@ -1,0 +1,66 @@
+import { formatQuantity, type QuantityRange } from '../quantity';
+import type { ControlMode, Parameter } from './parameter';
+import { MODE_LABELS } from './parameterFormat';
+import { getValueFormat, isContactSensor, OUTPUT_RANGE } from './parameterTraits';
+
+export type NumericField = 'setpoint' | 'output' | 'doseTimeSec';
+
+/** A new value for one writable field of a parameter. */
+export type ParameterChange =
+  { field: NumericField; value: number } | { field: 'mode'; value: ControlMode };
+
+/** A change that was sent and that the controller has not reported back. */
+export interface ParameterWrite {
+  change: ParameterChange;
+  /** `unconfirmed` once the echo timeout has passed. */
+  status: 'pending' | 'unconfirmed';
+}
+
+export const FIELD_NOUNS: Record<ParameterChange['field'], string> = {
+  setpoint: 'setpoint',
+  output: 'output',
+  doseTimeSec: 'dose time',
+  mode: 'mode',
+};
+
+const DOSE_TIME_RANGE: QuantityRange = { min: 1, max: 60, decimalCount: 0, unit: 's' };
+
+export function getEditableFields({ key, mode }: Parameter): NumericField[] {
+  if (isContactSensor(key)) {
+    return ['doseTimeSec'];
+  }
+  return mode === 'manual' ? ['output', 'setpoint'] : ['setpoint'];
+}
+
+export function getFieldRange(parameter: Parameter, field: NumericField): QuantityRange {
+  switch (field) {
+    case 'setpoint':
+      return { ...getValueFormat(parameter), min: parameter.min, max: parameter.max };
+    case 'output':
+      return OUTPUT_RANGE;
+    case 'doseTimeSec':
+      return DOSE_TIME_RANGE;
+  }
+}
+
+export function applyChange(parameter: Parameter, { field, value }: ParameterChange): Parameter {
+  return { ...parameter, [field]: value };
+}
+
+/** Formats the value that the controller reports for `field`. */
+export function formatField(parameter: Parameter, field: ParameterChange['field']): string {
+  if (field === 'mode') {
+    return MODE_LABELS[parameter.mode];
+  }
+  const value = parameter[field];
+  return value === undefined ? 'None' : formatQuantity(value, getFieldRange(parameter, field));
+}
+
+export function formatChange(parameter: Parameter, change: ParameterChange): string {
+  return formatField(applyChange(parameter, change), change.field);
+}
+
+/** Compares as displayed, because a controller may echo 7.1 as the float32 7.099999904. */
+export function isChangeApplied(parameter: Parameter, change: ParameterChange): boolean {
+  return formatField(parameter, change.field) === formatChange(parameter, change);
+}

@@ -1,0 +1,69 @@
+import { appendUnit, formatNumber, formatQuantity } from '../quantity';
+import type { AlarmState, ControlMode, Parameter } from './parameter';
+import { getValueFormat, OUTPUT_RANGE } from './parameterTraits';
+
+export const MODE_LABELS: Record<ControlMode, string> = {
+  off: 'Off',
+  auto: 'Auto',
+  manual: 'Manual',
+  profile: 'Profile',
+};
+
+export const ALARM_LABELS: Record<Exclude<AlarmState, 'none'>, string> = {
+  low: 'Low',
+  high: 'High',
+  overshoot: 'Overshoot',
+  sensorFault: 'Sensor fault',
+};
+
+/** A measurement for display. `unit` is empty when `text` is a word. */
+export interface Reading {
+  text: string;
+  unit: string;
+}
+
+export function formatReading({
+  key,
+  unit,
+  value,
+}: Pick<Parameter, 'key' | 'unit' | 'value'>): Reading {
+  if (value === null) {
+    return { text: ALARM_LABELS.sensorFault, unit: '' };
+  }
+  if (key === 'foam') {
+    return { text: value === 0 ? 'None' : 'Detected', unit: '' };
+  }
+  if (key === 'level') {
+    return { text: value === 0 ? 'Normal' : 'Reached', unit: '' };
+  }
+  return { text: formatNumber(value, getValueFormat({ key, unit }).decimalCount), unit };
+}
+
+export function formatReadingWithUnit(
+  parameter: Pick<Parameter, 'key' | 'unit' | 'value'>,
+): string {
+  const { text, unit } = formatReading(parameter);
+  return appendUnit(text, unit);
+}
+
+/** A faulty sensor raises no alarm while the controller is idle, but is always shown as faulty. */
+export function getDisplayedAlarmState({ value, alarmState }: Parameter): AlarmState {
+  return value === null ? 'sensorFault' : alarmState;
+}
+
+/** Formats as "Heat 24 %", or "70 %" when the output has no label. */
+export function formatOutput({ outputLabel, output }: Parameter): string {
+  return `${outputLabel} ${formatQuantity(output, OUTPUT_RANGE)}`.trim();
+}
+
+export function formatVolume(volumeMl: number): string {
+  return formatQuantity(volumeMl, { decimalCount: volumeMl < 100 ? 1 : 0, unit: 'mL' });
+}
+
+export function formatFlow(flowMlPerHour: number): string {
+  return formatQuantity(flowMlPerHour, { decimalCount: flowMlPerHour < 1 ? 2 : 1, unit: 'mL/h' });
+}
+
+export function formatLabels(parameters: readonly Parameter[]): string {
+  return parameters.map(({ label }) => label).join(', ');
+}

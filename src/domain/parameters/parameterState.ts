@@ -1,0 +1,24 @@
+import { findRunningDose } from '../feed/dose';
+import { SECOND_MS } from '../time';
+import { isPump, type Parameter } from './parameter';
+
+const MAX_VALUE_AGE_MS = 10 * SECOND_MS;
+
+export function isParameterStale(parameter: Parameter, controllerTimeMs: number): boolean {
+  return controllerTimeMs - Date.parse(parameter.updatedAt) > MAX_VALUE_AGE_MS;
+}
+
+/** Uses the dose's end time, because `output` is 0 during a sensor fault. */
+export function isPumpDosing(parameter: Parameter): boolean {
+  return isPump(parameter) && findRunningDose(parameter, Date.parse(parameter.updatedAt)) !== null;
+}
+
+/** Returns whether the control loop is on, at any output, or the pump is dosing. */
+export function isParameterRunning(parameter: Parameter): boolean {
+  return parameter.mode !== 'off' || isPumpDosing(parameter);
+}
+
+/** Excludes a pump that is on at 0 %, except in `profile` mode, where a later step can start it. */
+export function isPumpFeeding(parameter: Parameter): boolean {
+  return isPump(parameter) && (parameter.output > 0 || parameter.mode === 'profile');
+}

@@ -1,0 +1,63 @@
+import { combineFields, type FormResult } from '../input/formResult';
+import { parseEditedQuantity } from '../input/numberInput';
+import { acceptInput } from '../input/parseResult';
+import {
+  appendUnit,
+  formatExactNumber,
+  formatExactQuantity,
+  type QuantityRange,
+} from '../quantity';
+import type { SettingsDescription } from '../settings/settingChange';
+import type { ParameterDescriptor } from './parameter';
+import type { PidSettings } from './pid';
+
+export const PID_TERMS = ['p', 'i', 'd', 'deadband'] as const;
+
+export type PidTerm = (typeof PID_TERMS)[number];
+export type PidRanges = Record<PidTerm, QuantityRange>;
+
+export const PID_LABELS: Record<PidTerm, string> = { p: 'P', i: 'I', d: 'D', deadband: 'Deadband' };
+
+export function getPidRanges({ label, unit, max }: ParameterDescriptor): PidRanges {
+  return {
+    p: { min: 0.01, max: 10_000, decimalCount: 2, unit: `% per ${unit || label}` },
+    i: { min: 0, max: 86_400, decimalCount: 1, unit: 's' },
+    d: { min: 0, max: 3600, decimalCount: 1, unit: 's' },
+    deadband: { min: 0, max, decimalCount: 2, unit },
+  };
+}
+
+export function createPidDraft(settings: PidSettings, ranges: PidRanges): Record<PidTerm, string> {
+  const formatTerm = (term: PidTerm): string =>
+    formatExactNumber(settings[term], ranges[term].decimalCount);
+  return {
+    p: formatTerm('p'),
+    i: formatTerm('i'),
+    d: formatTerm('d'),
+    deadband: formatTerm('deadband'),
+  };
+}
+
+export function parsePidDraft(
+  draft: Record<PidTerm, string>,
+  saved: PidSettings,
+  ranges: PidRanges,
+): FormResult<PidSettings> {
+  return combineFields<PidSettings>({
+    parameterKey: acceptInput(saved.parameterKey),
+    p: parseEditedQuantity(draft.p, saved.p, ranges.p),
+    i: parseEditedQuantity(draft.i, saved.i, ranges.i),
+    d: parseEditedQuantity(draft.d, saved.d, ranges.d),
+    deadband: parseEditedQuantity(draft.deadband, saved.deadband, ranges.deadband),
+  });
+}
+
+export function describePid(settings: PidSettings, ranges: PidRanges): SettingsDescription {
+  return Object.fromEntries(
+    PID_TERMS.map((term) => [PID_LABELS[term], formatExactQuantity(settings[term], ranges[term])]),
+  );
+}
+
+export function summarizePid({ p, i, d }: PidSettings): string {
+  return `P ${formatExactNumber(p, 0)} · I ${appendUnit(formatExactNumber(i, 0), 's')} · D ${appendUnit(formatExactNumber(d, 0), 's')}`;
+}

@@ -1,0 +1,34 @@
+import { string } from 'yup';
+
+import { type ParseResult, validateInput } from '../input/parseResult';
+import type { Timestamp } from '../time';
+
+const MAX_NOTE_LENGTH = 500;
+
+export interface ControllerEvent {
+  id: string;
+  createdAt: Timestamp;
+  /** Null for what the controller did by itself. */
+  userName: string | null;
+  /** `change`, `note` or `system`; open, so that the app shows the events of newer firmware too. */
+  type: string;
+  parameterKey: string | null;
+  text: string;
+}
+
+const noteSchema = string()
+  .required('Type the note first.')
+  .max(MAX_NOTE_LENGTH, `Use at most ${MAX_NOTE_LENGTH} characters.`);
+
+export function parseNote(text: string): ParseResult<string> {
+  return validateInput(noteSchema, text.trim());
+}
+
+/** Both lists are newest first, and may overlap. */
+export function prependEvents(
+  newEvents: readonly ControllerEvent[],
+  knownEvents: readonly ControllerEvent[],
+): ControllerEvent[] {
+  const newIds = new Set(newEvents.map(({ id }) => id));
+  return [...newEvents, ...knownEvents.filter(({ id }) => !newIds.has(id))];
+}

@@ -1,0 +1,41 @@
+import type { Parameter } from '../parameters/parameter';
+import { formatLabels } from '../parameters/parameterFormat';
+import { formatDateTime, formatDuration } from '../timeFormat';
+import type { UserMessage } from '../userMessage';
+import type { ControllerStatus } from './status';
+
+/** Formats the run state and the elapsed time, on the controller's clock. */
+export function formatRunSummary({ run, currentTime }: ControllerStatus): string {
+  if (run.startedAt === null) {
+    return run.state === 'running' ? 'Running' : 'No run started';
+  }
+  const startedAtMs = Date.parse(run.startedAt);
+  if (run.state === 'running') {
+    return `Running · ${formatDuration(Date.parse(currentTime) - startedAtMs)}`;
+  }
+  return run.endedAt === null
+    ? 'Run ended'
+    : `Run ended after ${formatDuration(Date.parse(run.endedAt) - startedAtMs)}`;
+}
+
+/** Returns null unless the controller has restarted during the run in progress. */
+export function describeRestart(
+  { run, bootedAt, currentTime }: ControllerStatus,
+  parameters: readonly Parameter[],
+): UserMessage | null {
+  if (
+    run.state !== 'running' ||
+    run.startedAt === null ||
+    Date.parse(bootedAt) <= Date.parse(run.startedAt)
+  ) {
+    return null;
+  }
+  const offLabels = formatLabels(parameters.filter(({ mode }) => mode === 'off'));
+  return {
+    title: `The controller restarted during this run: ${formatDateTime(Date.parse(bootedAt), Date.parse(currentTime))}`,
+    detail:
+      offLabels === ''
+        ? 'Every control loop is on.'
+        : `Control loops that are off now: ${offLabels}. Check that they should be.`,
+  };
+}

@@ -1,0 +1,15 @@
+import type { Timestamp } from '../time';
+
+export const RUN_STATES = ['idle', 'running'] as const;
+
+export interface Run {
+  state: (typeof RUN_STATES)[number];
+  startedAt: Timestamp | null;
+  endedAt: Timestamp | null;
+}
+
+export interface ControllerStatus {
+  currentTime: Timestamp;
+  bootedAt: Timestamp;
+  run: Run;
+}

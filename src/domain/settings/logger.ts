@@ -1,0 +1,27 @@
+import { formatQuantity, type QuantityRange } from '../quantity';
+import type { Timestamp } from '../time';
+import type { SettingsDescription } from './settingChange';
+
+export interface LogFile {
+  name: string;
+  sizeBytes: number;
+  startedAt: Timestamp;
+}
+
+export interface LoggerConfig {
+  intervalSec: number;
+  running: boolean;
+  /** Newest first. While the logger runs, the first file grows. */
+  files: LogFile[];
+}
+
+export type LoggerChange = { intervalSec: number } | { running: boolean };
+
+export const LOG_INTERVAL_RANGE: QuantityRange = { min: 1, max: 3600, decimalCount: 0, unit: 's' };
+
+export function describeLogger({ running, intervalSec }: LoggerConfig): SettingsDescription {
+  return {
+    Logging: running ? 'On' : 'Off',
+    Interval: formatQuantity(intervalSec, LOG_INTERVAL_RANGE),
+  };
+}

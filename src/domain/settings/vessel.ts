@@ -1,0 +1,21 @@
+import type { ParameterKey } from '../parameters/parameter';
+import vessels from '../vessels.json';
+
+export interface ParameterDefaults {
+  min: number;
+  max: number;
+  setpoint: number;
+}
+
+export interface Vessel {
+  id: string;
+  volumeL: number;
+  label: string;
+  defaults: Record<ParameterKey, ParameterDefaults>;
+}
+
+export interface VesselSelection {
+  currentVesselId: string;
+}
+
+export const VESSELS: readonly Vessel[] = vessels;

@@ -1,0 +1,52 @@
+import type { Parameter } from '../parameters/parameter';
+import type { SeriesByKey, TrendSeries } from './trend';
+import { addSample, appendGap, mergeBuckets, sliceSeries } from './trendSeries';
+
+const MAX_BUCKET_COUNT = 1600;
+
+/** What a chart holds: history from the controller, plus the polls since. */
+export interface TrendData {
+  seriesByKey: SeriesByKey;
+  bucketMs: number;
+  /** The time up to which the series are complete. */
+  endMs: number;
+}
+
+export interface PollSnapshot {
+  timeMs: number;
+  parameters: readonly Pick<Parameter, 'key' | 'value' | 'updatedAt'>[];
+}
+
+/** Drops what lies before `visibleFromMs`, and halves the resolution when a series grows too long. */
+export function appendPoll(data: TrendData, poll: PollSnapshot, visibleFromMs: number): TrendData {
+  const { bucketMs, endMs } = data;
+  const seriesByKey = { ...data.seriesByKey };
+  for (const { key, value, updatedAt } of poll.parameters) {
+    const series = seriesByKey[key];
+    if (series) {
+      const trimmedSeries = sliceSeries(
+        series,
+        bucketMs,
+        { fromMs: visibleFromMs, toMs: Infinity },
+        1,
+      );
+      seriesByKey[key] =
+        value === null
+          ? appendGap(trimmedSeries, { fromMs: endMs, toMs: poll.timeMs })
+          : addSample(trimmedSeries, bucketMs, Date.parse(updatedAt), value);
+    }
+  }
+  return limitBucketCount({ seriesByKey, bucketMs, endMs: poll.timeMs });
+}
+
+function limitBucketCount(data: TrendData): TrendData {
+  const entries = Object.entries<TrendSeries>(data.seriesByKey);
+  if (entries.every(([, series]) => series.bucketStartsMs.length <= MAX_BUCKET_COUNT)) {
+    return data;
+  }
+  const bucketMs = 2 * data.bucketMs;
+  const seriesByKey = Object.fromEntries(
+    entries.map(([key, series]) => [key, mergeBuckets(series, bucketMs)]),
+  );
+  return { ...data, seriesByKey, bucketMs };
+}

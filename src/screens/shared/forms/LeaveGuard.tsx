@@ -1,0 +1,36 @@
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+
+import { Button } from '../../../ui/Button';
+import { Sheet } from '../../../ui/Sheet';
+
+interface LeaveGuardProps {
+  isActive: boolean;
+  title: string;
+  stayLabel: string;
+  /** Says what leaving means. */
+  children: ReactNode;
+}
+
+/** Asks before going back discards the user's work. A screen has at most one. */
+export function LeaveGuard({ isActive, title, stayLabel, children }: LeaveGuardProps): ReactNode {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
+
+  if (blockedAction === null) {
+    return null;
+  }
+  const closeSheet = (): void => setBlockedAction(null);
+  const leaveScreen = (): void => {
+    closeSheet();
+    navigation.dispatch(blockedAction);
+  };
+  return (
+    <Sheet title={title} onClose={closeSheet}>
+      {children}
+      <Button label={stayLabel} onPress={closeSheet} />
+      <Button variant="destructive" label="Discard" onPress={leaveScreen} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+
+import { Text } from '../../../ui/Text';
+import { LeaveGuard } from './LeaveGuard';
+
+export function UnsavedEditsGuard({ hasUnsavedEdits }: { hasUnsavedEdits: boolean }): ReactNode {
+  return (
+    <LeaveGuard isActive={hasUnsavedEdits} title="Discard your edits?" stayLabel="Keep editing">
+      <Text>What you entered is not saved on the controller.</Text>
+    </LeaveGuard>
+  );
+}

@@ -1,0 +1,14 @@
+import { useEffect } from 'react';
+
+import type { Resource } from '../../../stores/Resource';
+import { useIsScreenLive } from './useIsScreenLive';
+
+/** Loads `resource` on focus, after a reconnect and on return from the background. */
+export function useReloadWhenLive<Value>(resource: Resource<Value>): void {
+  const isScreenLive = useIsScreenLive();
+  useEffect(() => {
+    if (isScreenLive) {
+      void resource.loadValue();
+    }
+  }, [isScreenLive, resource]);
+}
