@@ -1,7 +1,7 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
-
 import { FlatList } from 'react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
+
 import { flushPromises } from './advanceTime';
 
 type Name = string | RegExp;

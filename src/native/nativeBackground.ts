@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+
 // This import throws on iOS unless the library is linked there too, although only Android uses it.
 import BackgroundActions from 'react-native-background-actions';
 import notifee from 'react-native-notify-kit';

@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react-lite';
+
 import { PROBE_KEYS } from '../../domain/calibration/calibration';
 import { RestrictionNote } from '../../ui/RestrictionNote';
 import { SessionScreen } from '../shared/layout/SessionScreen';

@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect } from 'react';
+
 import type { SessionScreenProps } from '../routes';
 import { SessionScreen } from '../shared/layout/SessionScreen';
 import { ResourceView } from '../shared/loading/ResourceView';
