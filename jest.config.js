@@ -13,7 +13,7 @@ const TRANSFORMED_PACKAGES = [
 
 const transformIgnorePatterns = [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`];
 
-/** These flows run under both presets. Only src/native/ has code that depends on the platform. */
+/** These flows and the native adapters run under both presets; other flows run on Android only. */
 const CORE_FLOWS = [
   'alertSettings',
   'connection',

@@ -1,4 +1,4 @@
-import { makeAutoObservable, observableRef, observableShallow } from 'mobx';
+import { makeAutoObservable } from 'mobx';
 
 import { fetchAlarmHistory } from '../api/alarmsApi';
 import type { ApiClient } from '../api/ApiClient';
@@ -7,6 +7,7 @@ import {
   type AlarmFilter,
   matchesAlarmFilter,
   mergeAlarmHistory,
+  upsertAlarms,
 } from '../domain/alarms/alarmList';
 import { PagedList } from './PagedList';
 
@@ -15,26 +16,22 @@ export class AlarmHistoryStore {
   filter: AlarmFilter = {};
   pages: PagedList<Alarm>;
   /** These override the pages, so a page that arrives late cannot undo a poll. */
-  private readonly polledAlarmsById = new Map<string, Alarm>();
+  private polledAlarms: readonly Alarm[] = [];
 
   constructor(private readonly client: ApiClient) {
     this.pages = this.createPages(this.filter);
-    makeAutoObservable<this, 'polledAlarmsById'>(this, {
-      filter: observableRef,
-      pages: observableRef,
-      polledAlarmsById: observableShallow,
-    });
+    makeAutoObservable(this, {}, { deep: false });
   }
 
   get alarms(): Alarm[] {
-    const polledAlarms = [...this.polledAlarmsById.values()].filter((alarm) =>
+    const polledAlarms = this.polledAlarms.filter((alarm) =>
       matchesAlarmFilter(alarm, this.filter),
     );
     return mergeAlarmHistory(this.pages, polledAlarms);
   }
 
   getLatestState(alarm: Alarm): Alarm {
-    return this.polledAlarmsById.get(alarm.id) ?? alarm;
+    return this.polledAlarms.find(({ id }) => id === alarm.id) ?? alarm;
   }
 
   setFilter(filter: AlarmFilter): void {
@@ -43,7 +40,9 @@ export class AlarmHistoryStore {
   }
 
   mergePolledAlarms(alarms: readonly Alarm[]): void {
-    alarms.forEach((alarm) => this.polledAlarmsById.set(alarm.id, alarm));
+    if (alarms.length > 0) {
+      this.polledAlarms = upsertAlarms(this.polledAlarms, alarms);
+    }
   }
 
   private createPages(filter: AlarmFilter): PagedList<Alarm> {

@@ -213,3 +213,15 @@ test('retries a notification that the phone refused', async () => {
 
   expect(environment.notifications.soundedTitles).toEqual([LOW_DO_TITLE]);
 });
+
+test('sounds at once for an alarm that follows an acknowledgement between two polls', async () => {
+  const { controller, notifications } = await raiseLowDoAlarm();
+
+  controller.acknowledgeAlarms('admin');
+  controller.releaseValue('DO');
+  await advanceTime({ seconds: 1 });
+  controller.holdValue('DO', 2);
+  await advanceTime({ seconds: 1 });
+
+  expect(notifications.soundedTitles).toEqual([LOW_DO_TITLE, LOW_DO_TITLE]);
+});

@@ -9,7 +9,7 @@ import { parseBody } from './parseBody';
 export function parsePidSettings(request: HonoRequest, key: ParameterKey): Promise<PidSettings> {
   const pidSettingsSchema = object({
     parameterKey: string().oneOf([key]).required(),
-    p: number().min(0).required(),
+    p: number().moreThan(0).required(),
     i: number().min(0).required(),
     d: number().min(0).required(),
     deadband: number().min(0).required(),

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../time';
 import type { Alarm } from './alarm';
-import { compareNewestFirst } from './alarmList';
+import { sortNewestFirst } from './alarmList';
 import { getAlarmSeverity } from './severity';
 
 const MIN_SOUND_INTERVAL_MS = 5 * MINUTE_MS;
@@ -9,7 +9,7 @@ const MIN_SOUND_INTERVAL_MS = 5 * MINUTE_MS;
 export interface AlarmGroup {
   id: string;
   newestAlarm: Alarm;
-  alarmCount: number;
+  alarmIds: string[];
 }
 
 /** The last time that a group's notification sounded, and for which alarm. */
@@ -20,20 +20,25 @@ export interface AlarmSound {
 
 export function groupAlarms(alarms: readonly Alarm[]): AlarmGroup[] {
   const groupsById = new Map<string, AlarmGroup>();
-  for (const alarm of [...alarms].sort(compareNewestFirst)) {
+  for (const alarm of sortNewestFirst(alarms)) {
     const id = `alarm/${alarm.parameterKey}/${alarm.type}`;
-    const group = groupsById.get(id) ?? { id, newestAlarm: alarm, alarmCount: 0 };
-    group.alarmCount += 1;
+    const group = groupsById.get(id) ?? { id, newestAlarm: alarm, alarmIds: [] };
+    group.alarmIds.push(alarm.id);
     groupsById.set(id, group);
   }
   return [...groupsById.values()];
 }
 
 export function isSoundDue(
-  { newestAlarm }: AlarmGroup,
+  { newestAlarm, alarmIds }: AlarmGroup,
   lastSound: AlarmSound,
   currentTimeMs: number,
 ): boolean {
+  // An acknowledgement elsewhere and a new alarm can both fall between two polls.
+  const wasAcknowledged = !alarmIds.includes(lastSound.alarmId);
+  if (wasAcknowledged && Date.parse(newestAlarm.raisedAt) >= lastSound.timeMs) {
+    return true;
+  }
   const isRecurrence = newestAlarm.id !== lastSound.alarmId;
   const isActiveAndCritical =
     newestAlarm.clearedAt === null && getAlarmSeverity(newestAlarm.type) === 'critical';

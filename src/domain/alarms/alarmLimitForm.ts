@@ -14,8 +14,8 @@ export interface AlarmLimitDraft {
   overshootBand: string;
 }
 
-export function createAlarmLimitDraft(limit: AlarmLimit): AlarmLimitDraft {
-  const { decimalCount } = PARAMETER_TRAITS[limit.parameterKey];
+export function createAlarmLimitDraft(limit: AlarmLimit, parameter: Parameter): AlarmLimitDraft {
+  const { decimalCount } = getValueFormat(parameter);
   return {
     low: formatExactNumber(limit.low, decimalCount),
     high: formatExactNumber(limit.high, decimalCount),

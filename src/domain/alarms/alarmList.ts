@@ -1,3 +1,5 @@
+import { groups, sort } from 'd3-array';
+
 import type { Page } from '../page';
 import type { ParameterKey } from '../parameters/parameter';
 import type { Alarm, AlarmType } from './alarm';
@@ -10,20 +12,28 @@ export interface AlarmFilter {
   type?: AlarmType;
 }
 
-export function compareNewestFirst(first: Alarm, second: Alarm): number {
-  return Date.parse(second.raisedAt) - Date.parse(first.raisedAt);
+export function sortNewestFirst(alarms: Iterable<Alarm>): Alarm[] {
+  return sort(alarms, (alarm) => -Date.parse(alarm.raisedAt));
 }
 
 /** Orders unacknowledged before acknowledged, then by severity, then active before cleared. */
-export function compareMostUrgentFirst(first: Alarm, second: Alarm): number {
-  const comparePriority = (hasPriority: (alarm: Alarm) => boolean): number =>
-    Number(hasPriority(second)) - Number(hasPriority(first));
+export function sortMostUrgentFirst(alarms: Iterable<Alarm>): Alarm[] {
+  const alarmsByRank = groups(sortNewestFirst(alarms), getUrgencyRank);
+  return sort(alarmsByRank, ([rank]) => rank).flatMap(([, rankedAlarms]) => rankedAlarms);
+}
+
+/** Returns 0 for the most urgent alarm. Each criterion outweighs all later ones. */
+function getUrgencyRank({ acknowledgedAt, type, clearedAt }: Alarm): number {
   return (
-    comparePriority((alarm) => alarm.acknowledgedAt === null) ||
-    comparePriority((alarm) => getAlarmSeverity(alarm.type) === 'critical') ||
-    comparePriority((alarm) => alarm.clearedAt === null) ||
-    compareNewestFirst(first, second)
+    (acknowledgedAt === null ? 0 : 4) +
+    (getAlarmSeverity(type) === 'critical' ? 0 : 2) +
+    (clearedAt === null ? 0 : 1)
   );
+}
+
+/** Returns `alarms` with `changedAlarms` added, each replacing the alarm with its `id`. */
+export function upsertAlarms(alarms: readonly Alarm[], changedAlarms: readonly Alarm[]): Alarm[] {
+  return [...new Map([...alarms, ...changedAlarms].map((alarm) => [alarm.id, alarm])).values()];
 }
 
 export function matchesAlarmFilter(alarm: Alarm, { parameterKey, type }: AlarmFilter): boolean {
@@ -34,15 +44,14 @@ export function matchesAlarmFilter(alarm: Alarm, { parameterKey, type }: AlarmFi
 }
 
 /** Applies `polledAlarms` to `history`, except those that belong to a page not yet loaded. */
-export function mergeAlarmHistory(history: Page<Alarm>, polledAlarms: Iterable<Alarm>): Alarm[] {
-  const oldestAlarm = history.hasMore ? history.items.at(-1) : undefined;
-  const alarmsById = new Map(history.items.map((alarm) => [alarm.id, alarm]));
-  for (const alarm of polledAlarms) {
-    if (!oldestAlarm || compareNewestFirst(alarm, oldestAlarm) <= 0) {
-      alarmsById.set(alarm.id, alarm);
-    }
-  }
-  return [...alarmsById.values()].sort(compareNewestFirst);
+export function mergeAlarmHistory(history: Page<Alarm>, polledAlarms: readonly Alarm[]): Alarm[] {
+  const { items, hasMore } = history;
+  const oldestAlarm = items.at(-1);
+  const loadedSinceMs = oldestAlarm ? Date.parse(oldestAlarm.raisedAt) : Infinity;
+  const loadedAlarms = polledAlarms.filter(
+    ({ raisedAt }) => !hasMore || Date.parse(raisedAt) >= loadedSinceMs,
+  );
+  return sortNewestFirst(upsertAlarms(items, loadedAlarms));
 }
 
 /** Returns the newest alarms for a chart of `keys`, after a poll has reported `openAlarms`. */
@@ -51,9 +60,8 @@ export function addMarkedAlarms(
   openAlarms: readonly Alarm[],
   keys: readonly string[],
 ): Alarm[] {
-  const alarmsById = new Map([...markedAlarms, ...openAlarms].map((alarm) => [alarm.id, alarm]));
-  return [...alarmsById.values()]
-    .filter((alarm) => keys.includes(alarm.parameterKey))
-    .sort(compareNewestFirst)
-    .slice(0, MAX_MARKED_ALARM_COUNT);
+  const alarms = upsertAlarms(markedAlarms, openAlarms).filter((alarm) =>
+    keys.includes(alarm.parameterKey),
+  );
+  return sortNewestFirst(alarms).slice(0, MAX_MARKED_ALARM_COUNT);
 }

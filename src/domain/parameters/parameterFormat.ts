@@ -22,11 +22,10 @@ export interface Reading {
   unit: string;
 }
 
-export function formatReading({
-  key,
-  unit,
-  value,
-}: Pick<Parameter, 'key' | 'unit' | 'value'>): Reading {
+type Measurement = Pick<Parameter, 'key' | 'unit' | 'max' | 'value'>;
+
+export function formatReading(measurement: Measurement): Reading {
+  const { key, unit, value } = measurement;
   if (value === null) {
     return { text: ALARM_LABELS.sensorFault, unit: '' };
   }
@@ -36,13 +35,11 @@ export function formatReading({
   if (key === 'level') {
     return { text: value === 0 ? 'Normal' : 'Reached', unit: '' };
   }
-  return { text: formatNumber(value, getValueFormat({ key, unit }).decimalCount), unit };
+  return { text: formatNumber(value, getValueFormat(measurement).decimalCount), unit };
 }
 
-export function formatReadingWithUnit(
-  parameter: Pick<Parameter, 'key' | 'unit' | 'value'>,
-): string {
-  const { text, unit } = formatReading(parameter);
+export function formatReadingWithUnit(measurement: Measurement): string {
+  const { text, unit } = formatReading(measurement);
   return appendUnit(text, unit);
 }
 

@@ -84,8 +84,14 @@ export function isContactSensor(key: ParameterKey): boolean {
   return PARAMETER_TRAITS[key].kind === 'contactSensor';
 }
 
-export function getValueFormat({ key, unit }: Pick<Parameter, 'key' | 'unit'>): QuantityFormat {
-  return { decimalCount: PARAMETER_TRAITS[key].decimalCount, unit };
+export function getValueFormat({
+  key,
+  unit,
+  max,
+}: Pick<Parameter, 'key' | 'unit' | 'max'>): QuantityFormat {
+  // A cell culture gets about 0.01 L/min, where a step in the second decimal doubles the flow.
+  const extraDecimalCount = key === 'gasFlow' && max < 1 ? 1 : 0;
+  return { decimalCount: PARAMETER_TRAITS[key].decimalCount + extraDecimalCount, unit };
 }
 
 /** Returns the smallest range of a chart's scale, at which sensor noise still looks flat. */

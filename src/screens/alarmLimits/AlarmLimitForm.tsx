@@ -29,7 +29,7 @@ export const AlarmLimitForm = observer(function AlarmLimitForm({
 }: AlarmLimitFormProps) {
   const { alarmLimitStore, connectionStore } = useSessionStores();
   const restriction = useWriteRestriction('operator');
-  const form = useForm(createAlarmLimitDraft(savedLimit), (draft) =>
+  const form = useForm(createAlarmLimitDraft(savedLimit, parameter), (draft) =>
     parseAlarmLimitDraft(draft, savedLimit, parameter),
   );
   const newLimit = form.submittedValue;

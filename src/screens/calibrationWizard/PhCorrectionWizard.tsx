@@ -48,6 +48,7 @@ export const PhCorrectionWizard = observer(function PhCorrectionWizard() {
     setIsReadingMissing(!hasReadings);
     if (hasReadings) {
       setSampleReadings({ potentialMv, celsius });
+      setEnteredPh(null);
       wizard.goToNextStep();
     }
   }

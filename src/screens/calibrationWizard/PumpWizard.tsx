@@ -46,7 +46,10 @@ export function PumpWizard({ pump }: { pump: Pump }): ReactNode {
           title="Pump into a cylinder"
           instruction="Lead the tubing into an empty measuring cylinder and run the pump once."
           initialDurationSec={120}
-          onMeasure={setMeasuredDurationSec}
+          onMeasure={(durationSec) => {
+            setMeasuredDurationSec(durationSec);
+            setEnteredVolumeMl(null);
+          }}
         />
       );
     case 'volume':

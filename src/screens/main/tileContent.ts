@@ -14,9 +14,9 @@ import {
   MODE_LABELS,
 } from '../../domain/parameters/parameterFormat';
 import {
+  getValueFormat,
   isContactSensor,
   OUTPUT_RANGE,
-  PARAMETER_TRAITS,
 } from '../../domain/parameters/parameterTraits';
 import { appendUnit, formatNumber, formatQuantity } from '../../domain/quantity';
 
@@ -85,7 +85,7 @@ export function getTileAccessibleName(content: TileContent): string {
 }
 
 function formatTarget(parameter: Parameter, write: ParameterWrite | undefined): string {
-  const { decimalCount } = PARAMETER_TRAITS[parameter.key];
+  const { decimalCount } = getValueFormat(parameter);
   if (write?.status === 'pending') {
     const { change } = write;
     return `${change.field === 'setpoint' ? formatNumber(change.value, decimalCount) : formatChange(parameter, change)} pending`;

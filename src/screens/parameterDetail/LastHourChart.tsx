@@ -2,8 +2,8 @@ import { observer } from 'mobx-react-lite';
 import { useMemo } from 'react';
 
 import type { AlarmLimit } from '../../domain/alarms/alarmLimit';
-import type { ParameterKey } from '../../domain/parameters/parameter';
-import { isContactSensor, PARAMETER_TRAITS } from '../../domain/parameters/parameterTraits';
+import type { ParameterDescriptor, ParameterKey } from '../../domain/parameters/parameter';
+import { getValueFormat, isContactSensor } from '../../domain/parameters/parameterTraits';
 import { formatExactNumber } from '../../domain/quantity';
 import { HOUR_MS } from '../../domain/time';
 import type { TrendView } from '../../domain/trend/trendView';
@@ -13,19 +13,24 @@ import { useSessionStores } from '../shared/storeContexts';
 
 const LAST_HOUR: TrendView = { type: 'trailing', durationMs: HOUR_MS };
 
-/** Takes primitives, so that a poll does not re-render the chart of a hidden screen. */
+/** Primitives, so that a poll does not re-render the chart of a hidden screen. */
+interface LastHourChartProps {
+  parameterKey: ParameterKey;
+  /** Null while a feed profile replaces it. */
+  setpoint: number | null;
+}
+
 export const LastHourChart = observer(function LastHourChart({
   parameterKey,
   setpoint,
-}: {
-  parameterKey: ParameterKey;
-  setpoint: number;
-}) {
-  const limit = useSessionStores().alarmLimitStore.findLimit(parameterKey);
+}: LastHourChartProps) {
+  const { alarmLimitStore, parameterStore } = useSessionStores();
   const keys = useMemo(() => [parameterKey], [parameterKey]);
-  const referenceLines = isContactSensor(parameterKey)
-    ? []
-    : listReferenceLines(parameterKey, setpoint, limit);
+  const parameter = parameterStore.findDescriptor(parameterKey);
+  const referenceLines =
+    parameter && !isContactSensor(parameterKey)
+      ? listReferenceLines(parameter, setpoint, alarmLimitStore.findLimit(parameterKey))
+      : [];
   return (
     <HistoryChart
       keys={keys}
@@ -37,15 +42,16 @@ export const LastHourChart = observer(function LastHourChart({
 });
 
 function listReferenceLines(
-  key: ParameterKey,
-  setpoint: number,
+  parameter: ParameterDescriptor,
+  setpoint: number | null,
   limit: AlarmLimit | undefined,
 ): ReferenceLine[] {
   const formatValue = (value: number): string =>
-    formatExactNumber(value, PARAMETER_TRAITS[key].decimalCount);
-  const lines: ReferenceLine[] = [
-    { kind: 'setpoint', value: setpoint, label: `Setpoint ${formatValue(setpoint)}` },
-  ];
+    formatExactNumber(value, getValueFormat(parameter).decimalCount);
+  const lines: ReferenceLine[] = [];
+  if (setpoint !== null) {
+    lines.push({ kind: 'setpoint', value: setpoint, label: `Setpoint ${formatValue(setpoint)}` });
+  }
   if (limit?.lowEnabled) {
     lines.push({ kind: 'limit', value: limit.low, label: `Low ${formatValue(limit.low)}` });
   }

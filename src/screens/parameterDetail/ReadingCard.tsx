@@ -40,7 +40,10 @@ export const ReadingCard = observer(function ReadingCard({ parameter }: { parame
           {formatOutput({ ...parameter, outputLabel: parameter.outputLabel || 'Output' })}
         </Text>
       </Row>
-      <LastHourChart parameterKey={parameter.key} setpoint={parameter.setpoint} />
+      <LastHourChart
+        parameterKey={parameter.key}
+        setpoint={parameter.mode === 'profile' ? null : parameter.setpoint}
+      />
     </Card>
   );
 });

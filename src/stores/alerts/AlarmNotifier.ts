@@ -66,11 +66,7 @@ export class AlarmNotifier {
     }
   }
 
-  private createNotification({
-    id,
-    newestAlarm: alarm,
-    alarmCount,
-  }: AlarmGroup): LocalNotification {
+  private createNotification({ id, newestAlarm: alarm, alarmIds }: AlarmGroup): LocalNotification {
     const { controller, parameterStore } = this.sources;
     const parameter = parameterStore.findParameter(alarm.parameterKey);
     const sentences = [
@@ -80,8 +76,8 @@ export class AlarmNotifier {
     if (alarm.clearedAt !== null) {
       sentences.push(`Cleared at ${formatClockTime(Date.parse(alarm.clearedAt))}.`);
     }
-    if (alarmCount > 1) {
-      sentences.push(`${alarmCount} such alarms are not acknowledged.`);
+    if (alarmIds.length > 1) {
+      sentences.push(`${alarmIds.length} such alarms are not acknowledged.`);
     }
     return {
       id,
