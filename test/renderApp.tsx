@@ -9,6 +9,9 @@ import { createSignedInStores } from './createSignedInStores';
 import { createTestEnvironment } from './createTestEnvironment';
 import type { FakeDevice } from './fakes/FakeDevice';
 
+// React Native's mocks would retain every component that was ever rendered.
+afterEach(() => jest.clearAllMocks());
+
 export async function renderApp(environment = createTestEnvironment()) {
   const Root = createApp(environment);
   render(<Root />);

@@ -6,7 +6,7 @@ jest.mock(
 );
 
 // React's development build captures a stack for every element, which is slow at Jest's depth of 100.
-Error.stackTraceLimit = 8;
+Error.stackTraceLimit = 4;
 
 // A session's signal has one listener per reaction and request, and Node warns from the eleventh.
 setMaxListeners(100);
