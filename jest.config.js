@@ -15,7 +15,6 @@ const transformIgnorePatterns = [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('
 
 /** These flows and the native adapters run under both presets; other flows run on Android only. */
 const CORE_FLOWS = [
-  'alertSettings',
   'connection',
   'discovery',
   'parameterWrite',
