@@ -50,12 +50,18 @@ module.exports = {
   projects: [
     {
       ...createPhoneProject('android', ['<rootDir>/{src,test}/**/*.test.{ts,tsx}']),
-      testPathIgnorePatterns: NODE_TEST_DIRECTORIES.map((directory) => `<rootDir>/${directory}/`),
+      testPathIgnorePatterns: [
+        ...NODE_TEST_DIRECTORIES.map((directory) => `<rootDir>/${directory}/`),
+        '\\.ios\\.test\\.',
+      ],
     },
-    createPhoneProject('ios', [
-      '<rootDir>/src/native/*.test.ts',
-      `<rootDir>/test/acceptance/{${CORE_FLOWS.join()}}.test.{ts,tsx}`,
-    ]),
+    {
+      ...createPhoneProject('ios', [
+        '<rootDir>/src/native/*.test.ts',
+        `<rootDir>/test/acceptance/{${CORE_FLOWS.join()}}.test.{ts,tsx}`,
+      ]),
+      testPathIgnorePatterns: ['\\.android\\.test\\.'],
+    },
     {
       displayName: 'node',
       testEnvironment: 'node',

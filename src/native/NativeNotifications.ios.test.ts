@@ -1,0 +1,121 @@
+import {
+  displayed,
+  emitBackgroundEvent,
+  scheduled,
+  TRIGGER_TYPE,
+} from '../../test/fakes/fakeNotifeeModule';
+import {
+  ALARM,
+  AUDIBLE,
+  MARKUP_ALARM,
+  REPEATED_HOUR_TIME,
+  SILENT,
+  TAP_EVENT,
+} from '../../test/fixtures/notifications';
+import { NativeNotifications } from './NativeNotifications';
+
+let notifications: NativeNotifications;
+
+beforeEach(() => {
+  notifications = new NativeNotifications();
+});
+
+afterEach(async () => {
+  await notifications.cancelAllNotifications();
+});
+
+test('makes an audible notification time-sensitive, with sound', async () => {
+  await notifications.showNotification(ALARM, AUDIBLE);
+
+  expect(displayed.get('ph-low')?.ios).toMatchObject({
+    sound: 'default',
+    interruptionLevel: 'timeSensitive',
+  });
+});
+
+test('presents the banner and sound in the foreground', async () => {
+  await notifications.showNotification(ALARM, AUDIBLE);
+
+  expect(displayed.get('ph-low')?.ios?.foregroundPresentationOptions).toMatchObject({
+    banner: true,
+    sound: true,
+  });
+});
+
+test('lists a silent notification without banner or sound', async () => {
+  await notifications.showNotification(ALARM, SILENT);
+
+  expect(displayed.get('ph-low')?.ios).not.toHaveProperty('sound');
+  expect(displayed.get('ph-low')?.ios).toMatchObject({
+    interruptionLevel: 'passive',
+    foregroundPresentationOptions: { banner: false, list: true, sound: false },
+  });
+});
+
+test('does not escape the title or body', async () => {
+  await notifications.showNotification(MARKUP_ALARM, AUDIBLE);
+
+  expect(displayed.get('ph-low')).toMatchObject({ title: '<b>R&D</b>', body: 'pH <6.5\nlow' });
+});
+
+test.each([
+  ['timestamp', '02:59:59+02:00'],
+  ['interval', '02:00:00+01:00'],
+  ['interval', '02:59:59+01:00'],
+  ['timestamp', '03:00:00+01:00'],
+] as const)(
+  'uses the %s trigger for %s when daylight saving ends',
+  async (expectedType, dueTime) => {
+    jest.setSystemTime(Date.parse(`2027-10-31T${dueTime}`) - 180_000);
+
+    await notifications.scheduleNotification(ALARM, 180_000);
+
+    expect(scheduled.get('ph-low')?.trigger.type).toBe(TRIGGER_TYPE[expectedType]);
+  },
+);
+
+test.each([
+  [180_000, 900],
+  [3_600_000, 3600],
+])(
+  'converts a delayMs of %i that ends in the repeated hour to %i s',
+  async (delayMs, expectedSeconds) => {
+    jest.setSystemTime(REPEATED_HOUR_TIME.getTime() - delayMs);
+
+    await notifications.scheduleNotification(ALARM, delayMs);
+
+    expect(scheduled.get('ph-low')?.trigger).toMatchObject({
+      interval: expectedSeconds,
+      timeUnit: 'SECONDS',
+    });
+  },
+);
+
+test('cancels only the interval triggers of an earlier process at start-up', async () => {
+  await notifications.scheduleNotification({ ...ALARM, id: 'timestamp' }, 180_000);
+  jest.setSystemTime(REPEATED_HOUR_TIME);
+  await notifications.scheduleNotification({ ...ALARM, id: 'interval' }, 180_000);
+
+  notifications = new NativeNotifications();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect([...scheduled.keys()]).toEqual(['timestamp']);
+});
+
+test('restores a tapped notification silently', async () => {
+  await notifications.showNotification(ALARM, AUDIBLE);
+
+  displayed.delete('ph-low');
+  await emitBackgroundEvent(TAP_EVENT);
+
+  expect(displayed.get('ph-low')?.ios).toMatchObject({ interruptionLevel: 'passive' });
+});
+
+test('does not restore a tapped notification that was cancelled', async () => {
+  await notifications.showNotification(ALARM, AUDIBLE);
+  await notifications.cancelNotification('ph-low');
+
+  await emitBackgroundEvent(TAP_EVENT);
+
+  expect(displayed.size).toBe(0);
+});

@@ -1,0 +1,77 @@
+// Import this module before react-native-notify-kit, which registers its headless task on load.
+import {
+  AppRegistry,
+  DeviceEventEmitter,
+  NativeModules,
+  Platform,
+  type TaskProvider,
+} from 'react-native';
+import type { AndroidChannel, Notification, Trigger } from 'react-native-notify-kit';
+
+/** The codes that the Java and Objective-C sources use. */
+export const AUTHORIZATION = { notDetermined: -1, denied: 0, authorized: 1 };
+const CANCEL_SCOPE = { all: 0, displayed: 1, trigger: 2 };
+export const EVENT_TYPE = { press: 1, delivered: 3 };
+export const TRIGGER_TYPE = { timestamp: 0, interval: 1 };
+
+export const displayed = new Map<string, Notification>();
+export const scheduled = new Map<string, { notification: Notification; trigger: Trigger }>();
+export const channels = new Map<string, AndroidChannel>();
+
+async function cancelIds(ids: string[], scope: number) {
+  if (scope !== CANCEL_SCOPE.trigger) {
+    ids.forEach((id) => displayed.delete(id));
+  }
+  if (scope !== CANCEL_SCOPE.displayed) {
+    ids.forEach((id) => scheduled.delete(id));
+  }
+}
+
+export const nativeModule = {
+  getConstants: () => ({ ANDROID_API_LEVEL: 36 }),
+  addListener: jest.fn(),
+  removeListeners: jest.fn(),
+  getNotificationSettings: jest.fn(async () => ({ authorizationStatus: AUTHORIZATION.authorized })),
+  requestPermission: jest.fn(async () => ({ authorizationStatus: AUTHORIZATION.authorized })),
+  isChannelBlocked: jest.fn(async () => false),
+  getInitialNotification: jest.fn(async (): Promise<object | null> => null),
+  createChannels: async (newChannels: AndroidChannel[]) =>
+    newChannels.forEach((channel) => channels.set(channel.id, channel)),
+  displayNotification: jest.fn(async (notification: Notification) => {
+    displayed.set(notification.id!, notification);
+  }),
+  createTriggerNotification: jest.fn(async (notification: Notification, trigger: Trigger) => {
+    scheduled.set(notification.id!, { notification, trigger });
+  }),
+  getTriggerNotifications: async () => [...scheduled.values()],
+  cancelAllNotifications: () =>
+    cancelIds([...displayed.keys(), ...scheduled.keys()], CANCEL_SCOPE.all),
+  cancelAllNotificationsWithIds: cancelIds,
+  cancelNotification: (id: string) => cancelIds([id], CANCEL_SCOPE.all),
+  cancelDisplayedNotification: (id: string) => cancelIds([id], CANCEL_SCOPE.displayed),
+  cancelTriggerNotification: (id: string) => cancelIds([id], CANCEL_SCOPE.trigger),
+};
+NativeModules.NotifeeApiModule = nativeModule;
+
+const taskProviders = new Map<string, TaskProvider>();
+AppRegistry.registerHeadlessTask = (taskKey, taskProvider) => {
+  taskProviders.set(taskKey, taskProvider);
+};
+
+export async function emitForegroundEvent(event: object) {
+  DeviceEventEmitter.emit('app.notifee.notification-event', event);
+  await jest.advanceTimersByTimeAsync(0);
+}
+
+export async function emitBackgroundEvent(event: object) {
+  if (Platform.OS === 'android') {
+    await taskProviders.get('app.notifee.notification-event')!()(event);
+  } else {
+    DeviceEventEmitter.emit('app.notifee.notification-event-background', event);
+  }
+  await jest.advanceTimersByTimeAsync(0);
+}
+
+export function setAuthorizationStatus(authorizationStatus: number) {
+  nativeModule.getNotificationSettings.mockResolvedValue({ authorizationStatus });
+}
