@@ -5,12 +5,12 @@ import { getAlarmSeverity } from '../domain/alarms/severity';
 import type { AlarmState } from '../domain/parameters/parameter';
 import { ALARM_LABELS, type Reading } from '../domain/parameters/parameterFormat';
 import { IconLabel } from './IconLabel';
-import { ReadingText } from './ReadingText';
+import { ReadingText, type ValueVariant } from './ReadingText';
 import { Row } from './Row';
 import { SEVERITY_ICONS } from './severityIcons';
 
 interface ParameterReadingProps extends Reading {
-  size: 'tile' | 'detail';
+  variant: ValueVariant;
   alarmState: AlarmState;
   isStale: boolean;
   isLive: boolean;
@@ -18,7 +18,7 @@ interface ParameterReadingProps extends Reading {
 
 /** A measured value with its alarm and stale badges. */
 export function ParameterReading({
-  size,
+  variant,
   text,
   unit,
   alarmState,
@@ -33,7 +33,7 @@ export function ParameterReading({
         <ReadingText
           text={text}
           unit={unit}
-          variant={size === 'tile' ? 'value' : 'largeValue'}
+          variant={variant}
           color={isLive && !isStale ? 'text' : 'secondaryText'}
         />
       )}

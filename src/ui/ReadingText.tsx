@@ -5,8 +5,10 @@ import { NO_BREAK_SPACE } from '../domain/quantity';
 import { Text } from './Text';
 import { type ColorName, MAX_VALUE_FONT_SCALE } from './theme';
 
+export type ValueVariant = 'smallValue' | 'value' | 'largeValue';
+
 interface ReadingTextProps extends Reading {
-  variant: 'value' | 'largeValue';
+  variant: ValueVariant;
   color: ColorName;
 }
 

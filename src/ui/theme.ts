@@ -54,6 +54,7 @@ export const PRESSED_STYLE = { opacity: 0.6 };
 export const TEXT_STYLES = {
   largeValue: { fontSize: 44, lineHeight: 52, fontWeight: '600' },
   value: { fontSize: 30, lineHeight: 36, fontWeight: '600' },
+  smallValue: { fontSize: 24, lineHeight: 30, fontWeight: '600' },
   title: { fontSize: 22, lineHeight: 28, fontWeight: '700' },
   heading: { fontSize: 17, lineHeight: 22, fontWeight: '600' },
   body: { fontSize: 16, lineHeight: 22, fontWeight: '400' },

@@ -7,6 +7,7 @@ import { IconLabel } from '../../ui/IconLabel';
 import { ModeTag } from '../../ui/ModeTag';
 import { ParameterReading } from '../../ui/ParameterReading';
 import { ProgressBar } from '../../ui/ProgressBar';
+import type { ValueVariant } from '../../ui/ReadingText';
 import { Row } from '../../ui/Row';
 import { SEVERITY_ICONS } from '../../ui/severityIcons';
 import { Text } from '../../ui/Text';
@@ -14,7 +15,14 @@ import { createThemedStyles, PRESSED_STYLE, RADII, SPACING } from '../../ui/them
 import { useSessionNavigation } from '../routes';
 import { getTileAccessibleName, type TileContent, UNCONFIRMED_LABEL } from './tileContent';
 
-export const ParameterTile = memo(function ParameterTile(content: TileContent) {
+interface ParameterTileProps extends TileContent {
+  valueVariant: ValueVariant;
+}
+
+export const ParameterTile = memo(function ParameterTile({
+  valueVariant,
+  ...content
+}: ParameterTileProps) {
   const navigation = useSessionNavigation();
   const styles = useStyles();
   const { parameterKey, alarmState, writeStatus, isStale, isLive } = content;
@@ -36,7 +44,7 @@ export const ParameterTile = memo(function ParameterTile(content: TileContent) {
         <ModeTag mode={content.mode} />
       </Row>
       <ParameterReading
-        size="tile"
+        variant={valueVariant}
         text={content.valueText}
         unit={content.unit}
         alarmState={alarmState}

@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react-lite';
+import { useWindowDimensions } from 'react-native';
 
 import { PARAMETER_KEYS } from '../../domain/parameters/parameter';
 import { Grid } from '../../ui/Grid';
@@ -8,14 +9,16 @@ import { CalibrateTile } from './CalibrateTile';
 import { MissingParameterTile } from './MissingParameterTile';
 import { ParameterTile } from './ParameterTile';
 import { getTileContent } from './tileContent';
+import { getTileLayout } from './tileLayout';
 
 export const TileGrid = observer(function TileGrid() {
   const { connectionStore, parameterStore, parameterWriteStore } = useSessionStores();
+  const { columnCount, valueVariant } = getTileLayout(useWindowDimensions());
   if (parameterStore.parameters.length === 0) {
     return <LoadingIndicator label="Waiting for values…" />;
   }
   return (
-    <Grid>
+    <Grid columnCount={columnCount}>
       {PARAMETER_KEYS.map((key) => {
         const parameter = parameterStore.findParameter(key);
         if (!parameter) {
@@ -26,7 +29,7 @@ export const TileGrid = observer(function TileGrid() {
           isStale: parameterStore.isStale(parameter),
           isLive: connectionStore.isLive,
         });
-        return <ParameterTile key={key} {...content} />;
+        return <ParameterTile key={key} valueVariant={valueVariant} {...content} />;
       })}
       <CalibrateTile />
     </Grid>

@@ -21,7 +21,7 @@ export const ReadingCard = observer(function ReadingCard({ parameter }: { parame
   return (
     <Card>
       <ParameterReading
-        size="detail"
+        variant="largeValue"
         {...formatReading(parameter)}
         alarmState={getDisplayedAlarmState(parameter)}
         isStale={parameterStore.isStale(parameter)}
