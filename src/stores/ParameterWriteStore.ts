@@ -37,6 +37,10 @@ export class ParameterWriteStore {
     return [...this.writesByKey.values()].some((write) => write.status === 'pending');
   }
 
+  get sentChanges(): ParameterChange[] {
+    return [...this.writesByKey.values()].map((write) => write.change);
+  }
+
   findWrite(key: ParameterKey): ParameterWrite | undefined {
     return this.writesByKey.get(key);
   }
@@ -68,10 +72,18 @@ export class ParameterWriteStore {
     return this.findWrite(key) === undefined;
   }
 
-  removeEchoedWrites(parameters: readonly Parameter[]): void {
+  /** `earlierChanges` is `sentChanges` at the poll's start; `parameters` may predate any other. */
+  removeEchoedWrites(
+    parameters: readonly Parameter[],
+    earlierChanges: readonly ParameterChange[],
+  ): void {
     for (const parameter of parameters) {
       const write = this.findWrite(parameter.key);
-      if (write && isChangeApplied(parameter, write.change)) {
+      if (
+        write &&
+        earlierChanges.includes(write.change) &&
+        isChangeApplied(parameter, write.change)
+      ) {
         this.removeWrite(parameter.key);
       }
     }

@@ -30,6 +30,7 @@ export async function pollController(
   }: PolledStores,
   signal: AbortSignal,
 ): Promise<void> {
+  const earlierChanges = parameterWriteStore.sentChanges;
   const requests = [
     fetchStatus(client, signal),
     fetchParameters(client, signal),
@@ -47,7 +48,7 @@ export async function pollController(
   runInAction(() => {
     connectionStore.recordPollSuccess(status);
     parameterStore.setParameters(parameters);
-    parameterWriteStore.removeEchoedWrites(parameters);
+    parameterWriteStore.removeEchoedWrites(parameters, earlierChanges);
     alarmStore.mergeChanges(alarmChanges);
     alarmHistoryStore.mergePolledAlarms(alarmChanges.alarms);
   });
