@@ -2,6 +2,7 @@ import {
   displayed,
   emitBackgroundEvent,
   scheduled,
+  TAP_EVENT,
   TRIGGER_TYPE,
 } from '../../test/fakes/fakeNotifeeModule';
 import {
@@ -10,7 +11,6 @@ import {
   MARKUP_ALARM,
   REPEATED_HOUR_TIME,
   SILENT,
-  TAP_EVENT,
 } from '../../test/fixtures/notifications';
 import { NativeNotifications } from './NativeNotifications';
 

@@ -7,8 +7,9 @@ import {
   nativeModule,
   scheduled,
   setAuthorizationStatus,
+  TAP_EVENT,
 } from '../../test/fakes/fakeNotifeeModule';
-import { ALARM, AUDIBLE, TAP_EVENT } from '../../test/fixtures/notifications';
+import { ALARM, AUDIBLE } from '../../test/fixtures/notifications';
 import { NativeNotifications } from './NativeNotifications';
 
 async function listenForTaps() {

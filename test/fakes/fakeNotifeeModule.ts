@@ -8,11 +8,15 @@ import {
 } from 'react-native';
 import type { AndroidChannel, Notification, Trigger } from 'react-native-notify-kit';
 
+import { ALARM } from '../fixtures/notifications';
+
 /** The codes that the Java and Objective-C sources use. */
 export const AUTHORIZATION = { notDetermined: -1, denied: 0, authorized: 1 };
 const CANCEL_SCOPE = { all: 0, displayed: 1, trigger: 2 };
 export const EVENT_TYPE = { press: 1, delivered: 3 };
 export const TRIGGER_TYPE = { timestamp: 0, interval: 1 };
+
+export const TAP_EVENT = { type: EVENT_TYPE.press, detail: { notification: { id: ALARM.id } } };
 
 export const displayed = new Map<string, Notification>();
 export const scheduled = new Map<string, { notification: Notification; trigger: Trigger }>();
