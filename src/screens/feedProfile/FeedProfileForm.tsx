@@ -25,15 +25,10 @@ export const FeedProfileForm = observer(function FeedProfileForm({
   const form = useForm({ steps: createStepDrafts(savedSteps) }, ({ steps }) =>
     parseStepDrafts(steps),
   );
-  const parsedSteps = parseStepDrafts(form.draft.steps);
   const isDisabled = restriction !== null;
   return (
     <>
-      <ProfilePreview
-        pump={pump}
-        steps={parsedSteps.isValid ? parsedSteps.value : null}
-        savedSteps={savedSteps}
-      />
+      <ProfilePreview pump={pump} steps={form.value} savedSteps={savedSteps} />
       <FeedGenerator
         pump={pump}
         isDisabled={isDisabled}
@@ -44,7 +39,7 @@ export const FeedProfileForm = observer(function FeedProfileForm({
       <SectionTitle title="Steps" />
       <StepTable
         drafts={form.draft.steps}
-        errors={parsedSteps.isValid ? {} : parsedSteps.errors}
+        errors={form.draftErrors}
         isSubmitted={Object.keys(form.errors).length > 0}
         isDisabled={isDisabled}
         onChange={(steps) => form.editDraft({ steps })}

@@ -22,6 +22,8 @@ export interface Form<Draft, Value> {
   submittedValue: Value | null;
   /** Empty before the first submit; from then on they follow each edit. */
   errors: FieldErrors;
+  /** The draft's errors, also before the first submit. */
+  draftErrors: FieldErrors;
   hasEdits: boolean;
   editDraft: (edit: Partial<Draft>) => void;
   bindTextField: (name: TextFieldName<Draft>) => TextFieldBinding;
@@ -43,7 +45,8 @@ export function useForm<Draft extends object, Value>(
   const draft = { ...savedDraft, ...edits };
   const result = parseDraft(draft);
   const value = result.isValid ? result.value : null;
-  const errors = result.isValid || phase === 'editing' ? {} : result.errors;
+  const draftErrors = result.isValid ? {} : result.errors;
+  const errors = phase === 'editing' ? {} : draftErrors;
 
   function cancelSubmit(): void {
     setPhase((previousPhase) => (previousPhase === 'submitted' ? 'correcting' : previousPhase));
@@ -59,6 +62,7 @@ export function useForm<Draft extends object, Value>(
     value,
     submittedValue: phase === 'submitted' ? value : null,
     errors,
+    draftErrors,
     hasEdits: !compareStructural(draft, savedDraft),
     editDraft,
     bindTextField: (name) => ({
