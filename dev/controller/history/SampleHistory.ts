@@ -1,6 +1,10 @@
+import { bisector } from 'd3-array';
+
 import type { ParameterKey } from '../../../src/domain/parameters/parameter';
 import type { TimeRange } from '../../../src/domain/trend/trend';
 import { getSegmentValue, type SampleVisitor, type Segment, visitSegmentSamples } from './segment';
+
+const segmentBisector = bisector((segment: Segment) => segment.startMs);
 
 /** The samples and gaps of every parameter. A parameter's last segment has no end. */
 export class SampleHistory {
@@ -63,20 +67,9 @@ export class SampleHistory {
   }
 }
 
-/** Returns the last segment that starts at or before `timeMs`, by binary search. */
+/** Returns the last segment that starts at or before `timeMs`. */
 function findSegment(segments: readonly Segment[], timeMs: number): Segment | undefined {
-  // Index -1 stands for the time before the first segment.
-  let lowIndex = -1;
-  let highIndex = segments.length - 1;
-  while (lowIndex < highIndex) {
-    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-    if (timeMs < getEndMs(segments, middleIndex)) {
-      highIndex = middleIndex;
-    } else {
-      lowIndex = middleIndex + 1;
-    }
-  }
-  return segments[lowIndex];
+  return segments[segmentBisector.right(segments, timeMs) - 1];
 }
 
 function getEndMs(segments: readonly Segment[], index: number): number {

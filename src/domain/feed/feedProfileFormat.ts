@@ -1,7 +1,11 @@
 import type { Pump } from '../parameters/parameter';
 import { formatFlow, formatVolume } from '../parameters/parameterFormat';
 import { formatExactQuantity } from '../quantity';
-import type { SettingChange } from '../settings/settingChange';
+import {
+  listChanges,
+  type SettingChange,
+  type SettingsDescription,
+} from '../settings/settingChange';
 import { MINUTE_MS } from '../time';
 import { formatDuration } from '../timeFormat';
 import {
@@ -85,13 +89,11 @@ export function listStepChanges(
   const minutes = [...new Set([...oldSteps, ...newSteps].map(({ atMinute }) => atMinute))].sort(
     (first, second) => first - second,
   );
-  return minutes
-    .map((minute) => ({
-      label: `Step at minute ${minute}`,
-      oldValue: formatStepAt(oldSteps, minute),
-      newValue: formatStepAt(newSteps, minute),
-    }))
-    .filter(({ oldValue, newValue }) => oldValue !== newValue);
+  const describeSteps = (steps: readonly FeedStep[]): SettingsDescription =>
+    Object.fromEntries(
+      minutes.map((minute) => [`Step at minute ${minute}`, formatStepAt(steps, minute)]),
+    );
+  return listChanges(describeSteps(oldSteps), describeSteps(newSteps));
 }
 
 function formatStepAt(steps: readonly FeedStep[], minute: number): string {

@@ -2,6 +2,7 @@ import { type FeedStep, getProfileMinute, getRatePercentAt } from '../feed/feedP
 import { formatProfileForecast, formatPumpRate } from '../feed/feedProfileFormat';
 import { isPump, type Parameter } from './parameter';
 import { applyChange, formatField, type ParameterChange } from './parameterChange';
+import { getCommandedValue } from './parameterState';
 import { isContactSensor } from './parameterTraits';
 
 /** Says what `change` does, where its old and new value leave that open. */
@@ -24,7 +25,7 @@ export function describeChangeEffect(
       : `The pump starts at ${formatPumpRate(ratePercent, changed)}. ${formatProfileForecast(profileSteps, changed)}`;
   }
   if (isPump(changed) && changed.mode !== 'off') {
-    return `The pump will run at ${formatPumpRate(changed.mode === 'auto' ? changed.setpoint : changed.output, changed)}.`;
+    return `The pump will run at ${formatPumpRate(getCommandedValue(changed), changed)}.`;
   }
   if (change.value === 'auto' && !isContactSensor(changed.key)) {
     return `The controller will aim for ${formatField(changed, 'setpoint')}.`;

@@ -5,6 +5,7 @@ import type { Vessel } from '../settings/vessel';
 import { type ControlMode, isPump, type Parameter, type ParameterKey } from './parameter';
 import { applyChange, formatField, type ParameterChange } from './parameterChange';
 import { formatVolume } from './parameterFormat';
+import { getCommandedValue } from './parameterState';
 import { getValueFormat, isContactSensor, PARAMETER_TRAITS } from './parameterTraits';
 
 // Each rule returns the consequence of a possible but risky change, or null for a routine one.
@@ -148,12 +149,4 @@ function getPumpRateWarning({
 
 function isAutomaticMode(mode: ControlMode): boolean {
   return mode === 'auto' || mode === 'profile';
-}
-
-/** Returns the setpoint or the manual output, whichever the mode follows; 0 when it is off. */
-function getCommandedValue({ mode, setpoint, output }: Parameter): number {
-  if (mode === 'off') {
-    return 0;
-  }
-  return mode === 'auto' ? setpoint : output;
 }

@@ -22,3 +22,11 @@ export function isParameterRunning(parameter: Parameter): boolean {
 export function isPumpFeeding(parameter: Parameter): boolean {
   return isPump(parameter) && (parameter.output > 0 || parameter.mode === 'profile');
 }
+
+/** Returns the setpoint or the manual output, whichever the mode follows; 0 when it is off. */
+export function getCommandedValue({ mode, setpoint, output }: Parameter): number {
+  if (mode === 'off') {
+    return 0;
+  }
+  return mode === 'auto' ? setpoint : output;
+}

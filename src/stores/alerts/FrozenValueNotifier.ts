@@ -1,3 +1,5 @@
+import type { Parameter } from '../../domain/parameters/parameter';
+import { formatLabels } from '../../domain/parameters/parameterFormat';
 import type { NotificationStore } from '../NotificationStore';
 import type { AlertSources } from './AlertSources';
 import { WATCHDOG_TIMEOUT_MS } from './WatchdogNotifier';
@@ -17,7 +19,7 @@ export class FrozenValueNotifier {
   ) {}
 
   updateNotifications(): void {
-    const labels = this.listFrozenLabels().join(', ');
+    const labels = formatLabels(this.listFrozenParameters());
     if (labels === this.notifiedLabels) {
       return;
     }
@@ -34,16 +36,14 @@ export class FrozenValueNotifier {
     });
   }
 
-  private listFrozenLabels(): string[] {
+  private listFrozenParameters(): Parameter[] {
     const { connectionStore, parameterStore } = this.sources;
     if (!parameterStore.isProcessActive || !parameterStore.hasFreshValue) {
       return [];
     }
-    return parameterStore.parameters
-      .filter(
-        ({ updatedAt }) =>
-          connectionStore.controllerTimeMs - Date.parse(updatedAt) >= WATCHDOG_TIMEOUT_MS,
-      )
-      .map(({ label }) => label);
+    return parameterStore.parameters.filter(
+      ({ updatedAt }) =>
+        connectionStore.controllerTimeMs - Date.parse(updatedAt) >= WATCHDOG_TIMEOUT_MS,
+    );
   }
 }
