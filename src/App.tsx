@@ -7,7 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { RootNavigator } from './navigation/RootNavigator';
 import { RenderErrorScreen } from './screens/renderError/RenderErrorScreen';
 import { AppStoresContext } from './screens/shared/storeContexts';
-import type { AppStores } from './stores/createAppStores';
+import type { AppStores } from './stores/app/createAppStores';
 
 export function App({ storesPromise }: { storesPromise: Promise<AppStores> }): ReactNode {
   const [stores, setStores] = useState<AppStores | null>(null);

@@ -2,7 +2,7 @@ import type { ComponentType } from 'react';
 
 import { App } from './App';
 import type { Services } from './services/Services';
-import { createAppStores } from './stores/createAppStores';
+import { createAppStores } from './stores/app/createAppStores';
 
 /**
  * Returns the root component. The stores are created outside React, because Android remounts the

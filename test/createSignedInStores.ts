@@ -1,5 +1,5 @@
 import type { Role } from '../src/domain/users/role';
-import { createAppStores } from '../src/stores/createAppStores';
+import { createAppStores } from '../src/stores/app/createAppStores';
 import { CONTROLLER_RECORD, type TestEnvironment } from './createTestEnvironment';
 
 /** Signs in without rendering, and resolves after the first poll. */
@@ -9,7 +9,7 @@ export async function createSignedInStores(environment: TestEnvironment, role: R
     scheme: 'http',
     ...CONTROLLER_RECORD,
   });
-  await stores.sessionStore.signIn(
+  await stores.authenticationStore.signIn(
     controller,
     { userName: role, password: `${role}123` },
     () => false,

@@ -5,7 +5,7 @@ import { SessionNavigator } from './SessionNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
 
 export const RootNavigator = observer(function RootNavigator() {
-  const { sessionStores, signInPrompt } = useAppStores().sessionStore;
+  const { sessionStores, signInPrompt } = useAppStores().authenticationStore;
   if (sessionStores === null) {
     return <SignedOutNavigator signInPrompt={signInPrompt} />;
   }

@@ -1,5 +1,5 @@
 import type { Controller } from '../../src/domain/connection/controller';
-import type { SessionStore } from '../../src/stores/SessionStore';
+import type { AuthenticationStore } from '../../src/stores/app/AuthenticationStore';
 import type { TrafficMonitor } from './TrafficMonitor';
 
 export const CREDENTIALS = { userName: 'operator', password: 'operator123' };
@@ -17,27 +17,27 @@ export class Operator {
   private noteCount = 0;
 
   constructor(
-    private readonly sessionStore: SessionStore,
+    private readonly authenticationStore: AuthenticationStore,
     private readonly controller: Controller,
     private readonly monitor: TrafficMonitor,
   ) {}
 
   private get stores() {
-    return this.sessionStore.sessionStores;
+    return this.authenticationStore.sessionStores;
   }
 
   /** Advances the time until the controller has answered or the request has failed. */
   async signIn() {
     if (!this.stores) {
       await runTimersUntilSettled(
-        this.sessionStore.signIn(this.controller, CREDENTIALS, () => false),
+        this.authenticationStore.signIn(this.controller, CREDENTIALS, () => false),
       );
     }
   }
 
   /** Advances the time until the request that revokes the token has ended. */
   async signOut() {
-    await runTimersUntilSettled(this.sessionStore.signOut(this.controller));
+    await runTimersUntilSettled(this.authenticationStore.signOut(this.controller));
   }
 
   async renewSession() {

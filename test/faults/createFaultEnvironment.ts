@@ -1,5 +1,5 @@
 import { StandInController } from '../../dev/controller/StandInController';
-import { createAppStores } from '../../src/stores/createAppStores';
+import { createAppStores } from '../../src/stores/app/createAppStores';
 import {
   CONTROLLER_ORIGIN,
   CONTROLLER_RECORD,
@@ -14,7 +14,7 @@ import { TrafficMonitor } from './TrafficMonitor';
 export async function createFaultEnvironment() {
   const environment = createTestEnvironment(new StandInController({ openAlarmCount: 2 }));
   const { controller, device, http } = environment;
-  const { discoveryStore, sessionStore } = await createAppStores(environment);
+  const { discoveryStore, authenticationStore } = await createAppStores(environment);
 
   const clock = new PhoneClock();
   const injector = new FaultInjector({
@@ -23,17 +23,17 @@ export async function createFaultEnvironment() {
   const monitor = new TrafficMonitor(injector, {
     clock,
     device,
-    isShownAsLive: () => sessionStore.sessionStores?.connectionStore.status === 'live',
+    isShownAsLive: () => authenticationStore.sessionStores?.connectionStore.status === 'live',
   });
   http.serversByOrigin.set(CONTROLLER_ORIGIN, monitor);
 
   const operator = new Operator(
-    sessionStore,
+    authenticationStore,
     await discoveryStore.identifyController({ scheme: 'http', ...CONTROLLER_RECORD }),
     monitor,
   );
   await operator.signIn();
-  return { ...environment, clock, injector, monitor, operator, sessionStore };
+  return { ...environment, clock, injector, monitor, operator, authenticationStore };
 }
 
 export type FaultEnvironment = Awaited<ReturnType<typeof createFaultEnvironment>>;

@@ -9,15 +9,16 @@ import { CREDENTIALS } from './Operator';
 jest.setTimeout(PROPERTY_TIMEOUT_MS);
 
 /** Waits past the request timeout and one poll interval, then signs in if the session has ended. */
-async function waitForReconnection({ device, operator, sessionStore }: FaultEnvironment) {
+async function waitForReconnection({ device, operator, authenticationStore }: FaultEnvironment) {
   await jest.advanceTimersByTimeAsync(device.getAppState() === 'active' ? 8000 : 36_000);
   await operator.signIn();
-  return sessionStore.sessionStores!;
+  return authenticationStore.sessionStores!;
 }
 
 test('the setpoint shown is one that the controller reported', async () => {
-  await checkAfterSequences(({ monitor, sessionStore }) => {
-    const setpoint = sessionStore.sessionStores?.parameterStore.findParameter('temp')?.setpoint;
+  await checkAfterSequences(({ monitor, authenticationStore }) => {
+    const setpoint =
+      authenticationStore.sessionStores?.parameterStore.findParameter('temp')?.setpoint;
 
     expect([undefined, ...monitor.reportedSetpoints]).toContain(setpoint);
   });

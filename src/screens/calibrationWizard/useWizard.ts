@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import type { ProbeKey } from '../../domain/calibration/calibration';
-import type { WizardStore } from '../../stores/WizardStore';
+import type { WizardStore } from '../../stores/session/WizardStore';
 import { useSessionStores } from '../shared/storeContexts';
 import { useKeepScreenOn } from '../shared/useKeepScreenOn';
 

@@ -33,7 +33,7 @@ export const NetworkForm = observer(function NetworkForm({
   const restriction = useWriteRestriction('admin');
   const form = useForm(savedConfig, (draft) => parseNetworkDraft(draft, savedConfig));
   const isDhcp = form.draft.mode === 'dhcp';
-  const { sessionStore } = useAppStores();
+  const { authenticationStore } = useAppStores();
   const { controller, networkStore } = useSessionStores();
   // The controller can change its address before it has answered.
   const [possiblyMovedController, setPossiblyMovedController] = useState<Controller | null>(null);
@@ -49,7 +49,7 @@ export const NetworkForm = observer(function NetworkForm({
     }
     form.resetForm();
     if (movedController) {
-      sessionStore.switchToNewAddress(movedController);
+      authenticationStore.switchToNewAddress(movedController);
     }
   }
 
@@ -59,7 +59,7 @@ export const NetworkForm = observer(function NetworkForm({
         <Banner severity="warning" title="The controller may already have its new address.">
           <Button
             label={`Sign in at ${possiblyMovedController.host}`}
-            onPress={() => sessionStore.switchToNewAddress(possiblyMovedController)}
+            onPress={() => authenticationStore.switchToNewAddress(possiblyMovedController)}
           />
         </Banner>
       )}

@@ -1,5 +1,5 @@
 import { type ChecklistItem, createChecklist } from '../../domain/run/runChecklist';
-import type { Resource } from '../../stores/Resource';
+import type { Resource } from '../../stores/loading/Resource';
 import { useReloadWhenLive } from '../shared/loading/useReloadWhenLive';
 import { useSessionStores } from '../shared/storeContexts';
 

@@ -16,14 +16,18 @@ interface SignInFormProps {
 
 export function SignInForm({ controller, userNames, initialUserName }: SignInFormProps): ReactNode {
   const navigation = useNavigation();
-  const { sessionStore } = useAppStores();
+  const { authenticationStore } = useAppStores();
   const [userName, setUserName] = useState(userNames.find((name) => name === initialUserName));
   const [isSubmitted, setIsSubmitted] = useState(false);
 
   async function signIn(password: string): Promise<void> {
     setIsSubmitted(true);
     if (userName !== undefined) {
-      await sessionStore.signIn(controller, { userName, password }, () => !navigation.isFocused());
+      await authenticationStore.signIn(
+        controller,
+        { userName, password },
+        () => !navigation.isFocused(),
+      );
     }
   }
 

@@ -17,10 +17,10 @@ export const SignInScreen = observer(function SignInScreen({
   route,
 }: SignedOutScreenProps<'SignIn'>) {
   const { controller, userName, reason, hasUnconfirmedWrite } = route.params;
-  const { sessionStore } = useAppStores();
+  const { authenticationStore } = useAppStores();
   const infoResource = useMemo(
-    () => sessionStore.createInfoResource(controller),
-    [sessionStore, controller],
+    () => authenticationStore.createInfoResource(controller),
+    [authenticationStore, controller],
   );
   useEffect(() => {
     void infoResource.loadValue();

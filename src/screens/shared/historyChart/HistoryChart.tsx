@@ -11,7 +11,7 @@ import {
   getVisibleRange,
   type TrendView,
 } from '../../../domain/trend/trendView';
-import { MAX_MARKED_EVENT_COUNT } from '../../../stores/chart/EventMarkerStore';
+import { MAX_MARKED_EVENT_COUNT } from '../../../stores/session/chart/EventMarkerStore';
 import { Button } from '../../../ui/Button';
 import { Chart } from '../../../ui/chart/Chart';
 import type { ReferenceLine } from '../../../ui/chart/chartModel';

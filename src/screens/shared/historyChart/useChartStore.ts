@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import type { ChartRequest } from '../../../stores/chart/ChartRequest';
-import type { ChartStore } from '../../../stores/chart/ChartStore';
+import type { ChartRequest } from '../../../stores/session/chart/ChartRequest';
+import type { ChartStore } from '../../../stores/session/chart/ChartStore';
 import { useSessionStores } from '../storeContexts';
 
 /** Keeps a chart's data current while `isActive`. A new `request` object reloads it. */

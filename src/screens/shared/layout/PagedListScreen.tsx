@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect } from 'react';
 
-import type { PagedList } from '../../../stores/PagedList';
+import type { PagedList } from '../../../stores/loading/PagedList';
 import { SessionLoadStatus } from '../loading/SessionLoadStatus';
 import { useIsScreenLive } from '../loading/useIsScreenLive';
 import { ListScreen, type ListScreenProps } from './ListScreen';

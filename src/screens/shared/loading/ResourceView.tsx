@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 
-import type { Resource } from '../../../stores/Resource';
+import type { Resource } from '../../../stores/loading/Resource';
 import { SessionLoadStatus } from './SessionLoadStatus';
 import { useReloadWhenLive } from './useReloadWhenLive';
 

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import type { Resource } from '../../../stores/Resource';
+import type { Resource } from '../../../stores/loading/Resource';
 import { useIsScreenLive } from './useIsScreenLive';
 
 /** Loads `resource` on focus, after a reconnect and on return from the background. */

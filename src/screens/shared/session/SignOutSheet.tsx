@@ -17,7 +17,7 @@ export const SignOutSheet = observer(function SignOutSheet({
   nextController,
   onClose,
 }: SignOutSheetProps) {
-  const { sessionStore } = useAppStores();
+  const { authenticationStore } = useAppStores();
   const { controller, parameterStore } = useSessionStores();
   return (
     <Sheet
@@ -30,7 +30,7 @@ export const SignOutSheet = observer(function SignOutSheet({
       {parameterStore.isProcessActive && (
         <Banner severity="warning" title="Alerts on this phone will stop." />
       )}
-      <Button label="Confirm" onPress={() => void sessionStore.signOut(nextController)} />
+      <Button label="Confirm" onPress={() => void authenticationStore.signOut(nextController)} />
       <Button variant="secondary" label="Cancel" onPress={onClose} />
     </Sheet>
   );

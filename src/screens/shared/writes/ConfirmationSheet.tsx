@@ -6,7 +6,7 @@ import {
   type WriterRole,
 } from '../../../domain/connection/writeRestriction';
 import { formatWriteErrorMessage } from '../../../domain/errors/errorMessage';
-import type { Resource } from '../../../stores/Resource';
+import type { Resource } from '../../../stores/loading/Resource';
 import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
 import { ErrorBanner } from '../../../ui/ErrorBanner';

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useLayoutEffect } from 'react';
 
-import type { Resource } from '../../../stores/Resource';
+import type { Resource } from '../../../stores/loading/Resource';
 import { LoadStatus } from '../loading/LoadStatus';
 import { useSessionStores } from '../storeContexts';
 

@@ -1,8 +1,0 @@
-import type { ParameterKey } from '../../domain/parameters/parameter';
-import type { TrendView } from '../../domain/trend/trendView';
-
-export interface ChartRequest {
-  keys: readonly ParameterKey[];
-  view: TrendView;
-  includesEvents: boolean;
-}

@@ -1,0 +1,23 @@
+import { recordNote } from '../../../dev/controller/events/recordEvent';
+import { StandInController } from '../../../dev/controller/StandInController';
+import { createSignedInStores } from '../../../test/createSignedInStores';
+import { createTestEnvironment } from '../../../test/createTestEnvironment';
+
+test('starts over without a gap after more than a page of new events', async () => {
+  const controller = new StandInController({ pastEventCount: 5 });
+  const { authenticationStore } = await createSignedInStores(
+    createTestEnvironment(controller),
+    'viewer',
+  );
+  const { eventLogStore } = authenticationStore.sessionStores!;
+  await eventLogStore.pages.loadNextPage();
+  for (let index = 0; index < 150; index += 1) {
+    recordNote(controller.state, 'admin', 'Sample taken');
+  }
+
+  await eventLogStore.loadNewEvents();
+  await eventLogStore.pages.loadNextPage();
+  await eventLogStore.pages.loadNextPage();
+
+  expect(eventLogStore.events).toHaveLength(155);
+});

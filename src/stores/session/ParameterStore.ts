@@ -1,0 +1,75 @@
+import { computedStruct, makeAutoObservable, observableRef } from 'mobx';
+
+import type {
+  Parameter,
+  ParameterDescriptor,
+  ParameterKey,
+} from '../../domain/parameters/parameter';
+import { isParameterRunning, isParameterStale } from '../../domain/parameters/parameterState';
+import type { ConnectionStore } from './ConnectionStore';
+
+/** The parameters exactly as the controller last reported them. */
+export class ParameterStore {
+  /** Empty until the first poll succeeds. */
+  parameters: readonly Parameter[] = [];
+
+  constructor(private readonly connectionStore: ConnectionStore) {
+    makeAutoObservable(this, {
+      parameters: observableRef,
+      descriptors: computedStruct,
+      staleLabels: computedStruct,
+    });
+  }
+
+  /** Observing these, unlike `parameters`, does not re-render a component on each poll. */
+  get descriptors(): ParameterDescriptor[] {
+    return this.parameters.map(({ key, label, unit, max }) => ({ key, label, unit, max }));
+  }
+
+  get runningParameters(): Parameter[] {
+    return this.parameters.filter(isParameterRunning);
+  }
+
+  /** Whether a run is in progress or any control loop is on. */
+  get isProcessActive(): boolean {
+    return this.connectionStore.isRunInProgress || this.runningParameters.length > 0;
+  }
+
+  get staleParameters(): Parameter[] {
+    return this.parameters.filter((parameter) => this.isStale(parameter));
+  }
+
+  get staleLabels(): string[] {
+    return this.staleParameters.map(({ label }) => label);
+  }
+
+  get hasFreshValue(): boolean {
+    return this.staleLabels.length < this.parameters.length;
+  }
+
+  findDescriptor(key: string): ParameterDescriptor | undefined {
+    return this.descriptors.find((descriptor) => descriptor.key === key);
+  }
+
+  getLabel(key: ParameterKey): string {
+    return this.findDescriptor(key)?.label ?? key;
+  }
+
+  findParameter(key: string): Parameter | undefined {
+    return this.parameters.find((parameter) => parameter.key === key);
+  }
+
+  /** Returns whether the controller answers polls but no longer updates `parameter`. */
+  isStale(parameter: Parameter): boolean {
+    const { controllerTimeMs, clockStallMs } = this.connectionStore;
+    return isParameterStale(parameter, controllerTimeMs + clockStallMs);
+  }
+
+  isCurrent(parameter: Parameter): boolean {
+    return this.connectionStore.isLive && !this.isStale(parameter);
+  }
+
+  setParameters(parameters: readonly Parameter[]): void {
+    this.parameters = parameters;
+  }
+}

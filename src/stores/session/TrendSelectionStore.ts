@@ -1,0 +1,50 @@
+import { makeAutoObservable, observableRef, runInAction } from 'mobx';
+import * as v from 'valibot';
+
+import { PARAMETER_KEYS } from '../../domain/parameters/parameter';
+import {
+  EMPTY_SELECTION,
+  MAX_SERIES_COUNT,
+  TREND_WINDOWS,
+  type TrendSelection,
+} from '../../domain/trend/trendSelection';
+import { TREND_SELECTION_KEY_PREFIX } from '../app/storageKeys';
+import type { StorageStore } from '../app/StorageStore';
+
+const colorIndexSchema = v.optional(
+  v.pipe(v.number(), v.integer(), v.minValue(0), v.ltValue(MAX_SERIES_COUNT)),
+);
+
+const selectionSchema: v.GenericSchema<TrendSelection> = v.object({
+  keys: v.pipe(v.array(v.picklist(PARAMETER_KEYS)), v.maxLength(MAX_SERIES_COUNT)),
+  colors: v.object(Object.fromEntries(PARAMETER_KEYS.map((key) => [key, colorIndexSchema]))),
+  window: v.picklist(TREND_WINDOWS),
+});
+
+/** What TREND shows for one controller. */
+export class TrendSelectionStore {
+  /** Null until it is read from storage. */
+  selection: TrendSelection | null = null;
+
+  constructor(
+    private readonly controllerId: string,
+    private readonly storageStore: StorageStore,
+  ) {
+    makeAutoObservable(this, { selection: observableRef });
+  }
+
+  async loadSelection(): Promise<void> {
+    const selection = await this.storageStore.readEntry(
+      TREND_SELECTION_KEY_PREFIX + this.controllerId,
+      selectionSchema,
+    );
+    runInAction(() => {
+      this.selection = selection ?? EMPTY_SELECTION;
+    });
+  }
+
+  saveSelection(selection: TrendSelection): void {
+    this.selection = selection;
+    void this.storageStore.writeEntry(TREND_SELECTION_KEY_PREFIX + this.controllerId, selection);
+  }
+}

@@ -1,0 +1,63 @@
+import { MINUTE_MS, SECOND_MS } from '../../../domain/time';
+import type { NotificationStore } from '../../app/NotificationStore';
+import type { AlertSources } from './AlertSources';
+
+export const WATCHDOG_TIMEOUT_MS = 3 * MINUTE_MS;
+
+export const WATCHDOG_NOTIFICATION_ID = 'monitoringStopped';
+const MIN_RESCHEDULE_INTERVAL_MS = 30 * SECOND_MS;
+
+/**
+ * Keeps a notification scheduled ahead and postpones it while fresh values arrive. The phone fires
+ * it when they stop for any reason, including one that also stops this code.
+ */
+export class WatchdogNotifier {
+  /** On the phone's clock; null while nothing is scheduled. */
+  private lastRescheduleMs: number | null = null;
+
+  constructor(
+    private readonly sources: AlertSources,
+    private readonly notificationStore: NotificationStore,
+  ) {}
+
+  updateNotifications(): void {
+    const { connectionStore, parameterStore } = this.sources;
+    const isKnownToBeIdle =
+      connectionStore.controllerStatus !== null && !parameterStore.isProcessActive;
+    if (isKnownToBeIdle) {
+      this.cancelNotification();
+    } else if (this.isRescheduleDue(parameterStore.hasFreshValue)) {
+      this.scheduleNotification();
+    }
+  }
+
+  private isRescheduleDue(hasFreshValue: boolean): boolean {
+    if (this.lastRescheduleMs === null) {
+      return true;
+    }
+    // The absolute difference covers a phone clock that was set back.
+    return (
+      hasFreshValue && Math.abs(Date.now() - this.lastRescheduleMs) >= MIN_RESCHEDULE_INTERVAL_MS
+    );
+  }
+
+  private scheduleNotification(): void {
+    this.lastRescheduleMs = Date.now();
+    this.notificationStore.scheduleNotification(
+      {
+        id: WATCHDOG_NOTIFICATION_ID,
+        category: 'status',
+        title: `${this.sources.controller.name} is no longer being monitored`,
+        body: 'This phone is not receiving values, so it cannot alert you. Open the app to resume.',
+      },
+      WATCHDOG_TIMEOUT_MS,
+    );
+  }
+
+  private cancelNotification(): void {
+    if (this.lastRescheduleMs !== null) {
+      this.lastRescheduleMs = null;
+      this.notificationStore.cancelNotification(WATCHDOG_NOTIFICATION_ID);
+    }
+  }
+}

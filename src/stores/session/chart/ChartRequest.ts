@@ -1,0 +1,8 @@
+import type { ParameterKey } from '../../../domain/parameters/parameter';
+import type { TrendView } from '../../../domain/trend/trendView';
+
+export interface ChartRequest {
+  keys: readonly ParameterKey[];
+  view: TrendView;
+  includesEvents: boolean;
+}

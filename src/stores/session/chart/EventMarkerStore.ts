@@ -1,0 +1,49 @@
+import { makeAutoObservable, reaction, runInAction } from 'mobx';
+
+import type { ApiClient } from '../../../api/ApiClient';
+import { fetchEvents } from '../../../api/eventsApi';
+import { type ControllerEvent, prependEvents } from '../../../domain/run/event';
+import { toTimestamp } from '../../../domain/time';
+import { getVisibleRange } from '../../../domain/trend/trendView';
+import type { ConnectionStore } from '../ConnectionStore';
+import type { ChartRequest } from './ChartRequest';
+
+export const MAX_MARKED_EVENT_COUNT = 100;
+
+/** The newest events in one chart's visible range. */
+export class EventMarkerStore {
+  events: readonly ControllerEvent[] = [];
+
+  constructor(
+    private readonly client: ApiClient,
+    private readonly connectionStore: ConnectionStore,
+  ) {
+    makeAutoObservable(this, {}, { deep: false });
+  }
+
+  /** Loads the events. Unless `view` is fixed, adds new ones until `signal` aborts. */
+  async startUpdates({ view }: ChartRequest, signal: AbortSignal): Promise<void> {
+    const { client, connectionStore } = this;
+    const { fromMs, toMs } = getVisibleRange(view, connectionStore.controllerTimeMs);
+    const to = view.type === 'fixed' ? toTimestamp(toMs) : undefined;
+    let events: ControllerEvent[] = [];
+    const loadNewEvents = async (): Promise<void> => {
+      const { items } = await fetchEvents(
+        client,
+        { from: events[0]?.createdAt ?? toTimestamp(fromMs), to },
+        signal,
+      );
+      events = prependEvents(items, events).slice(0, MAX_MARKED_EVENT_COUNT);
+      runInAction(() => (this.events = events));
+    };
+    await loadNewEvents();
+    if (view.type !== 'fixed') {
+      // The next refresh fetches what a failed one missed.
+      reaction(
+        () => connectionStore.eventRefreshIndex,
+        () => void loadNewEvents().catch(() => undefined),
+        { signal },
+      );
+    }
+  }
+}
