@@ -15,6 +15,7 @@ import { stopDose } from './pumps/dose';
 import { isStandInRoute } from './routes/standIn';
 import { setRunState } from './run/setRunState';
 import { createScenario, type ScenarioOptions } from './scenarios';
+import { updateSettingsRevision } from './settingsRevision';
 import { advanceSimulation } from './simulation/advanceSimulation';
 import { applyChange } from './simulation/applyChange';
 import type { ParameterChange, ReadingOverride } from './simulation/controlLoop';
@@ -56,6 +57,7 @@ export class StandInController {
         throw new DOMException('The request was aborted', 'AbortError');
       case 'online':
         this.advanceToCurrentTime();
+        updateSettingsRevision(this.state);
         return this.router.request(url, init);
     }
   }
@@ -128,9 +130,18 @@ export class StandInController {
     this.advanceToCurrentTime();
     this.state.bootedAtMs = this.state.currentTimeMs;
     this.state.sessionsByToken.clear();
+    this.state.sessionsByMonitorToken.clear();
     PUMP_KEYS.forEach((key) => stopDose(this.state, key));
     PROBE_KEYS.forEach((key) => endCalibration(this.state, key));
     recordRestart(this.state);
+  }
+
+  /** Expires every session token immediately. Monitor tokens stay valid. */
+  expireSessions(): void {
+    this.advanceToCurrentTime();
+    for (const session of this.state.sessionsByToken.values()) {
+      session.expiresAtMs = this.state.currentTimeMs;
+    }
   }
 
   setLicensed(isLicensed: boolean): void {

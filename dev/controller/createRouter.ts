@@ -1,4 +1,4 @@
-import { type Context, Hono } from 'hono';
+import { type Context, Hono, type Next } from 'hono';
 
 import { allowLoopbackOrigins } from './http/allowLoopbackOrigins';
 import { deduplicateWrites } from './http/deduplicateWrites';
@@ -25,7 +25,7 @@ import type { ControllerState } from './state';
 
 export function createRouter(state: ControllerState, testControls: TestControls): Hono {
   const router = new Hono();
-  router.use(allowLoopbackOrigins(), deduplicateWrites());
+  router.use(disableCaching, allowLoopbackOrigins(), deduplicateWrites(state));
 
   router.route('/', createInfoRoutes(state));
   router.route('/', createSessionRoutes(state));
@@ -51,6 +51,11 @@ export function createRouter(state: ControllerState, testControls: TestControls)
   });
   router.onError(createErrorResponse);
   return router;
+}
+
+async function disableCaching(context: Context, next: Next): Promise<void> {
+  await next();
+  context.res.headers.set('Cache-Control', 'no-store');
 }
 
 function createErrorResponse(error: Error, context: Context): Response {

@@ -33,11 +33,14 @@ export function createInitialState(
     currentTimeMs,
     users: createInitialUsers(userCount, scenario.bootedAtMs),
     sessionsByToken: new Map(),
+    sessionsByMonitorToken: new Map(),
     writeDelayMs: DEFAULT_WRITE_DELAY_MS,
     pendingWrites: [],
     logger: createInitialLogger(logFileCount, scenario.run.startedAtMs),
     currentVesselId: INITIAL_VESSEL_ID,
     network: { mode: 'dhcp', ...DHCP_LEASE, remoteEnabled: false },
+    settingsRevision: 0,
+    settingsSnapshot: '',
   };
   for (const controlLoop of Object.values(state.controlLoops)) {
     recordReading(state, controlLoop);

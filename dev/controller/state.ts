@@ -18,6 +18,8 @@ export interface Session {
   user: User;
   expiresAtMs: number;
   isRevoked: boolean;
+  /** Set for a monitor token: the session that was issued with it. */
+  parentSession?: Session;
 }
 
 /** A parameter write that was answered with 202 and is not yet applied. */
@@ -51,6 +53,7 @@ export interface ControllerState {
   run: RunRecord;
   users: User[];
   sessionsByToken: Map<string, Session>;
+  sessionsByMonitorToken: Map<string, Session>;
   controlLoops: ControlLoops;
   probes: Record<ProbeKey, Probe>;
   writeDelayMs: number;
@@ -62,4 +65,7 @@ export interface ControllerState {
   currentVesselId: string;
   /** Only stored: the server keeps its address. */
   network: NetworkConfig;
+  settingsRevision: number;
+  /** The serialized settings at `settingsRevision`. */
+  settingsSnapshot: string;
 }

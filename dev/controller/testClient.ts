@@ -89,7 +89,6 @@ export function writeCalibration(
   return sendRequestAs(controller, 'operator', 'PUT', `/calibration/${key}`, body);
 }
 
-/** Reads as the viewer, so that the timeout of a calibration in progress does not restart. */
 export async function fetchProbe(
   controller: StandInController,
   key: ProbeKey,

@@ -50,9 +50,7 @@ async function startAction(
       clock.runAtControllerTime(() => controller.reboot());
       break;
     case 'expireSessions':
-      for (const session of controller.state.sessionsByToken.values()) {
-        session.expiresAtMs = clock.controllerTimeMs;
-      }
+      clock.runAtControllerTime(() => controller.expireSessions());
       break;
     case 'setConnectionMode':
       controller.setConnectionMode(action.mode);

@@ -57,6 +57,14 @@ export class AlarmLog {
     return [...this.openAlarms];
   }
 
+  /** Returns `alarm` and every earlier alarm of the same parameter and type. */
+  listOccurrencesUpTo(alarm: AlarmRecord): AlarmRecord[] {
+    const { parameterKey, type } = alarm.cause;
+    return this.alarms
+      .slice(0, alarm.id)
+      .filter(({ cause }) => cause.parameterKey === parameterKey && cause.type === type);
+  }
+
   listAlarmsChangedSince(revision: number): AlarmRecord[] {
     return [...new Set(this.changedAlarms.slice(revision))];
   }

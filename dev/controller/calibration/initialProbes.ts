@@ -48,9 +48,12 @@ export function createCalibratedProbes(runStartedAtMs: number): Record<ProbeKey,
   probes.pH.saved = { ...commonFields, ...PH_RESULT, probeKey: 'pH' };
   probes.DO.saved = { ...commonFields, ...DO_RESULT, probeKey: 'DO' };
   probes.substrateA.saved = { ...commonFields, ...PUMP_RESULT, probeKey: 'substrateA' };
+  for (const probe of Object.values(probes)) {
+    probe.calibratedAt = probe.saved?.performedAt ?? null;
+  }
   return probes;
 }
 
 function createProbe(): Probe {
-  return { saved: null, inProgress: null, heldRaw: null };
+  return { saved: null, calibratedAt: null, inProgress: null, heldRaw: null };
 }

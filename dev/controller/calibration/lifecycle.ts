@@ -8,13 +8,16 @@ import { readProbe } from './readProbe';
 
 const INACTIVITY_TIMEOUT_MS = 10 * MINUTE_MS;
 
-/** The first step also starts the calibration. */
+/** The first step also starts the calibration. Repeating the current step has no effect. */
 export function startCalibrationStep(
   state: ControllerState,
   key: ProbeKey,
   userName: string,
   ref: number,
 ): void {
+  if (state.probes[key].inProgress?.ref === ref) {
+    return;
+  }
   state.probes[key].inProgress = {
     userName,
     expiresAtMs: state.currentTimeMs + INACTIVITY_TIMEOUT_MS,
@@ -43,13 +46,12 @@ export function saveCalibration(
   result: CalibrationResult,
 ): void {
   endCalibration(state, key);
-  state.probes[key].saved = {
-    ...result,
-    probeKey: key,
-    status: 'saved',
-    performedBy: userName,
-    performedAt: formatTimestamp(state.currentTimeMs),
-  };
+  const probe = state.probes[key];
+  const performedAt = formatTimestamp(state.currentTimeMs);
+  probe.saved = { ...result, probeKey: key, status: 'saved', performedBy: userName, performedAt };
+  if (result.type !== 'pH1pt') {
+    probe.calibratedAt = performedAt;
+  }
   if (isPumpKey(key)) {
     state.controlLoops[key].pump.maxFlowMlPerHour = result.slope;
   }

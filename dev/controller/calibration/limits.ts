@@ -7,6 +7,8 @@ import { RefusalError } from '../http/RefusalError';
 
 const UNCALIBRATED_PH_SLOPE_PERCENT = 100;
 const MIN_BUFFER_DISTANCE_PH = 2;
+/** Of the reading in air, which is `slope + zero`. */
+const MAX_DO_ZERO_FRACTION = 0.1;
 
 /** Throws a RefusalError unless `result` may replace the probe's `saved` calibration. */
 export function assertWithinLimits(result: CalibrationResult, saved: Calibration | null): void {
@@ -24,7 +26,7 @@ export function assertWithinLimits(result: CalibrationResult, saved: Calibration
       break;
     case 'DO2pt':
       assertInRange('slope', slope, 20, 200);
-      assertInRange('zero', zero, -1, 10);
+      assertInRange('zero', zero, -1, Number((MAX_DO_ZERO_FRACTION * (slope + zero)).toFixed(1)));
       break;
     case 'level':
       assertEqual('slope', slope, 1);

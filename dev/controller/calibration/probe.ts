@@ -1,5 +1,6 @@
 import type { Calibration, ProbeKey } from '../../../src/domain/calibration/calibration';
 import type { ParameterKey } from '../../../src/domain/parameters/parameter';
+import type { Timestamp } from '../../../src/domain/time';
 import type { ControllerState } from '../state';
 
 export const PROBE_KEYS: readonly ProbeKey[] = ['pH', 'DO', 'level', 'substrateA', 'substrateB'];
@@ -16,6 +17,8 @@ export interface CalibrationInProgress {
 
 export interface Probe {
   saved: Calibration | null;
+  /** The time of the latest saved result other than a pH correction. */
+  calibratedAt: Timestamp | null;
   inProgress: CalibrationInProgress | null;
   /** Replaces the simulated raw reading, unless null. */
   heldRaw: number | null;

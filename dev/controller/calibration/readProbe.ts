@@ -8,16 +8,20 @@ import { isPumpKey } from '../simulation/parameterModels';
 import { readSensorWithoutNoise } from '../simulation/sensor';
 import type { ControllerState } from '../state';
 import { formatTimestamp } from '../time';
-import { type CalibrationInProgress, getCalibratingUserName } from './probe';
+import { type CalibrationInProgress, getCalibratingUserName, type Probe } from './probe';
 import { PROBE_MODELS, type SensorKey } from './probeModels';
 
 const BUFFER_TEMPERATURE_CELSIUS = 25;
 const SETTLING_TIME_CONSTANT_MS = 1200;
 
 /** Returns the probe in the wire format. */
-export function readProbe(state: ControllerState, key: ProbeKey): ProbeState {
+export function readProbe(
+  state: ControllerState,
+  key: ProbeKey,
+): ProbeState & Pick<Probe, 'calibratedAt'> {
   return {
     saved: state.probes[key].saved,
+    calibratedAt: state.probes[key].calibratedAt,
     calibratingUserName: getCalibratingUserName(state, key),
     reading: isPumpKey(key) ? null : getRawReading(state, key),
   };

@@ -1,5 +1,5 @@
 import type { AlarmType } from '../../../src/domain/alarms/alarm';
-import type { AlarmRecord } from '../alarms/alarmRecord';
+import type { AlarmCause } from '../alarms/alarmRecord';
 import { PARAMETER_MODELS } from '../simulation/parameterModels';
 
 const ALARM_TYPE_LABELS: Record<AlarmType, string> = {
@@ -9,11 +9,13 @@ const ALARM_TYPE_LABELS: Record<AlarmType, string> = {
   sensorFault: 'sensor fault',
 };
 
-/** Takes the alarm before the write, and returns null if it is already acknowledged. */
-export function describeAcknowledgement({ cause, acknowledgedAtMs }: AlarmRecord): string | null {
-  if (acknowledgedAtMs !== null) {
+/** Returns null if `alarmCount` is 0. */
+export function describeAcknowledgement(cause: AlarmCause, alarmCount: number): string | null {
+  if (alarmCount === 0) {
     return null;
   }
-  const { label } = PARAMETER_MODELS[cause.parameterKey];
-  return `${label} ${ALARM_TYPE_LABELS[cause.type]} alarm acknowledged`;
+  const subject = `${PARAMETER_MODELS[cause.parameterKey].label} ${ALARM_TYPE_LABELS[cause.type]}`;
+  return alarmCount === 1
+    ? `${subject} alarm acknowledged`
+    : `${alarmCount} ${subject} alarms acknowledged`;
 }

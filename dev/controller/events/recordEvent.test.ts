@@ -50,7 +50,7 @@ const CHANGES: [expectedText: string, expectedKey: string | null, write: Write][
     ['PUT', '/calibration/level', { status: 'inProgress', ref: 0 }],
   ],
   [
-    'pH calibration saved: zero changed from -2.0 to 3.0 mV',
+    'pH correction saved: the probe read 6.92, and the sample was 7.00',
     'pH',
     ['PUT', '/calibration/pH', ONE_POINT_RESULT],
   ],

@@ -1,6 +1,11 @@
-import type { MiddlewareHandler } from 'hono';
+import type { HonoRequest, MiddlewareHandler } from 'hono';
 
-const MAX_STORED_RESPONSE_COUNT = 1000;
+import type { ControllerState } from '../state';
+import { HOUR_MS } from '../time';
+import { RefusalError } from './RefusalError';
+import { authenticateRequest } from './requireRole';
+
+const RETENTION_MS = HOUR_MS;
 
 interface StoredResponse {
   status: number;
@@ -9,10 +14,15 @@ interface StoredResponse {
   body: string | null;
 }
 
-/** Applies a write once per `Idempotency-Key` and token, and repeats its response to a retry. */
-export function deduplicateWrites(): MiddlewareHandler {
-  // Promises are stored, so that a retry that overlaps the first attempt waits for its response.
-  const responsesByCacheKey = new Map<string, Promise<StoredResponse>>();
+interface CacheEntry {
+  /** A promise, so that a retry that overlaps the first attempt waits for its response. */
+  response: Promise<StoredResponse>;
+  expiresAtMs: number;
+}
+
+/** Applies a write once per `Idempotency-Key` and user, and repeats its response to a retry. */
+export function deduplicateWrites(state: ControllerState): MiddlewareHandler {
+  const cache = new Map<string, CacheEntry>();
 
   return async (context, next) => {
     const idempotencyKey = context.req.header('Idempotency-Key');
@@ -20,18 +30,29 @@ export function deduplicateWrites(): MiddlewareHandler {
       return next();
     }
 
-    const cacheKey = JSON.stringify([context.req.header('Authorization'), idempotencyKey]);
-    const storedResponse = responsesByCacheKey.get(cacheKey);
-    if (storedResponse) {
-      const { status, headers, body } = await storedResponse;
+    evictExpiredEntries(cache, state.currentTimeMs);
+    const cacheKeys = listScopes(state, context.req).map((scope) => `${scope}\n${idempotencyKey}`);
+    const entry = cacheKeys.map((cacheKey) => cache.get(cacheKey)).find(Boolean);
+    if (entry) {
+      const { status, headers, body } = await entry.response;
       return new Response(body, { status, headers });
     }
 
     const response = next().then(() => copyResponse(context.res));
-    responsesByCacheKey.set(cacheKey, response);
-    evictOldestEntries(responsesByCacheKey);
+    for (const cacheKey of cacheKeys) {
+      cache.set(cacheKey, { response, expiresAtMs: state.currentTimeMs + RETENTION_MS });
+    }
     await response;
   };
+}
+
+/** The header's scope covers a login, which has no user yet, and a write that revokes its own token. */
+function listScopes(state: ControllerState, request: HonoRequest): string[] {
+  const headerScope = `header ${request.header('Authorization') ?? ''}`;
+  const session = authenticateRequest(state, request);
+  return session instanceof RefusalError
+    ? [headerScope]
+    : [headerScope, `user ${session.user.name}`];
 }
 
 async function copyResponse(response: Response): Promise<StoredResponse> {
@@ -39,10 +60,10 @@ async function copyResponse(response: Response): Promise<StoredResponse> {
   return { status: response.status, headers: new Headers(response.headers), body: body || null };
 }
 
-function evictOldestEntries(cache: Map<string, unknown>): void {
-  // A Map iterates in insertion order.
-  for (const cacheKey of cache.keys()) {
-    if (cache.size <= MAX_STORED_RESPONSE_COUNT) {
+function evictExpiredEntries(cache: Map<string, CacheEntry>, timeMs: number): void {
+  // A Map iterates in insertion order, which is also the order of expiry.
+  for (const [cacheKey, { expiresAtMs }] of cache) {
+    if (expiresAtMs > timeMs) {
       return;
     }
     cache.delete(cacheKey);

@@ -5,6 +5,7 @@ import type { ControlMode, ParameterKey, PumpKey } from '../../../src/domain/par
 import { getCalibratingUserName } from '../calibration/probe';
 import { PARAMETER_KEYS, PARAMETER_MODELS } from '../simulation/parameterModels';
 import type { ControllerState } from '../state';
+import type { User } from '../users/user';
 import { RefusalError } from './RefusalError';
 
 export function assertModeAllowed(
@@ -44,10 +45,13 @@ export function assertFeedProfileAllowed(
 export function assertCalibrationWriteAllowed(
   state: ControllerState,
   key: ProbeKey,
-  userName: string,
+  user: User,
   write: CalibrationWrite,
 ): void {
-  assertNoOtherUserCalibrating(state, key, userName);
+  if (write.status === 'cancelled' && user.role === 'admin') {
+    return;
+  }
+  assertNoOtherUserCalibrating(state, key, user.name);
   const { inProgress } = state.probes[key];
   if (write.status === 'inProgress' && !inProgress) {
     assertNotDosing(state, key);

@@ -24,9 +24,10 @@ export async function parseSingleFieldBody<BodySchema extends AnyObjectSchema>(
   return body;
 }
 
+/** An empty body counts as an object without fields. */
 export async function readJsonBody(request: HonoRequest): Promise<unknown> {
   try {
-    return await request.json<unknown>();
+    return JSON.parse((await request.text()) || '{}');
   } catch (error) {
     if (error instanceof SyntaxError) {
       throw new RefusalError('INVALID_REQUEST', 'body must be valid JSON');

@@ -1,9 +1,11 @@
-import type { MiddlewareHandler } from 'hono';
+import type { HonoRequest, MiddlewareHandler } from 'hono';
 
 import type { Role } from '../../../src/domain/users/role';
 import type { ControllerState, Session } from '../state';
 import { hasMinimumRole } from '../users/roles';
 import { RefusalError } from './RefusalError';
+
+const MONITOR_ROUTES = ['GET /status', 'GET /parameters', 'GET /alarms', 'POST /logout'];
 
 /** Requires a valid session of at least `minimumRole`, and provides it as `context.var.session`. */
 export function requireRole(
@@ -11,7 +13,14 @@ export function requireRole(
   minimumRole: Role,
 ): MiddlewareHandler<{ Variables: { session: Session } }> {
   return async (context, next) => {
-    const session = getValidSession(state, context.req.header('Authorization'));
+    const { method, path } = context.req;
+    const session = authenticateRequest(state, context.req);
+    if (session instanceof RefusalError) {
+      throw session;
+    }
+    if (session.parentSession && !MONITOR_ROUTES.includes(`${method} ${path}`)) {
+      throw new RefusalError('NOT_PERMITTED', 'This action needs a new sign-in.');
+    }
     if (!hasMinimumRole(session.user.role, minimumRole)) {
       throw new RefusalError('NOT_PERMITTED', `This action needs the ${minimumRole} role.`);
     }
@@ -20,17 +29,21 @@ export function requireRole(
   };
 }
 
-function getValidSession(state: ControllerState, authorizationHeader: string | undefined): Session {
-  const token = authorizationHeader?.match(/^Bearer (.+)$/)?.[1];
-  const session = token && state.sessionsByToken.get(token);
+/** Returns the session of the request's token if it is valid, and otherwise the refusal. */
+export function authenticateRequest(
+  state: ControllerState,
+  request: HonoRequest,
+): Session | RefusalError {
+  const token = request.header('Authorization')?.match(/^Bearer (.+)$/)?.[1] ?? '';
+  const session = state.sessionsByToken.get(token) ?? state.sessionsByMonitorToken.get(token);
   if (!session) {
-    throw new RefusalError('UNKNOWN_TOKEN', 'The controller does not know this session.');
+    return new RefusalError('UNKNOWN_TOKEN', 'The controller does not know this session.');
   }
-  if (session.isRevoked) {
-    throw new RefusalError('SESSION_REVOKED', 'The session was ended.');
+  if (session.isRevoked || session.parentSession?.isRevoked) {
+    return new RefusalError('SESSION_REVOKED', 'The session was ended.');
   }
   if (state.currentTimeMs >= session.expiresAtMs) {
-    throw new RefusalError('SESSION_EXPIRED', 'The session has expired.');
+    return new RefusalError('SESSION_EXPIRED', 'The session has expired.');
   }
   return session;
 }

@@ -254,3 +254,12 @@ describe('POST /alarms/{id}/ack', () => {
     expect(response).toMatchObject({ status: 404, body: { code: 'NOT_FOUND' } });
   });
 });
+
+test('includeEarlier acknowledges the earlier alarms of the same parameter and type', async () => {
+  controller = new StandInController({ pastAlarmCount: 9, openAlarmCount: 9 });
+
+  await sendRequestAs(controller, 'operator', 'POST', '/alarms/5/ack', { includeEarlier: true });
+
+  const openAlarms = await fetchOpenAlarms(controller);
+  expect(openAlarms.map(({ id }) => id)).toEqual(['2', '3', '4', '6', '7', '8', '9']);
+});

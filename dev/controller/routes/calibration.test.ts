@@ -143,7 +143,7 @@ describe('with a calibration in progress', () => {
     });
   });
 
-  test.each([FIRST_STEP, TWO_POINT_RESULT, CANCELLATION])(
+  test.each([FIRST_STEP, TWO_POINT_RESULT])(
     'refuses status $status from another user',
     async (body) => {
       const response = await sendRequestAs(controller, 'admin', 'PUT', '/calibration/pH', body);

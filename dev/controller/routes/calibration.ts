@@ -21,7 +21,6 @@ export function createCalibrationRoutes(state: ControllerState): Hono {
 
   routes.get('/calibration/:probe', requireRole(state, 'viewer'), (context) => {
     const key = parseProbeKey(context.req.param('probe'));
-    restartCalibrationTimeout(state, key, context.var.session.user.name);
     return context.json(readProbe(state, key));
   });
 
@@ -30,15 +29,17 @@ export function createCalibrationRoutes(state: ControllerState): Hono {
     const userName = context.var.session.user.name;
     restartCalibrationTimeout(state, key, userName);
     const write = await parseCalibrationWrite(context.req, key);
-    assertCalibrationWriteAllowed(state, key, userName, write);
+    assertCalibrationWriteAllowed(state, key, context.var.session.user, write);
+    if (write.status === 'saved') {
+      assertWithinLimits(write, state.probes[key].saved);
+    }
 
-    const eventText = describeCalibrationWrite(key, state.probes[key], write);
+    const eventText = describeCalibrationWrite(state, key, write);
     switch (write.status) {
       case 'inProgress':
         startCalibrationStep(state, key, userName, write.ref);
         break;
       case 'saved':
-        assertWithinLimits(write, state.probes[key].saved);
         saveCalibration(state, key, userName, write);
         break;
       case 'cancelled':

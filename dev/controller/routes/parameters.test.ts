@@ -119,3 +119,15 @@ describe('PUT /parameters/{key}', () => {
     expect(response).toMatchObject({ status: 404, body: { code: 'NOT_FOUND' } });
   });
 });
+
+test('reports manualOutput during a sensor fault', async () => {
+  controller.changeParameter('stirrer', { mode: 'manual' });
+  controller.changeParameter('stirrer', { output: 40 });
+  controller.holdValue('stirrer', null);
+
+  const { body } = await sendRequestAs(controller, 'viewer', 'GET', '/parameters');
+
+  expect(body).toContainEqual(
+    expect.objectContaining({ key: 'stirrer', output: 0, manualOutput: 40 }),
+  );
+});

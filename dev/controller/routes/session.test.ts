@@ -15,7 +15,12 @@ describe('POST /login', () => {
 
     expect(response).toEqual({
       status: 200,
-      body: { token: expect.any(String), role: 'operator', expiresAt: '2027-01-07T20:00:00.000Z' },
+      body: {
+        token: expect.any(String),
+        monitorToken: expect.any(String),
+        role: 'operator',
+        expiresAt: '2027-01-07T20:00:00.000Z',
+      },
     });
   });
 
@@ -141,5 +146,58 @@ describe('a request with a token', () => {
     });
 
     expect(response).toMatchObject({ status: 403, body: { code: 'NOT_PERMITTED' } });
+  });
+});
+
+test.each(['/info', '/status', '/unknown'])(
+  'the response to GET %s is not cacheable',
+  async (path) => {
+    const response = await controller.fetch(`http://localhost${path}`);
+
+    expect(response.headers.get('Cache-Control')).toBe('no-store');
+  },
+);
+
+describe('a monitor token', () => {
+  let grant: { token: string; monitorToken: string };
+
+  beforeEach(async () => {
+    grant = (await sendLogin(controller, 'operator', 'operator123')).body as typeof grant;
+  });
+
+  function sendAsMonitor(method: string, path: string) {
+    return sendRequest(controller, method, path, { token: grant.monitorToken });
+  }
+
+  test.each([
+    ['/alarms?since=0', 200],
+    ['/alarms/history', 403],
+  ])('gets %s with status %d after its session has expired', async (path, status) => {
+    await sendRequest(controller, 'POST', '/stand-in/expire-sessions');
+
+    expect(await sendAsMonitor('GET', path)).toMatchObject({ status });
+  });
+
+  test('is revoked by the logout of its session', async () => {
+    await sendRequest(controller, 'POST', '/logout', { token: grant.token });
+
+    expect(await sendAsMonitor('GET', '/status')).toMatchObject({
+      body: { code: 'SESSION_REVOKED' },
+    });
+  });
+
+  test('expires after 14 days', async () => {
+    jest.advanceTimersByTime(14 * 24 * HOUR_MS);
+
+    expect(await sendAsMonitor('GET', '/status')).toMatchObject({
+      body: { code: 'SESSION_EXPIRED' },
+    });
+  });
+
+  test('does not end its session by logging out', async () => {
+    await sendAsMonitor('POST', '/logout');
+
+    const response = await sendRequest(controller, 'GET', '/status', { token: grant.token });
+    expect(response.status).toBe(200);
   });
 });

@@ -11,6 +11,7 @@ import { formatTimestamp, HOUR_MS } from '../time';
 import { isUserLocked, type User } from '../users/user';
 
 const SESSION_DURATION_MS = 8 * HOUR_MS;
+const MONITOR_DURATION_MS = 14 * 24 * HOUR_MS;
 
 const loginSchema = object({ user: string().defined(), password: string().defined() });
 
@@ -27,8 +28,11 @@ export function createSessionRoutes(state: ControllerState): Hono {
   });
 
   routes.post('/logout', requireRole(state, 'viewer'), (context) => {
-    context.var.session.isRevoked = true;
-    endUserCalibrations(state, context.var.session.user.name);
+    const { session } = context.var;
+    session.isRevoked = true;
+    if (!session.parentSession) {
+      endUserCalibrations(state, session.user.name);
+    }
     return context.body(null, 204);
   });
 
@@ -50,9 +54,19 @@ function authenticateUser(state: ControllerState, userName: string, password: st
   return user;
 }
 
-function startSession(state: ControllerState, user: User): SessionGrant {
+function startSession(state: ControllerState, user: User): SessionGrant & { monitorToken: string } {
   const token = crypto.randomUUID();
-  const expiresAtMs = state.currentTimeMs + SESSION_DURATION_MS;
-  state.sessionsByToken.set(token, { user, expiresAtMs, isRevoked: false });
-  return { token, role: user.role, expiresAt: formatTimestamp(expiresAtMs) };
+  const monitorToken = crypto.randomUUID();
+  const session = {
+    user,
+    expiresAtMs: state.currentTimeMs + SESSION_DURATION_MS,
+    isRevoked: false,
+  };
+  state.sessionsByToken.set(token, session);
+  state.sessionsByMonitorToken.set(monitorToken, {
+    ...session,
+    expiresAtMs: state.currentTimeMs + MONITOR_DURATION_MS,
+    parentSession: session,
+  });
+  return { token, monitorToken, role: user.role, expiresAt: formatTimestamp(session.expiresAtMs) };
 }

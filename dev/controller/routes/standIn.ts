@@ -15,6 +15,7 @@ export interface TestControls {
   releaseValue: (key: ParameterKey) => void;
   setConnectionMode: (mode: ConnectionMode) => void;
   reboot: () => void;
+  expireSessions: () => void;
 }
 
 export function isStandInRoute(url: string): boolean {
@@ -44,6 +45,11 @@ export function createStandInRoutes(testControls: TestControls): Hono {
 
   routes.post('/stand-in/reboot', (context) => {
     testControls.reboot();
+    return context.body(null, 204);
+  });
+
+  routes.post('/stand-in/expire-sessions', (context) => {
+    testControls.expireSessions();
     return context.body(null, 204);
   });
 

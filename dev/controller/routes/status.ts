@@ -10,10 +10,11 @@ export function createStatusRoutes(state: ControllerState): Hono {
   const routes = new Hono();
 
   routes.get('/status', requireRole(state, 'viewer'), (context) => {
-    const status: ControllerStatus = {
+    const status: ControllerStatus & { settingsRevision: number } = {
       currentTime: formatTimestamp(state.currentTimeMs),
       bootedAt: formatTimestamp(state.bootedAtMs),
       run: readRun(state),
+      settingsRevision: state.settingsRevision,
     };
     return context.json(status);
   });

@@ -221,3 +221,12 @@ describe.each([
     expect(response.status).toBe(204);
   });
 });
+
+test('a locked admin does not count as the remaining admin', async () => {
+  controller.setUserRole('operator', 'admin');
+  await sendWrongPasswords(controller, 'operator', 5);
+
+  const response = await sendRequestAs(controller, 'admin', 'DELETE', '/users/admin');
+
+  expect(response).toMatchObject({ status: 409, body: { code: 'LAST_ADMIN' } });
+});

@@ -1,4 +1,5 @@
 import type { AlarmState, Parameter } from '../../../src/domain/parameters/parameter';
+import { getCalibratingUserName, isProbeKey } from '../calibration/probe';
 import { readPumpFields } from '../pumps/readPumpFields';
 import type { ControllerState } from '../state';
 import { formatTimestamp } from '../time';
@@ -8,7 +9,10 @@ import { PARAMETER_MODELS } from './parameterModels';
 import { readSensor } from './sensor';
 
 /** Returns the control loop in the wire format. */
-export function readParameter(state: ControllerState, controlLoop: ControlLoop): Parameter {
+export function readParameter(
+  state: ControllerState,
+  controlLoop: ControlLoop,
+): Parameter & { calibratingUserName?: string | null; manualOutput?: number } {
   const { key, setpoint, min, max, mode, readingOverride, doseTimeSec, pump } = controlLoop;
   const { label, unit } = PARAMETER_MODELS[key];
   const value = readSensor(state, controlLoop);
@@ -28,6 +32,8 @@ export function readParameter(state: ControllerState, controlLoop: ControlLoop):
     alarmState: value === null ? 'sensorFault' : getMostSevereAlarmState(controlLoop),
     updatedAt: formatTimestamp(readingOverride?.frozenAtMs ?? state.currentTimeMs),
     doseTimeSec,
+    ...(mode === 'manual' && { manualOutput: controlLoop.manualOutput }),
+    ...(isProbeKey(key) && { calibratingUserName: getCalibratingUserName(state, key) }),
     ...(pump && readPumpFields(pump)),
   };
 }

@@ -2,7 +2,7 @@ import type { NewUser, UserChange } from '../../../src/domain/users/user';
 import { endUserCalibrations } from '../calibration/lifecycle';
 import { RefusalError } from '../http/RefusalError';
 import type { ControllerState } from '../state';
-import { createUser, type User } from './user';
+import { createUser, isUserLocked, type User } from './user';
 
 export function addUser(state: ControllerState, newUser: NewUser): User {
   assertNameUnused(state, newUser.name);
@@ -48,8 +48,10 @@ function assertNameUnused({ users }: ControllerState, name: string): void {
 }
 
 function assertNotLastAdmin({ users }: ControllerState, user: User): void {
-  const hasOtherAdmin = users.some((candidate) => candidate !== user && candidate.role === 'admin');
-  if (!hasOtherAdmin) {
+  const hasOtherAdmin = users.some(
+    (candidate) => candidate !== user && candidate.role === 'admin' && !isUserLocked(candidate),
+  );
+  if (user.role === 'admin' && !hasOtherAdmin) {
     throw new RefusalError('LAST_ADMIN', 'The last admin cannot be deleted or demoted.');
   }
 }

@@ -1,0 +1,27 @@
+import type { ControllerState } from './state';
+import { isUserLocked } from './users/user';
+
+/** Increments `settingsRevision` if a setting differs from the previous call, whatever changed it. */
+export function updateSettingsRevision(state: ControllerState): void {
+  const settingsSnapshot = createSettingsSnapshot(state);
+  if (settingsSnapshot !== state.settingsSnapshot) {
+    state.settingsSnapshot = settingsSnapshot;
+    state.settingsRevision += 1;
+  }
+}
+
+function createSettingsSnapshot(state: ControllerState): string {
+  const { controlLoops, probes, logger, currentVesselId, network, users } = state;
+  return JSON.stringify([
+    Object.values(controlLoops).map((loop) => [
+      loop.pidSettings,
+      loop.alarmLimit,
+      loop.pump?.feedSteps,
+    ]),
+    Object.values(probes).map((probe) => [probe.saved, probe.inProgress?.userName]),
+    [logger.intervalSec, logger.isRunning, logger.files.length],
+    currentVesselId,
+    network,
+    users.map((user) => [user.name, user.role, isUserLocked(user)]),
+  ]);
+}
