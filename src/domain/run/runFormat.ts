@@ -2,16 +2,16 @@ import type { Parameter } from '../parameters/parameter';
 import { formatLabels } from '../parameters/parameterFormat';
 import { formatDateTime, formatDuration } from '../timeFormat';
 import type { UserMessage } from '../userMessage';
-import type { ControllerStatus } from './status';
+import type { ControllerStatus, Run } from './status';
 
 /** Formats the run state and the elapsed time, on the controller's clock. */
-export function formatRunSummary({ run, currentTime }: ControllerStatus): string {
+export function formatRunSummary(run: Run, controllerTimeMs: number): string {
   if (run.startedAt === null) {
     return run.state === 'running' ? 'Running' : 'No run started';
   }
   const startedAtMs = Date.parse(run.startedAt);
   if (run.state === 'running') {
-    return `Running · ${formatDuration(Date.parse(currentTime) - startedAtMs)}`;
+    return `Running · ${formatDuration(controllerTimeMs - startedAtMs)}`;
   }
   return run.endedAt === null
     ? 'Run ended'
@@ -20,11 +20,13 @@ export function formatRunSummary({ run, currentTime }: ControllerStatus): string
 
 /** Returns null unless the controller has restarted during the run in progress. */
 export function describeRestart(
-  { run, bootedAt, currentTime }: ControllerStatus,
+  { run, bootedAt }: Partial<Pick<ControllerStatus, 'run' | 'bootedAt'>>,
   parameters: readonly Parameter[],
+  controllerTimeMs: number,
 ): UserMessage | null {
   if (
-    run.state !== 'running' ||
+    bootedAt === undefined ||
+    run?.state !== 'running' ||
     run.startedAt === null ||
     Date.parse(bootedAt) <= Date.parse(run.startedAt)
   ) {
@@ -32,7 +34,7 @@ export function describeRestart(
   }
   const offLabels = formatLabels(parameters.filter(({ mode }) => mode === 'off'));
   return {
-    title: `The controller restarted during this run: ${formatDateTime(Date.parse(bootedAt), Date.parse(currentTime))}`,
+    title: `The controller restarted during this run: ${formatDateTime(Date.parse(bootedAt), controllerTimeMs)}`,
     detail:
       offLabels === ''
         ? 'Every control loop is on.'

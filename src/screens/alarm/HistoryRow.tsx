@@ -15,8 +15,8 @@ import { useSessionStores } from '../shared/storeContexts';
 /** Observes nothing that changes with each poll, because a hundred of these can be mounted. */
 export const HistoryRow = observer(function HistoryRow({ alarm }: { alarm: Alarm }) {
   const navigation = useSessionNavigation();
-  const { connectionStore, parameterStore } = useSessionStores();
-  const { startOfTodayMs } = connectionStore;
+  const { controllerClock, parameterStore } = useSessionStores();
+  const { startOfTodayMs } = controllerClock;
   return (
     <List>
       <ListRow

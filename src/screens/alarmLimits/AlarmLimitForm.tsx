@@ -27,7 +27,7 @@ export const AlarmLimitForm = observer(function AlarmLimitForm({
   parameter,
   savedLimit,
 }: AlarmLimitFormProps) {
-  const { alarmLimitStore, connectionStore } = useSessionStores();
+  const { alarmLimitStore, runStore } = useSessionStores();
   const restriction = useWriteRestriction('operator');
   const form = useForm(createAlarmLimitDraft(savedLimit, parameter), (draft) =>
     parseAlarmLimitDraft(draft, savedLimit, parameter),
@@ -42,9 +42,7 @@ export const AlarmLimitForm = observer(function AlarmLimitForm({
           title={`Change ${PARAMETER_TRAITS[parameter.key].noun} alarm limits?`}
           requiredRole="operator"
           resource={alarmLimitStore.limits}
-          warnings={[
-            getDisabledAlarmsWarning(savedLimit, newLimit, connectionStore.isRunInProgress),
-          ]}
+          warnings={[getDisabledAlarmsWarning(savedLimit, newLimit, runStore.isRunInProgress)]}
           onConfirm={() => alarmLimitStore.saveLimit(newLimit).then(form.resetForm)}
           onClose={form.cancelSubmit}
         >

@@ -25,10 +25,10 @@ export const ProbeCard = observer(function ProbeCard({
   isDisabled,
 }: ProbeCardProps) {
   const navigation = useSessionNavigation();
-  const { accountStore, connectionStore, parameterStore } = useSessionStores();
+  const { accountStore, controllerClock, parameterStore } = useSessionStores();
   const label = parameterStore.getLabel(probeKey);
   const detail = saved
-    ? `${summarizeCalibration(saved)}\nBy ${saved.performedBy}, ${formatDateTime(Date.parse(saved.performedAt), connectionStore.startOfTodayMs)}`
+    ? `${summarizeCalibration(saved)}\nBy ${saved.performedBy}, ${formatDateTime(Date.parse(saved.performedAt), controllerClock.startOfTodayMs)}`
     : NEVER_CALIBRATED_LABEL;
   return (
     <List>

@@ -31,7 +31,7 @@ export const PumpRunStep = observer(function PumpRunStep({
   initialDurationSec,
   onMeasure,
 }: PumpRunStepProps) {
-  const { controllerTimeMs } = useSessionStores().connectionStore;
+  const controllerTimeMs = useSessionStores().controllerClock.timeMs;
   const [previousDoseStartedAt] = useState(pump.lastDose?.startedAt);
   const measuredDose =
     onMeasure && pump.lastDose?.startedAt !== previousDoseStartedAt ? pump.lastDose : null;

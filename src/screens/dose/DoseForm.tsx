@@ -21,8 +21,8 @@ import { ConfirmationSheet } from '../shared/writes/ConfirmationSheet';
 import { useWriteRestriction } from '../shared/writes/useWriteRestriction';
 
 export const DoseForm = observer(function DoseForm({ pump }: { pump: Pump }) {
-  const { calibrationStore, connectionStore, feedStore } = useSessionStores();
-  const { controllerTimeMs } = connectionStore;
+  const { calibrationStore, controllerClock, feedStore } = useSessionStores();
+  const controllerTimeMs = controllerClock.timeMs;
   const restriction = useWriteRestriction('operator') ?? getDoseRestriction(pump, controllerTimeMs);
   const range = getDoseRange(pump);
   const form = useForm({ volume: '' }, ({ volume }) =>

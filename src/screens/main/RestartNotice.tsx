@@ -8,10 +8,13 @@ import { useSessionStores } from '../shared/storeContexts';
 
 /** Each sign-in resets the dismissal, because the next user has not seen the notice. */
 export const RestartNotice = observer(function RestartNotice() {
-  const { connectionStore, parameterStore } = useSessionStores();
+  const { controllerClock, parameterStore, runStore } = useSessionStores();
   const [isDismissed, setIsDismissed] = useState(false);
-  const { controllerStatus } = connectionStore;
-  const message = controllerStatus && describeRestart(controllerStatus, parameterStore.parameters);
+  const message = describeRestart(
+    runStore,
+    parameterStore.parameters,
+    controllerClock.startOfTodayMs,
+  );
   if (isDismissed || message === null) {
     return null;
   }

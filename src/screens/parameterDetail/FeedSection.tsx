@@ -15,7 +15,7 @@ import { useSessionStores } from '../shared/storeContexts';
 
 export const FeedSection = observer(function FeedSection({ pump }: { pump: Pump }) {
   const navigation = useSessionNavigation();
-  const { connectionStore, feedStore } = useSessionStores();
+  const { controllerClock, feedStore } = useSessionStores();
   const profile = feedStore.profiles.getResource(pump.key);
   useReloadWhenLive(profile);
   const steps = profile.value?.steps;
@@ -32,7 +32,7 @@ export const FeedSection = observer(function FeedSection({ pump }: { pump: Pump 
         <ListRow title="Total volume dosed" value={formatVolume(pump.totalVolumeMl)} />
         <ListRow
           title="Dose"
-          detail={formatLastDose(pump, connectionStore.controllerTimeMs)}
+          detail={formatLastDose(pump, controllerClock.timeMs)}
           onPress={() => navigation.navigate('Dose', routeParams)}
         />
         <ListRow

@@ -12,13 +12,13 @@ import { ConfirmationSheet } from '../shared/writes/ConfirmationSheet';
 import { useWriteRestriction } from '../shared/writes/useWriteRestriction';
 
 export const ActiveRunCard = observer(function ActiveRunCard() {
-  const { connectionStore, parameterStore, runStore } = useSessionStores();
+  const { parameterStore, runStore } = useSessionStores();
   const restriction = useWriteRestriction('operator');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const runningLabels = formatLabels(parameterStore.runningParameters);
   return (
     <Card>
-      <Text variant="title">{connectionStore.runSummary}</Text>
+      <Text variant="title">{runStore.runSummary}</Text>
       <Button
         variant="destructive"
         label="End run"

@@ -7,7 +7,7 @@ import { ListRow } from '../../ui/ListRow';
 import { useSessionStores } from '../shared/storeContexts';
 
 export const EventRow = observer(function EventRow({ event }: { event: ControllerEvent }) {
-  const { startOfTodayMs } = useSessionStores().connectionStore;
+  const { startOfTodayMs } = useSessionStores().controllerClock;
   const author = `${event.type === 'note' ? 'Note by' : 'By'} ${event.userName ?? 'the controller'}`;
   return (
     <List>

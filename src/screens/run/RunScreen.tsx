@@ -12,9 +12,10 @@ import { NoteForm } from './NoteForm';
 import { RunPreparation } from './RunPreparation';
 
 export const RunScreen = observer(function RunScreen() {
-  const { connectionStore, eventLogStore } = useSessionStores();
+  const { controllerClock, eventLogStore, runStore } = useSessionStores();
   const isScreenLive = useIsScreenLive();
-  const { eventRefreshIndex, isRunInProgress } = connectionStore;
+  const { eventRefreshIndex } = controllerClock;
+  const { isRunInProgress } = runStore;
   useEffect(() => {
     if (isScreenLive) {
       void eventLogStore.loadNewEvents();

@@ -5,7 +5,7 @@ import { useSessionStores } from '../shared/storeContexts';
 
 /** `items` is null until all `resources` have loaded. The calling component must be an observer. */
 export function useChecklist(): { items: ChecklistItem[] | null; resources: Resource<unknown>[] } {
-  const { alarmLimitStore, calibrationStore, connectionStore, parameterStore, vesselStore } =
+  const { alarmLimitStore, calibrationStore, parameterStore, runStore, vesselStore } =
     useSessionStores();
   const { selection } = vesselStore;
   const { limits } = alarmLimitStore;
@@ -24,7 +24,7 @@ export function useChecklist(): { items: ChecklistItem[] | null; resources: Reso
     vessel: vesselStore.currentVessel,
     phCalibration: phProbe.value.saved,
     oxygenCalibration: oxygenProbe.value.saved,
-    lastRunEndedAt: connectionStore.run?.endedAt ?? null,
+    lastRunEndedAt: runStore.run?.endedAt ?? null,
     parameters: parameterStore.parameters,
     alarmLimits: limits.value,
   });

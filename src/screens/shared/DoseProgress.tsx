@@ -17,15 +17,15 @@ import { useWriteRestriction } from './writes/useWriteRestriction';
 
 /** The running dose of `pump`, with a way to stop it; renders nothing without one. */
 export const DoseProgress = observer(function DoseProgress({ pump }: { pump: Pump }) {
-  const { connectionStore, feedStore } = useSessionStores();
+  const { controllerClock, feedStore } = useSessionStores();
   const restriction = useWriteRestriction('operator');
   // Identifies the dose, so that a sheet left open at its end does not return with the next dose.
   const [stoppingDoseStartedAt, setStoppingDoseStartedAt] = useState<Timestamp | null>(null);
-  const dose = findRunningDose(pump, connectionStore.controllerTimeMs);
+  const dose = findRunningDose(pump, controllerClock.timeMs);
   if (!dose) {
     return null;
   }
-  const remainingMs = Date.parse(dose.endsAt) - connectionStore.controllerTimeMs;
+  const remainingMs = Date.parse(dose.endsAt) - controllerClock.timeMs;
   return (
     <Card>
       <Text variant="heading">Pump running, {formatExactDuration(remainingMs)} left</Text>

@@ -20,7 +20,7 @@ export const TrendChart = observer(function TrendChart({
 }: {
   selection: TrendSelection;
 }) {
-  const { run } = useSessionStores().connectionStore;
+  const { run } = useSessionStores().runStore;
   const totalHeight = Math.max(MIN_TOTAL_HEIGHT, useWindowDimensions().height - SURROUNDING_HEIGHT);
   const view = useMemo(() => getWindowView(selection.window, run), [selection.window, run]);
   if (view === null) {

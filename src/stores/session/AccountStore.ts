@@ -8,7 +8,7 @@ import { MINUTE_MS } from '../../domain/time';
 import { hasRole, type Role } from '../../domain/users/role';
 import { authenticateUser } from '../app/authentication';
 import type { Poller } from '../loading/Poller';
-import type { ConnectionStore } from './ConnectionStore';
+import type { ControllerClock } from './ControllerClock';
 
 const EXPIRY_WARNING_MS = 15 * MINUTE_MS;
 
@@ -17,7 +17,7 @@ interface AccountDependencies {
   /** Ends with the session as `client` does, but the 401 for a wrong password ends nothing. */
   loginClient: ApiClient;
   client: ApiClient;
-  connectionStore: ConnectionStore;
+  controllerClock: ControllerClock;
   poller: Poller;
 }
 
@@ -37,16 +37,14 @@ export class AccountStore {
 
   /** On the phone's clock, by which the user plans. Rounding keeps latency from changing it. */
   get expiresAtMs(): number {
-    const offsetMinutes = Math.round(this.dependencies.connectionStore.clockOffsetMs / MINUTE_MS);
+    const offsetMinutes = Math.round(this.dependencies.controllerClock.offsetMs / MINUTE_MS);
     return Date.parse(this.session.expiresAt) - offsetMinutes * MINUTE_MS;
   }
 
   /** Null until a poll has reported the controller's time. */
   get timeUntilExpiryWarningMs(): number | null {
-    const { controllerStatus, controllerTimeMs } = this.dependencies.connectionStore;
-    return (
-      controllerStatus && Date.parse(this.session.expiresAt) - EXPIRY_WARNING_MS - controllerTimeMs
-    );
+    const { isSynchronized, timeMs } = this.dependencies.controllerClock;
+    return isSynchronized ? Date.parse(this.session.expiresAt) - EXPIRY_WARNING_MS - timeMs : null;
   }
 
   get isExpiringSoon(): boolean {

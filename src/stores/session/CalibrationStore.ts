@@ -3,6 +3,7 @@ import { fetchProbeState, putCalibration } from '../../api/calibrationApi';
 import type { ProbeKey } from '../../domain/calibration/calibration';
 import { ResourceMap } from '../loading/ResourceMap';
 import type { ConnectionStore } from './ConnectionStore';
+import type { ControllerClock } from './ControllerClock';
 import { WizardStore } from './WizardStore';
 
 export class CalibrationStore {
@@ -11,6 +12,7 @@ export class CalibrationStore {
   constructor(
     private readonly client: ApiClient,
     private readonly connectionStore: ConnectionStore,
+    private readonly controllerClock: ControllerClock,
     private readonly userName: string,
   ) {}
 
@@ -21,10 +23,11 @@ export class CalibrationStore {
   }
 
   createWizardStore(probeKey: ProbeKey): WizardStore {
-    const { client, connectionStore, userName } = this;
+    const { client, connectionStore, controllerClock, userName } = this;
     return new WizardStore(probeKey, this.probes.getResource(probeKey), {
       client,
       connectionStore,
+      controllerClock,
       userName,
       cancelCalibration: () => this.cancelCalibration(probeKey),
     });

@@ -7,13 +7,19 @@ import type {
 } from '../../domain/parameters/parameter';
 import { isParameterRunning, isParameterStale } from '../../domain/parameters/parameterState';
 import type { ConnectionStore } from './ConnectionStore';
+import type { ControllerClock } from './ControllerClock';
+import type { RunStore } from './RunStore';
 
 /** The parameters exactly as the controller last reported them. */
 export class ParameterStore {
   /** Empty until the first poll succeeds. */
   parameters: readonly Parameter[] = [];
 
-  constructor(private readonly connectionStore: ConnectionStore) {
+  constructor(
+    private readonly connectionStore: ConnectionStore,
+    private readonly controllerClock: ControllerClock,
+    private readonly runStore: RunStore,
+  ) {
     makeAutoObservable(this, {
       parameters: observableRef,
       descriptors: computedStruct,
@@ -32,7 +38,7 @@ export class ParameterStore {
 
   /** Whether a run is in progress or any control loop is on. */
   get isProcessActive(): boolean {
-    return this.connectionStore.isRunInProgress || this.runningParameters.length > 0;
+    return this.runStore.isRunInProgress || this.runningParameters.length > 0;
   }
 
   get staleParameters(): Parameter[] {
@@ -61,8 +67,8 @@ export class ParameterStore {
 
   /** Returns whether the controller answers polls but no longer updates `parameter`. */
   isStale(parameter: Parameter): boolean {
-    const { controllerTimeMs, clockStallMs } = this.connectionStore;
-    return isParameterStale(parameter, controllerTimeMs + clockStallMs);
+    const { timeMs, stallMs } = this.controllerClock;
+    return isParameterStale(parameter, timeMs + stallMs);
   }
 
   isCurrent(parameter: Parameter): boolean {

@@ -13,12 +13,14 @@ import { MINUTE_MS } from '../../domain/time';
 import type { Sample } from '../../domain/trend/trend';
 import type { Resource } from '../loading/Resource';
 import type { ConnectionStore } from './ConnectionStore';
+import type { ControllerClock } from './ControllerClock';
 
 const SAMPLE_HISTORY_MS = 2 * MINUTE_MS;
 
 interface WizardDependencies {
   client: ApiClient;
   connectionStore: ConnectionStore;
+  controllerClock: ControllerClock;
   userName: string;
   cancelCalibration: () => Promise<void>;
 }
@@ -59,7 +61,8 @@ export class WizardStore {
 
   /** The newest reading of the current step; null unless it is fresh. */
   get currentRawReading(): number | null {
-    const { isLive, controllerTimeMs } = this.dependencies.connectionStore;
+    const { isLive } = this.dependencies.connectionStore;
+    const controllerTimeMs = this.dependencies.controllerClock.timeMs;
     const sample = this.samples.at(-1);
     return isLive && sample && isReadingFresh(sample.timeMs, controllerTimeMs)
       ? sample.value
@@ -67,7 +70,8 @@ export class WizardStore {
   }
 
   getSteadyDurationMs(maxDrift: number): number {
-    const { isLive, controllerTimeMs } = this.dependencies.connectionStore;
+    const { isLive } = this.dependencies.connectionStore;
+    const controllerTimeMs = this.dependencies.controllerClock.timeMs;
     return isLive ? calculateSteadyDurationMs(this.samples, maxDrift, controllerTimeMs) : 0;
   }
 
@@ -75,15 +79,13 @@ export class WizardStore {
   startUpdates(): () => void {
     const abortController = new AbortController();
     const { signal } = abortController;
-    reaction(
-      () => this.dependencies.connectionStore.controllerStatus,
-      () => {
-        if (!this.probe.isLoading) {
-          void this.probe.loadValue();
-        }
-      },
-      { signal, fireImmediately: true },
-    );
+    const readProbe = (): void => {
+      if (!this.probe.isLoading) {
+        void this.probe.loadValue();
+      }
+    };
+    readProbe();
+    this.dependencies.connectionStore.onPollSuccess(readProbe, signal);
     reaction(
       () => this.probe.value?.reading,
       (reading) => this.addReading(reading),
@@ -97,11 +99,11 @@ export class WizardStore {
 
   /** Begins a new stability window for the reference value `ref`. */
   async startStep(ref: number): Promise<void> {
-    const { client, connectionStore } = this.dependencies;
+    const { client, controllerClock } = this.dependencies;
     this.needsCancel = true;
     const probeState = await putCalibration(client, this.probeKey, { status: 'inProgress', ref });
     runInAction(() => {
-      this.stepStartedAtMs = Date.now() + connectionStore.clockOffsetMs;
+      this.stepStartedAtMs = Date.now() + controllerClock.offsetMs;
       this.samples = [];
       this.probe.setValue(probeState);
     });
@@ -109,12 +111,11 @@ export class WizardStore {
 
   /** Resolves with null if the probe has no fresh reading. */
   async fetchRawReading(): Promise<number | null> {
-    const { client, connectionStore } = this.dependencies;
+    const { client, controllerClock } = this.dependencies;
     const probeState = await fetchProbeState(client, this.probeKey);
     this.probe.setValue(probeState);
     const { reading } = probeState;
-    return reading &&
-      isReadingFresh(Date.parse(reading.measuredAt), connectionStore.controllerTimeMs)
+    return reading && isReadingFresh(Date.parse(reading.measuredAt), controllerClock.timeMs)
       ? reading.raw
       : null;
   }

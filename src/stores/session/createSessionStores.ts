@@ -18,6 +18,7 @@ import { announceNewAlarms } from './alerts/announceNewAlarms';
 import { CalibrationStore } from './CalibrationStore';
 import { ChartStore } from './chart/ChartStore';
 import { ConnectionStore } from './ConnectionStore';
+import { ControllerClock } from './ControllerClock';
 import { EventLogStore } from './EventLogStore';
 import { FeedStore } from './FeedStore';
 import { limitDataAge } from './limitDataAge';
@@ -42,6 +43,7 @@ export interface SessionStores {
   alertStore: AlertStore;
   calibrationStore: CalibrationStore;
   connectionStore: ConnectionStore;
+  controllerClock: ControllerClock;
   eventLogStore: EventLogStore;
   feedStore: FeedStore;
   loggerStore: LoggerStore;
@@ -77,6 +79,7 @@ export function createSessionStores(
 ): SessionStores {
   const { services, deviceStore, storageStore } = dependencies;
   const connectionStore = new ConnectionStore(deviceStore);
+  const controllerClock = new ControllerClock();
   const httpClient = new HttpClient(controller, services);
   const client = new SessionClient({
     httpClient,
@@ -100,11 +103,12 @@ export function createSessionStores(
     controller,
     loginClient: { sendRequest: (request) => httpClient.sendRequest(request, { signal }) },
     client,
-    connectionStore,
+    controllerClock,
     poller,
   });
   const alarmStore = new AlarmStore(client, poller, signal);
-  const parameterStore = new ParameterStore(connectionStore);
+  const runStore = new RunStore(client, poller, controllerClock);
+  const parameterStore = new ParameterStore(connectionStore, controllerClock, runStore);
   const stores: SessionStores = {
     controller,
     accountStore,
@@ -112,11 +116,25 @@ export function createSessionStores(
     alarmLimitStore: new AlarmLimitStore(client),
     alarmStore,
     alertStore: new AlertStore(
-      { controller, accountStore, alarmStore, connectionStore, parameterStore },
+      {
+        controller,
+        accountStore,
+        alarmStore,
+        connectionStore,
+        controllerClock,
+        parameterStore,
+        runStore,
+      },
       dependencies,
     ),
-    calibrationStore: new CalibrationStore(client, connectionStore, session.userName),
+    calibrationStore: new CalibrationStore(
+      client,
+      connectionStore,
+      controllerClock,
+      session.userName,
+    ),
     connectionStore,
+    controllerClock,
     eventLogStore: new EventLogStore(client),
     feedStore: new FeedStore(client, poller),
     loggerStore: new LoggerStore(client, services.fileExport),
@@ -124,11 +142,11 @@ export function createSessionStores(
     parameterStore,
     parameterWriteStore: new ParameterWriteStore(client, poller, signal),
     pidStore: new PidStore(client),
-    runStore: new RunStore(client, poller),
+    runStore,
     trendSelectionStore: new TrendSelectionStore(controller.id, storageStore),
     userStore: new UserStore(client),
     vesselStore: new VesselStore(client, poller),
-    createChartStore: () => new ChartStore({ client, alarmStore, connectionStore, parameterStore }),
+    createChartStore: () => new ChartStore({ client, alarmStore, controllerClock, parameterStore }),
   };
 
   void stores.trendSelectionStore.loadSelection();

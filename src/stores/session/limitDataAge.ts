@@ -1,5 +1,3 @@
-import { reaction } from 'mobx';
-
 import { SECOND_MS } from '../../domain/time';
 import type { ConnectionStore } from './ConnectionStore';
 
@@ -22,6 +20,6 @@ export function limitDataAge(connectionStore: ConnectionStore, signal: AbortSign
     }, MAX_DATA_AGE_MS);
   }
 
-  reaction(() => connectionStore.controllerStatus, restartTimer, { signal });
+  connectionStore.onPollSuccess(restartTimer, signal);
   signal.addEventListener('abort', () => clearTimeout(timer));
 }

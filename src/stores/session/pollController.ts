@@ -7,13 +7,17 @@ import { fetchStatus } from '../../api/statusApi';
 import type { AlarmHistoryStore } from './AlarmHistoryStore';
 import type { AlarmStore } from './AlarmStore';
 import type { ConnectionStore } from './ConnectionStore';
+import type { ControllerClock } from './ControllerClock';
 import type { ParameterStore } from './ParameterStore';
 import type { ParameterWriteStore } from './ParameterWriteStore';
+import type { RunStore } from './RunStore';
 
 interface PolledStores {
   alarmHistoryStore: AlarmHistoryStore;
   alarmStore: AlarmStore;
   connectionStore: ConnectionStore;
+  controllerClock: ControllerClock;
+  runStore: RunStore;
   parameterStore: ParameterStore;
   parameterWriteStore: ParameterWriteStore;
 }
@@ -25,6 +29,8 @@ export async function pollController(
     alarmHistoryStore,
     alarmStore,
     connectionStore,
+    controllerClock,
+    runStore,
     parameterStore,
     parameterWriteStore,
   }: PolledStores,
@@ -46,7 +52,9 @@ export async function pollController(
   }
   const [status, parameters, alarmChanges] = result.value;
   runInAction(() => {
-    connectionStore.recordPollSuccess(status);
+    connectionStore.recordPollSuccess();
+    controllerClock.synchronizeTime(status.currentTime);
+    runStore.setStatus(status);
     parameterStore.setParameters(parameters);
     parameterWriteStore.removeEchoedWrites(parameters, earlierChanges);
     alarmStore.mergeChanges(alarmChanges);

@@ -18,8 +18,8 @@ import { Text } from '../../../ui/Text';
 import { useSessionStores } from '../storeContexts';
 
 export const AlarmSummary = observer(function AlarmSummary({ alarm }: { alarm: Alarm }) {
-  const { connectionStore, parameterStore } = useSessionStores();
-  const { controllerTimeMs } = connectionStore;
+  const { controllerClock, parameterStore } = useSessionStores();
+  const controllerTimeMs = controllerClock.timeMs;
   const parameter = parameterStore.findParameter(alarm.parameterKey);
   const severity = getAlarmSeverity(alarm.type);
   const raisedAtMs = Date.parse(alarm.raisedAt);

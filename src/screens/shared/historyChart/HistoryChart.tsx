@@ -51,7 +51,7 @@ export const HistoryChart = observer(function HistoryChart({
   referenceLines,
   includesEvents = false,
 }: HistoryChartProps) {
-  const { connectionStore, parameterStore } = useSessionStores();
+  const { parameterStore, runStore } = useSessionStores();
   const [viewOverride, setViewOverride] = useState<ViewOverride | null>(null);
   const hasViewOverride = viewOverride?.baseView === baseView;
   const { view, selectedTimeMs } = hasViewOverride
@@ -99,7 +99,7 @@ export const HistoryChart = observer(function HistoryChart({
         <Text variant="caption" color="secondaryText" style={styles.caption}>
           {crosshairMs === null
             ? formatRangeCaption(range, isFollowingLive, currentTimeMs)
-            : formatCrosshairCaption(crosshairMs, connectionStore.run, currentTimeMs)}
+            : formatCrosshairCaption(crosshairMs, runStore.run, currentTimeMs)}
           {!isLoaded && ' · not loaded yet'}
         </Text>
         <Chart

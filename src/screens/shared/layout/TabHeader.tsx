@@ -29,10 +29,10 @@ const INDICATORS: Record<ConnectionStatus, { icon: LucideIcon; label: string; co
   };
 
 export const TabHeader = observer(function TabHeader() {
-  const { controller, connectionStore } = useSessionStores();
+  const { connectionStore, controller, runStore } = useSessionStores();
   const navigation = useSessionNavigation();
   const colors = useColors();
-  const { runSummary, status } = connectionStore;
+  const { runSummary } = runStore;
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.header}>
       <Pressable
@@ -54,7 +54,7 @@ export const TabHeader = observer(function TabHeader() {
       <IconLabel
         variant="label"
         maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-        {...INDICATORS[status]}
+        {...INDICATORS[connectionStore.status]}
       />
     </SafeAreaView>
   );

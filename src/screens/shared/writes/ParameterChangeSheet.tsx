@@ -29,8 +29,7 @@ export const ParameterChangeSheet = observer(function ParameterChangeSheet({
   onConfirm,
   onClose,
 }: ParameterChangeSheetProps) {
-  const { alarmLimitStore, connectionStore, feedStore, parameterStore, vesselStore } =
-    useSessionStores();
+  const { alarmLimitStore, feedStore, parameterStore, runStore, vesselStore } = useSessionStores();
   const profile =
     isPump(parameter) && change.value === 'profile'
       ? feedStore.profiles.getResource(parameter.key)
@@ -40,7 +39,7 @@ export const ParameterChangeSheet = observer(function ParameterChangeSheet({
   const warnings = listChangeWarnings({
     parameter,
     change,
-    isRunInProgress: connectionStore.isRunInProgress,
+    isRunInProgress: runStore.isRunInProgress,
     oxygenMode: parameterStore.findParameter('DO')?.mode,
     alarmLimit: alarmLimitStore.findLimit(parameter.key),
     vessel: vesselStore.currentVessel,

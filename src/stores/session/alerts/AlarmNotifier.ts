@@ -21,8 +21,8 @@ export class AlarmNotifier {
   ) {}
 
   updateNotifications(): void {
-    const { alarmStore, connectionStore } = this.sources;
-    if (connectionStore.controllerStatus === null) {
+    const { alarmStore } = this.sources;
+    if (alarmStore.revision === undefined) {
       return;
     }
     const groups = alarmStore.unacknowledgedGroups;
@@ -42,15 +42,15 @@ export class AlarmNotifier {
 
   /** Only the first update compares the times, so that a later clock change silences nothing. */
   private wasOpenAtSignIn({ newestAlarm }: AlarmGroup): boolean {
-    const { accountStore, connectionStore } = this.sources;
+    const { accountStore, controllerClock } = this.sources;
     return (
       this.isFirstUpdate &&
-      Date.parse(newestAlarm.raisedAt) <= accountStore.signedInAtMs + connectionStore.clockOffsetMs
+      Date.parse(newestAlarm.raisedAt) <= accountStore.signedInAtMs + controllerClock.offsetMs
     );
   }
 
   private updateGroup(group: AlarmGroup): void {
-    const timeMs = this.sources.connectionStore.controllerTimeMs;
+    const timeMs = this.sources.controllerClock.timeMs;
     const notification = this.createNotification(group);
     const notifiedGroup = this.notifiedGroupsById.get(group.id);
 

@@ -2,7 +2,9 @@ import type { Controller } from '../../../domain/connection/controller';
 import type { AccountStore } from '../AccountStore';
 import type { AlarmStore } from '../AlarmStore';
 import type { ConnectionStore } from '../ConnectionStore';
+import type { ControllerClock } from '../ControllerClock';
 import type { ParameterStore } from '../ParameterStore';
+import type { RunStore } from '../RunStore';
 
 /** The state of a session from which alerts are derived. */
 export interface AlertSources {
@@ -10,5 +12,7 @@ export interface AlertSources {
   accountStore: AccountStore;
   alarmStore: AlarmStore;
   connectionStore: ConnectionStore;
+  controllerClock: ControllerClock;
   parameterStore: ParameterStore;
+  runStore: RunStore;
 }

@@ -60,11 +60,7 @@ export class AlertStore {
       () => this.updateBackgroundExecution(),
       options,
     );
-    reaction(
-      () => this.sources.connectionStore.controllerStatus,
-      () => this.updateNotifications(),
-      { signal },
-    );
+    this.sources.connectionStore.onPollSuccess(() => this.updateNotifications(), signal);
   }
 
   /** `reason` is undefined when the user ended the session, which needs no notification. */

@@ -37,13 +37,12 @@ export class FrozenValueNotifier {
   }
 
   private listFrozenParameters(): Parameter[] {
-    const { connectionStore, parameterStore } = this.sources;
+    const { controllerClock, parameterStore } = this.sources;
     if (!parameterStore.isProcessActive || !parameterStore.hasFreshValue) {
       return [];
     }
     return parameterStore.parameters.filter(
-      ({ updatedAt }) =>
-        connectionStore.controllerTimeMs - Date.parse(updatedAt) >= WATCHDOG_TIMEOUT_MS,
+      ({ updatedAt }) => controllerClock.timeMs - Date.parse(updatedAt) >= WATCHDOG_TIMEOUT_MS,
     );
   }
 }

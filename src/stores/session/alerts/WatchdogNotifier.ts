@@ -21,9 +21,8 @@ export class WatchdogNotifier {
   ) {}
 
   updateNotifications(): void {
-    const { connectionStore, parameterStore } = this.sources;
-    const isKnownToBeIdle =
-      connectionStore.controllerStatus !== null && !parameterStore.isProcessActive;
+    const { parameterStore, runStore } = this.sources;
+    const isKnownToBeIdle = runStore.run !== undefined && !parameterStore.isProcessActive;
     if (isKnownToBeIdle) {
       this.cancelNotification();
     } else if (this.isRescheduleDue(parameterStore.hasFreshValue)) {

@@ -6,7 +6,7 @@ import type { Alarm } from '../../../domain/alarms/alarm';
 import { addMarkedAlarms } from '../../../domain/alarms/alarmList';
 import { getVisibleRange } from '../../../domain/trend/trendView';
 import type { AlarmStore } from '../AlarmStore';
-import type { ConnectionStore } from '../ConnectionStore';
+import type { ControllerClock } from '../ControllerClock';
 import type { ChartRequest } from './ChartRequest';
 
 /** The newest alarms in one chart's visible range. */
@@ -15,7 +15,7 @@ export class AlarmMarkerStore {
 
   constructor(
     private readonly client: ApiClient,
-    private readonly connectionStore: ConnectionStore,
+    private readonly controllerClock: ControllerClock,
     private readonly alarmStore: AlarmStore,
   ) {
     makeAutoObservable(this, {}, { deep: false });
@@ -23,12 +23,12 @@ export class AlarmMarkerStore {
 
   /** Loads the alarms. Unless `view` is fixed, adds new ones until `signal` aborts. */
   async startUpdates({ keys, view }: ChartRequest, signal: AbortSignal): Promise<void> {
-    const { client, connectionStore, alarmStore } = this;
+    const { client, controllerClock, alarmStore } = this;
     const parameterKey = keys.length === 1 ? keys[0] : undefined;
     let alarms = await fetchAlarmsInRange(
       client,
       parameterKey,
-      getVisibleRange(view, connectionStore.controllerTimeMs),
+      getVisibleRange(view, controllerClock.timeMs),
       signal,
     );
     reaction(

@@ -2,7 +2,7 @@ import { makeAutoObservable, runInAction } from 'mobx';
 
 import type { ApiClient } from '../../../api/ApiClient';
 import type { AlarmStore } from '../AlarmStore';
-import type { ConnectionStore } from '../ConnectionStore';
+import type { ControllerClock } from '../ControllerClock';
 import type { ParameterStore } from '../ParameterStore';
 import { AlarmMarkerStore } from './AlarmMarkerStore';
 import type { ChartRequest } from './ChartRequest';
@@ -12,7 +12,7 @@ import { SeriesStore } from './SeriesStore';
 interface ChartDependencies {
   client: ApiClient;
   alarmStore: AlarmStore;
-  connectionStore: ConnectionStore;
+  controllerClock: ControllerClock;
   parameterStore: ParameterStore;
 }
 
@@ -24,10 +24,10 @@ export class ChartStore {
   /** The first failure among the three stores; the others continue. */
   error: unknown = null;
 
-  constructor({ client, alarmStore, connectionStore, parameterStore }: ChartDependencies) {
-    this.seriesStore = new SeriesStore(client, connectionStore, parameterStore);
-    this.alarmMarkerStore = new AlarmMarkerStore(client, connectionStore, alarmStore);
-    this.eventMarkerStore = new EventMarkerStore(client, connectionStore);
+  constructor({ client, alarmStore, controllerClock, parameterStore }: ChartDependencies) {
+    this.seriesStore = new SeriesStore(client, controllerClock, parameterStore);
+    this.alarmMarkerStore = new AlarmMarkerStore(client, controllerClock, alarmStore);
+    this.eventMarkerStore = new EventMarkerStore(client, controllerClock);
     makeAutoObservable(this, {}, { deep: false });
   }
 

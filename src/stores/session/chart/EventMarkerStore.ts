@@ -5,7 +5,7 @@ import { fetchEvents } from '../../../api/eventsApi';
 import { type ControllerEvent, prependEvents } from '../../../domain/run/event';
 import { toTimestamp } from '../../../domain/time';
 import { getVisibleRange } from '../../../domain/trend/trendView';
-import type { ConnectionStore } from '../ConnectionStore';
+import type { ControllerClock } from '../ControllerClock';
 import type { ChartRequest } from './ChartRequest';
 
 export const MAX_MARKED_EVENT_COUNT = 100;
@@ -16,15 +16,15 @@ export class EventMarkerStore {
 
   constructor(
     private readonly client: ApiClient,
-    private readonly connectionStore: ConnectionStore,
+    private readonly controllerClock: ControllerClock,
   ) {
     makeAutoObservable(this, {}, { deep: false });
   }
 
   /** Loads the events. Unless `view` is fixed, adds new ones until `signal` aborts. */
   async startUpdates({ view }: ChartRequest, signal: AbortSignal): Promise<void> {
-    const { client, connectionStore } = this;
-    const { fromMs, toMs } = getVisibleRange(view, connectionStore.controllerTimeMs);
+    const { client, controllerClock } = this;
+    const { fromMs, toMs } = getVisibleRange(view, controllerClock.timeMs);
     const to = view.type === 'fixed' ? toTimestamp(toMs) : undefined;
     let events: ControllerEvent[] = [];
     const loadNewEvents = async (): Promise<void> => {
@@ -40,7 +40,7 @@ export class EventMarkerStore {
     if (view.type !== 'fixed') {
       // The next refresh fetches what a failed one missed.
       reaction(
-        () => connectionStore.eventRefreshIndex,
+        () => controllerClock.eventRefreshIndex,
         () => void loadNewEvents().catch(() => undefined),
         { signal },
       );

@@ -5,7 +5,7 @@ import { fetchTrend } from '../../../api/trendApi';
 import type { ParameterKey } from '../../../domain/parameters/parameter';
 import { appendPoll, type PollSnapshot, type TrendData } from '../../../domain/trend/trendData';
 import { createTrendQuery, getVisibleRange, type TrendView } from '../../../domain/trend/trendView';
-import type { ConnectionStore } from '../ConnectionStore';
+import type { ControllerClock } from '../ControllerClock';
 import type { ParameterStore } from '../ParameterStore';
 import type { ChartRequest } from './ChartRequest';
 
@@ -20,17 +20,17 @@ export class SeriesStore {
 
   constructor(
     private readonly client: ApiClient,
-    private readonly connectionStore: ConnectionStore,
+    private readonly controllerClock: ControllerClock,
     private readonly parameterStore: ParameterStore,
   ) {
-    this.currentTimeMs = untracked(() => connectionStore.controllerTimeMs);
+    this.currentTimeMs = untracked(() => controllerClock.timeMs);
     makeAutoObservable(this, {}, { deep: false });
   }
 
   /** Loads `request`, then appends each poll until `signal` aborts. */
   async startUpdates(request: ChartRequest, signal: AbortSignal): Promise<void> {
-    const { client, connectionStore, parameterStore } = this;
-    this.currentTimeMs = connectionStore.controllerTimeMs;
+    const { client, controllerClock, parameterStore } = this;
+    this.currentTimeMs = controllerClock.timeMs;
     this.loadedRequest = null;
 
     // Appending these to the previous data would draw a line across time that is not loaded yet.
@@ -39,7 +39,7 @@ export class SeriesStore {
       () => parameterStore.parameters,
       (parameters) => {
         this.staleKeys = parameterStore.staleParameters.map(({ key }) => key);
-        queuedPolls.push({ timeMs: connectionStore.controllerTimeMs, parameters });
+        queuedPolls.push({ timeMs: controllerClock.timeMs, parameters });
         if (this.loadedRequest) {
           this.appendPolls(queuedPolls.splice(0), request.view);
         }

@@ -14,5 +14,5 @@ test('detects a stalled controller clock after the phone’s clock was set back'
   await jest.advanceTimersByTimeAsync(14_000);
 
   // The 2 s between the polls before and after the change cannot be measured.
-  expect(authenticationStore.sessionStores!.connectionStore.clockStallMs).toBe(12_000);
+  expect(authenticationStore.sessionStores!.controllerClock.stallMs).toBe(12_000);
 });
