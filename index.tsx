@@ -10,6 +10,7 @@ import { nativeHttp } from './src/native/nativeHttp';
 import { NativeNotifications } from './src/native/NativeNotifications';
 import { nativeStorage } from './src/native/nativeStorage';
 import type { Services } from './src/services/Services';
+import { standardTimers } from './src/services/standardTimers';
 
 const services: Services = {
   background: nativeBackground,
@@ -19,6 +20,7 @@ const services: Services = {
   http: nativeHttp,
   notifications: new NativeNotifications(),
   storage: nativeStorage,
+  timers: standardTimers,
 };
 
 registerRootComponent(createApp(services));

@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 
 import { StandInController } from '../dev/controller/StandInController';
+import { standardTimers } from '../src/services/standardTimers';
 import { FakeBackground } from './fakes/FakeBackground';
 import { FakeDevice } from './fakes/FakeDevice';
 import { FakeDiscovery } from './fakes/FakeDiscovery';
@@ -27,6 +28,7 @@ export function createTestEnvironment(controller = new StandInController()) {
     http,
     notifications: new FakeNotifications(),
     storage: new FakeStorage(),
+    timers: standardTimers,
   };
 }
 

@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 
 import { createApp } from '../../src/createApp';
 import type { Services } from '../../src/services/Services';
+import { standardTimers } from '../../src/services/standardTimers';
 import { addPreviewStyles } from './addPreviewStyles';
 import { previewBackground } from './previewBackground';
 import { previewDevice } from './previewDevice';
@@ -18,6 +19,7 @@ const services: Services = {
   http: { fetch: (url, options) => fetch(url, options) },
   notifications: previewNotifications,
   storage: previewStorage,
+  timers: standardTimers,
 };
 
 addPreviewStyles();

@@ -5,6 +5,7 @@ import type { FileExportService } from './FileExportService';
 import type { HttpService } from './HttpService';
 import type { NotificationService } from './NotificationService';
 import type { StorageService } from './StorageService';
+import type { TimerService } from './TimerService';
 
 /** Everything that the app needs from the phone. Each entry point provides its own. */
 export interface Services {
@@ -16,4 +17,5 @@ export interface Services {
   http: HttpService;
   notifications: NotificationService;
   storage: StorageService;
+  timers: TimerService;
 }
