@@ -1,11 +1,13 @@
 import { AppRegistry, NativeModules } from 'react-native';
 
 const SERVICE_START_DELAY_MS = 100;
+const AUTHORIZATION = { denied: 0, authorized: 1 };
 
 const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask');
 /** The options of the service while it is in the foreground. */
 let runningService: object | null = null;
 let pendingTaskCount = 0;
+let isNotificationHidden = false;
 
 async function runService(options: { taskName: string }) {
   const taskProvider = new Map(registerHeadlessTask.mock.calls).get(options.taskName)!;
@@ -22,6 +24,7 @@ const nativeModule = {
   start: jest.fn(async (options: { taskName: string }) => {
     setTimeout(() => runService(options), SERVICE_START_DELAY_MS);
   }),
+  updateNotification: jest.fn(async () => undefined),
   stop: async () => {
     runningService = null;
   },
@@ -31,6 +34,11 @@ NativeModules.RNBackgroundActions = nativeModule;
 const notifeeModule = {
   addListener: jest.fn(),
   removeListeners: jest.fn(),
+  getConstants: () => ({ ANDROID_API_LEVEL: 36 }),
+  getNotificationSettings: jest.fn(async () => ({ authorizationStatus: AUTHORIZATION.authorized })),
+  isChannelBlocked: jest.fn(async () => false),
+  getDisplayedNotifications: async () =>
+    runningService && !isNotificationHidden ? [{ id: '92901' }] : [],
   isBatteryOptimizationEnabled: async () => true,
   openBatteryOptimizationSettings: jest.fn(async () => undefined),
 };
@@ -47,6 +55,11 @@ async function startExecution() {
   await jest.advanceTimersByTimeAsync(SERVICE_START_DELAY_MS);
   await startPromise;
 }
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  isNotificationHidden = false;
+});
 
 afterEach(() => background.stopExecution());
 
@@ -89,12 +102,85 @@ test('stops a service that is still starting', async () => {
   expect(runningService).toBeNull();
 });
 
-test('runs one task after a second start', async () => {
+test('does not restart a running service', async () => {
+  await startExecution();
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  await startExecution();
+
+  expect(nativeModule.start).toHaveBeenCalledTimes(1);
+});
+
+test('does not restart a new service whose notification is delayed', async () => {
+  isNotificationHidden = true;
   await startExecution();
 
   await startExecution();
 
+  expect(nativeModule.start).toHaveBeenCalledTimes(1);
+});
+
+test('does not restart the service while the notification permission is denied', async () => {
+  isNotificationHidden = true;
+  notifeeModule.getNotificationSettings.mockResolvedValueOnce({
+    authorizationStatus: AUTHORIZATION.denied,
+  });
+  await startExecution();
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  await startExecution();
+
+  expect(nativeModule.start).toHaveBeenCalledTimes(1);
+});
+
+test('does not restart the service while its channel is blocked', async () => {
+  isNotificationHidden = true;
+  notifeeModule.isChannelBlocked.mockResolvedValueOnce(true);
+  await startExecution();
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  await startExecution();
+
+  expect(nativeModule.start).toHaveBeenCalledTimes(1);
+});
+
+test('updates the notification of a running service when the title changes', async () => {
+  await startExecution();
+
+  await background.startExecution('Monitoring Reactor-3', 'Alerts are on');
+
+  expect(nativeModule.updateNotification).toHaveBeenCalledWith(
+    expect.objectContaining({ taskTitle: 'Monitoring Reactor-3' }),
+  );
+});
+
+test('restarts a service that Android has stopped, with one task', async () => {
+  await startExecution();
+  await jest.advanceTimersByTimeAsync(60_000);
+  runningService = null;
+
+  await startExecution();
+
+  expect(runningService).not.toBeNull();
   expect(pendingTaskCount).toBe(1);
+});
+
+test('starts the service again after a stop', async () => {
+  await startExecution();
+  await background.stopExecution();
+
+  await startExecution();
+
+  expect(runningService).not.toBeNull();
+});
+
+test('starts the service after a failed start', async () => {
+  nativeModule.start.mockRejectedValueOnce(new Error('Start not allowed'));
+  await expect(background.startExecution('Title', 'Body')).rejects.toThrow();
+
+  await startExecution();
+
+  expect(runningService).not.toBeNull();
 });
 
 test('rejects when the native start rejects', async () => {

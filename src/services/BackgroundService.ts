@@ -2,6 +2,7 @@
 export interface BackgroundService {
   /**
    * Call only while the app is visible. `title` and `body` label the ongoing notification.
+   * A repeated call keeps a running service, and restarts one that Android has stopped.
    * Starts and stops take effect in the order in which they were called.
    */
   startExecution: (title: string, body: string) => Promise<void>;
