@@ -8,9 +8,10 @@ import { nativeDiscovery } from './src/native/nativeDiscovery';
 import { nativeFileExport } from './src/native/nativeFileExport';
 import { nativeHttp } from './src/native/nativeHttp';
 import { NativeNotifications } from './src/native/NativeNotifications';
+import { NativeRinger } from './src/native/NativeRinger';
 import { nativeStorage } from './src/native/nativeStorage';
+import { nativeTimers } from './src/native/nativeTimers';
 import type { Services } from './src/services/Services';
-import { standardTimers } from './src/services/standardTimers';
 
 const services: Services = {
   background: nativeBackground,
@@ -19,8 +20,9 @@ const services: Services = {
   fileExport: nativeFileExport,
   http: nativeHttp,
   notifications: new NativeNotifications(),
+  ringer: new NativeRinger(nativeTimers),
   storage: nativeStorage,
-  timers: standardTimers,
+  timers: nativeTimers,
 };
 
 registerRootComponent(createApp(services));

@@ -8,6 +8,7 @@ import { FakeDiscovery } from './fakes/FakeDiscovery';
 import { FakeFileExport } from './fakes/FakeFileExport';
 import { FakeNetwork } from './fakes/FakeNetwork';
 import { FakeNotifications } from './fakes/FakeNotifications';
+import { FakeRinger } from './fakes/FakeRinger';
 import { FakeStorage } from './fakes/FakeStorage';
 
 export const CONTROLLER_RECORD = { name: 'Reactor-2', host: '10.0.0.42', port: 8080 };
@@ -27,6 +28,7 @@ export function createTestEnvironment(controller = new StandInController()) {
     fileExport: new FakeFileExport(http),
     http,
     notifications: new FakeNotifications(),
+    ringer: new FakeRinger(),
     storage: new FakeStorage(),
     timers: standardTimers,
   };

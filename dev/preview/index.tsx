@@ -9,6 +9,7 @@ import { previewDevice } from './previewDevice';
 import { previewDiscovery } from './previewDiscovery';
 import { previewFileExport } from './previewFileExport';
 import { previewNotifications } from './previewNotifications';
+import { previewRinger } from './previewRinger';
 import { previewStorage } from './previewStorage';
 
 const services: Services = {
@@ -18,6 +19,7 @@ const services: Services = {
   fileExport: previewFileExport,
   http: { fetch: (url, options) => fetch(url, options) },
   notifications: previewNotifications,
+  ringer: previewRinger,
   storage: previewStorage,
   timers: standardTimers,
 };

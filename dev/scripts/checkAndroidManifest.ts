@@ -10,7 +10,6 @@ const EXPECTED_SETTINGS = {
     'android.permission.CHANGE_WIFI_MULTICAST_STATE',
     'android.permission.FOREGROUND_SERVICE_CONNECTED_DEVICE',
     'android.permission.INTERNET',
-    'android.permission.USE_EXACT_ALARM',
     'android.permission.VIBRATE',
     'android.permission.WAKE_LOCK',
   ],

@@ -2,9 +2,11 @@ import { cpSync, mkdtempSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { checkAlarmSound } from './checkAlarmSound';
 import { checkAndroidManifest } from './checkAndroidManifest';
 import { checkEntitlements } from './checkEntitlements';
 import { checkInfoPlist } from './checkInfoPlist';
+import { checkLibraryPermissions } from './checkLibraryPermissions';
 import { checkNotificationIcon } from './checkNotificationIcon';
 import { runExpoCli } from './expoCli';
 
@@ -28,6 +30,8 @@ async function checkNativeConfig(): Promise<void> {
     checkEntitlements(projectDirectory);
     await checkAndroidManifest(projectDirectory);
     checkNotificationIcon(projectDirectory);
+    checkAlarmSound(projectDirectory);
+    await checkLibraryPermissions();
   } finally {
     rmSync(projectDirectory, { recursive: true });
   }

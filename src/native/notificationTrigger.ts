@@ -27,8 +27,9 @@ export function createTrigger(delayMs: number): Trigger {
   return {
     type: TriggerType.TIMESTAMP,
     timestamp: dueAtMs,
-    // Exact in Doze, given USE_EXACT_ALARM in app.json. SET_ALARM_CLOCK is too, but the lock
-    // screen would show it instead of the user's next wake-up alarm.
+    // Exact in Doze if the app is exempt from battery optimisation or may set alarms; otherwise
+    // the library falls back to an inexact alarm. The lock screen would show SET_ALARM_CLOCK
+    // instead of the user's next wake-up alarm.
     alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
   };
 }

@@ -4,6 +4,7 @@ import type { DiscoveryService } from './DiscoveryService';
 import type { FileExportService } from './FileExportService';
 import type { HttpService } from './HttpService';
 import type { NotificationService } from './NotificationService';
+import type { RingerService } from './RingerService';
 import type { StorageService } from './StorageService';
 import type { TimerService } from './TimerService';
 
@@ -16,6 +17,7 @@ export interface Services {
   fileExport: FileExportService;
   http: HttpService;
   notifications: NotificationService;
+  ringer: RingerService;
   storage: StorageService;
   timers: TimerService;
 }
