@@ -1,21 +1,25 @@
 import type {
   LocalNotification,
+  NotificationPress,
   NotificationService,
 } from '../../src/services/NotificationService';
 import { showToast } from './showToast';
 
 /** Each function removes a displayed toast or clears the timer of a scheduled one. */
 const cancelFunctionsById = new Map<string, () => void>();
-let tapListener: (() => void) | undefined;
+let tapListener: ((press: NotificationPress) => void) | undefined;
 
 function cancelToast(id: string): void {
   cancelFunctionsById.get(id)?.();
   cancelFunctionsById.delete(id);
 }
 
-function replaceToast({ id, title, body }: LocalNotification): void {
+function replaceToast(notification: LocalNotification): void {
+  const { id, category, controllerId } = notification;
   cancelToast(id);
-  const removeToast = showToast(title, body, () => tapListener?.());
+  const removeToast = showToast(notification, (action) =>
+    tapListener?.({ action, category, controllerId }),
+  );
   cancelFunctionsById.set(id, removeToast);
 }
 
@@ -23,6 +27,7 @@ function replaceToast({ id, title, body }: LocalNotification): void {
 export const previewNotifications: NotificationService = {
   getPermission: () => Promise.resolve('granted'),
   requestPermission: () => Promise.resolve(),
+  isSoundEnabled: () => Promise.resolve(true),
   showNotification: (notification, { isSilent }) => {
     if (!isSilent) {
       replaceToast(notification);

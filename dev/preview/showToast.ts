@@ -1,3 +1,5 @@
+import type { LocalNotification, NotificationPress } from '../../src/services/NotificationService';
+
 const TOAST_DURATION_MS = 6000;
 
 const TOAST_STYLE = `
@@ -17,7 +19,10 @@ function createButton(...children: (Node | string)[]): HTMLButtonElement {
 }
 
 /** Draws a toast above the app and any earlier toast. Returns a function that removes it. */
-export function showToast(title: string, body: string, onClick: () => void): () => void {
+export function showToast(
+  { title, body, canSilence }: LocalNotification,
+  onPress: (action: NotificationPress['action']) => void,
+): () => void {
   const toast = document.createElement('aside');
   const removeToast = (): void => toast.remove();
 
@@ -25,14 +30,18 @@ export function showToast(title: string, body: string, onClick: () => void): () 
   titleElement.textContent = title;
   const contentButton = createButton(titleElement, document.createElement('br'), body);
   contentButton.style.flex = '1';
-  contentButton.addEventListener('click', onClick);
+  contentButton.addEventListener('click', () => onPress('open'));
+
+  const silenceButton = createButton('Silence');
+  silenceButton.style.fontWeight = 'bold';
+  silenceButton.addEventListener('click', () => onPress('silence'));
 
   const dismissButton = createButton('✕');
   dismissButton.ariaLabel = 'Dismiss notification';
 
   toast.ariaLabel = 'Notification';
   toast.style.cssText = TOAST_STYLE;
-  toast.append(contentButton, dismissButton);
+  toast.append(contentButton, ...(canSilence ? [silenceButton] : []), dismissButton);
   toast.addEventListener('click', removeToast);
   document.body.append(toast);
 

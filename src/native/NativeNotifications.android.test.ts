@@ -1,6 +1,9 @@
 import {
   channels,
+  createSilenceEvent,
+  createTapEvent,
   displayed,
+  emitBackgroundEvent,
   nativeModule,
   scheduled,
   TRIGGER_TYPE,
@@ -10,11 +13,13 @@ import {
   AUDIBLE,
   MARKUP_ALARM,
   REPEATED_HOUR_TIME,
+  RINGING_STATUS,
   SILENT,
 } from '../../test/fixtures/notifications';
 import { NativeNotifications } from './NativeNotifications';
 
 /** The codes that the Java sources use. */
+const IMPORTANCE_DEFAULT = 3;
 const IMPORTANCE_HIGH = 4;
 const GROUP_ALERT_SUMMARY = 1;
 const SET_EXACT_AND_ALLOW_WHILE_IDLE = 3;
@@ -28,6 +33,7 @@ beforeEach(() => {
 afterEach(async () => {
   await notifications.cancelAllNotifications();
   channels.clear();
+  nativeModule.createChannels.mockClear();
 });
 
 test.each(['alarm', 'status'] as const)(
@@ -46,6 +52,22 @@ test.each(['alarm', 'status'] as const)(
 
 test('creates the channel of a scheduled notification', async () => {
   await notifications.scheduleNotification(ALARM, 180_000);
+
+  expect(channels.has('alarm')).toBe(true);
+});
+
+test('creates the channels once', async () => {
+  await notifications.showNotification(ALARM, AUDIBLE);
+  await notifications.scheduleNotification(ALARM, 180_000);
+
+  expect(nativeModule.createChannels).toHaveBeenCalledTimes(1);
+});
+
+test('retries creating the channels after a failure', async () => {
+  nativeModule.createChannels.mockRejectedValueOnce(new Error('Binder died'));
+  await expect(notifications.showNotification(ALARM, AUDIBLE)).rejects.toThrow('Binder died');
+
+  await notifications.showNotification(ALARM, AUDIBLE);
 
   expect(channels.has('alarm')).toBe(true);
 });
@@ -118,5 +140,102 @@ test('schedules an exact alarm that fires in Doze', async () => {
 
   expect(scheduled.get('ph-low')?.trigger).toMatchObject({
     alarmManager: { type: SET_EXACT_AND_ALLOW_WHILE_IDLE },
+  });
+});
+
+describe('isSoundEnabled', () => {
+  test('is true before the channels exist', async () => {
+    expect(await notifications.isSoundEnabled()).toBe(true);
+  });
+
+  test('is true for unchanged channels', async () => {
+    await notifications.showNotification(ALARM, AUDIBLE);
+
+    expect(await notifications.isSoundEnabled()).toBe(true);
+  });
+
+  test.each(['alarm', 'status', 'ringing'])(
+    'is false when channel %s has no sound',
+    async (channelId) => {
+      await notifications.showNotification(ALARM, AUDIBLE);
+
+      delete channels.get(channelId)!.soundURI;
+
+      expect(await notifications.isSoundEnabled()).toBe(false);
+    },
+  );
+
+  test('is false when the importance of a channel is lowered', async () => {
+    await notifications.showNotification(ALARM, AUDIBLE);
+
+    channels.get('alarm')!.importance = IMPORTANCE_DEFAULT;
+
+    expect(await notifications.isSoundEnabled()).toBe(false);
+  });
+});
+
+describe('Silence action', () => {
+  test('is absent by default', async () => {
+    await notifications.showNotification(ALARM, AUDIBLE);
+
+    expect(displayed.get('ph-low')?.android).not.toHaveProperty('actions');
+  });
+
+  test('launches no activity', async () => {
+    await notifications.showNotification({ ...ALARM, canSilence: true }, AUDIBLE);
+
+    expect(displayed.get('ph-low')?.android?.actions).toEqual([
+      { title: 'Silence', pressAction: { id: 'silence' } },
+    ]);
+  });
+
+  test('does not remove a notification without isRinging', async () => {
+    await notifications.showNotification({ ...ALARM, canSilence: true }, AUDIBLE);
+
+    await emitBackgroundEvent(createSilenceEvent(displayed.get('ph-low')));
+
+    expect([...displayed.keys()]).toEqual(['ph-low']);
+  });
+});
+
+describe('ringing notification', () => {
+  test('loops the alarm sound on its own channel', async () => {
+    await notifications.scheduleNotification(RINGING_STATUS, 180_000);
+
+    expect(scheduled.get('watchdog')?.notification.android).toMatchObject({
+      channelId: 'ringing',
+      loopSound: true,
+    });
+    expect(channels.get('ringing')).toMatchObject({
+      importance: IMPORTANCE_HIGH,
+      sound: 'alarm_sound',
+    });
+  });
+
+  test('does not loop when it is shown silently', async () => {
+    await notifications.showNotification(RINGING_STATUS, SILENT);
+
+    expect(displayed.get('watchdog')?.android?.loopSound).toBe(false);
+  });
+
+  test.each([
+    ['a tap', createTapEvent],
+    ['Silence', createSilenceEvent],
+  ])('is removed by %s in a new process', async (_pressName, createEvent) => {
+    await notifications.showNotification(RINGING_STATUS, AUDIBLE);
+    notifications = new NativeNotifications();
+
+    await emitBackgroundEvent(createEvent(displayed.get('watchdog')));
+
+    expect(displayed.size).toBe(0);
+  });
+
+  test('can be replaced by the tap listener', async () => {
+    await notifications.showNotification(RINGING_STATUS, AUDIBLE);
+    notifications.setTapListener(() => void notifications.showNotification(RINGING_STATUS, SILENT));
+
+    await emitBackgroundEvent(createSilenceEvent(displayed.get('watchdog')));
+
+    expect([...displayed.keys()]).toEqual(['watchdog']);
   });
 });

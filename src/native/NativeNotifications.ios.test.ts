@@ -1,6 +1,8 @@
 import {
+  createSilenceEvent,
   displayed,
   emitBackgroundEvent,
+  nativeModule,
   scheduled,
   TAP_EVENT,
   TRIGGER_TYPE,
@@ -10,6 +12,7 @@ import {
   AUDIBLE,
   MARKUP_ALARM,
   REPEATED_HOUR_TIME,
+  RINGING_STATUS,
   SILENT,
 } from '../../test/fixtures/notifications';
 import { NativeNotifications } from './NativeNotifications';
@@ -118,4 +121,52 @@ test('does not restore a tapped notification that was cancelled', async () => {
   await emitBackgroundEvent(TAP_EVENT);
 
   expect(displayed.size).toBe(0);
+});
+
+test('restores a notification silently after Silence', async () => {
+  await notifications.showNotification({ ...ALARM, canSilence: true }, AUDIBLE);
+  const silenceEvent = createSilenceEvent(displayed.get('ph-low'));
+
+  displayed.delete('ph-low');
+  await emitBackgroundEvent(silenceEvent);
+
+  expect(displayed.get('ph-low')?.ios).toMatchObject({ interruptionLevel: 'passive' });
+});
+
+test('adds a Silence action that needs neither the foreground nor an unlocked phone', async () => {
+  await notifications.showNotification({ ...ALARM, canSilence: true }, AUDIBLE);
+
+  expect(nativeModule.setNotificationCategories).toHaveBeenLastCalledWith([
+    expect.objectContaining({
+      id: displayed.get('ph-low')?.ios?.categoryId,
+      actions: [
+        expect.objectContaining({
+          id: 'silence',
+          foreground: false,
+          authenticationRequired: false,
+        }),
+      ],
+    }),
+  ]);
+});
+
+test('plays the alarm sound for a ringing notification', async () => {
+  await notifications.scheduleNotification(RINGING_STATUS, 180_000);
+
+  expect(scheduled.get('watchdog')?.notification.ios?.sound).toBe('alarm_sound.wav');
+});
+
+test('plays no sound for a ringing notification that is shown silently', async () => {
+  await notifications.showNotification(RINGING_STATUS, SILENT);
+
+  expect(displayed.get('watchdog')?.ios).not.toHaveProperty('sound');
+});
+
+test.each([
+  [false, 0],
+  [true, 1],
+])('reports isSoundEnabled as %s for sound setting %i', async (expectedResult, sound) => {
+  nativeModule.getNotificationSettings.mockResolvedValueOnce({ ios: { sound } });
+
+  expect(await notifications.isSoundEnabled()).toBe(expectedResult);
 });

@@ -1,5 +1,7 @@
 import {
   AUTHORIZATION,
+  createSilenceEvent,
+  createTapEvent,
   displayed,
   emitBackgroundEvent,
   emitForegroundEvent,
@@ -9,7 +11,7 @@ import {
   setAuthorizationStatus,
   TAP_EVENT,
 } from '../../test/fakes/fakeNotifeeModule';
-import { ALARM, AUDIBLE } from '../../test/fixtures/notifications';
+import { ALARM, AUDIBLE, RINGING_STATUS } from '../../test/fixtures/notifications';
 import { NativeNotifications } from './NativeNotifications';
 
 async function listenForTaps() {
@@ -168,12 +170,46 @@ describe('tap listener', () => {
     expect(listener).toHaveBeenCalledTimes(1);
   });
 
-  test('is called for the tap that launched the app', async () => {
-    nativeModule.getInitialNotification.mockResolvedValueOnce(TAP_EVENT.detail);
+  test('receives the tap that launched the app', async () => {
+    await notifications.scheduleNotification(RINGING_STATUS, 180_000);
+    const { notification } = scheduled.get('watchdog')!;
+    nativeModule.getInitialNotification.mockResolvedValueOnce({ notification });
 
+    notifications = new NativeNotifications();
     const listener = await listenForTaps();
 
-    expect(listener).toHaveBeenCalledTimes(1);
+    expect(listener.mock.calls).toEqual([
+      [{ action: 'open', category: 'status', controllerId: 'reactor-2' }],
+    ]);
+  });
+
+  test.each([
+    ['open', createTapEvent],
+    ['silence', createSilenceEvent],
+  ])('receives the %s action with the category and controllerId', async (action, createEvent) => {
+    await notifications.showNotification(RINGING_STATUS, AUDIBLE);
+    const listener = await listenForTaps();
+
+    await emitBackgroundEvent(createEvent(displayed.get('watchdog')));
+
+    expect(listener).toHaveBeenCalledWith({
+      action,
+      category: 'status',
+      controllerId: 'reactor-2',
+    });
+  });
+
+  test('receives no controllerId for a notification without one', async () => {
+    await notifications.showNotification(ALARM, AUDIBLE);
+    const listener = await listenForTaps();
+
+    await emitForegroundEvent(createTapEvent(displayed.get('ph-low')));
+
+    expect(listener).toHaveBeenCalledWith({
+      action: 'open',
+      category: 'alarm',
+      controllerId: undefined,
+    });
   });
 
   test('is called once per tap after it has replaced another listener', async () => {

@@ -1,10 +1,15 @@
 import { Platform } from 'react-native';
 import notifee, { type Event, EventType } from 'react-native-notify-kit';
 
-import type { LocalNotification, NotificationService } from '../services/NotificationService';
+import type {
+  LocalNotification,
+  NotificationPress,
+  NotificationService,
+} from '../services/NotificationService';
 import { convertNotification } from './convertNotification';
 import { createChannels } from './notificationChannels';
-import { getPermission, requestPermission } from './notificationPermission';
+import { getPermission, isSoundEnabled, requestPermission } from './notificationPermission';
+import { parsePress, registerSilenceCategory } from './notificationPress';
 import { cancelIntervalTriggers, createTrigger } from './notificationTrigger';
 import { SerialQueue } from './SerialQueue';
 
@@ -12,11 +17,13 @@ import { SerialQueue } from './SerialQueue';
 export class NativeNotifications implements NotificationService {
   readonly getPermission = getPermission;
   readonly requestPermission = requestPermission;
+  readonly isSoundEnabled = isSoundEnabled;
 
   /** The native module runs calls on a thread pool, so concurrent calls finish in any order. */
   private readonly queue = new SerialQueue();
   private readonly shownNotificationsById = new Map<string, LocalNotification>();
-  private tapListener: (() => void) | null = null;
+  private tapListener: ((press: NotificationPress) => void) | null = null;
+  private isConfigured = false;
 
   constructor() {
     notifee.onBackgroundEvent((event) => this.handleEvent(event));
@@ -29,7 +36,7 @@ export class NativeNotifications implements NotificationService {
   showNotification(notification: LocalNotification, options: { isSilent: boolean }): Promise<void> {
     this.shownNotificationsById.set(notification.id, notification);
     return this.queue.enqueueOperation(async () => {
-      await createChannels();
+      await this.ensureConfiguration();
       await notifee.displayNotification(convertNotification(notification, options));
       // Only iOS replaces a scheduled notification with the same ID by itself.
       if (Platform.OS === 'android') {
@@ -41,7 +48,7 @@ export class NativeNotifications implements NotificationService {
   scheduleNotification(notification: LocalNotification, delayMs: number): Promise<void> {
     this.shownNotificationsById.delete(notification.id);
     return this.queue.enqueueOperation(async () => {
-      await createChannels();
+      await this.ensureConfiguration();
       // Replaces the previous trigger in one step. Cancelling it first would leave nothing
       // scheduled if the app were suspended in between.
       await notifee.createTriggerNotification(
@@ -62,7 +69,7 @@ export class NativeNotifications implements NotificationService {
     return this.queue.enqueueOperation(() => notifee.cancelAllNotifications());
   }
 
-  setTapListener(listener: () => void): void {
+  setTapListener(listener: (press: NotificationPress) => void): void {
     if (this.tapListener === null) {
       notifee.onForegroundEvent((event) => void this.handleEvent(event));
       void this.reportLaunchTap();
@@ -70,20 +77,36 @@ export class NativeNotifications implements NotificationService {
     this.tapListener = listener;
   }
 
+  /** Creates the Android channels and the iOS category once; the next call retries a failure. */
+  private async ensureConfiguration(): Promise<void> {
+    if (!this.isConfigured) {
+      await createChannels();
+      await registerSilenceCategory();
+      this.isConfigured = true;
+    }
+  }
+
   private async reportLaunchTap(): Promise<void> {
-    if (await notifee.getInitialNotification()) {
-      this.tapListener?.();
+    const initialNotification = await notifee.getInitialNotification();
+    if (initialNotification) {
+      this.tapListener?.(parsePress(initialNotification));
     }
   }
 
   private async handleEvent({ type, detail }: Event): Promise<void> {
-    if (type !== EventType.PRESS) {
+    const { id, android } = detail.notification ?? {};
+    const isPress = type === EventType.PRESS || type === EventType.ACTION_PRESS;
+    if (!isPress || id === undefined) {
       return;
     }
-    this.tapListener?.();
-    // iOS always removes a tapped notification.
-    if (Platform.OS === 'ios' && detail.notification?.id !== undefined) {
-      await this.restoreNotification(detail.notification.id);
+    // Not left to the listener, because a new process does not know the notification.
+    if (android?.loopSound) {
+      void this.queue.enqueueOperation(() => notifee.cancelDisplayedNotification(id));
+    }
+    this.tapListener?.(parsePress(detail));
+    // iOS always removes a pressed notification.
+    if (Platform.OS === 'ios') {
+      await this.restoreNotification(id);
     }
   }
 

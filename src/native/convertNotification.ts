@@ -10,8 +10,14 @@ import {
 } from 'react-native-notify-kit';
 
 import type { LocalNotification } from '../services/NotificationService';
-import { CHANNELS_BY_CATEGORY } from './notificationChannels';
+import { ALARM_SOUND_FILE_NAME, ALARM_SOUND_NAME } from './alarmSound';
+import { CHANNELS_BY_CATEGORY, RINGING_CHANNEL } from './notificationChannels';
 import { NOTIFICATION_ICON_COLOR, NOTIFICATION_ICON_NAME } from './notificationIcon';
+import {
+  ANDROID_SILENCE_ACTION,
+  createPressData,
+  IOS_SILENCE_CATEGORY_ID,
+} from './notificationPress';
 
 const IOS_AUDIBLE_OPTIONS: NotificationIOS = {
   sound: 'default',
@@ -33,6 +39,13 @@ const ANDROID_SILENT_OPTIONS: NotificationAndroid = {
   groupAlertBehavior: AndroidGroupAlertBehavior.SUMMARY,
 };
 
+const ANDROID_RINGING_OPTIONS: NotificationAndroid = {
+  channelId: RINGING_CHANNEL.id,
+  loopSound: true,
+  // Android 7 has no channels and reads the sound from the notification.
+  sound: ALARM_SOUND_NAME,
+};
+
 function convertTextToHtml(text: string): string {
   return text
     .replaceAll('&', '&amp;')
@@ -49,6 +62,7 @@ function convertForAndroid(notification: LocalNotification, isSilent: boolean): 
     id: notification.id,
     title: titleHtml,
     body: bodyHtml,
+    data: createPressData(notification),
     android: {
       channelId: CHANNELS_BY_CATEGORY[notification.category].id,
       // Do Not Disturb allows this category by default.
@@ -61,13 +75,25 @@ function convertForAndroid(notification: LocalNotification, isSilent: boolean): 
       showTimestamp: true,
       // This style shows a long body in full. The library rejects it with an empty `text`.
       ...(bodyHtml !== '' && { style: { type: AndroidStyle.BIGTEXT, text: bodyHtml } }),
+      ...(notification.canSilence && { actions: [ANDROID_SILENCE_ACTION] }),
+      ...(notification.isRinging && !isSilent && ANDROID_RINGING_OPTIONS),
       ...(isSilent && ANDROID_SILENT_OPTIONS),
     },
   };
 }
 
-function convertForIos({ id, title, body }: LocalNotification, isSilent: boolean): Notification {
-  return { id, title, body, ios: isSilent ? IOS_SILENT_OPTIONS : IOS_AUDIBLE_OPTIONS };
+function convertForIos(notification: LocalNotification, isSilent: boolean): Notification {
+  return {
+    id: notification.id,
+    title: notification.title,
+    body: notification.body,
+    data: createPressData(notification),
+    ios: {
+      ...(isSilent ? IOS_SILENT_OPTIONS : IOS_AUDIBLE_OPTIONS),
+      ...(notification.canSilence && { categoryId: IOS_SILENCE_CATEGORY_ID }),
+      ...(notification.isRinging && !isSilent && { sound: ALARM_SOUND_FILE_NAME }),
+    },
+  };
 }
 
 /** Converts `notification` to the format of react-native-notify-kit. */

@@ -1,7 +1,8 @@
-import notifee, { AuthorizationStatus } from 'react-native-notify-kit';
+import { Platform } from 'react-native';
+import notifee, { AuthorizationStatus, IOSNotificationSetting } from 'react-native-notify-kit';
 
 import type { NotificationPermission } from '../services/NotificationService';
-import { isAnyChannelBlocked } from './notificationChannels';
+import { isAnyChannelBlocked, isAnyChannelSilenced } from './notificationChannels';
 
 export async function getPermission(): Promise<NotificationPermission> {
   const { authorizationStatus } = await notifee.getNotificationSettings();
@@ -21,4 +22,12 @@ export async function requestPermission(): Promise<void> {
     // A rejection means that no prompt was shown; `getPermission` still reports the current state.
     await notifee.requestPermission().catch(() => undefined);
   }
+}
+
+export async function isSoundEnabled(): Promise<boolean> {
+  if (Platform.OS === 'android') {
+    return !(await isAnyChannelSilenced());
+  }
+  const { ios } = await notifee.getNotificationSettings();
+  return ios.sound !== IOSNotificationSetting.DISABLED;
 }

@@ -8,6 +8,21 @@ export interface LocalNotification {
   body: string;
   /** `status` notifications say whether the phone is still monitoring. */
   category: 'alarm' | 'status';
+  /** Reported with a press on this notification. */
+  controllerId?: string;
+  /** Adds a Silence action, which does not open the app. */
+  canSilence?: boolean;
+  /**
+   * Plays the alarm sound, for a scheduled notification that may be due while the app cannot ring.
+   * iOS plays it once. Android loops it until the notification is removed, which any press does.
+   */
+  isRinging?: boolean;
+}
+
+export interface NotificationPress {
+  action: 'open' | 'silence';
+  category: LocalNotification['category'];
+  controllerId: string | undefined;
 }
 
 /** Calls that show, schedule or cancel take effect in the order in which they were made. */
@@ -16,6 +31,8 @@ export interface NotificationService {
   getPermission: () => Promise<NotificationPermission>;
   /** Shows the system prompt, unless the user has already decided. */
   requestPermission: () => Promise<void>;
+  /** False if the user has muted or lowered one of the Android channels, or turned off iOS sounds. */
+  isSoundEnabled: () => Promise<boolean>;
   /** A tap does not dismiss the notification. With `isSilent` it neither sounds nor pops up. */
   showNotification: (
     notification: LocalNotification,
@@ -29,6 +46,6 @@ export interface NotificationService {
   /** Removes the notification, whether displayed or scheduled. */
   cancelNotification: (id: string) => Promise<void>;
   cancelAllNotifications: () => Promise<void>;
-  /** Calls `listener` for every tap on a notification, including one that launched the app. */
-  setTapListener: (listener: () => void) => void;
+  /** Calls `listener` for every press. One that launched the app is included, possibly twice. */
+  setTapListener: (listener: (press: NotificationPress) => void) => void;
 }

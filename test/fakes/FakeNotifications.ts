@@ -1,6 +1,7 @@
 import type {
   LocalNotification,
   NotificationPermission,
+  NotificationPress,
   NotificationService,
 } from '../../src/services/NotificationService';
 
@@ -9,10 +10,12 @@ export class FakeNotifications implements NotificationService {
   permission: NotificationPermission = 'undetermined';
   /** How the user answers the system prompt. */
   promptAnswer: NotificationPermission = 'granted';
+  /** The result of `isSoundEnabled`. */
+  hasSound = true;
   /** The title of each notification that `showNotification` sounded. */
   readonly soundedTitles: string[] = [];
   readonly scheduledIds: string[] = [];
-  tapNotification = () => {};
+  private tapListener: (press: NotificationPress) => void = () => {};
   private readonly entriesById = new Map<string, LocalNotification & { dueAtMs: number }>();
 
   getDisplayedNotifications() {
@@ -23,12 +26,31 @@ export class FakeNotifications implements NotificationService {
     return this.getDisplayedNotifications().map(({ title }) => title);
   }
 
+  /** Without `title`, taps the newest displayed notification, or an alarm if none is displayed. */
+  tapNotification(title?: string) {
+    const notification =
+      title === undefined ? this.findNewestNotification() : this.getNotificationByTitle(title);
+    this.reportPress('open', notification);
+  }
+
+  pressSilence(title: string) {
+    const notification = this.getNotificationByTitle(title);
+    if (!notification.canSilence) {
+      throw new Error(`The notification with title "${title}" has no Silence action`);
+    }
+    this.reportPress('silence', notification);
+  }
+
   async getPermission() {
     return this.permission;
   }
 
   async requestPermission() {
     this.permission = await Promise.resolve(this.promptAnswer);
+  }
+
+  async isSoundEnabled() {
+    return this.hasSound;
   }
 
   async showNotification(notification: LocalNotification, { isSilent }: { isSilent: boolean }) {
@@ -51,8 +73,33 @@ export class FakeNotifications implements NotificationService {
     this.entriesById.clear();
   }
 
-  setTapListener(listener: () => void) {
-    this.tapNotification = listener;
+  setTapListener(listener: (press: NotificationPress) => void) {
+    this.tapListener = listener;
+  }
+
+  private findNewestNotification() {
+    return this.getDisplayedNotifications()
+      .sort((first, second) => first.dueAtMs - second.dueAtMs)
+      .at(-1);
+  }
+
+  private getNotificationByTitle(title: string) {
+    const notification = this.getDisplayedNotifications().find((entry) => entry.title === title);
+    if (!notification) {
+      throw new Error(`No notification with title "${title}" is displayed`);
+    }
+    return notification;
+  }
+
+  private reportPress(action: NotificationPress['action'], notification?: LocalNotification) {
+    if (notification?.isRinging) {
+      this.entriesById.delete(notification.id);
+    }
+    this.tapListener({
+      action,
+      category: notification?.category ?? 'alarm',
+      controllerId: notification?.controllerId,
+    });
   }
 
   private addEntry(notification: LocalNotification, delayMs: number) {
