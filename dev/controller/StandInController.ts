@@ -3,27 +3,24 @@ import type { Hono } from 'hono';
 import type { Parameter, ParameterKey } from '../../src/domain/parameters/parameter';
 import type { TimeRange } from '../../src/domain/trend/trend';
 import type { Role } from '../../src/domain/users/role';
-import { endCalibration } from './calibration/lifecycle';
-import { isProbeKey, PROBE_KEYS } from './calibration/probe';
-import type { SensorKey } from './calibration/probeModels';
-import { readProbe } from './calibration/readProbe';
-import { createRouter } from './createRouter';
-import { recordRestart } from './events/recordEvent';
-import { recordReading } from './history/recordReading';
-import { createInitialState, type StateOptions } from './initialState';
-import { stopDose } from './pumps/dose';
+import { recordRestart } from './records/recordEvent';
+import { createRouter } from './routes/createRouter';
 import { isStandInRoute } from './routes/standIn';
-import { setRunState } from './run/setRunState';
-import { createScenario, type ScenarioOptions } from './scenarios';
+import { createInitialState, type ScenarioOptions } from './scenario/initialState';
 import { updateSettingsRevision } from './settingsRevision';
 import { advanceSimulation } from './simulation/advanceSimulation';
 import { applyChange } from './simulation/applyChange';
+import { endCalibration } from './simulation/calibration';
 import type { ParameterChange, ReadingOverride } from './simulation/controlLoop';
-import { PUMP_KEYS } from './simulation/parameterModels';
+import { isProbeKey, PROBE_KEYS, PUMP_KEYS, type SensorKey } from './simulation/parameterModels';
+import { stopDose } from './simulation/pumps';
+import { readRawSignal } from './simulation/rawSignal';
 import { readParameter } from './simulation/readParameter';
+import { setRunState } from './simulation/run';
+import { recordReading } from './simulation/sensor';
 import type { ConnectionMode, ControllerState } from './state';
 
-interface StandInControllerOptions extends ScenarioOptions, StateOptions {
+interface StandInControllerOptions extends ScenarioOptions {
   /** The controller's clock is `Date.now()` plus this offset. */
   clockOffsetMs?: number;
 }
@@ -39,9 +36,7 @@ export class StandInController {
 
   constructor({ clockOffsetMs = 0, ...options }: StandInControllerOptions = {}) {
     this.clockOffsetMs = clockOffsetMs;
-    const currentTimeMs = Date.now() + clockOffsetMs;
-    const scenario = createScenario(currentTimeMs, options);
-    this.state = createInitialState(currentTimeMs, scenario, options);
+    this.state = createInitialState(Date.now() + clockOffsetMs, options);
     this.router = createRouter(this.state, this);
   }
 
@@ -64,7 +59,7 @@ export class StandInController {
 
   getParameter(key: ParameterKey): Parameter {
     this.advanceToCurrentTime();
-    return readParameter(this.state, this.state.controlLoops[key]);
+    return readParameter(this.state, key);
   }
 
   /** Applies another user's change immediately, without validation. */
@@ -88,7 +83,7 @@ export class StandInController {
   freezeParameter(key: ParameterKey): void {
     const { value, updatedAt } = this.getParameter(key);
     if (isProbeKey(key)) {
-      this.state.probes[key].heldRaw = readProbe(this.state, key).reading?.raw ?? null;
+      this.state.probes[key].heldRaw = readRawSignal(this.state, key)?.raw ?? null;
     }
     this.setReadingOverride(key, { value, frozenAtMs: Date.parse(updatedAt) });
   }

@@ -1,12 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 
-import { ACCOUNTS } from './accounts';
 import { advertiseController } from './advertiseController';
-import { parseLoggerCsv } from './history/parseLoggerCsv';
 import { parseServerOptions } from './parseServerOptions';
+import { parseLoggerCsv } from './scenario/parseLoggerCsv';
 import { StandInController } from './StandInController';
 import { startServer } from './startServer';
+import { ACCOUNTS } from './users';
 
 const LOOPBACK_ADDRESS = '127.0.0.1';
 const WILDCARD_ADDRESS = '0.0.0.0';
@@ -25,6 +25,7 @@ async function runServer(): Promise<void> {
   const credentials = ACCOUNTS.map(({ name, password }) => `${name} / ${password}`);
   console.log(`Stand-in controller ${controller.state.name}: ${urls.join(', ')}`);
   console.log(`Accounts: ${credentials.join(', ')}`);
+  console.log(`To stop only the stand-in: kill ${process.pid}`);
 
   await waitForTerminationSignal();
   await advertisement?.stop();

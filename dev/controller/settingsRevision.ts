@@ -1,5 +1,5 @@
 import type { ControllerState } from './state';
-import { isUserLocked } from './users/user';
+import { isUserLocked } from './users';
 
 /** Increments `settingsRevision` if a setting differs from the previous call, whatever changed it. */
 export function updateSettingsRevision(state: ControllerState): void {

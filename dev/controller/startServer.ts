@@ -15,7 +15,7 @@ interface ListenOptions {
 
 export interface RunningServer {
   port: number;
-  /** Also destroys open connections, including those of unanswered requests. */
+  /** Also destroys open connections, including those of pending requests. */
   close: () => Promise<void>;
 }
 

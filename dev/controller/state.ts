@@ -1,14 +1,14 @@
-import type { ProbeKey } from '../../src/domain/calibration/calibration';
+import type { Calibration, ProbeKey } from '../../src/domain/calibration/calibration';
 import type { ParameterKey } from '../../src/domain/parameters/parameter';
 import type { Run } from '../../src/domain/run/status';
 import type { NetworkConfig } from '../../src/domain/settings/network';
-import type { AlarmLog } from './alarms/AlarmLog';
-import type { Probe } from './calibration/probe';
-import type { EventLog } from './events/EventLog';
-import type { SampleHistory } from './history/SampleHistory';
-import type { DataLogger } from './logger/DataLogger';
+import type { Timestamp } from '../../src/domain/time';
+import type { AlarmLog } from './records/AlarmLog';
+import type { DataLogger } from './records/DataLogger';
+import type { EventLog } from './records/EventLog';
+import type { SampleHistory } from './records/SampleHistory';
 import type { ControlLoops, ParameterChange } from './simulation/controlLoop';
-import type { User } from './users/user';
+import type { User } from './users';
 
 export const CONNECTION_MODES = ['online', 'dropped', 'unresponsive'] as const;
 
@@ -22,7 +22,7 @@ export interface Session {
   parentSession?: Session;
 }
 
-/** A parameter write that was answered with 202 and is not yet applied. */
+/** A parameter write that was accepted with 202 and is not yet applied. */
 interface PendingWrite {
   key: ParameterKey;
   change: ParameterChange;
@@ -36,6 +36,25 @@ interface RunRecord {
   /** Null before the first run. */
   startedAtMs: number | null;
   endedAtMs: number | null;
+}
+
+interface CalibrationInProgress {
+  userName: string;
+  expiresAtMs: number;
+  /** The reference value of the current step. */
+  ref: number;
+  stepStartedAtMs: number;
+  /** The raw reading at `stepStartedAtMs`; null if there was none. */
+  stepStartRaw: number | null;
+}
+
+export interface Probe {
+  saved: Calibration | null;
+  /** The time of the latest saved result other than a pH correction. */
+  calibratedAt: Timestamp | null;
+  inProgress: CalibrationInProgress | null;
+  /** Replaces the simulated raw reading, unless null. */
+  heldRaw: number | null;
 }
 
 /** All times are epoch milliseconds on the controller's clock. */

@@ -1,13 +1,8 @@
-import type { Alarm, AlarmChanges } from '../../src/domain/alarms/alarm';
-import type { ProbeKey, ProbeState } from '../../src/domain/calibration/calibration';
 import type { SessionGrant } from '../../src/domain/connection/session';
-import type { ParameterKey } from '../../src/domain/parameters/parameter';
-import type { ControllerEvent } from '../../src/domain/run/event';
-import type { LoggerConfig } from '../../src/domain/settings/logger';
-import type { TimeRange, TrendSeries } from '../../src/domain/trend/trend';
+import type { Parameter, ParameterKey } from '../../src/domain/parameters/parameter';
 import type { Role } from '../../src/domain/users/role';
-import { ACCOUNTS } from './accounts';
 import type { StandInController } from './StandInController';
+import { ACCOUNTS } from './users';
 
 interface TestRequestOptions {
   token?: string;
@@ -15,7 +10,7 @@ interface TestRequestOptions {
   body?: unknown;
 }
 
-export interface TestResponse {
+interface TestResponse {
   status: number;
   /** Parsed JSON; null for an empty body. */
   body: unknown;
@@ -80,48 +75,15 @@ export async function sendRequestAs(
   return sendRequest(controller, method, path, { token, body });
 }
 
-/** Writes as the operator. */
-export function writeCalibration(
-  controller: StandInController,
-  key: ProbeKey,
-  body: unknown,
-): Promise<TestResponse> {
-  return sendRequestAs(controller, 'operator', 'PUT', `/calibration/${key}`, body);
+/** Reads as the admin, who may read everything. */
+export async function fetchBody<Body>(controller: StandInController, path: string): Promise<Body> {
+  return (await sendRequestAs(controller, 'admin', 'GET', path)).body as Body;
 }
 
-export async function fetchProbe(
-  controller: StandInController,
-  key: ProbeKey,
-): Promise<ProbeState> {
-  const { body } = await sendRequestAs(controller, 'viewer', 'GET', `/calibration/${key}`);
-  return body as ProbeState;
-}
-
-/** Returns the open alarms, oldest first. */
-export async function fetchOpenAlarms(controller: StandInController): Promise<Alarm[]> {
-  const { body } = await sendRequestAs(controller, 'viewer', 'GET', '/alarms');
-  return (body as AlarmChanges).alarms;
-}
-
-/** Returns the first page of events, newest first. Reads as the admin, who receives all of them. */
-export async function fetchEvents(controller: StandInController): Promise<ControllerEvent[]> {
-  const { body } = await sendRequestAs(controller, 'admin', 'GET', '/events');
-  return (body as { events: ControllerEvent[] }).events;
-}
-
-/** Returns one parameter's history. */
-export async function fetchSeries(
+export async function fetchParameter(
   controller: StandInController,
   key: ParameterKey,
-  { fromMs, toMs }: TimeRange,
-  bucketMs: number,
-): Promise<TrendSeries> {
-  const path = `/trend?keys=${key}&from=${fromMs}&to=${toMs}&bucketMs=${bucketMs}`;
-  const { body } = await sendRequestAs(controller, 'viewer', 'GET', path);
-  return (body as { series: Record<ParameterKey, TrendSeries> }).series[key];
-}
-
-export async function fetchLogger(controller: StandInController): Promise<LoggerConfig> {
-  const { body } = await sendRequestAs(controller, 'viewer', 'GET', '/logger');
-  return body as LoggerConfig;
+): Promise<Parameter | undefined> {
+  const parameters = await fetchBody<Parameter[]>(controller, '/parameters');
+  return parameters.find((parameter) => parameter.key === key);
 }

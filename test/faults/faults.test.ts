@@ -1,4 +1,4 @@
-import { serializeAlarm } from '../../dev/controller/alarms/alarmRecord';
+import { serializeAlarm } from '../../dev/controller/records/AlarmLog';
 import type { ControllerEvent } from '../../src/domain/run/event';
 import { MINUTE_MS } from '../../src/domain/time';
 import { sendAsAdmin } from '../controllerRequests';

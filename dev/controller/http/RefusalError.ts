@@ -17,7 +17,7 @@ const STATUS_BY_CODE = {
 
 type RefusalCode = keyof typeof STATUS_BY_CODE;
 
-/** Thrown by a route to answer with `{code, message}`. The app can show `message` to its user. */
+/** Thrown by a route to respond with `{code, message}`. The app can show `message` to its user. */
 export class RefusalError extends Error {
   readonly code: RefusalCode;
   readonly status: (typeof STATUS_BY_CODE)[RefusalCode];

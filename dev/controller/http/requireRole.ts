@@ -2,16 +2,16 @@ import type { HonoRequest, MiddlewareHandler } from 'hono';
 
 import type { Role } from '../../../src/domain/users/role';
 import type { ControllerState, Session } from '../state';
-import { hasMinimumRole } from '../users/roles';
+import { hasMinimumRole, type User } from '../users';
 import { RefusalError } from './RefusalError';
 
 const MONITOR_ROUTES = ['GET /status', 'GET /parameters', 'GET /alarms', 'POST /logout'];
 
-/** Requires a valid session of at least `minimumRole`, and provides it as `context.var.session`. */
+/** Requires a valid session of at least `minimumRole`, and provides it in `context.var`. */
 export function requireRole(
   state: ControllerState,
   minimumRole: Role,
-): MiddlewareHandler<{ Variables: { session: Session } }> {
+): MiddlewareHandler<{ Variables: { session: Session; user: User } }> {
   return async (context, next) => {
     const { method, path } = context.req;
     const session = authenticateRequest(state, context.req);
@@ -25,6 +25,7 @@ export function requireRole(
       throw new RefusalError('NOT_PERMITTED', `This action needs the ${minimumRole} role.`);
     }
     context.set('session', session);
+    context.set('user', session.user);
     await next();
   };
 }

@@ -1,265 +1,144 @@
 import type { AlarmChanges } from '../../../src/domain/alarms/alarm';
 import type { Role } from '../../../src/domain/users/role';
 import { StandInController } from '../StandInController';
-import { fetchOpenAlarms, sendRequestAs } from '../testClient';
+import { fetchBody, fetchParameter, sendRequestAs } from '../testClient';
+import { MINUTE_MS } from '../time';
+
+let controller: StandInController;
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-01-07T12:00:00Z') });
+  controller = new StandInController();
 });
 
-async function fetchAsViewer(controller: StandInController, path: string) {
-  return sendRequestAs(controller, 'viewer', 'GET', path);
+async function fetchAlarmIds(path: string) {
+  return (await fetchBody<AlarmChanges>(controller, path)).alarms.map(({ id }) => id);
 }
 
-async function fetchAlarmIds(controller: StandInController, path: string) {
-  const { body } = await fetchAsViewer(controller, path);
-  return (body as AlarmChanges).alarms.map(({ id }) => id);
+function acknowledgeAlarm(id: string, role: Role = 'operator', body?: object) {
+  return sendRequestAs(controller, role, 'POST', `/alarms/${id}/ack`, body);
 }
 
-async function acknowledgeAlarm(controller: StandInController, id: string, role: Role) {
-  return sendRequestAs(controller, role, 'POST', `/alarms/${id}/ack`);
-}
+describe('with three past alarms and an active one', () => {
+  beforeEach(() => controller.holdValue('DO', 10));
 
-/** Returns a controller at revision 1, whose only alarm is an active DO low with the id "1". */
-function createControllerWithAlarm() {
-  const controller = new StandInController({ pastAlarmCount: 0 });
-  controller.holdValue('DO', 10);
-  return controller;
-}
-
-describe('GET /alarms', () => {
-  test('lists an active alarm with the revision', async () => {
-    const controller = createControllerWithAlarm();
-
-    const response = await fetchAsViewer(controller, '/alarms');
-
-    expect(response.body).toEqual({
-      alarms: [
-        {
-          id: '1',
-          parameterKey: 'DO',
-          type: 'low',
-          value: 10,
-          limit: 15,
-          raisedAt: '2027-01-07T12:00:00.000Z',
-          clearedAt: null,
-          acknowledgedBy: null,
-          acknowledgedAt: null,
-        },
-      ],
-      revision: 1,
-    });
-  });
-
-  test('lists an alarm that is cleared but not acknowledged', async () => {
-    const controller = createControllerWithAlarm();
-
+  test('GET /alarms lists an alarm that is only cleared', async () => {
     controller.releaseValue('DO');
 
-    expect(await fetchAlarmIds(controller, '/alarms')).toEqual(['1']);
+    expect(await fetchAlarmIds('/alarms')).toEqual(['4']);
   });
 
-  test('lists an alarm that is acknowledged but not cleared', async () => {
-    const controller = createControllerWithAlarm();
+  test('GET /alarms lists an alarm that is only acknowledged', async () => {
+    await acknowledgeAlarm('4');
 
-    controller.acknowledgeAlarms('admin');
-
-    expect(await fetchAlarmIds(controller, '/alarms')).toEqual(['1']);
+    expect(await fetchAlarmIds('/alarms')).toEqual(['4']);
   });
 
-  test('omits an alarm that is cleared and acknowledged', async () => {
-    const controller = createControllerWithAlarm();
+  test('GET /alarms omits an alarm that is cleared and acknowledged', async () => {
+    controller.releaseValue('DO');
+    await acknowledgeAlarm('4');
+
+    expect(await fetchAlarmIds('/alarms')).toEqual([]);
+  });
+
+  test('since omits an unchanged alarm', async () => {
+    const { revision } = await fetchBody<AlarmChanges>(controller, '/alarms');
+
+    expect(await fetchAlarmIds(`/alarms?since=${revision}`)).toEqual([]);
+  });
+
+  test('since lists an alarm with several changes once', async () => {
+    const { revision } = await fetchBody<AlarmChanges>(controller, '/alarms');
 
     controller.releaseValue('DO');
-    controller.acknowledgeAlarms('admin');
+    await acknowledgeAlarm('4');
 
-    expect(await fetchAlarmIds(controller, '/alarms')).toEqual([]);
+    expect(await fetchAlarmIds(`/alarms?since=${revision}`)).toEqual(['4']);
   });
 
-  test('keeps the alarms and the revision across a reboot', async () => {
-    const controller = createControllerWithAlarm();
+  test('a reboot preserves the alarms and the revision', async () => {
+    const expectedBody = await fetchBody(controller, '/alarms');
 
     controller.reboot();
-    const response = await fetchAsViewer(controller, '/alarms');
 
-    expect(response.body).toMatchObject({ alarms: [{ id: '1', clearedAt: null }], revision: 1 });
-  });
-});
-
-describe('GET /alarms?since', () => {
-  test('omits an open alarm that has not changed', async () => {
-    const controller = createControllerWithAlarm();
-
-    const response = await fetchAsViewer(controller, '/alarms?since=1');
-
-    expect(response.body).toEqual({ alarms: [], revision: 1 });
+    expect(await fetchBody(controller, '/alarms')).toEqual(expectedBody);
   });
 
-  test('lists an alarm raised after the revision', async () => {
-    const controller = createControllerWithAlarm();
+  test('the first acknowledgement is preserved', async () => {
+    await acknowledgeAlarm('4');
+    jest.advanceTimersByTime(MINUTE_MS);
 
-    controller.holdValue('pH', null);
-
-    expect(await fetchAlarmIds(controller, '/alarms?since=1')).toEqual(['2']);
-  });
-
-  test('lists an alarm cleared after the revision', async () => {
-    const controller = createControllerWithAlarm();
-
-    controller.releaseValue('DO');
-
-    expect(await fetchAlarmIds(controller, '/alarms?since=1')).toEqual(['1']);
-  });
-
-  test('lists an alarm acknowledged after the revision', async () => {
-    const controller = createControllerWithAlarm();
-
-    controller.acknowledgeAlarms('admin');
-
-    expect(await fetchAlarmIds(controller, '/alarms?since=1')).toEqual(['1']);
-  });
-
-  test('lists an alarm with several changes once, in its current state', async () => {
-    const controller = createControllerWithAlarm();
-    controller.releaseValue('DO');
-    controller.acknowledgeAlarms('admin');
-
-    const response = await fetchAsViewer(controller, '/alarms?since=0');
+    const response = await acknowledgeAlarm('4', 'admin');
 
     expect(response.body).toMatchObject({
-      alarms: [{ clearedAt: '2027-01-07T12:00:00.000Z', acknowledgedBy: 'admin' }],
-      revision: 3,
+      acknowledgedBy: 'operator',
+      acknowledgedAt: '2027-01-07T12:00:00.000Z',
     });
   });
 
-  test.each(['', '-1', '1.5', 'null'])('refuses the revision "%s"', async (since) => {
-    const controller = new StandInController();
+  test.each([
+    ['beforeId=4', ['3', '2', '1']],
+    ['parameterKey=DO', ['4', '2']],
+    ['type=overshoot', ['3']],
+    ['from=2027-01-07T03:00:00Z&to=2027-01-07T07:30:00Z', ['3', '2']],
+  ])('the history for %s is %j', async (query, expectedIds) => {
+    expect(await fetchAlarmIds(`/alarms/history?${query}`)).toEqual(expectedIds);
+  });
+});
 
-    const response = await fetchAsViewer(controller, `/alarms?since=${since}`);
+test.each([
+  [100, false],
+  [101, true],
+])('a history of %d alarms reports hasMore as %p', async (pastAlarmCount, hasMore) => {
+  controller = new StandInController({ pastAlarmCount });
 
-    expect(response.body).toEqual({
-      code: 'INVALID_REQUEST',
-      message: `since must be a non-negative integer, got "${since}"`,
+  expect(await fetchBody(controller, '/alarms/history')).toMatchObject({ hasMore });
+});
+
+test.each(['beforeId=', 'type=leak', 'to=2027-13-01T00:00:00Z'])(
+  'the history refuses %s',
+  async (query) => {
+    const response = await sendRequestAs(controller, 'viewer', 'GET', `/alarms/history?${query}`);
+
+    expect(response.status).toBe(400);
+  },
+);
+
+describe('includeEarlier, with the temperature overshoots 1, 5 and 9', () => {
+  beforeEach(() => {
+    controller = new StandInController({ pastAlarmCount: 9, openAlarmCount: 9, pastEventCount: 0 });
+  });
+
+  test('acknowledges the earlier ones even if the alarm is acknowledged', async () => {
+    await acknowledgeAlarm('5');
+
+    await acknowledgeAlarm('5', 'operator', { includeEarlier: true });
+
+    expect(await fetchAlarmIds('/alarms')).toEqual(['2', '3', '4', '6', '7', '8', '9']);
+  });
+
+  test('has one event', async () => {
+    await acknowledgeAlarm('9', 'operator', { includeEarlier: true });
+
+    expect(await fetchBody(controller, '/events')).toMatchObject({
+      events: [{ text: '3 Temperature overshoot alarms acknowledged' }],
     });
   });
 });
 
-describe('GET /alarms/history', () => {
-  test('lists open and past alarms, newest first', async () => {
-    const controller = new StandInController();
+describe('PUT /alarm-limits/{key}', () => {
+  function writeDoLimits(low: number, high: number) {
+    const limit = { parameterKey: 'DO', lowEnabled: true, highEnabled: false, overshootBand: 0 };
+    return sendRequestAs(controller, 'admin', 'PUT', '/alarm-limits/DO', { ...limit, low, high });
+  }
 
-    controller.holdValue('DO', 10);
+  test('takes effect immediately', async () => {
+    await writeDoLimits(40, 100);
 
-    expect(await fetchAlarmIds(controller, '/alarms/history')).toEqual(['4', '3', '2', '1']);
+    expect(await fetchParameter(controller, 'DO')).toMatchObject({ alarmState: 'low' });
   });
 
-  test.each([
-    [100, false],
-    [101, true],
-  ])('with %d alarms, hasMore is %s', async (pastAlarmCount, hasMore) => {
-    const controller = new StandInController({ pastAlarmCount });
-
-    const response = await fetchAsViewer(controller, '/alarms/history');
-
-    expect(response.body).toMatchObject({ hasMore });
+  test('refuses a low limit that is not below the high limit', async () => {
+    expect(await writeDoLimits(40, 40)).toMatchObject({ status: 400 });
   });
-
-  test('hasMore ignores older alarms that do not match the filter', async () => {
-    // Every fourth past alarm is an overshoot.
-    const controller = new StandInController({ pastAlarmCount: 400 });
-
-    const response = await fetchAsViewer(controller, '/alarms/history?type=overshoot');
-
-    expect(response.body).toMatchObject({ hasMore: false });
-  });
-
-  // The past alarms: 3 is temp overshoot at 07:30, 2 is DO low at 03:00, 1 is foam high at 22:30.
-  test.each([
-    ['parameterKey=DO', ['2']],
-    ['type=high', ['1']],
-    ['parameterKey=DO&type=high', []],
-    ['from=2027-01-07T03:00:00.000Z', ['3', '2']],
-    ['from=2027-01-07T03:00:00.001Z', ['3']],
-    ['to=2027-01-07T03:00:00.000Z', ['2', '1']],
-    ['to=2027-01-07T02:59:59.999Z', ['1']],
-    ['beforeId=3', ['2', '1']],
-    ['beforeId=1', []],
-  ])('%s selects the ids %j', async (query, expectedIds) => {
-    const controller = new StandInController();
-
-    expect(await fetchAlarmIds(controller, `/alarms/history?${query}`)).toEqual(expectedIds);
-  });
-
-  test.each([
-    'parameterKey=pressure',
-    'parameterKey=',
-    'type=none',
-    'from=',
-    'from=1800000000000',
-    'to=2027-13-07T03:00:00Z',
-    'beforeId=undefined',
-    'page=2',
-  ])('refuses %s', async (query) => {
-    const controller = new StandInController();
-
-    const response = await fetchAsViewer(controller, `/alarms/history?${query}`);
-
-    expect(response).toMatchObject({ status: 400, body: { code: 'INVALID_REQUEST' } });
-  });
-});
-
-describe('POST /alarms/{id}/ack', () => {
-  test('returns the alarm with the user and the time', async () => {
-    const controller = createControllerWithAlarm();
-    jest.advanceTimersByTime(5000);
-
-    const response = await acknowledgeAlarm(controller, '1', 'operator');
-
-    expect(response).toMatchObject({
-      status: 200,
-      body: { id: '1', acknowledgedBy: 'operator', acknowledgedAt: '2027-01-07T12:00:05.000Z' },
-    });
-  });
-
-  test('leaves other alarms unacknowledged', async () => {
-    const controller = createControllerWithAlarm();
-    controller.holdValue('pH', null);
-
-    await acknowledgeAlarm(controller, '2', 'operator');
-
-    expect(await fetchOpenAlarms(controller)).toMatchObject([
-      { id: '1', acknowledgedBy: null },
-      { id: '2', acknowledgedBy: 'operator' },
-    ]);
-  });
-
-  test('keeps the first acknowledgement', async () => {
-    const controller = createControllerWithAlarm();
-    await acknowledgeAlarm(controller, '1', 'operator');
-    jest.advanceTimersByTime(5000);
-
-    const response = await acknowledgeAlarm(controller, '1', 'admin');
-
-    expect(response).toMatchObject({
-      status: 200,
-      body: { acknowledgedBy: 'operator', acknowledgedAt: '2027-01-07T12:00:00.000Z' },
-    });
-  });
-
-  test.each(['0', '2', 'length'])('refuses the unknown id "%s"', async (id) => {
-    const controller = createControllerWithAlarm();
-
-    const response = await acknowledgeAlarm(controller, id, 'operator');
-
-    expect(response).toMatchObject({ status: 404, body: { code: 'NOT_FOUND' } });
-  });
-});
-
-test('includeEarlier acknowledges the earlier alarms of the same parameter and type', async () => {
-  controller = new StandInController({ pastAlarmCount: 9, openAlarmCount: 9 });
-
-  await sendRequestAs(controller, 'operator', 'POST', '/alarms/5/ack', { includeEarlier: true });
-
-  const openAlarms = await fetchOpenAlarms(controller);
-  expect(openAlarms.map(({ id }) => id)).toEqual(['2', '3', '4', '6', '7', '8', '9']);
 });

@@ -1,20 +1,27 @@
+import type { ProbeKey, ProbeState } from '../../../src/domain/calibration/calibration';
+import type { Role } from '../../../src/domain/users/role';
 import { StandInController } from '../StandInController';
-import { ONE_POINT_RESULT } from '../testBodies';
-import { fetchProbe, sendRequestAs, writeCalibration } from '../testClient';
+import { fetchBody, fetchParameter, sendRequestAs } from '../testClient';
+import { HOUR_MS, MINUTE_MS } from '../time';
 
-const FIRST_STEP = { status: 'inProgress', ref: 7 };
+const PH_STEP = { status: 'inProgress', ref: 4 };
 const CANCELLATION = { status: 'cancelled' };
-const TWO_POINT_RESULT = {
+const NEUTRAL_POINT = { ref: 7, raw: 0 };
+const PH_RESULT = {
   status: 'saved',
   type: 'pH2pt',
-  points: [
-    { ref: 7, raw: -12 },
-    { ref: 4, raw: 160 },
-  ],
-  slope: 96.9,
-  zero: -12,
+  points: [NEUTRAL_POINT, { ref: 4, raw: 177.48 }],
+  slope: 100,
+  zero: 0,
 };
-const IN_PROGRESS_RESPONSE = {
+const PH_CORRECTION = {
+  status: 'saved',
+  type: 'pH1pt',
+  points: [{ ref: 6.8, raw: -2 }],
+  slope: 98.5,
+  zero: -14.12,
+};
+const IN_PROGRESS_REFUSAL = {
   status: 409,
   body: { code: 'CALIBRATION_IN_PROGRESS', message: 'pH is being calibrated by operator.' },
 };
@@ -26,157 +33,187 @@ beforeEach(() => {
   controller = new StandInController();
 });
 
-describe('GET /calibration/{probe}', () => {
-  test.each([
-    ['pH', 98.5, -2],
-    ['DO', 62, 0.4],
-    ['substrateA', 100, 0],
-  ] as const)('%s was calibrated 1 h before the run', async (probeKey, slope, zero) => {
-    const { saved } = await fetchProbe(controller, probeKey);
+function writeCalibration(key: ProbeKey, body: object, role: Role = 'operator') {
+  return sendRequestAs(controller, role, 'PUT', `/calibration/${key}`, body);
+}
 
-    expect(saved).toMatchObject({
-      probeKey,
-      slope,
-      zero,
-      performedBy: 'operator',
-      performedAt: '2027-01-06T17:00:00.000Z',
-    });
-  });
+function fetchPhProbe() {
+  return fetchBody<ProbeState>(controller, '/calibration/pH');
+}
 
-  test.each(['level', 'substrateB'] as const)('%s was never calibrated', async (key) => {
-    expect(await fetchProbe(controller, key)).toMatchObject({ saved: null });
-  });
-
-  test('pH was never calibrated if no run was started', async () => {
-    const idleController = new StandInController({ runHours: 0 });
-
-    expect(await fetchProbe(idleController, 'pH')).toMatchObject({ saved: null });
-  });
-
-  test('refuses a parameter that is not a probe', async () => {
-    const response = await sendRequestAs(controller, 'viewer', 'GET', '/calibration/temp');
-
-    expect(response).toMatchObject({ status: 404, body: { code: 'NOT_FOUND' } });
-  });
+test('a calibration cannot start while its control loop is on', async () => {
+  expect(await writeCalibration('pH', PH_STEP)).toMatchObject({ body: { code: 'LOOPS_RUNNING' } });
 });
 
-describe('with no calibration in progress', () => {
-  test('refuses a step while the control loop is on', async () => {
-    const response = await writeCalibration(controller, 'pH', FIRST_STEP);
-
-    expect(response).toMatchObject({ status: 409, body: { code: 'LOOPS_RUNNING' } });
-  });
-
-  test('refuses a two-point result', async () => {
-    const response = await writeCalibration(controller, 'pH', TWO_POINT_RESULT);
-
-    expect(response.body).toEqual({
-      code: 'INVALID_REQUEST',
-      message: 'No pH calibration is in progress. Start it again.',
-    });
-  });
-
-  test('saves a one-point result while the control loop is on', async () => {
-    const response = await writeCalibration(controller, 'pH', ONE_POINT_RESULT);
-
-    expect(response.body).toMatchObject({ saved: ONE_POINT_RESULT });
-  });
-
-  test.each([
-    ['pH', null],
-    ['pH', { status: 'paused' }],
-    ['pH', { status: 'inProgress' }],
-    ['pH', { status: 'inProgress', ref: 14.1 }],
-    ['pH', { status: 'cancelled', ref: 7 }],
-    ['DO', { status: 'inProgress', ref: 50 }],
-    ['DO', ONE_POINT_RESULT],
-    ['level', { status: 'inProgress', ref: 2 }],
-    ['substrateB', { status: 'inProgress', ref: 1 }],
-  ] as const)('refuses the malformed write %s %j', async (key, body) => {
-    const response = await writeCalibration(controller, key, body);
-
-    expect(response).toMatchObject({ status: 400, body: { code: 'INVALID_REQUEST' } });
-  });
+test('a two-point result needs a calibration in progress', async () => {
+  expect(await writeCalibration('pH', PH_RESULT)).toMatchObject({ status: 400 });
 });
 
-describe('with a calibration in progress', () => {
+test('a faulty sensor has no reading', async () => {
+  controller.holdValue('pH', null);
+
+  expect(await fetchPhProbe()).toMatchObject({ reading: null });
+});
+
+describe('a pH calibration in progress', () => {
   beforeEach(async () => {
     controller.changeParameter('pH', { mode: 'off' });
-    await writeCalibration(controller, 'pH', FIRST_STEP);
+    await writeCalibration('pH', PH_STEP);
   });
 
-  test('reports the calibrating user', async () => {
-    expect(await fetchProbe(controller, 'pH')).toMatchObject({ calibratingUserName: 'operator' });
+  test("settles at the buffer's potential", async () => {
+    jest.advanceTimersByTime(MINUTE_MS);
+
+    expect((await fetchPhProbe()).reading?.raw).toBeCloseTo(172.05, 1);
   });
 
-  test.each([TWO_POINT_RESULT, CANCELLATION])('status $status ends it', async (body) => {
-    const response = await writeCalibration(controller, 'pH', body);
+  test('is saved with its user and time', async () => {
+    await writeCalibration('pH', PH_RESULT);
 
-    expect(response.body).toMatchObject({ calibratingUserName: null });
-  });
-
-  test('a result replaces the saved calibration', async () => {
-    const response = await writeCalibration(controller, 'pH', TWO_POINT_RESULT);
-
-    expect(response.body).toMatchObject({
-      saved: {
-        ...TWO_POINT_RESULT,
-        probeKey: 'pH',
-        performedBy: 'operator',
-        performedAt: '2027-01-07T12:00:00.000Z',
-      },
+    expect(await fetchPhProbe()).toMatchObject({
+      saved: { slope: 100, performedBy: 'operator', performedAt: '2027-01-07T12:00:00.000Z' },
+      calibratedAt: '2027-01-07T12:00:00.000Z',
+      calibratingUserName: null,
     });
   });
 
-  test('a cancellation keeps the saved calibration', async () => {
-    const response = await writeCalibration(controller, 'pH', CANCELLATION);
+  test('moves the idle value of 6.30 when it is saved with another zero', async () => {
+    await writeCalibration('pH', { ...PH_RESULT, zero: 28 });
+    jest.advanceTimersByTime(HOUR_MS);
 
-    expect(response.body).toMatchObject({ saved: { slope: 98.5 } });
+    expect((await fetchParameter(controller, 'pH'))?.value).toBeCloseTo(6.8, 1);
   });
 
-  test('a result outside the limits changes nothing', async () => {
-    await writeCalibration(controller, 'pH', { ...TWO_POINT_RESULT, slope: 80 });
-
-    expect(await fetchProbe(controller, 'pH')).toMatchObject({
-      calibratingUserName: 'operator',
-      saved: { slope: 98.5 },
-    });
+  test.each([
+    [{ slope: 84.96 }, 200],
+    [{ slope: 84.9 }, 400],
+    [{ zero: 30.1 }, 400],
+    [{ points: [NEUTRAL_POINT, { ref: 5.01, raw: 118 }] }, 400],
+  ])('responds to a result of %j with %d', async (fields, status) => {
+    expect(await writeCalibration('pH', { ...PH_RESULT, ...fields })).toMatchObject({ status });
   });
 
-  test.each([FIRST_STEP, TWO_POINT_RESULT])(
-    'refuses status $status from another user',
-    async (body) => {
-      const response = await sendRequestAs(controller, 'admin', 'PUT', '/calibration/pH', body);
+  test.each(['operator', 'admin'] as const)('can be cancelled by the %s', async (role) => {
+    await writeCalibration('pH', CANCELLATION, role);
 
-      expect(response).toEqual(IN_PROGRESS_RESPONSE);
-    },
-  );
-
-  test('refuses a one-point result', async () => {
-    const response = await writeCalibration(controller, 'pH', ONE_POINT_RESULT);
-
-    expect(response).toEqual(IN_PROGRESS_RESPONSE);
+    expect(await fetchPhProbe()).toMatchObject({ saved: { zero: -2 }, calibratingUserName: null });
   });
 
-  test('refuses to switch the control loop on', async () => {
-    const response = await sendRequestAs(controller, 'operator', 'PUT', '/parameters/pH', {
-      mode: 'auto',
-    });
+  test('cannot be cancelled by another operator', async () => {
+    controller.setUserRole('viewer', 'operator');
 
-    expect(response).toEqual(IN_PROGRESS_RESPONSE);
+    expect(await writeCalibration('pH', CANCELLATION, 'viewer')).toEqual(IN_PROGRESS_REFUSAL);
   });
 
-  test("suspends the probe's alarms", () => {
+  test('cannot be saved by another user', async () => {
+    expect(await writeCalibration('pH', PH_RESULT, 'admin')).toEqual(IN_PROGRESS_REFUSAL);
+  });
+
+  test.each([
+    ['switching the control loop on', '/parameters/pH', { mode: 'auto' }],
+    ['a correction', '/calibration/pH', PH_CORRECTION],
+  ])('blocks %s', async (_description, path, body) => {
+    const response = await sendRequestAs(controller, 'operator', 'PUT', path, body);
+
+    expect(response).toEqual(IN_PROGRESS_REFUSAL);
+  });
+
+  test("suspends the probe's alarms", async () => {
     controller.holdValue('pH', 4);
 
-    expect(controller.getParameter('pH').alarmState).toBe('none');
+    expect(await fetchBody(controller, '/alarms')).toMatchObject({ alarms: [] });
   });
 
-  test("resumes the probe's alarms when it ends", async () => {
-    controller.holdValue('pH', 4);
+  test('times out after 10 min although its owner reads the probe', async () => {
+    jest.advanceTimersByTime(9 * MINUTE_MS);
 
-    await writeCalibration(controller, 'pH', CANCELLATION);
+    await sendRequestAs(controller, 'operator', 'GET', '/calibration/pH');
+    jest.advanceTimersByTime(MINUTE_MS);
 
-    expect(controller.getParameter('pH').alarmState).toBe('low');
+    expect(await fetchPhProbe()).toMatchObject({ calibratingUserName: null });
+  });
+
+  test('restarts its timeout when its owner repeats the step', async () => {
+    jest.advanceTimersByTime(9 * MINUTE_MS);
+
+    await writeCalibration('pH', PH_STEP);
+    jest.advanceTimersByTime(9 * MINUTE_MS);
+
+    expect(await fetchPhProbe()).toMatchObject({ calibratingUserName: 'operator' });
+  });
+
+  test('ends with a reboot', async () => {
+    controller.reboot();
+
+    expect(await fetchPhProbe()).toMatchObject({ calibratingUserName: null });
+  });
+});
+
+describe('a pH correction', () => {
+  beforeEach(() => writeCalibration('pH', PH_CORRECTION));
+
+  test("moves the reported value to the sample's pH", async () => {
+    expect((await fetchParameter(controller, 'pH'))?.value).toBeCloseTo(6.8, 1);
+  });
+
+  test('preserves calibratedAt', async () => {
+    expect(await fetchPhProbe()).toMatchObject({
+      saved: { type: 'pH1pt' },
+      calibratedAt: '2027-01-06T17:00:00.000Z',
+    });
+  });
+
+  test('has an event with both pH values', async () => {
+    expect(await fetchBody(controller, '/events')).toHaveProperty(
+      'events.0.text',
+      'pH correction saved: the probe read 7.00, and the sample was 6.80',
+    );
+  });
+});
+
+test.each([
+  [6, 200],
+  [6.1, 400],
+])('a DO zero of %d nA with 60 nA in air gets %d', async (zero, expectedStatus) => {
+  controller.changeParameter('DO', { mode: 'off' });
+  await writeCalibration('DO', { status: 'inProgress', ref: 0 });
+  const points = [
+    { ref: 0, raw: zero },
+    { ref: 100, raw: 60 },
+  ];
+  const result = { status: 'saved', type: 'DO2pt', points, slope: 60 - zero, zero };
+
+  const response = await writeCalibration('DO', result);
+
+  expect(response.status).toBe(expectedStatus);
+});
+
+describe('a pump calibration with a running dose', () => {
+  beforeEach(async () => {
+    const dose = { durationSec: 120 };
+    await writeCalibration('substrateB', { status: 'inProgress', ref: 0 });
+    await sendRequestAs(controller, 'operator', 'POST', '/parameters/substrateB/dose', dose);
+  });
+
+  test('adds no volume', async () => {
+    jest.advanceTimersByTime(MINUTE_MS);
+
+    const pump = await fetchParameter(controller, 'substrateB');
+    expect(pump).toMatchObject({ output: 100, totalVolumeMl: 0, lastDose: { volumeMl: 0 } });
+  });
+
+  test('stops the dose when it ends', async () => {
+    await writeCalibration('substrateB', CANCELLATION);
+
+    expect(await fetchParameter(controller, 'substrateB')).toMatchObject({ output: 0 });
+  });
+
+  test("saves its slope as the pump's maximum flow", async () => {
+    const points = [{ ref: 4, raw: 120 }];
+    const result = { status: 'saved', type: 'pump', points, slope: 120, zero: 0 };
+
+    await writeCalibration('substrateB', result);
+
+    expect(await fetchParameter(controller, 'substrateB')).toMatchObject({ maxFlowMlPerHour: 120 });
   });
 });

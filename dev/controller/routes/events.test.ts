@@ -1,138 +1,103 @@
+import type { ControllerEvent } from '../../../src/domain/run/event';
+import type { Role } from '../../../src/domain/users/role';
 import { StandInController } from '../StandInController';
-import { NETWORK_CONFIG, NEW_USER, PID_SETTINGS } from '../testBodies';
-import { fetchEvents, sendRequestAs } from '../testClient';
+import { sendRequestAs } from '../testClient';
+import { SECOND_MS } from '../time';
+
+const PID_SETTINGS = { parameterKey: 'pH', p: 25, i: 300, d: 0, deadband: 0 };
+const FEED_STEPS = [
+  { atMinute: 0, ratePercent: 5 },
+  { atMinute: 60, ratePercent: 10 },
+];
 
 let controller: StandInController;
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-01-07T12:00:00Z') });
-  controller = new StandInController();
+  controller = new StandInController({ pastEventCount: 0 });
 });
 
-describe('GET /events', () => {
-  test('lists the events of the default run, newest first', async () => {
-    const response = await sendRequestAs(controller, 'viewer', 'GET', '/events');
+/** Also advances the clock by 1 s, which applies a parameter write. */
+async function writeAsAdmin(path: string, body: object) {
+  await sendRequestAs(controller, 'admin', 'PUT', path, body);
+  jest.advanceTimersByTime(SECOND_MS);
+}
 
-    expect(response.body).toEqual({
-      events: [
-        {
-          id: '3',
-          createdAt: '2027-01-07T10:00:00.000Z',
-          userName: 'operator',
-          type: 'note',
-          parameterKey: null,
-          text: 'Sample 3, OD600 4.2',
-        },
-        {
-          id: '2',
-          createdAt: '2027-01-07T01:33:36.000Z',
-          userName: 'operator',
-          type: 'change',
-          parameterKey: 'substrateA',
-          text: 'Substrate A mode changed from Off to Auto',
-        },
-        {
-          id: '1',
-          createdAt: '2027-01-06T18:00:00.000Z',
-          userName: 'operator',
-          type: 'change',
-          parameterKey: null,
-          text: 'Run started',
-        },
-      ],
-      hasMore: false,
-    });
-  });
+async function fetchEvents(role: Role = 'admin') {
+  const response = await sendRequestAs(controller, role, 'GET', '/events');
+  return (response.body as { events: ControllerEvent[] }).events;
+}
 
-  test.each([
-    ['from=2027-01-07T01:33:36Z', [{ id: '3' }, { id: '2' }]],
-    ['to=2027-01-07T01:33:36Z', [{ id: '2' }, { id: '1' }]],
-    ['beforeId=2', [{ id: '1' }]],
-    ['from=2027-01-07T00:00:00Z&beforeId=3', [{ id: '2' }]],
-    ['from=2027-01-07T11:00:00Z&to=2027-01-07T00:00:00Z', []],
-  ])('filters by %s', async (query, expectedEvents) => {
-    const response = await sendRequestAs(controller, 'viewer', 'GET', `/events?${query}`);
+test.each([
+  ['/run', { state: 'idle' }, 'Run ended'],
+  ['/parameters/temp', { setpoint: 30 }, 'Temperature setpoint changed from 37.0 to 30.0 °C'],
+  ['/parameters/pH', { setpoint: 7.004 }, 'pH setpoint changed from 7.00 to 7.004'],
+  ['/parameters/stirrer', { mode: 'off' }, 'Stirrer mode changed from Auto to Off'],
+  [
+    '/pid/pH',
+    { ...PID_SETTINGS, d: 0.5 },
+    'pH PID: I changed from 600 to 300 s; D changed from 0 to 0.5 s',
+  ],
+  [
+    '/feed-profiles/substrateB',
+    { pumpKey: 'substrateB', steps: FEED_STEPS },
+    'Substrate B feed profile step 1 changed from none to 5.0 % at 0 min; 2 steps changed in total',
+  ],
+  ['/calibration/level', { status: 'inProgress', ref: 0 }, 'Level calibration started'],
+  ['/users/viewer', { password: 'secret' }, 'User viewer: password changed'],
+  ['/logger', { intervalSec: 60 }, 'Data logger interval changed from 10 to 60 s'],
+])('PUT %s %j has one event', async (path, body, text) => {
+  await writeAsAdmin(path, body);
 
-    expect(response.body).toMatchObject({ events: expectedEvents, hasMore: false });
-  });
-
-  test.each(['from=yesterday', 'to=', 'beforeId=-1', 'type=note'])('refuses %s', async (query) => {
-    const response = await sendRequestAs(controller, 'viewer', 'GET', `/events?${query}`);
-
-    expect(response).toMatchObject({ status: 400, body: { code: 'INVALID_REQUEST' } });
-  });
+  expect(await fetchEvents()).toMatchObject([{ type: 'change', userName: 'admin', text }]);
 });
 
-describe.each([
-  { method: 'PUT', path: '/pid/pH', body: PID_SETTINGS, role: 'operator', lowerRole: 'viewer' },
-  { method: 'POST', path: '/users', body: NEW_USER, role: 'admin', lowerRole: 'operator' },
-  {
-    method: 'PUT',
-    path: '/users/viewer',
-    body: { role: 'admin' },
-    role: 'admin',
-    lowerRole: 'operator',
-  },
-  { method: 'DELETE', path: '/users/viewer', role: 'admin', lowerRole: 'operator' },
-  { method: 'PUT', path: '/network', body: NETWORK_CONFIG, role: 'admin', lowerRole: 'operator' },
-] as const)('the event of $method $path', ({ method, path, body, role, lowerRole }) => {
-  beforeEach(async () => {
-    controller = new StandInController({ pastEventCount: 0 });
-    await sendRequestAs(controller, 'admin', method, path, body);
-  });
+test.each([
+  ['changes nothing', '/parameters/temp', { setpoint: 37 }],
+  ['is refused', '/users/admin', { role: 'viewer' }],
+])('a write that %s has no event', async (_description, path, body) => {
+  await writeAsAdmin(path, body);
 
-  test(`is served to the ${role}`, async () => {
-    const response = await sendRequestAs(controller, role, 'GET', '/events');
-
-    expect(response.body).toMatchObject({ events: [{ type: 'change' }] });
-  });
-
-  test(`is not served to the ${lowerRole}`, async () => {
-    const response = await sendRequestAs(controller, lowerRole, 'GET', '/events');
-
-    expect(response.body).toEqual({ events: [], hasMore: false });
-  });
+  expect(await fetchEvents()).toEqual([]);
 });
 
-describe('POST /events', () => {
-  test('answers with the note', async () => {
-    const response = await sendRequestAs(controller, 'admin', 'POST', '/events', {
-      text: 'Induced',
-    });
+test('a parameter write is recorded when it is applied', async () => {
+  await writeAsAdmin('/parameters/temp', { setpoint: 30 });
 
-    expect(response.body).toEqual({
-      id: '4',
-      createdAt: '2027-01-07T12:00:00.000Z',
-      userName: 'admin',
-      type: 'note',
-      parameterKey: null,
-      text: 'Induced',
-    });
-  });
+  expect(await fetchEvents()).toMatchObject([
+    { parameterKey: 'temp', createdAt: '2027-01-07T12:00:00.800Z' },
+  ]);
+});
 
-  test('adds the note to the log', async () => {
-    await sendRequestAs(controller, 'operator', 'POST', '/events', { text: 'Induced' });
+test('a reboot has a system event', async () => {
+  controller.reboot();
 
-    const [newestEvent] = await fetchEvents(controller);
-    expect(newestEvent?.text).toBe('Induced');
-  });
+  expect(await fetchEvents()).toMatchObject([{ type: 'system', userName: null }]);
+});
 
-  test('accepts 500 code points', async () => {
-    const text = '🧪'.repeat(500);
+test.each([
+  ['viewer', 0],
+  ['operator', 1],
+  ['admin', 2],
+] as const)('of a PID event and a user event, the %s gets %d', async (role, expectedCount) => {
+  await writeAsAdmin('/pid/pH', PID_SETTINGS);
+  await writeAsAdmin('/users/viewer', { password: 'viewer123' });
 
-    const response = await sendRequestAs(controller, 'operator', 'POST', '/events', { text });
+  expect(await fetchEvents(role)).toHaveLength(expectedCount);
+});
 
-    expect(response.status).toBe(201);
-  });
+test('a note is recorded with its user', async () => {
+  await sendRequestAs(controller, 'admin', 'POST', '/events', { text: 'Induced' });
 
-  test.each([
-    { problem: 'no text', body: {} },
-    { problem: 'an empty text', body: { text: '' } },
-    { problem: 'only whitespace', body: { text: ' \n' } },
-    { problem: '501 characters', body: { text: 'x'.repeat(501) } },
-  ])('refuses a note with $problem', async ({ body }) => {
-    const response = await sendRequestAs(controller, 'operator', 'POST', '/events', body);
+  expect(await fetchEvents()).toMatchObject([{ type: 'note', userName: 'admin', text: 'Induced' }]);
+});
 
-    expect(response).toMatchObject({ status: 400, body: { code: 'INVALID_REQUEST' } });
-  });
+test.each([
+  ['500 code points', 201, '🧪'.repeat(500)],
+  ['501 code points', 400, 'a'.repeat(501)],
+  ['only whitespace', 400, ' '],
+])('a note of %s gets %d', async (_description, expectedStatus, text) => {
+  const response = await sendRequestAs(controller, 'operator', 'POST', '/events', { text });
+
+  expect(response.status).toBe(expectedStatus);
 });

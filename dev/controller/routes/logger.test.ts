@@ -1,91 +1,72 @@
+import type { LoggerConfig } from '../../../src/domain/settings/logger';
 import { StandInController } from '../StandInController';
-import { fetchLogger, sendRequestAs } from '../testClient';
+import { createToken, fetchBody, sendRequestAs } from '../testClient';
+import { SECOND_MS } from '../time';
 
 let controller: StandInController;
 
-beforeEach(() => {
+beforeEach(async () => {
   jest.useFakeTimers({ now: new Date('2027-01-07T12:00:00Z') });
-  controller = new StandInController();
+  controller = new StandInController({ runHours: 0 });
+  await writeLogger({ running: true });
 });
 
 function writeLogger(change: object) {
   return sendRequestAs(controller, 'admin', 'PUT', '/logger', change);
 }
 
-test("logs every 10 s since the run's start", async () => {
-  expect(await fetchLogger(controller)).toMatchObject({
-    intervalSec: 10,
-    running: true,
-    files: [{ name: 'log-001-2027-01-06.csv', startedAt: '2027-01-06T18:00:00.000Z' }],
+async function downloadFile() {
+  const response = await controller.fetch('http://localhost/logger/files/log-001-2027-01-07.csv', {
+    headers: { Authorization: `Bearer ${await createToken(controller, 'viewer')}` },
   });
-});
+  return response.text();
+}
 
-test('is stopped and has no file before the first run', async () => {
-  const logger = await fetchLogger(new StandInController({ runHours: 0 }));
-
-  expect(logger).toEqual({ intervalSec: 10, running: false, files: [] });
-});
-
-test('lists logFileCount files', async () => {
-  const { files } = await fetchLogger(new StandInController({ logFileCount: 50 }));
-
-  expect(files).toHaveLength(50);
-});
-
-test('stops', async () => {
-  const response = await writeLogger({ running: false });
-
-  expect(response.body).toMatchObject({ running: false });
-});
-
-test('begins a new file at each start, and lists it first', async () => {
-  await writeLogger({ running: false });
-
-  const response = await writeLogger({ running: true });
-
-  expect(response.body).toMatchObject({
-    running: true,
-    files: [{ name: 'log-002-2027-01-07.csv' }, { name: 'log-001-2027-01-06.csv' }],
-  });
-});
-
-test('continues in a new file after a change of interval', async () => {
-  const response = await writeLogger({ intervalSec: 3600 });
-
-  expect(response.body).toMatchObject({
-    intervalSec: 3600,
-    running: true,
-    files: [{ name: 'log-002-2027-01-07.csv' }, { name: 'log-001-2027-01-06.csv' }],
-  });
-});
-
-test('stays stopped after a change of interval', async () => {
-  await writeLogger({ running: false });
-
-  const response = await writeLogger({ intervalSec: 1 });
-
-  expect(response.body).toMatchObject({ intervalSec: 1, running: false });
-});
-
-test.each([{ running: true }, { intervalSec: 10 }])(
-  'ignores the current setting %j',
-  async (change) => {
-    const initialLogger = await fetchLogger(controller);
-
-    const response = await writeLogger(change);
-
-    expect(response.body).toEqual(initialLogger);
-  },
-);
+function holdPhValue(value: number | null, durationSec: number) {
+  controller.holdValue('pH', value);
+  jest.advanceTimersByTime(durationSec * SECOND_MS);
+}
 
 test.each([
-  {},
-  { intervalSec: 0 },
-  { intervalSec: 3601 },
-  { intervalSec: 1.5 },
-  { intervalSec: 5, running: true },
-])('refuses %j', async (change) => {
-  const response = await writeLogger(change);
+  [{ intervalSec: 60 }, 2],
+  [{ intervalSec: 10 }, 1],
+  [{ running: true }, 1],
+])('after %j, a logger running at 10 s has %d file(s)', async (change, expectedCount) => {
+  expect(await writeLogger(change)).toHaveProperty('body.files.length', expectedCount);
+});
 
-  expect(response).toMatchObject({ status: 400, body: { code: 'INVALID_REQUEST' } });
+test.each([0, 3601])('an interval of %d s is refused', async (intervalSec) => {
+  expect(await writeLogger({ intervalSec })).toMatchObject({ status: 400 });
+});
+
+test('a new file has only the header', async () => {
+  expect(await downloadFile()).toBe('time,parameter,value\n');
+});
+
+test('a parameter has a row per interval, with an empty value for a sensor fault', async () => {
+  holdPhValue(7, 10);
+  holdPhValue(null, 10);
+
+  expect((await downloadFile()).match(/.*,pH,.*/g)).toEqual([
+    '2027-01-07T12:00:00.000Z,pH,7.0000',
+    '2027-01-07T12:00:10.000Z,pH,',
+  ]);
+});
+
+test('a file ends when the logger stops', async () => {
+  holdPhValue(7, 20);
+
+  await writeLogger({ running: false });
+  holdPhValue(7, 20);
+
+  expect((await downloadFile()).match(/,pH,/g)).toHaveLength(2);
+});
+
+test("sizeBytes is the download's size", async () => {
+  holdPhValue(7, 15);
+  holdPhValue(null, 22);
+
+  const { files } = await fetchBody<LoggerConfig>(controller, '/logger');
+
+  expect(files).toMatchObject([{ sizeBytes: (await downloadFile()).length }]);
 });

@@ -1,50 +1,43 @@
-import { Hono } from 'hono';
-import { boolean, number, object } from 'yup';
+import type { Hono } from 'hono';
+import * as v from 'valibot';
 
 import type { LoggerChange, LoggerConfig } from '../../../src/domain/settings/logger';
-import { recordChange } from '../events/recordEvent';
-import { describeLoggerChange } from '../events/settingsTexts';
-import { parseSingleFieldBody } from '../http/parseBody';
 import { RefusalError } from '../http/RefusalError';
 import { requireRole } from '../http/requireRole';
-import type { LogFileRecord } from '../logger/DataLogger';
-import { calculateFileSize, streamLogFile } from '../logger/logContent';
+import { createIntegerSchema, parseBody } from '../http/validation';
+import { describeChanges } from '../records/describeChanges';
+import { recordChange } from '../records/recordEvent';
 import type { ControllerState } from '../state';
 import { formatTimestamp } from '../time';
+import { calculateFileSize, streamLogFile } from './logFile';
 
-const loggerChangeSchema = object({
-  intervalSec: number().integer().min(1).max(3600),
-  running: boolean(),
-});
+const loggerChangeSchema = v.union(
+  [
+    v.strictObject({ intervalSec: createIntegerSchema(1, 3600) }),
+    v.strictObject({ running: v.boolean() }),
+  ],
+  'body must have exactly one of intervalSec and running',
+);
 
-export function createLoggerRoutes(state: ControllerState): Hono {
-  const routes = new Hono();
-
-  routes.get('/logger', requireRole(state, 'viewer'), (context) => {
+export function addLoggerRoutes(router: Hono, state: ControllerState): void {
+  router.get('/logger', requireRole(state, 'viewer'), (context) => {
     return context.json(readLoggerConfig(state));
   });
 
-  routes.put('/logger', requireRole(state, 'admin'), async (context) => {
-    const change = (await parseSingleFieldBody(context.req, loggerChangeSchema)) as LoggerChange;
-    const { logger, currentTimeMs } = state;
-    const eventText = describeLoggerChange(logger, change);
-    if ('intervalSec' in change) {
-      logger.changeInterval(change.intervalSec, currentTimeMs);
-    } else if (change.running) {
-      logger.startLogging(currentTimeMs);
-    } else {
-      logger.stopLogging(currentTimeMs);
+  router.put('/logger', requireRole(state, 'admin'), async (context) => {
+    const text = changeLogger(state, await parseBody(context.req, loggerChangeSchema));
+    recordChange(state, context.var.user.name, text);
+    return context.json(readLoggerConfig(state));
+  });
+
+  router.get('/logger/files/:name', requireRole(state, 'viewer'), (context) => {
+    const fileName = context.req.param('name');
+    const file = state.logger.files.find(({ name }) => name === fileName);
+    if (!file) {
+      throw new RefusalError('NOT_FOUND', `This controller has no log file named ${fileName}.`);
     }
-    recordChange(state, context.var.session.user.name, eventText);
-    return context.json(readLoggerConfig(state));
-  });
-
-  routes.get('/logger/files/:name', requireRole(state, 'viewer'), (context) => {
-    const file = getLogFile(state, context.req.param('name'));
     return context.body(streamLogFile(state, file), 200, { 'Content-Type': 'text/csv' });
   });
-
-  return routes;
 }
 
 function readLoggerConfig(state: ControllerState): LoggerConfig {
@@ -60,10 +53,23 @@ function readLoggerConfig(state: ControllerState): LoggerConfig {
   };
 }
 
-function getLogFile({ logger }: ControllerState, fileName: string): LogFileRecord {
-  const file = logger.files.find(({ name }) => name === fileName);
-  if (!file) {
-    throw new RefusalError('NOT_FOUND', `This controller has no log file named ${fileName}.`);
+/** Returns the event's text; null if nothing changes. */
+function changeLogger(state: ControllerState, change: LoggerChange): string | null {
+  const { logger, currentTimeMs } = state;
+  if ('intervalSec' in change) {
+    const text = describeChanges('Data logger', logger, change, {
+      intervalSec: { label: 'interval', unit: 's' },
+    });
+    logger.changeInterval(change.intervalSec, currentTimeMs);
+    return text;
   }
-  return file;
+  if (change.running === logger.isRunning) {
+    return null;
+  }
+  if (change.running) {
+    logger.startLogging(currentTimeMs);
+    return 'Data logger started';
+  }
+  logger.stopLogging(currentTimeMs);
+  return 'Data logger stopped';
 }

@@ -1,34 +1,111 @@
-import { Hono } from 'hono';
+import type { Hono } from 'hono';
+import * as v from 'valibot';
 
-import { assertModeAllowed } from '../http/interlocks';
-import { parseParameterChange } from '../http/parseParameterChange';
-import { parseParameterKey } from '../http/parsePathKey';
+import type { ControlMode, ParameterKey } from '../../../src/domain/parameters/parameter';
+import type { PidSettings } from '../../../src/domain/parameters/pid';
+import { assertNotCalibrating, assertNotDosing } from '../http/interlocks';
+import { RefusalError } from '../http/RefusalError';
 import { requireRole } from '../http/requireRole';
+import {
+  createIntegerSchema,
+  createRangeSchema,
+  parseBody,
+  parsePathKey,
+} from '../http/validation';
+import { describeChanges } from '../records/describeChanges';
+import { recordChange } from '../records/recordEvent';
+import type { ControlLoop, ParameterChange } from '../simulation/controlLoop';
+import {
+  getLabel,
+  PARAMETER_KEYS,
+  PARAMETER_MODELS,
+  PID_KEYS,
+} from '../simulation/parameterModels';
 import { readParameter } from '../simulation/readParameter';
 import type { ControllerState } from '../state';
 
-export function createParameterRoutes(state: ControllerState): Hono {
-  const routes = new Hono();
-
-  routes.get('/parameters', requireRole(state, 'viewer'), (context) => {
-    const controlLoops = Object.values(state.controlLoops);
-    return context.json(controlLoops.map((controlLoop) => readParameter(state, controlLoop)));
+export function addParameterRoutes(router: Hono, state: ControllerState): void {
+  router.get('/parameters', requireRole(state, 'viewer'), (context) => {
+    return context.json(PARAMETER_KEYS.map((key) => readParameter(state, key)));
   });
 
-  routes.put('/parameters/:key', requireRole(state, 'operator'), async (context) => {
-    const key = parseParameterKey(context.req.param('key'));
-    const change = await parseParameterChange(context.req, state.controlLoops[key]);
+  router.put('/parameters/:key', requireRole(state, 'operator'), async (context) => {
+    const key = parsePathKey(context.req, PARAMETER_KEYS);
+    const change = await parseBody(context.req, createChangeSchema(state.controlLoops[key]));
+    assertFieldWritable(state.controlLoops[key], change);
     if ('mode' in change) {
       assertModeAllowed(state, key, change.mode);
     }
-    state.pendingWrites.push({
-      key,
-      change,
-      userName: context.var.session.user.name,
-      dueAtMs: state.currentTimeMs + state.writeDelayMs,
-    });
+    const dueAtMs = state.currentTimeMs + state.writeDelayMs;
+    state.pendingWrites.push({ key, change, userName: context.var.user.name, dueAtMs });
     return context.body(null, 202);
   });
 
-  return routes;
+  router.get('/pid/:key', requireRole(state, 'operator'), (context) => {
+    return context.json(state.controlLoops[parsePathKey(context.req, PID_KEYS)].pidSettings);
+  });
+
+  router.put('/pid/:key', requireRole(state, 'admin'), async (context) => {
+    const parameterKey = parsePathKey(context.req, PID_KEYS);
+    const pidSettings = await parseBody(context.req, createPidSchema(parameterKey));
+    const text = describePidChange(state.controlLoops[parameterKey].pidSettings, pidSettings);
+    state.controlLoops[parameterKey].pidSettings = pidSettings;
+    recordChange(state, context.var.user.name, text, { parameterKey, minimumRole: 'operator' });
+    return context.json(pidSettings);
+  });
+}
+
+function createChangeSchema({ key, min, max }: ControlLoop): v.GenericSchema<ParameterChange> {
+  return v.union(
+    [
+      v.strictObject({ setpoint: createRangeSchema(min, max) }),
+      v.strictObject({ mode: v.picklist(PARAMETER_MODELS[key].modes) }),
+      v.strictObject({ output: createRangeSchema(0, 100) }),
+      v.strictObject({ doseTimeSec: createIntegerSchema(1, 60) }),
+    ],
+    `body must have exactly one of setpoint, output, doseTimeSec and a mode of ${key}`,
+  );
+}
+
+function createPidSchema(key: ParameterKey): v.GenericSchema<PidSettings> {
+  return v.strictObject({
+    parameterKey: v.literal(key),
+    p: v.pipe(v.number(), v.gtValue(0)),
+    i: createRangeSchema(0),
+    d: createRangeSchema(0),
+    deadband: createRangeSchema(0),
+  });
+}
+
+function assertFieldWritable({ key, mode }: ControlLoop, change: ParameterChange): void {
+  const { label, isContactSensor } = PARAMETER_MODELS[key];
+  if ('setpoint' in change && isContactSensor) {
+    throw new RefusalError('INVALID_REQUEST', `${label} has no setpoint.`);
+  }
+  if ('doseTimeSec' in change && !isContactSensor) {
+    throw new RefusalError('INVALID_REQUEST', `${label} has no dose time.`);
+  }
+  if ('output' in change && mode !== 'manual') {
+    throw new RefusalError('INVALID_REQUEST', `${label} is not in manual mode.`);
+  }
+}
+
+function assertModeAllowed(state: ControllerState, key: ParameterKey, mode: ControlMode): void {
+  if (mode !== 'off') {
+    assertNotCalibrating(state, key);
+  }
+  assertNotDosing(state, key);
+  if (mode === 'profile' && state.controlLoops[key].pump?.feedSteps.length === 0) {
+    throw new RefusalError('INVALID_REQUEST', `${getLabel(key)} has no feed profile.`);
+  }
+}
+
+function describePidChange(oldSettings: PidSettings, newSettings: PidSettings): string | null {
+  const { label, unit } = PARAMETER_MODELS[newSettings.parameterKey];
+  return describeChanges(`${label} PID:`, oldSettings, newSettings, {
+    p: { label: 'P', unit: `% per ${unit || label}` },
+    i: { label: 'I', unit: 's' },
+    d: { label: 'D', unit: 's' },
+    deadband: { unit },
+  });
 }

@@ -1,48 +1,30 @@
 import { StandInController } from '../StandInController';
-import { createToken, sendRequest } from '../testClient';
+import { fetchBody, fetchParameter, sendRequest } from '../testClient';
+
+let controller: StandInController;
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date('2027-01-07T12:00:00Z') });
+  controller = new StandInController();
+});
 
 test.each([42, null])('PUT /stand-in/values/{key} holds the value %p', async (value) => {
-  const controller = new StandInController();
-
   await sendRequest(controller, 'PUT', '/stand-in/values/temp', { body: { value } });
 
-  expect(controller.getParameter('temp').value).toBe(value);
+  expect(await fetchParameter(controller, 'temp')).toMatchObject({ value });
 });
 
-test('DELETE /stand-in/values/{key} releases the value', async () => {
-  const controller = new StandInController();
-  controller.holdValue('foam', 1);
+test('PUT /stand-in/raw-readings/{key} holds the raw reading', async () => {
+  await sendRequest(controller, 'PUT', '/stand-in/raw-readings/pH', { body: { raw: 141.5 } });
 
-  await sendRequest(controller, 'DELETE', '/stand-in/values/foam');
-
-  expect(controller.getParameter('foam').value).toBe(0);
+  expect(await fetchBody(controller, '/calibration/pH')).toMatchObject({ reading: { raw: 141.5 } });
 });
 
-test('PUT /stand-in/connection sets the connection mode', async () => {
-  const controller = new StandInController();
+test('DELETE /stand-in/values/{key} releases the value and the raw reading', async () => {
+  controller.holdValue('level', 1);
+  controller.holdRawReading('level', 1);
 
-  await sendRequest(controller, 'PUT', '/stand-in/connection', { body: { mode: 'dropped' } });
+  await sendRequest(controller, 'DELETE', '/stand-in/values/level');
 
-  expect(controller.state.connectionMode).toBe('dropped');
-});
-
-test('POST /stand-in/reboot ends all sessions', async () => {
-  const controller = new StandInController();
-  const token = await createToken(controller, 'admin');
-
-  await sendRequest(controller, 'POST', '/stand-in/reboot');
-
-  const response = await sendRequest(controller, 'GET', '/status', { token });
-  expect(response).toMatchObject({ status: 401, body: { code: 'UNKNOWN_TOKEN' } });
-});
-
-test.each([
-  ['/stand-in/values/temp', {}],
-  ['/stand-in/connection', { mode: 'slow' }],
-])('PUT %s refuses %j', async (path, body) => {
-  const controller = new StandInController();
-
-  const response = await sendRequest(controller, 'PUT', path, { body });
-
-  expect(response.status).toBe(400);
+  expect(await fetchBody(controller, '/calibration/level')).toMatchObject({ reading: { raw: 0 } });
 });

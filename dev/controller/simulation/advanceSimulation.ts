@@ -1,15 +1,13 @@
-import { getNextAlarmTimeoutMs, updateAlarms } from '../alarms/updateAlarms';
-import { endExpiredCalibrations, getNextCalibrationExpiryMs } from '../calibration/lifecycle';
-import { describeParameterChange } from '../events/controlLoopTexts';
-import { recordChange } from '../events/recordEvent';
-import { recordReading } from '../history/recordReading';
-import { getNextDoseEndMs, stopCompletedDoses } from '../pumps/dose';
-import { getNextFeedStepTimeMs } from '../pumps/feedProfile';
+import { recordChange } from '../records/recordEvent';
 import type { ControllerState } from '../state';
 import { SECOND_MS } from '../time';
-import { applyChange } from './applyChange';
+import { applyChange, describeParameterChange } from './applyChange';
+import { endExpiredCalibrations, getCalibrationExpiryMs } from './calibration';
+import { PROBE_KEYS, PUMP_KEYS } from './parameterModels';
 import { advanceControlLoop, isInSteadyState } from './processResponse';
-import { readSensorWithoutNoise } from './sensor';
+import { getDoseEndMs, getNextFeedStepTimeMs, stopCompletedDoses } from './pumps';
+import { readSensorWithoutNoise, recordReading } from './sensor';
+import { getNextAlarmTimeoutMs, updateAlarms } from './updateAlarms';
 
 /** The resolution of the history and of an alarm's times while a value is changing. */
 const TRANSIENT_STEP_MS = SECOND_MS;
@@ -40,16 +38,13 @@ function advanceProcess(state: ControllerState, timeMs: number): void {
 
 /** Returns the next time at which an alarm, an output or a calibration can change; `Infinity` is never. */
 function getNextStepTimeMs(state: ControllerState): number {
-  const isSteady = Object.values(state.controlLoops).every((controlLoop) =>
-    isInSteadyState(state, controlLoop),
-  );
-  const maxStepMs = isSteady ? Infinity : TRANSIENT_STEP_MS;
+  const maxStepMs = isInSteadyState(state) ? Infinity : TRANSIENT_STEP_MS;
   return Math.min(
     state.currentTimeMs + maxStepMs,
     getNextAlarmTimeoutMs(state),
-    getNextDoseEndMs(state),
-    getNextFeedStepTimeMs(state),
-    getNextCalibrationExpiryMs(state),
+    ...PUMP_KEYS.map((key) => getDoseEndMs(state, key)),
+    ...PUMP_KEYS.map((key) => getNextFeedStepTimeMs(state, key)),
+    ...PROBE_KEYS.map((key) => getCalibrationExpiryMs(state, key)),
   );
 }
 

@@ -1,8 +1,10 @@
 import type { ParameterKey } from '../../../src/domain/parameters/parameter';
-import { beginStartupSuppression } from '../alarms/startupSuppression';
+import { describeChanges } from '../records/describeChanges';
 import type { ControllerState } from '../state';
-import type { ParameterChange } from './controlLoop';
+import type { ControlLoop, ParameterChange } from './controlLoop';
+import { PARAMETER_MODELS } from './parameterModels';
 import { readParameter } from './readParameter';
+import { beginStartupSuppression } from './updateAlarms';
 
 export function applyChange(
   state: ControllerState,
@@ -21,7 +23,21 @@ export function applyChange(
       beginStartupSuppression(controlLoop, state.currentTimeMs);
     }
     // Bumpless transfer: manual mode starts from the output of the previous mode.
-    controlLoop.manualOutput = readParameter(state, controlLoop).output;
+    controlLoop.manualOutput = readParameter(state, key).output;
     controlLoop.mode = change.mode;
   }
+}
+
+/** Takes the control loop before the change, and returns null if nothing changes. */
+export function describeParameterChange(
+  controlLoop: ControlLoop,
+  change: ParameterChange,
+): string | null {
+  const { label, unit, decimalCount } = PARAMETER_MODELS[controlLoop.key];
+  return describeChanges(label, { ...controlLoop, output: controlLoop.manualOutput }, change, {
+    setpoint: { unit, decimalCount },
+    mode: {},
+    output: { unit: '%', decimalCount: 1, isRounded: true },
+    doseTimeSec: { label: 'dose time', unit: 's' },
+  });
 }

@@ -1,8 +1,10 @@
+import type { AlarmType } from '../../../src/domain/alarms/alarm';
 import type { AlarmLimit } from '../../../src/domain/alarms/alarmLimit';
+import type { FeedStep } from '../../../src/domain/feed/feedProfile';
 import type { ControlMode, ParameterKey, PumpKey } from '../../../src/domain/parameters/parameter';
 import type { PidSettings } from '../../../src/domain/parameters/pid';
-import type { AlarmMonitor } from '../alarms/alarmMonitor';
-import type { PumpState } from '../pumps/pump';
+import type { AlarmRecord } from '../records/AlarmLog';
+import type { PidKey } from './parameterModels';
 
 export type ParameterChange =
   { setpoint: number } | { mode: ControlMode } | { output: number } | { doseTimeSec: number };
@@ -15,6 +17,34 @@ export interface ReadingOverride {
   frozenAtMs?: number;
 }
 
+/** The state of one alarm type of one parameter. */
+export interface AlarmMonitor {
+  type: AlarmType;
+  /** When the alarm will be raised if its condition persists; null unless a delay is running. */
+  dueAtMs: number | null;
+  /** When the start-up suppression times out; null unless it is in effect. */
+  suppressedUntilMs: number | null;
+  /** The alarm that is raised and not yet cleared. */
+  activeAlarm: AlarmRecord | null;
+}
+
+export interface DoseRecord {
+  startedAtMs: number;
+  endsAtMs: number;
+  /** The flow into the vessel, which is 0 during a calibration. */
+  flowMlPerHour: number;
+  isRunning: boolean;
+}
+
+/** The state that a substrate pump has in addition to its control loop. */
+export interface PumpState {
+  totalVolumeMl: number;
+  maxFlowMlPerHour: number;
+  feedSteps: FeedStep[];
+  profileElapsedMs: number;
+  lastDose: DoseRecord | null;
+}
+
 export interface ControlLoop {
   key: ParameterKey;
   mode: ControlMode;
@@ -25,6 +55,8 @@ export interface ControlLoop {
   manualOutput: number;
   /** The simulated quantity, without sensor noise. */
   processValue: number;
+  /** How far the calibrations since the start have moved the reading. */
+  calibrationOffset: number;
   readingOverride: ReadingOverride | null;
   alarmLimit: AlarmLimit;
   /** One for each alarm type, most severe first. */
@@ -37,10 +69,6 @@ export interface ControlLoop {
   pump?: PumpState;
 }
 
-export interface PumpControlLoop extends ControlLoop {
-  pump: PumpState;
-}
-
-export type ControlLoops = {
-  [Key in ParameterKey]: Key extends PumpKey ? PumpControlLoop : ControlLoop;
-};
+export type ControlLoops = Record<ParameterKey, ControlLoop> &
+  Record<PidKey, { pidSettings: PidSettings }> &
+  Record<PumpKey, { pump: PumpState }>;

@@ -11,11 +11,7 @@ const HASH_ROUND_COUNT = 3;
 
 /** Returns `value` with the sensor's noise; see `getNoise` for `elapsedMs`. */
 export function addNoise(key: ParameterKey, value: number, elapsedMs: number): number {
-  const model = PARAMETER_MODELS[key];
-  if (model.kind === 'contact') {
-    return value;
-  }
-  return value * (1 + model.noiseFraction * getNoise(key, elapsedMs));
+  return value * (1 + PARAMETER_MODELS[key].noiseFraction * getNoise(key, elapsedMs));
 }
 
 /**

@@ -1,7 +1,6 @@
-import { DOSE_RATE_PERCENT } from '../pumps/dose';
-import { getProfileRatePercent } from '../pumps/feedProfile';
 import type { ControlLoop } from './controlLoop';
-import { type ContinuousModel, PARAMETER_MODELS } from './parameterModels';
+import { PARAMETER_MODELS } from './parameterModels';
+import { DOSE_RATE_PERCENT, getProfileRatePercent } from './pumps';
 
 interface Output {
   /** 0 to 100. */
@@ -25,18 +24,15 @@ export function calculateOutput(controlLoop: ControlLoop, reading: number | null
   if (mode === 'manual') {
     return { percent: controlLoop.manualOutput, label: model.outputLabel };
   }
-  if (model.kind === 'contact') {
+  if (model.isContactSensor) {
     return { percent: reading === 1 ? 100 : 0, label: model.outputLabel };
   }
-  return calculateAutoOutput(controlLoop, model, reading);
+  return calculateAutoOutput(controlLoop, reading);
 }
 
 /** The output that holds the setpoint in steady state, plus a proportional correction. */
-function calculateAutoOutput(
-  { setpoint, max }: ControlLoop,
-  { idleValue, feedbackGain, outputLabel, reverseOutputLabel }: ContinuousModel,
-  reading: number,
-): Output {
+function calculateAutoOutput({ key, setpoint, max }: ControlLoop, reading: number): Output {
+  const { idleValue, feedbackGain, outputLabel, reverseOutputLabel } = PARAMETER_MODELS[key];
   const correctedSetpoint = setpoint + feedbackGain * (setpoint - reading);
   const signedPercent = (100 * (correctedSetpoint - idleValue)) / (max - idleValue);
   if (signedPercent < 0 && reverseOutputLabel) {

@@ -1,23 +1,22 @@
+import type { ProbeKey } from '../../../src/domain/calibration/calibration';
 import type { ControlMode, ParameterKey, PumpKey } from '../../../src/domain/parameters/parameter';
 
-interface BaseModel {
+interface ParameterModel {
   label: string;
   unit: string;
   /** The minimum number of decimals of a setpoint or an alarm limit in an event's text. */
   decimalCount: number;
   modes: readonly ControlMode[];
+  /** Such a sensor reads 1 on contact and then runs a pump. It has no setpoint. */
+  isContactSensor: boolean;
   outputLabel: string;
-}
-
-/** A quantity that follows a setpoint. An output of 100 % drives it to the vessel's maximum. */
-export interface ContinuousModel extends BaseModel {
-  kind: 'continuous';
   /** The actuator that lowers the value, if there is one. */
   reverseOutputLabel?: string;
-  /** The steady-state value at an output of 0. */
+  /** The steady-state value at an output of 0. At 100 %, it is the vessel's maximum. */
   idleValue: number;
   /** Replaces `idleValue` while no run is in progress and the control loop is off. */
   valueWithoutCulture?: number;
+  /** Shorter than a real vessel's, so that a change is visible within seconds. */
   timeConstantSec: number;
   /** How strongly the output reacts to the difference between setpoint and reading. */
   feedbackGain: number;
@@ -25,33 +24,25 @@ export interface ContinuousModel extends BaseModel {
   noiseFraction: number;
 }
 
-/** A sensor that reads 1 on contact and then runs a pump. It has no setpoint. */
-interface ContactModel extends BaseModel {
-  kind: 'contact';
-}
-
-type ParameterModel = ContinuousModel | ContactModel;
-
-const SUBSTRATE_PUMP_MODEL: Omit<ContinuousModel, 'label'> = {
-  kind: 'continuous',
-  unit: '%',
+const DEFAULT_MODEL: Omit<ParameterModel, 'label'> = {
+  unit: '',
   decimalCount: 1,
-  modes: ['off', 'auto', 'manual', 'profile'],
+  modes: ['off', 'auto'],
+  isContactSensor: false,
   outputLabel: '',
   idleValue: 0,
   timeConstantSec: 0.2,
   feedbackGain: 0,
   noiseFraction: 0,
 };
+const CONTACT_MODEL = { ...DEFAULT_MODEL, decimalCount: 0, isContactSensor: true };
+const PUMP_MODES: readonly ControlMode[] = ['off', 'auto', 'manual', 'profile'];
 
-/** Time constants are shorter than a real vessel's, so that a change is visible within seconds. */
 export const PARAMETER_MODELS: Record<ParameterKey, ParameterModel> = {
   temp: {
-    kind: 'continuous',
+    ...DEFAULT_MODEL,
     label: 'Temperature',
     unit: '°C',
-    decimalCount: 1,
-    modes: ['off', 'auto'],
     outputLabel: 'Heat',
     reverseOutputLabel: 'Cool',
     idleValue: 25,
@@ -60,23 +51,18 @@ export const PARAMETER_MODELS: Record<ParameterKey, ParameterModel> = {
     noiseFraction: 0.0025,
   },
   stirrer: {
-    kind: 'continuous',
+    ...DEFAULT_MODEL,
     label: 'Stirrer',
     unit: 'rpm',
     decimalCount: 0,
     modes: ['off', 'auto', 'manual'],
-    outputLabel: '',
-    idleValue: 0,
     timeConstantSec: 4,
-    feedbackGain: 0,
     noiseFraction: 0.003,
   },
   pH: {
-    kind: 'continuous',
+    ...DEFAULT_MODEL,
     label: 'pH',
-    unit: '',
     decimalCount: 2,
-    modes: ['off', 'auto'],
     outputLabel: 'Base',
     reverseOutputLabel: 'Acid',
     idleValue: 6.3,
@@ -85,10 +71,9 @@ export const PARAMETER_MODELS: Record<ParameterKey, ParameterModel> = {
     noiseFraction: 0.002,
   },
   DO: {
-    kind: 'continuous',
+    ...DEFAULT_MODEL,
     label: 'DO',
     unit: '%',
-    decimalCount: 1,
     modes: ['off', 'auto', 'manual'],
     outputLabel: 'Oxygen',
     idleValue: 2,
@@ -98,50 +83,44 @@ export const PARAMETER_MODELS: Record<ParameterKey, ParameterModel> = {
     noiseFraction: 0.012,
   },
   gasFlow: {
-    kind: 'continuous',
+    ...DEFAULT_MODEL,
     label: 'Gas flow',
     unit: 'L/min',
     decimalCount: 2,
     modes: ['off', 'auto', 'manual'],
-    outputLabel: '',
-    idleValue: 0,
     timeConstantSec: 3,
-    feedbackGain: 0,
     noiseFraction: 0.007,
   },
-  foam: {
-    kind: 'contact',
-    label: 'Foam',
-    unit: '',
-    decimalCount: 0,
-    modes: ['off', 'auto'],
-    outputLabel: 'Antifoam pump',
-  },
-  substrateA: { ...SUBSTRATE_PUMP_MODEL, label: 'Substrate A' },
-  substrateB: { ...SUBSTRATE_PUMP_MODEL, label: 'Substrate B' },
-  level: {
-    kind: 'contact',
-    label: 'Level',
-    unit: '',
-    decimalCount: 0,
-    modes: ['off', 'auto'],
-    outputLabel: 'Harvest pump',
-  },
+  foam: { ...CONTACT_MODEL, label: 'Foam', outputLabel: 'Antifoam pump' },
+  substrateA: { ...DEFAULT_MODEL, label: 'Substrate A', unit: '%', modes: PUMP_MODES },
+  substrateB: { ...DEFAULT_MODEL, label: 'Substrate B', unit: '%', modes: PUMP_MODES },
+  level: { ...CONTACT_MODEL, label: 'Level', outputLabel: 'Harvest pump' },
 };
 
 export const PARAMETER_KEYS = Object.keys(PARAMETER_MODELS) as readonly ParameterKey[];
+export const PID_KEYS = ['temp', 'stirrer', 'pH', 'DO', 'gasFlow'] as const;
 export const PUMP_KEYS: readonly PumpKey[] = ['substrateA', 'substrateB'];
+/** The probes that have a raw reading. */
+export const SENSOR_KEYS = ['pH', 'DO', 'level'] as const;
+export const PROBE_KEYS: readonly ProbeKey[] = [...SENSOR_KEYS, ...PUMP_KEYS];
 
-export function isParameterKey(text: string): text is ParameterKey {
-  return Object.hasOwn(PARAMETER_MODELS, text);
-}
+export type PidKey = (typeof PID_KEYS)[number];
+export type SensorKey = (typeof SENSOR_KEYS)[number];
 
 export function isPumpKey(text: string): text is PumpKey {
   return PUMP_KEYS.some((key) => key === text);
 }
 
+export function isProbeKey(text: string): text is ProbeKey {
+  return PROBE_KEYS.some((key) => key === text);
+}
+
+export function getLabel(key: ParameterKey): string {
+  return PARAMETER_MODELS[key].label;
+}
+
 /** Returns the value at which the parameter settles with no run and its control loop off. */
 export function getValueWithoutRun(key: ParameterKey): number {
-  const model = PARAMETER_MODELS[key];
-  return model.kind === 'contact' ? 0 : (model.valueWithoutCulture ?? model.idleValue);
+  const { valueWithoutCulture, idleValue } = PARAMETER_MODELS[key];
+  return valueWithoutCulture ?? idleValue;
 }

@@ -1,9 +1,9 @@
-import { addDosedVolume } from '../pumps/pump';
 import type { ControllerState } from '../state';
 import { SECOND_MS } from '../time';
 import type { ControlLoop } from './controlLoop';
 import { calculateOutput } from './output';
-import { type ContinuousModel, PARAMETER_MODELS } from './parameterModels';
+import { PARAMETER_MODELS } from './parameterModels';
+import { advancePump } from './pumps';
 import { readSensorWithoutNoise } from './sensor';
 
 /** In the parameter's unit; a tenth of the finest displayed digit. */
@@ -15,53 +15,36 @@ export function advanceControlLoop(
   controlLoop: ControlLoop,
   elapsedMs: number,
 ): void {
-  const model = PARAMETER_MODELS[controlLoop.key];
-  if (model.kind === 'contact') {
-    return;
-  }
-
-  const targetValue = calculateTargetValue(state, controlLoop, model);
-  const decayFactor = Math.exp(-elapsedMs / (model.timeConstantSec * SECOND_MS));
+  const { key, mode, pump } = controlLoop;
+  const targetValue = calculateTargetValue(state, controlLoop);
+  const decayFactor = Math.exp(-elapsedMs / (PARAMETER_MODELS[key].timeConstantSec * SECOND_MS));
   const deviation = (controlLoop.processValue - targetValue) * decayFactor;
   controlLoop.processValue =
     Math.abs(deviation) < STEADY_STATE_TOLERANCE ? targetValue : targetValue + deviation;
-
-  const { pump, mode } = controlLoop;
   if (pump) {
-    // The volume comes first, because advancing the profile time can change the output.
-    addDosedVolume(pump, calculateOutputFraction(controlLoop), elapsedMs);
-    if (mode === 'profile') {
-      pump.profileElapsedMs += elapsedMs;
-    }
+    advancePump(pump, mode, calculateOutputPercent(controlLoop), elapsedMs);
   }
 }
 
-export function isInSteadyState(state: ControllerState, controlLoop: ControlLoop): boolean {
-  const model = PARAMETER_MODELS[controlLoop.key];
-  return (
-    model.kind === 'contact' ||
-    controlLoop.processValue === calculateTargetValue(state, controlLoop, model)
+export function isInSteadyState(state: ControllerState): boolean {
+  return Object.values(state.controlLoops).every(
+    (controlLoop) => controlLoop.processValue === calculateTargetValue(state, controlLoop),
   );
 }
 
-function calculateTargetValue(
-  state: ControllerState,
-  controlLoop: ControlLoop,
-  { idleValue, valueWithoutCulture }: ContinuousModel,
-): number {
-  if (
-    state.run.state === 'idle' &&
-    controlLoop.mode === 'off' &&
-    valueWithoutCulture !== undefined
-  ) {
+function calculateTargetValue({ run }: ControllerState, controlLoop: ControlLoop): number {
+  const { key, mode, setpoint, max, calibrationOffset } = controlLoop;
+  const { idleValue, valueWithoutCulture } = PARAMETER_MODELS[key];
+  if (run.state === 'idle' && mode === 'off' && valueWithoutCulture !== undefined) {
     return valueWithoutCulture;
   }
-  const isClosedLoop = controlLoop.mode === 'auto' && readSensorWithoutNoise(controlLoop) !== null;
-  return isClosedLoop
-    ? controlLoop.setpoint
-    : idleValue + calculateOutputFraction(controlLoop) * (controlLoop.max - idleValue);
+  if (mode === 'auto' && readSensorWithoutNoise(controlLoop) !== null) {
+    return setpoint;
+  }
+  const outputFraction = calculateOutputPercent(controlLoop) / 100;
+  return idleValue + outputFraction * (max - idleValue) + calibrationOffset;
 }
 
-function calculateOutputFraction(controlLoop: ControlLoop): number {
-  return calculateOutput(controlLoop, readSensorWithoutNoise(controlLoop)).percent / 100;
+function calculateOutputPercent(controlLoop: ControlLoop): number {
+  return calculateOutput(controlLoop, readSensorWithoutNoise(controlLoop)).percent;
 }

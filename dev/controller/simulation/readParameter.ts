@@ -1,19 +1,21 @@
-import type { AlarmState, Parameter } from '../../../src/domain/parameters/parameter';
-import { getCalibratingUserName, isProbeKey } from '../calibration/probe';
-import { readPumpFields } from '../pumps/readPumpFields';
+import type {
+  AlarmState,
+  Dose,
+  Parameter,
+  ParameterKey,
+} from '../../../src/domain/parameters/parameter';
 import type { ControllerState } from '../state';
-import { formatTimestamp } from '../time';
-import type { ControlLoop } from './controlLoop';
+import { formatTimestamp, HOUR_MS, SECOND_MS } from '../time';
+import { getCalibratingUserName } from './calibration';
+import type { ControlLoop, DoseRecord, PumpState } from './controlLoop';
 import { calculateOutput } from './output';
-import { PARAMETER_MODELS } from './parameterModels';
+import { isProbeKey, PARAMETER_MODELS } from './parameterModels';
 import { readSensor } from './sensor';
 
 /** Returns the control loop in the wire format. */
-export function readParameter(
-  state: ControllerState,
-  controlLoop: ControlLoop,
-): Parameter & { calibratingUserName?: string | null; manualOutput?: number } {
-  const { key, setpoint, min, max, mode, readingOverride, doseTimeSec, pump } = controlLoop;
+export function readParameter(state: ControllerState, key: ParameterKey): Parameter {
+  const controlLoop: ControlLoop = state.controlLoops[key];
+  const { setpoint, min, max, mode, readingOverride, doseTimeSec, pump } = controlLoop;
   const { label, unit } = PARAMETER_MODELS[key];
   const value = readSensor(state, controlLoop);
   const output = calculateOutput(controlLoop, value);
@@ -40,4 +42,22 @@ export function readParameter(
 
 function getMostSevereAlarmState({ alarmMonitors }: ControlLoop): AlarmState {
   return alarmMonitors.find(({ activeAlarm }) => activeAlarm !== null)?.type ?? 'none';
+}
+
+function readPumpFields(pump: PumpState): Partial<Parameter> {
+  const { totalVolumeMl, maxFlowMlPerHour, profileElapsedMs, lastDose } = pump;
+  return {
+    totalVolumeMl,
+    maxFlowMlPerHour,
+    profileElapsedSec: profileElapsedMs / SECOND_MS,
+    lastDose: lastDose && serializeDose(lastDose),
+  };
+}
+
+function serializeDose({ startedAtMs, endsAtMs, flowMlPerHour }: DoseRecord): Dose {
+  return {
+    startedAt: formatTimestamp(startedAtMs),
+    endsAt: formatTimestamp(endsAtMs),
+    volumeMl: (flowMlPerHour * (endsAtMs - startedAtMs)) / HOUR_MS,
+  };
 }

@@ -1,4 +1,4 @@
-import { recordNote } from '../../../dev/controller/events/recordEvent';
+import { recordNote } from '../../../dev/controller/records/recordEvent';
 import { StandInController } from '../../../dev/controller/StandInController';
 import { createSignedInStores } from '../../../test/createSignedInStores';
 import { createTestEnvironment } from '../../../test/createTestEnvironment';

@@ -1,0 +1,34 @@
+const PAGE_SIZE = 100;
+
+export interface PageQuery {
+  /** `from` and `to` are inclusive bounds of a record's time, in epoch milliseconds. */
+  from?: number;
+  to?: number;
+  beforeId?: number;
+}
+
+export interface Page<LogRecord> {
+  /** Newest first. */
+  records: LogRecord[];
+  hasMore: boolean;
+}
+
+/** Returns the newest matches among `records`, which must be sorted oldest first. */
+export function selectPage<LogRecord>(
+  records: readonly LogRecord[],
+  isMatch: (record: LogRecord) => boolean,
+): Page<LogRecord> {
+  const matches: LogRecord[] = [];
+  for (let index = records.length - 1; index >= 0 && matches.length <= PAGE_SIZE; index -= 1) {
+    const record = records[index] as LogRecord;
+    if (isMatch(record)) {
+      matches.push(record);
+    }
+  }
+  return { records: matches.slice(0, PAGE_SIZE), hasMore: matches.length > PAGE_SIZE };
+}
+
+export function matchesPageQuery(id: number, timeMs: number, query: PageQuery): boolean {
+  const { from = -Infinity, to = Infinity, beforeId = Infinity } = query;
+  return timeMs >= from && timeMs <= to && id < beforeId;
+}

@@ -1,0 +1,116 @@
+import type { Hono } from 'hono';
+import * as v from 'valibot';
+
+import type { FeedStep } from '../../../src/domain/feed/feedProfile';
+import type { PumpKey } from '../../../src/domain/parameters/parameter';
+import {
+  assertNoOtherUserCalibrating,
+  assertNotDosing,
+  isControlLoopOff,
+  listCurrentAndPendingModes,
+} from '../http/interlocks';
+import { RefusalError } from '../http/RefusalError';
+import { requireRole } from '../http/requireRole';
+import {
+  createIntegerSchema,
+  createRangeSchema,
+  parseBody,
+  parsePathKey,
+} from '../http/validation';
+import { formatFieldValue } from '../records/describeChanges';
+import { recordChange } from '../records/recordEvent';
+import { getLabel, PUMP_KEYS } from '../simulation/parameterModels';
+import { startDose, stopDose } from '../simulation/pumps';
+import { readParameter } from '../simulation/readParameter';
+import type { ControllerState } from '../state';
+import { SECOND_MS } from '../time';
+
+const doseSchema = v.strictObject({ durationSec: createRangeSchema(1, 3600) });
+
+const feedStepsSchema = v.pipe(
+  v.array(
+    v.strictObject({ atMinute: createIntegerSchema(0), ratePercent: createRangeSchema(0, 100) }),
+  ),
+  v.maxLength(50),
+  v.check(isStrictlyAscending, 'Each step must start later than the one before it.'),
+);
+
+export function addPumpRoutes(router: Hono, state: ControllerState): void {
+  router.post('/parameters/:key/dose', requireRole(state, 'operator'), async (context) => {
+    const key = parsePathKey(context.req, PUMP_KEYS);
+    const { durationSec } = await parseBody(context.req, doseSchema);
+    assertNoOtherUserCalibrating(state, key, context.var.user.name);
+    assertNotDosing(state, key);
+    if (!isControlLoopOff(state, key)) {
+      throw new RefusalError('PUMP_RUNNING', `Switch ${getLabel(key)} off before dosing.`);
+    }
+    startDose(state, key, Math.round(durationSec * SECOND_MS));
+    const text = `${getLabel(key)} dose of ${durationSec.toFixed(1)} s started`;
+    recordChange(state, context.var.user.name, text, { parameterKey: key });
+    return context.json(readParameter(state, key));
+  });
+
+  router.delete('/parameters/:key/dose', requireRole(state, 'operator'), (context) => {
+    const key = parsePathKey(context.req, PUMP_KEYS);
+    const { lastDose } = state.controlLoops[key].pump;
+    if (lastDose?.isRunning) {
+      stopDose(state, key);
+      const elapsedSec = (state.currentTimeMs - lastDose.startedAtMs) / SECOND_MS;
+      const text = `${getLabel(key)} dose stopped after ${elapsedSec.toFixed(1)} s`;
+      recordChange(state, context.var.user.name, text, { parameterKey: key });
+    }
+    return context.json(readParameter(state, key));
+  });
+
+  router.get('/feed-profiles/:key', requireRole(state, 'viewer'), (context) => {
+    const key = parsePathKey(context.req, PUMP_KEYS);
+    return context.json({ pumpKey: key, steps: state.controlLoops[key].pump.feedSteps });
+  });
+
+  router.put('/feed-profiles/:key', requireRole(state, 'operator'), async (context) => {
+    const key = parsePathKey(context.req, PUMP_KEYS);
+    const feedProfileSchema = v.strictObject({ pumpKey: v.literal(key), steps: feedStepsSchema });
+    const { steps } = await parseBody(context.req, feedProfileSchema);
+    if (steps.length === 0 && listCurrentAndPendingModes(state, key).includes('profile')) {
+      const message = `${getLabel(key)} is in profile mode and needs at least one step.`;
+      throw new RefusalError('INVALID_REQUEST', message);
+    }
+    const { pump } = state.controlLoops[key];
+    const text = describeFeedProfileChange(key, pump.feedSteps, steps);
+    pump.feedSteps = steps;
+    recordChange(state, context.var.user.name, text, { parameterKey: key });
+    return context.json({ pumpKey: key, steps });
+  });
+}
+
+function isStrictlyAscending(steps: FeedStep[]): boolean {
+  return steps.every(({ atMinute }, index) => atMinute > (steps[index - 1]?.atMinute ?? -Infinity));
+}
+
+/** Gives the values of the first changed step only, because a profile can have 50 steps. */
+function describeFeedProfileChange(
+  key: PumpKey,
+  oldSteps: FeedStep[],
+  newSteps: FeedStep[],
+): string | null {
+  const clauses: string[] = [];
+  for (let index = 0; index < Math.max(oldSteps.length, newSteps.length); index += 1) {
+    const oldStep = formatStep(oldSteps[index]);
+    const newStep = formatStep(newSteps[index]);
+    if (oldStep !== newStep) {
+      clauses.push(`step ${index + 1} changed from ${oldStep} to ${newStep}`);
+    }
+  }
+  const [firstClause] = clauses;
+  if (firstClause === undefined) {
+    return null;
+  }
+  const text = `${getLabel(key)} feed profile ${firstClause}`;
+  return clauses.length === 1 ? text : `${text}; ${clauses.length} steps changed in total`;
+}
+
+function formatStep(step: FeedStep | undefined): string {
+  return step
+    ? `${formatFieldValue(step.ratePercent, { decimalCount: 1 })} % at ${step.atMinute} min`
+    : 'none';
+}
