@@ -1,9 +1,17 @@
 import { concurrently } from 'concurrently';
+import { spawn } from 'node:child_process';
 import { parseArgs } from 'node:util';
 
 import { EXPO_CLI_ENVIRONMENT } from './expoCli';
 
 const { values: options } = parseArgs({ options: { lan: { type: 'boolean' } } });
+
+// Not one of the commands below, so that it can be stopped to simulate an outage.
+const controllerProcess = spawn(
+  process.execPath,
+  ['--import', 'tsx', 'dev/controller/server.ts', ...(options.lan ? ['--lan'] : [])],
+  { stdio: ['ignore', 'inherit', 'inherit'] },
+);
 
 const { result } = concurrently(
   [
@@ -13,10 +21,6 @@ const { result } = concurrently(
       env: EXPO_CLI_ENVIRONMENT,
       // Inherits the terminal, which Expo's interactive keys need.
       raw: true,
-    },
-    {
-      name: 'controller',
-      command: `tsx dev/controller/server.ts ${options.lan ? '--lan' : ''}`,
     },
     {
       name: 'preview',
@@ -35,6 +39,8 @@ const { result } = concurrently(
   { killOthersOn: ['success', 'failure'], successCondition: 'first' },
 );
 
-result.catch(() => {
-  process.exitCode = 1;
-});
+result
+  .catch(() => {
+    process.exitCode = 1;
+  })
+  .finally(() => controllerProcess.kill());
