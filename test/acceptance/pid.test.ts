@@ -36,13 +36,13 @@ test('refuses a gain of 0', async () => {
   await fillField('P', '0');
   await pressButton('Save');
 
-  expect(screen.getByText(/^Enter a value from 0\.01/)).toBeVisible();
+  expect(screen.getByText(/^Enter a value from 0\.001/)).toBeVisible();
 });
 
 test('is read-only for an operator', async () => {
   await renderPid('operator');
 
-  expect(screen.getByDisplayValue('25.00')).toBeDisabled();
+  expect(screen.getByDisplayValue('25')).toBeDisabled();
 });
 
 test.each([/^Foam/, /^Substrate A/])('offers no PID for %s', async (tileName) => {
@@ -51,4 +51,19 @@ test.each([/^Foam/, /^Substrate A/])('offers no PID for %s', async (tileName) =>
   await pressButton(tileName);
 
   expect(screen.queryByText('PID')).toBeNull();
+});
+
+test('saves a gain of 0.025 and a deadband of 0.001', async () => {
+  const { controller } = await renderSignedInApp({ role: 'admin' });
+  await pressButton(/^Gas flow/);
+  await pressButton(/^PID/);
+
+  await fillField('P', '0.025');
+  await fillField('Deadband', '0.001');
+  await saveAndConfirm();
+
+  expect(await sendAsAdmin(controller, 'GET /pid/gasFlow')).toMatchObject({
+    p: 0.025,
+    deadband: 0.001,
+  });
 });

@@ -32,7 +32,7 @@ describe('acceptance check 4: range check', () => {
 test.each([
   ['', 'Enter a number.'],
   ['7.2.1', 'Use only one decimal point or comma.'],
-  ['1,000', /^1,000 could mean 1 or 1000/],
+  ['1,000', /^Enter a value from 10/],
   ['1e3', 'Use only digits and a decimal point or comma.'],
   ['0x10', 'Use only digits and a decimal point or comma.'],
 ])('refuses "%s" with the cause', async (text, expectedMessage) => {

@@ -1,12 +1,12 @@
 import { createFormResult, type FormResult } from '../input/formResult';
-import { parseQuantity } from '../input/numberInput';
+import { parseEditedQuantity, parseQuantity } from '../input/numberInput';
 import { formatExactNumber, type QuantityRange } from '../quantity';
 import { type FeedStep, STEP_RATE_RANGE } from './feedProfile';
 
 const STEP_MINUTE_RANGE: QuantityRange = { min: 0, max: 999_999, decimalCount: 0, unit: 'min' };
 
 export interface StepDraft {
-  /** Identifies the row while others are added and deleted. */
+  /** Identifies the row while others are added and deleted; a saved step's is its index. */
   id: number;
   minute: string;
   rate: string;
@@ -29,13 +29,20 @@ export function getStepFieldName({ id }: StepDraft, field: 'minute' | 'rate'): s
 }
 
 /** Returns the steps in ascending order, or errors named by `getStepFieldName`. */
-export function parseStepDrafts(drafts: readonly StepDraft[]): FormResult<FeedStep[]> {
+export function parseStepDrafts(
+  drafts: readonly StepDraft[],
+  savedSteps: readonly FeedStep[],
+): FormResult<FeedStep[]> {
   const steps: FeedStep[] = [];
   const errors: Record<string, string> = {};
   const usedMinutes = new Set<number>();
   for (const draft of drafts) {
     const minute = parseQuantity(draft.minute, STEP_MINUTE_RANGE);
-    const rate = parseQuantity(draft.rate, STEP_RATE_RANGE);
+    const rate = parseEditedQuantity(
+      draft.rate,
+      savedSteps[draft.id]?.ratePercent ?? 0,
+      STEP_RATE_RANGE,
+    );
     if (!rate.isValid) {
       errors[getStepFieldName(draft, 'rate')] = rate.message;
     }

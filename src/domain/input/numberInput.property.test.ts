@@ -1,10 +1,11 @@
 import * as fc from 'fast-check';
 
 import { formatExactNumber, formatNumber } from '../quantity';
-import { parseEditedQuantity, parseNumber, parseQuantity } from './numberInput';
+import { parseEditedQuantity, parseQuantity } from './numberInput';
 
 fc.configureGlobal({ seed: 1, numRuns: 300 });
 
+const UNLIMITED_RANGE = { min: -Infinity, max: Infinity, decimalCount: 3, unit: '' };
 const RANGE = { min: -50, max: 1200, decimalCount: 2, unit: '' };
 
 const separatorArbitrary = fc.constantFrom('.', ',');
@@ -67,7 +68,7 @@ test('refuses every integer that is grouped with points or commas', () => {
       (value, separator) => {
         const text = value.toLocaleString('en-US').replaceAll(',', separator);
 
-        expect(parseNumber(text).isValid).toBe(false);
+        expect(parseQuantity(text, UNLIMITED_RANGE).isValid).toBe(false);
       },
     ),
   );
@@ -78,7 +79,7 @@ test('reads every integer that is grouped with spaces', () => {
     fc.property(fc.integer(), fc.constantFrom(' ', '\u00A0', '\u202F'), (value, space) => {
       const text = value.toLocaleString('en-US').replaceAll(',', space);
 
-      expect(parseNumber(text)).toEqual({ isValid: true, value });
+      expect(parseQuantity(text, UNLIMITED_RANGE)).toEqual({ isValid: true, value });
     }),
   );
 });
@@ -86,7 +87,7 @@ test('reads every integer that is grouped with spaces', () => {
 test('refuses every number that contains a letter', () => {
   fc.assert(
     fc.property(fc.stringMatching(/^\d{0,3}[bexoEOl]\d{0,3}$/), (text) => {
-      expect(parseNumber(text).isValid).toBe(false);
+      expect(parseQuantity(text, UNLIMITED_RANGE).isValid).toBe(false);
     }),
   );
 });

@@ -1,5 +1,6 @@
-import { parseNumber, parseQuantity } from './numberInput';
+import { parseQuantity } from './numberInput';
 
+const UNLIMITED_RANGE = { min: -Infinity, max: Infinity, decimalCount: 3, unit: '' };
 const TEMPERATURE_RANGE = { min: 10, max: 60, decimalCount: 1, unit: '°C' };
 
 test.each([
@@ -12,8 +13,15 @@ test.each([
   ['1 200', 1200],
   ['+3', 3],
   ['−3', -3],
+  ['３７', 37],
+  ['３６．５', 36.5],
+  ['٣٧', 37],
+  ['36٫5', 36.5],
+  ['۳۹', 39],
+  ['३०', 30],
+  ['1.1250', 1.125],
 ])('parses "%s" as %d', (text, value) => {
-  expect(parseNumber(text)).toEqual({ isValid: true, value });
+  expect(parseQuantity(text, UNLIMITED_RANGE)).toEqual({ isValid: true, value });
 });
 
 test.each([
@@ -22,10 +30,12 @@ test.each([
   ['1,000.5', 'Use only one decimal point or comma.'],
   ['Infinity', 'Use only digits and a decimal point or comma.'],
   ['.', 'Use only digits and a decimal point or comma.'],
-  ['1.200', '1.200 could mean 1.2 or 1200. Type it with fewer decimals or without the separator.'],
-  ['123456789012345678901', 'Use at most 20 characters.'],
+  ['1.200', '1.200 could mean 1.2 or 1200. Type 1.2 or 1200.'],
+  ['1,125', '1,125 could mean 1.125 or 1125. Type 1,1250 or 1125.'],
+  ['3²', 'Use only digits and a decimal point or comma.'],
+  ['1'.repeat(31), 'Use at most 30 characters.'],
 ])('refuses "%s"', (text, message) => {
-  expect(parseNumber(text)).toEqual({ isValid: false, message });
+  expect(parseQuantity(text, UNLIMITED_RANGE)).toEqual({ isValid: false, message });
 });
 
 test.each(['10', '60,0', '37.10'])('accepts %s as a temperature', (text) => {
@@ -43,5 +53,20 @@ test('refuses more decimals than are displayed', () => {
   expect(parseQuantity('37.25', TEMPERATURE_RANGE)).toEqual({
     isValid: false,
     message: 'Use at most 1 decimal place.',
+  });
+});
+
+test.each(['37 °C', '37°c', '37 C', '37℃'])('reads "%s" as a temperature of 37', (text) => {
+  expect(parseQuantity(text, TEMPERATURE_RANGE)).toEqual({ isValid: true, value: 37 });
+});
+
+test('refuses another unit', () => {
+  expect(parseQuantity('50 °F', TEMPERATURE_RANGE).isValid).toBe(false);
+});
+
+test('reads 1.125 as a decimal where 1125 is out of range', () => {
+  expect(parseQuantity('1.125', { ...UNLIMITED_RANGE, max: 2 })).toEqual({
+    isValid: true,
+    value: 1.125,
   });
 });

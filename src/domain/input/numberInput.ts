@@ -1,22 +1,28 @@
 import { number } from 'yup';
 
 import { formatExactNumber, formatRange, type QuantityRange, roundNumber } from '../quantity';
+import { normalizeDigits } from './normalizeDigits';
 import { acceptInput, type ParseResult, rejectInput, validateInput } from './parseResult';
 
-const MAX_TEXT_LENGTH = 20;
+const MAX_TEXT_LENGTH = 30;
 const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
 /** `1,000` and `1.000` are one in some locales and a thousand in others. */
 const AMBIGUOUS_PATTERN = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/;
 const SPACE_GROUPED_PATTERN = /^[+-]?[1-9]\d{0,2}(\s\d{3})+([.,]\d*)?$/;
+const UNIT_PATTERN = /[^\d\s.,+-]\D*$/;
 
-/** Reads a decimal number that was typed with a point or a comma. */
-export function parseNumber(input: string): ParseResult<number> {
-  const trimmedText = input.trim().replace('−', '-');
+/** Reads a decimal number that was typed with a point or a comma, and possibly with its unit. */
+function parseNumber(input: string, { min, max, unit }: QuantityRange): ParseResult<number> {
+  if (input.trim().length > MAX_TEXT_LENGTH) {
+    return rejectInput(`Use at most ${MAX_TEXT_LENGTH} characters.`);
+  }
+  const trimmedText = normalizeDigits(input)
+    .replace(UNIT_PATTERN, (typedUnit) =>
+      normalizeUnit(typedUnit) === normalizeUnit(unit) ? '' : typedUnit,
+    )
+    .trim();
   if (trimmedText === '') {
     return rejectInput('Enter a number.');
-  }
-  if (trimmedText.length > MAX_TEXT_LENGTH) {
-    return rejectInput(`Use at most ${MAX_TEXT_LENGTH} characters.`);
   }
   const text = SPACE_GROUPED_PATTERN.test(trimmedText)
     ? trimmedText.replace(/\s/g, '')
@@ -25,9 +31,11 @@ export function parseNumber(input: string): ParseResult<number> {
     return rejectInput(describeMalformedNumber(text));
   }
   const value = Number(text.replace(',', '.'));
-  if (AMBIGUOUS_PATTERN.test(text)) {
+  const groupedValue = Number(text.replace(/[.,]/, ''));
+  if (AMBIGUOUS_PATTERN.test(text) && groupedValue >= min && groupedValue <= max) {
+    const decimalText = text.endsWith('0') ? String(value) : `${text}0`;
     return rejectInput(
-      `${text} could mean ${value} or ${text.replace(/[.,]/, '')}. Type it with fewer decimals or without the separator.`,
+      `${text} could mean ${value} or ${groupedValue}. Type ${decimalText} or ${groupedValue}.`,
     );
   }
   return acceptInput(value);
@@ -35,7 +43,7 @@ export function parseNumber(input: string): ParseResult<number> {
 
 /** Refuses extra decimals instead of rounding them, so that the value sent is the value typed. */
 export function parseQuantity(input: string, range: QuantityRange): ParseResult<number> {
-  const result = parseNumber(input);
+  const result = parseNumber(input, range);
   if (!result.isValid) {
     return result;
   }
@@ -58,9 +66,15 @@ export function parseEditedQuantity(
   savedValue: number,
   range: QuantityRange,
 ): ParseResult<number> {
-  return input === formatExactNumber(savedValue, range.decimalCount)
-    ? acceptInput(savedValue)
-    : parseQuantity(input, range);
+  const savedTexts = [
+    formatExactNumber(savedValue, 0),
+    formatExactNumber(savedValue, range.decimalCount),
+  ];
+  return savedTexts.includes(input) ? acceptInput(savedValue) : parseQuantity(input, range);
+}
+
+function normalizeUnit(unit: string): string {
+  return unit.normalize('NFKC').replace(/[\s°]/g, '').toLowerCase();
 }
 
 function describeMalformedNumber(text: string): string {

@@ -20,16 +20,16 @@ export const PID_LABELS: Record<PidTerm, string> = { p: 'P', i: 'I', d: 'D', dea
 
 export function getPidRanges({ label, unit, max }: ParameterDescriptor): PidRanges {
   return {
-    p: { min: 0.01, max: 10_000, decimalCount: 2, unit: `% per ${unit || label}` },
+    p: { min: 0.001, max: 10_000, decimalCount: 3, unit: `% per ${unit || label}` },
     i: { min: 0, max: 86_400, decimalCount: 1, unit: 's' },
     d: { min: 0, max: 3600, decimalCount: 1, unit: 's' },
-    deadband: { min: 0, max, decimalCount: 2, unit },
+    deadband: { min: 0, max, decimalCount: 3, unit },
   };
 }
 
-export function createPidDraft(settings: PidSettings, ranges: PidRanges): Record<PidTerm, string> {
-  const formatTerm = (term: PidTerm): string =>
-    formatExactNumber(settings[term], ranges[term].decimalCount);
+/** Pads no decimals, because 25.000 reads as twenty-five thousand in some regions. */
+export function createPidDraft(settings: PidSettings): Record<PidTerm, string> {
+  const formatTerm = (term: PidTerm): string => formatExactNumber(settings[term], 0);
   return {
     p: formatTerm('p'),
     i: formatTerm('i'),
@@ -54,7 +54,10 @@ export function parsePidDraft(
 
 export function describePid(settings: PidSettings, ranges: PidRanges): SettingsDescription {
   return Object.fromEntries(
-    PID_TERMS.map((term) => [PID_LABELS[term], formatExactQuantity(settings[term], ranges[term])]),
+    PID_TERMS.map((term) => [
+      PID_LABELS[term],
+      formatExactQuantity(settings[term], { ...ranges[term], decimalCount: 0 }),
+    ]),
   );
 }
 

@@ -2,6 +2,7 @@ import ipaddr from 'ipaddr.js';
 import { string, type StringSchema } from 'yup';
 
 import { combineFields, type FormResult, rejectField } from '../input/formResult';
+import { normalizeDigits } from '../input/normalizeDigits';
 import { validateInput } from '../input/parseResult';
 import type { NetworkConfig } from './network';
 import type { SettingsDescription } from './settingChange';
@@ -50,9 +51,9 @@ export function parseNetworkDraft(
     };
   }
   const addresses = parseAddresses({
-    ip: draft.ip.trim(),
-    mask: draft.mask.trim(),
-    gateway: draft.gateway.trim(),
+    ip: normalizeDigits(draft.ip).trim(),
+    mask: normalizeDigits(draft.mask).trim(),
+    gateway: normalizeDigits(draft.gateway).trim(),
   });
   return addresses.isValid
     ? { isValid: true, value: { mode, remoteEnabled, ...addresses.value } }

@@ -23,7 +23,7 @@ export const FeedProfileForm = observer(function FeedProfileForm({
 }: FeedProfileFormProps) {
   const restriction = useWriteRestriction('operator');
   const form = useForm({ steps: createStepDrafts(savedSteps) }, ({ steps }) =>
-    parseStepDrafts(steps),
+    parseStepDrafts(steps, savedSteps),
   );
   const isDisabled = restriction !== null;
   return (

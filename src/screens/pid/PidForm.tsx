@@ -38,7 +38,7 @@ export const PidForm = observer(function PidForm({ parameter, savedSettings }: P
   const { pidStore } = useSessionStores();
   const restriction = useWriteRestriction('admin');
   const ranges = getPidRanges(parameter);
-  const form = useForm(createPidDraft(savedSettings, ranges), (draft) =>
+  const form = useForm(createPidDraft(savedSettings), (draft) =>
     parsePidDraft(draft, savedSettings, ranges),
   );
   const newSettings = form.submittedValue;
