@@ -11,7 +11,13 @@ import { FakeNotifications } from './fakes/FakeNotifications';
 import { FakeRinger } from './fakes/FakeRinger';
 import { FakeStorage } from './fakes/FakeStorage';
 
-export const CONTROLLER_RECORD = { name: 'Reactor-2', host: '10.0.0.42', port: 8080 };
+export const CONTROLLER_RECORD = { name: 'Reactor-2', hosts: ['10.0.0.42'], port: 8080 };
+export const CONTROLLER_ADDRESS = {
+  scheme: 'http',
+  host: '10.0.0.42',
+  port: 8080,
+  addressSource: 'discovered',
+} as const;
 export const CONTROLLER_ORIGIN = 'http://10.0.0.42:8080';
 
 /** A fresh phone on a fake network where `controller` advertises itself. */

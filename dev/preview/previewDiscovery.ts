@@ -4,7 +4,7 @@ const RESOLVE_DELAY_MS = 300;
 
 const STAND_IN_RECORD: ServiceRecord = {
   name: 'Reactor-2',
-  host: '127.0.0.1',
+  hosts: ['127.0.0.1'],
   port: Number(process.env.EXPO_PUBLIC_CONTROLLER_PORT ?? 8080),
 };
 

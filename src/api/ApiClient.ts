@@ -8,6 +8,8 @@ export interface ApiRequest<Result> {
   path: string;
   body?: object;
   responseSchema: GenericSchema<unknown, Result>;
+  /** Replaces the default limit of the response body. */
+  maxResponseBytes?: number;
   signal?: AbortSignal;
 }
 

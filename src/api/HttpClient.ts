@@ -1,18 +1,18 @@
 import { formatBaseUrl } from '../domain/connection/address';
 import type { ControllerAddress } from '../domain/connection/controller';
-import { ApiError } from '../domain/errors/ApiError';
-import { waitForDelay } from '../domain/waitForDelay';
+import { ApiError, isApiError } from '../domain/errors/ApiError';
 import type { DownloadRequest } from '../services/FileExportService';
-import type { HttpRequestOptions } from '../services/HttpService';
+import type { HttpRequestOptions, HttpResponse } from '../services/HttpService';
 import type { Services } from '../services/Services';
 import { type ApiClient, type ApiRequest, formatRoute } from './ApiClient';
-import { isServerError, parseResponse, type RawResponse } from './parseResponse';
+import { HttpExchange } from './HttpExchange';
+import { parseResponse } from './parseResponse';
 
-/** Covers every attempt and the reading of the body. */
-const TIMEOUT_MS = 5000;
-const RETRY_DELAYS_MS = [250, 500];
+const MIN_RESEND_DELAY_MS = 1000;
+const MAX_RESEND_DELAY_MS = 10_000;
+const DEFAULT_MAX_RESPONSE_BYTES = 2_000_000;
 
-export type HttpClientServices = Pick<Services, 'http' | 'device'>;
+export type HttpClientServices = Pick<Services, 'device' | 'http' | 'timers'>;
 
 export type DownloadSource = Pick<DownloadRequest, 'url' | 'headers'>;
 
@@ -20,12 +20,14 @@ export type DownloadSource = Pick<DownloadRequest, 'url' | 'headers'>;
 interface RequestContext {
   token?: string;
   signal?: AbortSignal;
-  /** Checked before each retry; false ends the request with the last response. */
-  canRetry?: () => boolean;
+  /** Checked before each attempt after the first. */
+  canResend?: () => boolean;
 }
 
-/** Sends requests to one address, with the timeout, the retries and the idempotency key. */
+/** Sends requests to one address, with the timeout, the resends and the idempotency key. */
 export class HttpClient implements ApiClient {
+  private resendDelayMs = MIN_RESEND_DELAY_MS;
+
   constructor(
     private readonly address: ControllerAddress,
     private readonly services: HttpClientServices,
@@ -35,25 +37,26 @@ export class HttpClient implements ApiClient {
     request: ApiRequest<Result>,
     context: RequestContext = {},
   ): Promise<Result> {
-    const abortController = new AbortController();
-    const { signal } = abortController;
-    const abortRequest = (): void => abortController.abort();
+    const route = formatRoute(request);
     const callerSignals = [request.signal, context.signal].filter(
       (callerSignal) => callerSignal !== undefined,
     );
     if (callerSignals.some(({ aborted }) => aborted)) {
-      throw new ApiError('aborted', `${formatRoute(request)} was aborted before it was sent`);
+      throw new ApiError('aborted', `${route} was aborted before it was sent`);
     }
+    const exchange = this.startExchange(request, context);
+    const abortRequest = (): void =>
+      exchange.failExchange(new ApiError('aborted', `${route} was aborted`));
     callerSignals.forEach((callerSignal) => callerSignal.addEventListener('abort', abortRequest));
     try {
-      const response = await Promise.race([
-        this.fetchWithRetries(request, context, signal),
-        rejectOnTimeoutOrAbort(formatRoute(request), signal),
-      ]);
-      return parseResponse(request, response);
+      return parseResponse(request, await exchange.response);
+    } catch (error) {
+      // Overlapping attempts would keep an overloaded controller from recovering.
+      if (isApiError(error, 'timeout')) {
+        this.resendDelayMs = Math.min(MAX_RESEND_DELAY_MS, 1.5 * this.resendDelayMs);
+      }
+      throw error;
     } finally {
-      // Cancels whichever is still running: the timer or the fetch.
-      abortRequest();
       callerSignals.forEach((callerSignal) =>
         callerSignal.removeEventListener('abort', abortRequest),
       );
@@ -68,40 +71,32 @@ export class HttpClient implements ApiClient {
     };
   }
 
-  private async fetchWithRetries<Result>(
+  private startExchange<Result>(
     request: ApiRequest<Result>,
-    { token, canRetry = () => true }: RequestContext,
-    signal: AbortSignal,
-  ): Promise<RawResponse> {
-    const options: HttpRequestOptions = {
+    { token, canResend = () => true }: RequestContext,
+  ): HttpExchange {
+    const options = {
       method: request.method,
       headers: this.createHeaders(request, token),
       body: request.body && JSON.stringify(request.body),
-      signal,
       redirect: 'error',
       credentials: 'omit',
-    };
-    let response = await this.fetchOnce(request.path, options);
-    for (const delayMs of RETRY_DELAYS_MS) {
-      if (!isServerError(response)) {
-        break;
-      }
-      await waitForDelay(delayMs, signal);
-      if (signal.aborted || !canRetry()) {
-        break;
-      }
-      response = await this.fetchOnce(request.path, options);
-    }
-    return response;
+    } as const;
+    return new HttpExchange({
+      route: formatRoute(request),
+      fetchHeaders: (signal) => this.fetchHeaders(request.path, { ...options, signal }),
+      resendDelayMs: this.resendDelayMs,
+      canResend,
+      maxResponseBytes: request.maxResponseBytes ?? DEFAULT_MAX_RESPONSE_BYTES,
+      timers: this.services.timers,
+    });
   }
 
-  private async fetchOnce(path: string, options: HttpRequestOptions): Promise<RawResponse> {
-    try {
-      const response = await this.services.http.fetch(formatBaseUrl(this.address) + path, options);
-      return { status: response.status, text: await response.text() };
-    } catch (error) {
-      throw new ApiError('network', `${options.method} ${path} failed: ${String(error)}`);
-    }
+  private async fetchHeaders(path: string, options: HttpRequestOptions): Promise<HttpResponse> {
+    const sentAtMs = performance.now();
+    const response = await this.services.http.fetch(formatBaseUrl(this.address) + path, options);
+    this.resendDelayMs = Math.max(MIN_RESEND_DELAY_MS, 2 * (performance.now() - sentAtMs));
+    return response;
   }
 
   private createHeaders(
@@ -117,11 +112,4 @@ export class HttpClient implements ApiClient {
       ...(method !== 'GET' && { 'Idempotency-Key': this.services.device.createUuid() }),
     };
   }
-}
-
-async function rejectOnTimeoutOrAbort(route: string, signal: AbortSignal): Promise<never> {
-  await waitForDelay(TIMEOUT_MS, signal);
-  throw signal.aborted
-    ? new ApiError('aborted', `${route} was aborted`)
-    : new ApiError('timeout', `${route} timed out after ${TIMEOUT_MS} ms`);
 }

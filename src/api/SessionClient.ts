@@ -1,8 +1,7 @@
-import { ApiError, getRefusal, type Refusal } from '../domain/errors/ApiError';
+import { getSessionEndReason, type SessionEndReason } from '../domain/connection/sessionEnd';
+import { ApiError } from '../domain/errors/ApiError';
 import { type ApiClient, type ApiRequest, formatRoute } from './ApiClient';
 import type { DownloadSource, HttpClient } from './HttpClient';
-
-const UNAUTHORIZED_STATUS = 401;
 
 interface SessionClientOptions {
   httpClient: HttpClient;
@@ -10,10 +9,10 @@ interface SessionClientOptions {
   signal: AbortSignal;
   getToken: () => string;
   canWrite: () => boolean;
-  onUnauthorized: (refusal: Refusal) => void;
+  onSessionEnd: (reason: SessionEndReason) => void;
 }
 
-/** Sends the requests of one session: adds its token, and sends no write while its data is stale. */
+/** Sends the requests of one session: adds its token, and sends no write while the connection is not live. */
 export class SessionClient implements ApiClient {
   constructor(private readonly options: SessionClientOptions) {}
 
@@ -22,7 +21,7 @@ export class SessionClient implements ApiClient {
   }
 
   async sendRequest<Result>(request: ApiRequest<Result>): Promise<Result> {
-    const { httpClient, signal, getToken, canWrite, onUnauthorized } = this.options;
+    const { httpClient, signal, getToken, canWrite, onSessionEnd } = this.options;
     const canSend = (): boolean => !signal.aborted && (request.method === 'GET' || canWrite());
     if (!canSend()) {
       throw new ApiError('notSent', `${formatRoute(request)} needs a live session`);
@@ -32,14 +31,14 @@ export class SessionClient implements ApiClient {
       return await httpClient.sendRequest(request, {
         token,
         signal,
-        canRetry: canSend,
+        canResend: canSend,
       });
     } catch (error) {
-      const refusal = getRefusal(error);
+      const reason = getSessionEndReason(error);
       // During the request, the session may have ended or a renewal may have replaced the token.
       const isTokenInUse = !signal.aborted && token === getToken();
-      if (refusal?.status === UNAUTHORIZED_STATUS && isTokenInUse) {
-        onUnauthorized(refusal);
+      if (reason !== null && isTokenInUse) {
+        onSessionEnd(reason);
       }
       throw error;
     }

@@ -15,7 +15,7 @@ const alarmLimitSchema: v.GenericSchema<AlarmLimit> = v.object({
   overshootBand: finiteNumberSchema,
 });
 
-const alarmLimitListSchema = createPerParameterSchema('parameterKey', alarmLimitSchema);
+const alarmLimitListSchema = createPerParameterSchema(alarmLimitSchema);
 
 export function fetchAlarmLimits(client: ApiClient): Promise<AlarmLimit[]> {
   return client.sendRequest({

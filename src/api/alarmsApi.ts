@@ -10,19 +10,25 @@ import type { TimeRange } from '../domain/trend/trend';
 import type { ApiClient } from './ApiClient';
 import { formatQuery } from './formatQuery';
 
-const alarmSchema: v.GenericSchema<Alarm> = v.object({
+/** `/alarms` is not paged. This allows about 60,000 open alarms. */
+const MAX_ALARM_LIST_BYTES = 15_000_000;
+
+/** An unreadable number must not hide the alarm. */
+const alarmNumberSchema = v.fallback(v.nullable(finiteNumberSchema), null);
+
+const alarmSchema: v.GenericSchema<unknown, Alarm> = v.object({
   id: nonEmptyStringSchema,
   parameterKey: nonEmptyStringSchema,
   type: nonEmptyStringSchema,
-  value: v.nullable(finiteNumberSchema),
-  limit: v.nullable(finiteNumberSchema),
+  value: alarmNumberSchema,
+  limit: alarmNumberSchema,
   raisedAt: timestampSchema,
   clearedAt: v.nullable(timestampSchema),
   acknowledgedBy: v.nullable(v.string()),
   acknowledgedAt: v.nullable(timestampSchema),
 });
 
-const alarmChangesSchema: v.GenericSchema<AlarmChanges> = v.object({
+const alarmChangesSchema: v.GenericSchema<unknown, AlarmChanges> = v.object({
   alarms: v.array(alarmSchema),
   revision: finiteNumberSchema,
 });
@@ -42,6 +48,7 @@ export function fetchAlarmChanges(
     method: 'GET',
     path: `/alarms${formatQuery({ since: sinceRevision })}`,
     responseSchema: alarmChangesSchema,
+    maxResponseBytes: MAX_ALARM_LIST_BYTES,
     signal,
   });
 }

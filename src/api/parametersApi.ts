@@ -3,11 +3,12 @@ import * as v from 'valibot';
 import {
   ALARM_STATES,
   CONTROL_MODES,
+  DEGRADABLE_FIELDS,
   type Parameter,
   type ParameterKey,
-  PUMP_KEYS,
 } from '../domain/parameters/parameter';
 import type { ParameterChange } from '../domain/parameters/parameterChange';
+import { listKeysOfKind } from '../domain/parameters/parameterTraits';
 import {
   finiteNumberSchema,
   ignoredBodySchema,
@@ -20,31 +21,31 @@ import { createPerParameterSchema } from './perParameterSchema';
 const commonEntries = {
   label: nonEmptyStringSchema,
   unit: v.string(),
-  value: v.nullable(finiteNumberSchema),
+  value: v.fallback(v.nullish(finiteNumberSchema), undefined),
   setpoint: finiteNumberSchema,
   min: finiteNumberSchema,
   max: finiteNumberSchema,
-  mode: v.picklist(CONTROL_MODES),
+  mode: v.fallback(v.optional(v.picklist(CONTROL_MODES)), undefined),
   output: finiteNumberSchema,
   outputLabel: v.string(),
-  alarmState: v.picklist(ALARM_STATES),
+  alarmState: v.fallback(v.optional(v.picklist(ALARM_STATES)), undefined),
   updatedAt: timestampSchema,
 };
 
 const pidLoopSchema = v.object({
   ...commonEntries,
-  key: v.picklist(['temp', 'stirrer', 'pH', 'DO', 'gasFlow']),
+  key: v.picklist(listKeysOfKind('pidLoop')),
 });
 
 const contactSensorSchema = v.object({
   ...commonEntries,
-  key: v.picklist(['foam', 'level']),
+  key: v.picklist(listKeysOfKind('contactSensor')),
   doseTimeSec: finiteNumberSchema,
 });
 
 const pumpSchema = v.object({
   ...commonEntries,
-  key: v.picklist(PUMP_KEYS),
+  key: v.picklist(listKeysOfKind('substratePump')),
   totalVolumeMl: finiteNumberSchema,
   maxFlowMlPerHour: v.pipe(finiteNumberSchema, v.gtValue(0)),
   profileElapsedSec: finiteNumberSchema,
@@ -53,13 +54,19 @@ const pumpSchema = v.object({
   ),
 });
 
-const parameterListSchema = v.pipe(
-  createPerParameterSchema<Parameter>(
-    'key',
-    v.variant('key', [pidLoopSchema, contactSensorSchema, pumpSchema]),
-  ),
-  v.nonEmpty(),
+/** A parameter stays controllable without its value, its mode or its alarm state. */
+const parameterSchema = v.pipe(
+  v.variant('key', [pidLoopSchema, contactSensorSchema, pumpSchema]),
+  v.transform((entry): Parameter => ({
+    ...entry,
+    value: entry.value ?? null,
+    mode: entry.mode ?? 'unknown',
+    alarmState: entry.alarmState ?? 'none',
+    unreadableFields: DEGRADABLE_FIELDS.filter((field) => entry[field] === undefined),
+  })),
 );
+
+const parameterListSchema = v.pipe(createPerParameterSchema(parameterSchema), v.nonEmpty());
 
 export function fetchParameters(client: ApiClient, signal: AbortSignal): Promise<Parameter[]> {
   return client.sendRequest({

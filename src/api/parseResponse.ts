@@ -11,16 +11,10 @@ export interface RawResponse {
 
 const errorBodySchema = v.partial(v.object({ code: v.string(), message: nonEmptyStringSchema }));
 
-export function isServerError({ status }: RawResponse): boolean {
-  return status >= 500;
-}
-
 /** Returns the validated body of `response`, or throws an `ApiError`. */
 export function parseResponse<Result>(request: ApiRequest<Result>, response: RawResponse): Result {
   const summary = `${formatRoute(request)} returned HTTP ${response.status}`;
-  if (isServerError(response)) {
-    throw new ApiError('server', summary);
-  }
+
   if (response.status >= 300) {
     throw new ApiError('refused', summary, parseRefusal(response));
   }

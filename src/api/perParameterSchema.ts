@@ -1,15 +1,11 @@
 import * as v from 'valibot';
 
-import { isParameterKey } from '../domain/parameters/parameter';
-
-/** Returns a list schema that drops the entries of parameters that only newer firmware has. */
+/** Returns a list schema that drops each entry that is unreadable or has an unknown key. */
 export function createPerParameterSchema<Entry>(
-  keyField: string,
-  entrySchema: v.GenericSchema<Entry>,
+  entrySchema: v.GenericSchema<unknown, Entry>,
 ): v.GenericSchema<unknown, Entry[]> {
   return v.pipe(
-    v.array(v.looseObject({ [keyField]: v.string() })),
-    v.transform((entries): unknown => entries.filter((entry) => isParameterKey(entry[keyField]))),
-    v.array(entrySchema),
+    v.array(v.fallback(v.nullable(entrySchema), null)),
+    v.transform((entries) => entries.filter((entry) => entry !== null)),
   );
 }

@@ -1,5 +1,5 @@
 import { createToken } from '../../dev/controller/testClient';
-import { CONTROLLER_RECORD, createTestEnvironment } from '../../test/createTestEnvironment';
+import { CONTROLLER_ADDRESS, createTestEnvironment } from '../../test/createTestEnvironment';
 import type { ApiClient } from './ApiClient';
 import { HttpClient } from './HttpClient';
 import { postLogin } from './sessionApi';
@@ -8,7 +8,7 @@ import { deleteUser, fetchUsers, postUser, putUserChange } from './usersApi';
 describe.each(['Jörg M.', 'a/b?c', '李小龙', '100%', '../x#'])('the user %s', (name) => {
   async function createUser() {
     const environment = createTestEnvironment();
-    const httpClient = new HttpClient({ scheme: 'http', ...CONTROLLER_RECORD }, environment);
+    const httpClient = new HttpClient(CONTROLLER_ADDRESS, environment);
     const token = await createToken(environment.controller, 'admin');
     const client: ApiClient = {
       sendRequest: (request) => httpClient.sendRequest(request, { token }),

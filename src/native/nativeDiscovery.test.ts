@@ -52,7 +52,7 @@ test('reports the name, IP address and port of a resolved service', () => {
 
   expect(listener.onResolve).toHaveBeenCalledWith({
     name: 'Reactor-2',
-    host: '192.168.1.20',
+    hosts: ['192.168.1.20', 'reactor-2.local'],
     port: 8080,
   });
 });

@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 import Zeroconf, { type ScanOptions, type ZeroconfError } from 'react-native-zeroconf';
 
 import type { DiscoveryService, ScanListener } from '../services/DiscoveryService';
-import { selectServiceHost } from './selectServiceHost';
+import { listServiceHosts } from './listServiceHosts';
 
 /** iOS browses only the service types that `NSBonjourServices` in app.json lists. */
 const SCAN_OPTIONS: ScanOptions = { type: 'bioctl', protocol: 'tcp', domain: 'local.' };
@@ -35,7 +35,7 @@ function startScan(listener: ScanListener): () => void {
     clearTimeout(fallbackTimer);
     listener.onResolve({
       name: service.name,
-      host: selectServiceHost(service),
+      hosts: listServiceHosts(service),
       port: service.port,
     });
   });

@@ -88,6 +88,8 @@ function getTabOptions(
 ): BottomTabNavigationOptions {
   const Icon = TAB_ICONS[tabName];
   return {
+    // A hidden tab renders nothing until it is shown again.
+    freezeOnBlur: true,
     header: () => <TabHeader />,
     tabBarIcon: ({ color }) => <Icon color={color} />,
     tabBarAccessibilityLabel: tabName,

@@ -2,8 +2,8 @@
 export interface ServiceRecord {
   /** The mDNS instance name, unique on one network. */
   name: string;
-  /** A host name or an IP address; IPv6 without brackets. */
-  host: string;
+  /** Host names and IP addresses in order of preference; IPv6 without brackets. */
+  hosts: string[];
   port: number;
 }
 

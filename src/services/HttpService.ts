@@ -9,7 +9,8 @@ export interface HttpRequestOptions {
 
 export interface HttpResponse {
   status: number;
-  text: () => Promise<string>;
+  /** Null for a response without content. */
+  body: ReadableStream<Uint8Array> | null;
 }
 
 /** The subset of the Fetch API that the app uses. */

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { ControlMode } from '../domain/parameters/parameter';
+import type { Parameter } from '../domain/parameters/parameter';
 import { MODE_LABELS } from '../domain/parameters/parameterFormat';
 import { Text } from './Text';
 import { createThemedStyles, RADII } from './theme';
 
-export function ModeTag({ mode }: { mode: ControlMode }): ReactNode {
+export function ModeTag({ mode }: { mode: Parameter['mode'] }): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.tag, mode === 'off' && styles.off]}>

@@ -12,6 +12,7 @@ import { SEVERITY_ICONS } from './severityIcons';
 interface ParameterReadingProps extends Reading {
   variant: ValueVariant;
   alarmState: AlarmState;
+  unreadableText: string | null;
   isStale: boolean;
   isLive: boolean;
 }
@@ -22,6 +23,7 @@ export function ParameterReading({
   text,
   unit,
   alarmState,
+  unreadableText,
   isStale,
   isLive,
 }: ParameterReadingProps): ReactNode {
@@ -44,6 +46,9 @@ export function ParameterReading({
           color={severity}
           variant={hasSensorFault ? 'heading' : 'captionStrong'}
         />
+      )}
+      {unreadableText !== null && (
+        <IconLabel icon={SEVERITY_ICONS.warning} label={unreadableText} color="warning" />
       )}
       {isStale && <IconLabel icon={Clock} label="Stale" color="warning" />}
     </Row>

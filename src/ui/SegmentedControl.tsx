@@ -8,7 +8,8 @@ interface SegmentedControlProps<Value extends string> {
   accessibleName: string;
   values: readonly Value[];
   labels: Record<Value, string>;
-  selectedValue: Value;
+  /** Any other text than one of `values` selects no segment. */
+  selectedValue: string;
   /** Also called for the segment that is already selected. */
   onSelect: (value: Value) => void;
   isDisabled?: boolean;

@@ -95,7 +95,7 @@ test('removes a controller that withdraws its record', async () => {
 
 test('sends no request to an advertised host that is not a host name', async () => {
   const environment = createTestEnvironment();
-  environment.discovery.records = [{ ...CONTROLLER_RECORD, host: 'reactor.local/path?' }];
+  environment.discovery.records = [{ ...CONTROLLER_RECORD, hosts: ['reactor.local/path?'] }];
 
   await renderApp(environment);
 
@@ -158,8 +158,8 @@ describe('when a saved controller has a new address and another has its old one'
   test('keeps one saved entry, with the new address', async () => {
     const environment = await createEnvironmentAfterMove();
     environment.discovery.records = [
-      { name: 'Reactor-5', host: '10.0.0.42', port: 8080 },
-      { name: 'Reactor-2', host: '10.0.0.77', port: 8080 },
+      { name: 'Reactor-5', hosts: ['10.0.0.42'], port: 8080 },
+      { name: 'Reactor-2', hosts: ['10.0.0.77'], port: 8080 },
     ];
 
     await renderApp(environment);

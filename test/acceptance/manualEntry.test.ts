@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { advanceTime } from '../advanceTime';
 import { createResponse } from '../fakes/FakeNetwork';
 import { closeApp, renderApp } from '../renderApp';
 import { fillField, getButton, pressButton, signIn } from '../userActions';
@@ -9,6 +10,7 @@ async function connectToHost(host: string, port = '') {
   await fillField('Host', host);
   await fillField('Port', port);
   await pressButton('Connect');
+  await advanceTime({ seconds: 1 });
 }
 
 test('opens Sign-in for a pasted URL', async () => {
@@ -52,22 +54,55 @@ test.each([200, 404])('reports a web page with status %i as not a controller', a
   expect(screen.getByText('This is not a controller')).toBeVisible();
 });
 
-test('explains the choice of HTTPS when a public host does not answer', async () => {
+test('mentions the port when nothing responds', async () => {
   await renderApp();
 
-  await connectToHost('reactor.example.org');
+  await connectToHost('10.0.0.42', '8081');
 
-  expect(screen.getByRole('alert')).toHaveTextContent(/use HTTPS.*type http:\/\//);
+  expect(screen.getByRole('alert')).toHaveTextContent(/Check the host and the port/);
 });
 
-test('keeps a saved HTTPS address when the controller is discovered locally', async () => {
-  const environment = await renderApp();
-  environment.http.serversByOrigin.set('https://reactor.example.org', environment.controller);
-  await connectToHost('reactor.example.org');
-  await signIn('viewer', 'viewer123');
+test('mentions mobile data on Android when nothing responds', async () => {
+  await renderApp();
 
+  await connectToHost('10.0.0.43');
+
+  expect(screen.getByText(/switch mobile data off/)).toBeVisible();
+});
+
+test.each([
+  ['reactor.example.org', 'http://reactor.example.org:8080'],
+  ['https://127.0.0.1:8080', 'http://127.0.0.1:8080'],
+])('after HTTPS to %s has failed, suggests %s', async (host, expectedUrl) => {
+  await renderApp();
+
+  await connectToHost(host);
+
+  expect(screen.getByRole('alert')).toHaveTextContent(`enter ${expectedUrl} as the host`, {
+    exact: false,
+  });
+});
+
+test('reads an address typed with other digits', async () => {
+  await renderApp();
+
+  await connectToHost('１０。０。０。４２', '٨٠٨٠');
+
+  expect(screen.getByRole('radio', { name: 'operator' })).toBeVisible();
+});
+
+test('keeps a typed VPN address beside the discovered one', async () => {
+  const environment = await renderApp();
+  environment.http.serversByOrigin.set('http://100.64.0.7:8080', environment.controller);
+  await connectToHost('100.64.0.7');
+  await signIn('viewer', 'viewer123');
   closeApp();
   await renderApp(environment);
 
-  expect(getButton(/Saved/)).toHaveTextContent(/https:\/\/reactor\.example\.org:443/);
+  environment.discovery.records = [];
+  closeApp();
+  await renderApp(environment);
+
+  expect(getButton(/100\.64\.0\.7:8080/)).toBeVisible();
+  expect(getButton(/10\.0\.0\.42:8080/)).toBeVisible();
 });

@@ -37,7 +37,7 @@ test('repeats a failed save on Retry', async () => {
 
   await pressButton('Retry');
 
-  expect(environment.storage.items.has('controller/stand-in-reactor-2')).toBe(true);
+  expect(environment.storage.items.has('discoveredController/stand-in-reactor-2')).toBe(true);
 });
 
 // Released data: never edit this fixture. A new format adds its own, and a migration.

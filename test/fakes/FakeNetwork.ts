@@ -1,4 +1,4 @@
-import type { HttpRequestOptions, HttpResponse, HttpService } from '../../src/services/HttpService';
+import type { HttpRequestOptions, HttpService } from '../../src/services/HttpService';
 
 export interface RecordedRequest {
   /** The method and the path without its query, such as `GET /status`. */
@@ -8,12 +8,10 @@ export interface RecordedRequest {
 }
 
 /** Replaces or delays a response. `forwardRequest` delivers the request to its server. */
-export type Interceptor = (
-  forwardRequest: () => Promise<HttpResponse>,
-) => HttpResponse | Promise<HttpResponse>;
+export type Interceptor = (forwardRequest: () => Promise<Response>) => Response | Promise<Response>;
 
-export function createResponse(status: number, body: string | object = ''): HttpResponse {
-  return { status, text: async () => (typeof body === 'string' ? body : JSON.stringify(body)) };
+export function createResponse(status: number, body: string | object = ''): Response {
+  return new Response((typeof body === 'string' ? body : JSON.stringify(body)) || null, { status });
 }
 
 /** Routes requests to in-process servers by origin. No socket is opened. */

@@ -1,5 +1,6 @@
-import { waitForDelay } from '../../src/domain/waitForDelay';
 import type { HttpRequestOptions, HttpService } from '../../src/services/HttpService';
+import { standardTimers } from '../../src/services/standardTimers';
+import { waitForDelay } from '../../src/services/waitForDelay';
 import { createResponse } from '../fakes/FakeNetwork';
 
 export const FAULT_TYPES = [
@@ -41,7 +42,7 @@ export class FaultInjector implements HttpService {
     }
     this.affectedRequestCount += 1;
     return this.fetchWithFault(url, options, fault).finally(() =>
-      waitForDelay(fault.delayMs, options.signal),
+      waitForDelay(standardTimers, fault.delayMs, options.signal),
     );
   }
 

@@ -1,8 +1,8 @@
 import { StandInController } from '../../dev/controller/StandInController';
 import { createAppStores } from '../../src/stores/app/createAppStores';
 import {
+  CONTROLLER_ADDRESS,
   CONTROLLER_ORIGIN,
-  CONTROLLER_RECORD,
   createTestEnvironment,
 } from '../createTestEnvironment';
 import { FaultInjector } from './FaultInjector';
@@ -29,7 +29,7 @@ export async function createFaultEnvironment() {
 
   const operator = new Operator(
     authenticationStore,
-    await discoveryStore.identifyController({ scheme: 'http', ...CONTROLLER_RECORD }),
+    await discoveryStore.identifyController(CONTROLLER_ADDRESS),
     monitor,
   );
   await operator.signIn();

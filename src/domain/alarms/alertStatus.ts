@@ -1,3 +1,4 @@
+import type { PolledRoute } from '../connection/connection';
 import { formatClockTime } from '../timeFormat';
 import type { UserMessage } from '../userMessage';
 
@@ -8,7 +9,7 @@ interface AlertConditions {
   hasFailure: boolean;
   canRunInBackground: boolean;
   isBatteryRestricted: boolean;
-  isConnectionLost: boolean;
+  lostRoute: PolledRoute | undefined;
   /** The parameters that the controller no longer updates. */
   staleLabels: readonly string[];
   expiresAtMs: number;
@@ -45,11 +46,18 @@ export function getAlertStatus(conditions: AlertConditions): AlertStatus {
         'The phone refused a request from the app. Switch notifications off and on, then send a test.',
     };
   }
-  if (conditions.isConnectionLost) {
+  if (conditions.lostRoute === 'parameters') {
     return {
       problem: 'connection',
       title: 'No alerts while offline',
       detail: 'Missed alarms arrive when the connection is back.',
+    };
+  }
+  if (conditions.lostRoute === 'alarms') {
+    return {
+      problem: 'connection',
+      title: 'No alerts while alarms cannot be read',
+      detail: 'Missed alarms arrive once the controller sends them.',
     };
   }
   if (conditions.staleLabels.length > 0) {

@@ -15,7 +15,6 @@ test('counts 30 s of readings within the drift limit', () => {
     calculateSteadyDurationMs(
       createSamples((second) => second / 31),
       MAX_DRIFT,
-      30_000,
     ),
   ).toBe(30_000);
 });
@@ -25,7 +24,6 @@ test('does not count a drift that equals the limit', () => {
     calculateSteadyDurationMs(
       createSamples((second) => second / 30),
       MAX_DRIFT,
-      30_000,
     ),
   ).toBe(28_000);
 });
@@ -35,25 +33,17 @@ test('does not count an oscillation whose first and last values are equal', () =
     calculateSteadyDurationMs(
       createSamples((second) => (second % 10 === 0 ? 0 : 2)),
       MAX_DRIFT,
-      30_000,
     ),
   ).toBe(0);
 });
 
-test('counts only from the end of a gap', () => {
+test.each([
+  { gapMs: 10_000, expectedMs: 30_000 },
+  { gapMs: 12_000, expectedMs: 8000 },
+])('counts $expectedMs ms with a gap of $gapMs ms', ({ gapMs, expectedMs }) => {
   const samples = createSamples(() => 0).filter(
-    ({ timeMs }) => timeMs <= 10_000 || timeMs >= 18_000,
+    ({ timeMs }) => timeMs <= 10_000 || timeMs >= 10_000 + gapMs,
   );
 
-  expect(calculateSteadyDurationMs(samples, MAX_DRIFT, 30_000)).toBe(12_000);
-});
-
-test('counts nothing once the newest reading is old', () => {
-  expect(
-    calculateSteadyDurationMs(
-      createSamples(() => 0),
-      MAX_DRIFT,
-      36_000,
-    ),
-  ).toBe(0);
+  expect(calculateSteadyDurationMs(samples, MAX_DRIFT)).toBe(expectedMs);
 });

@@ -12,3 +12,7 @@ export function formatBaseUrl(address: ControllerAddress): string {
 export function formatAddress(address: ControllerAddress): string {
   return address.scheme === 'http' ? formatAuthority(address) : formatBaseUrl(address);
 }
+
+export function isSameAddress(first: ControllerAddress, second: ControllerAddress): boolean {
+  return formatBaseUrl(first) === formatBaseUrl(second);
+}

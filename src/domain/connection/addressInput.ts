@@ -1,5 +1,6 @@
 import ipaddr from 'ipaddr.js';
 
+import { normalizeDigits } from '../input/normalizeDigits';
 import { acceptInput, type ParseResult, rejectInput } from '../input/parseResult';
 import type { ControllerAddress } from './controller';
 
@@ -27,13 +28,14 @@ export interface HostInput {
 
 /** Reads a host name, an IP address, `host:port` or a URL, whose path is ignored. */
 export function parseHostInput(input: string): ParseResult<HostInput> {
-  const text = input.trim().toLowerCase();
+  if (input.trim().length > MAX_INPUT_LENGTH) {
+    return rejectInput(`Use at most ${MAX_INPUT_LENGTH} characters.`);
+  }
+  const text = normalizeDigits(input).trim().toLowerCase();
   if (text === '') {
     return rejectInput('Enter the controller’s address.');
   }
-  if (text.length > MAX_INPUT_LENGTH) {
-    return rejectInput(`Use at most ${MAX_INPUT_LENGTH} characters.`);
-  }
+
   const [, scheme = null, authority = ''] = URL_PATTERN.exec(text) ?? [];
   if (scheme !== null && scheme !== 'http' && scheme !== 'https') {
     return rejectInput('The address can start with http:// or https:// only.');
@@ -74,6 +76,15 @@ export function getImpliedPort(hostInput: HostInput): number {
   );
 }
 
+/** Returns where a controller without HTTPS is likely to be, given the `address` that failed. */
+export function convertToHttp({ host, port }: ControllerAddress): ControllerAddress {
+  return {
+    scheme: 'http',
+    host,
+    port: port === SCHEME_PORTS.https ? DEFAULT_CONTROLLER_PORT : port,
+  };
+}
+
 /** Returns whether `host` can be placed in a URL without changing the URL's structure. */
 export function isValidHost(host: string): boolean {
   const lowerCaseHost = host.toLowerCase();
@@ -105,8 +116,9 @@ function splitAuthority(authority: string): { host: string; portText?: string } 
 }
 
 function parsePort(input: string): ParseResult<number> {
-  const port = Number(input);
-  const isValid = /^\d+$/.test(input.trim()) && port >= 1 && port <= MAX_PORT;
+  const text = normalizeDigits(input).trim();
+  const port = Number(text);
+  const isValid = /^\d+$/.test(text) && port >= 1 && port <= MAX_PORT;
   return isValid
     ? acceptInput(port)
     : rejectInput(`The port must be a whole number from 1 to ${MAX_PORT}.`);

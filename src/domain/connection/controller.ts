@@ -16,8 +16,14 @@ export interface ControllerInfo {
   userNames: string[];
 }
 
+export const ADDRESS_SOURCES = ['typed', 'discovered'] as const;
+
+export interface SourcedAddress extends ControllerAddress {
+  addressSource: (typeof ADDRESS_SOURCES)[number];
+}
+
 /** The identity of a controller is `id`; its address can change. */
-export interface Controller extends ControllerAddress {
+export interface Controller extends SourcedAddress {
   id: string;
   name: string;
   firmwareVersion: string;
@@ -28,7 +34,7 @@ export interface Controller extends ControllerAddress {
 }
 
 export function createController(
-  { scheme, host, port }: ControllerAddress,
+  { scheme, host, port, addressSource }: SourcedAddress,
   { id, name, firmwareVersion, advancedLicensed }: ControllerInfo,
   lastSeenAt: Timestamp,
 ): Controller {
@@ -38,6 +44,7 @@ export function createController(
     scheme,
     host,
     port,
+    addressSource,
     firmwareVersion,
     advancedLicensed,
     lastSeenAt,

@@ -35,6 +35,7 @@ export function formatControllerDetails(controller: Controller, phoneTimeMs: num
   return lines.join('\n');
 }
 
-function getEntryKey(controller: Controller): string {
+/** Identifies one controller at one address. */
+export function getEntryKey(controller: Controller): string {
   return `${controller.id} ${formatBaseUrl(controller)}`;
 }

@@ -1,4 +1,4 @@
-import type { Refusal } from '../errors/ApiError';
+import { getRefusal } from '../errors/ApiError';
 import type { UserMessage } from '../userMessage';
 import type { Controller } from './controller';
 
@@ -30,13 +30,16 @@ export const SESSION_END_MESSAGES: Record<SessionEndReason, Required<UserMessage
   },
 };
 
-export function getSessionEndReason({ code }: Refusal): SessionEndReason {
-  switch (code) {
+/** Returns null unless the controller itself refused the token; a proxy's 401 has no such code. */
+export function getSessionEndReason(error: unknown): SessionEndReason | null {
+  switch (getRefusal(error)?.code) {
     case 'SESSION_EXPIRED':
       return 'expired';
     case 'UNKNOWN_TOKEN':
       return 'restarted';
-    default:
+    case 'SESSION_REVOKED':
       return 'revoked';
+    default:
+      return null;
   }
 }

@@ -6,6 +6,8 @@ export type ApiErrorKind =
   | 'server'
   /** The body is not JSON, or does not match the route's schema. */
   | 'invalidResponse'
+  /** The body exceeds the route's size limit. */
+  | 'oversizedResponse'
   /** HTTP 4xx. */
   | 'refused'
   /** A write was not sent, because the app's data was not live. */

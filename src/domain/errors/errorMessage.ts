@@ -1,4 +1,5 @@
-import { formatAddress } from '../connection/address';
+import { formatAddress, formatBaseUrl } from '../connection/address';
+import { convertToHttp } from '../connection/addressInput';
 import type { ControllerAddress } from '../connection/controller';
 import type { UserMessage } from '../userMessage';
 import { ApiError, isApiError, isWriteRejected, type Refusal } from './ApiError';
@@ -28,6 +29,11 @@ export function formatErrorMessage(error: unknown): UserMessage {
         title: 'The controller’s answer could not be read',
         detail: 'Try again. If this Wi-Fi has a login page, open it first.',
       };
+    case 'oversizedResponse':
+      return {
+        title: 'The controller’s answer is too large',
+        detail: 'Ask an administrator to check the controller.',
+      };
     case 'notSent':
       return {
         title: 'Nothing was sent',
@@ -39,6 +45,13 @@ export function formatErrorMessage(error: unknown): UserMessage {
         detail: 'Check that it is switched on and that this phone is on the same network or VPN.',
       };
   }
+}
+
+/** Returns a sentence about a response that failed a poll, or null if there was no response. */
+export function formatPollFailure(error: unknown): string | null {
+  return isApiError(error, 'server', 'refused', 'invalidResponse', 'oversizedResponse')
+    ? formatErrorMessage(error).title.replace(/[.!]?$/, '.')
+    : null;
 }
 
 /** Like `formatErrorMessage`, but warns when the controller may have applied the write. */
@@ -64,12 +77,16 @@ export function formatConnectErrorMessage(error: unknown, address: ControllerAdd
   if (!isApiError(error, 'network', 'timeout')) {
     return formatErrorMessage(error);
   }
-  const httpsAdvice =
-    'Addresses outside a private network use HTTPS with a trusted certificate, to protect your password. If you trust this network, type http:// before the host.';
-  return {
-    title: `No answer from ${addressText}`,
-    detail: address.scheme === 'https' ? httpsAdvice : formatErrorMessage(error).detail,
-  };
+  const sentences = [
+    'Check the host and the port, that the controller is switched on, and that this phone is on the same network or VPN.',
+  ];
+  if (address.scheme === 'https') {
+    sentences.push(
+      'HTTPS protects your password, and needs a publicly trusted certificate.',
+      `If the controller has none and you trust this network, enter ${formatBaseUrl(convertToHttp(address))} as the host and leave the port empty.`,
+    );
+  }
+  return { title: `No answer from ${addressText}`, detail: sentences.join(' ') };
 }
 
 function formatRefusal({ status, code, message }: Refusal): UserMessage {

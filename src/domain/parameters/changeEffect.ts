@@ -12,6 +12,9 @@ export function describeChangeEffect(
   profileSteps: readonly FeedStep[],
 ): string | null {
   const changed = applyChange(parameter, change);
+  if (changed.mode === 'unknown') {
+    return null;
+  }
   if (change.field === 'setpoint' && changed.mode !== 'auto') {
     return 'The setpoint has no effect until the mode is Auto.';
   }

@@ -2,7 +2,7 @@ import { type AlarmLimit, findViolatedLimit } from '../alarms/alarmLimit';
 import { calculateDailyVolumeMl, type FeedStep } from '../feed/feedProfile';
 import { appendUnit, formatExactQuantity, formatQuantity, roundNumber } from '../quantity';
 import type { Vessel } from '../settings/vessel';
-import { type ControlMode, isPump, type Parameter, type ParameterKey } from './parameter';
+import { isPump, type Parameter, type ParameterKey } from './parameter';
 import { applyChange, formatField, type ParameterChange } from './parameterChange';
 import { formatVolume } from './parameterFormat';
 import { getCommandedValue } from './parameterState';
@@ -14,7 +14,7 @@ export interface ChangeContext {
   parameter: Parameter;
   change: ParameterChange;
   isRunInProgress: boolean;
-  oxygenMode: ControlMode | undefined;
+  oxygenMode: Parameter['mode'] | undefined;
   alarmLimit: AlarmLimit | undefined;
   vessel: Vessel | undefined;
   profileSteps: readonly FeedStep[];
@@ -121,7 +121,7 @@ function getOxygenLossWarning({ parameter, change, oxygenMode }: ChangeContext):
   const suppliesOxygen = parameter.key === 'stirrer' || parameter.key === 'gasFlow';
   if (
     !suppliesOxygen ||
-    oxygenMode !== 'auto' ||
+    !isAutomaticMode(oxygenMode ?? 'off') ||
     getCommandedValue(parameter) === 0 ||
     getCommandedValue(applyChange(parameter, change)) > 0
   ) {
@@ -147,6 +147,7 @@ function getPumpRateWarning({
   return getFeedVolumeWarning(calculateDailyVolumeMl(steps, pump), vessel);
 }
 
-function isAutomaticMode(mode: ControlMode): boolean {
-  return mode === 'auto' || mode === 'profile';
+/** An unknown mode counts, so that leaving it gets the warning. */
+function isAutomaticMode(mode: Parameter['mode']): boolean {
+  return mode !== 'off' && mode !== 'manual';
 }

@@ -15,6 +15,9 @@ export const PARAMETER_KEYS = [
 export const CONTROL_MODES = ['off', 'auto', 'manual', 'profile'] as const;
 export const ALARM_STATES = ['none', 'low', 'high', 'overshoot', 'sensorFault'] as const;
 
+export const DEGRADABLE_FIELDS = ['value', 'mode', 'alarmState'] as const;
+
+export type DegradableField = (typeof DEGRADABLE_FIELDS)[number];
 export type ParameterKey = (typeof PARAMETER_KEYS)[number];
 export type ControlMode = (typeof CONTROL_MODES)[number];
 export type AlarmState = (typeof ALARM_STATES)[number];
@@ -51,7 +54,7 @@ export interface Parameter extends Partial<PumpFields> {
   /** `min` and `max` limit the setpoint, never the measured value. */
   min: number;
   max: number;
-  mode: ControlMode;
+  mode: ControlMode | 'unknown';
   /** 0 to 100 %. */
   output: number;
   /** What the output drives now, such as "Heat"; may be empty. */
@@ -60,6 +63,8 @@ export interface Parameter extends Partial<PumpFields> {
   updatedAt: Timestamp;
   /** Foam and level only: how long their pump runs on contact. */
   doseTimeSec?: number;
+  /** Fields that the app could not read, and that hold null, `unknown` or `none` instead. */
+  unreadableFields?: DegradableField[];
 }
 
 export type Pump = Parameter & PumpFields & { key: PumpKey };

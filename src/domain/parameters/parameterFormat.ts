@@ -1,12 +1,13 @@
 import { appendUnit, formatNumber, formatQuantity } from '../quantity';
-import type { AlarmState, ControlMode, Parameter } from './parameter';
+import type { AlarmState, DegradableField, Parameter } from './parameter';
 import { getValueFormat, OUTPUT_RANGE } from './parameterTraits';
 
-export const MODE_LABELS: Record<ControlMode, string> = {
+export const MODE_LABELS: Record<Parameter['mode'], string> = {
   off: 'Off',
   auto: 'Auto',
   manual: 'Manual',
   profile: 'Profile',
+  unknown: 'Unknown',
 };
 
 export const ALARM_LABELS: Record<Exclude<AlarmState, 'none'>, string> = {
@@ -16,18 +17,24 @@ export const ALARM_LABELS: Record<Exclude<AlarmState, 'none'>, string> = {
   sensorFault: 'Sensor fault',
 };
 
+const DEGRADABLE_FIELD_NOUNS: Record<DegradableField, string> = {
+  value: 'value',
+  mode: 'mode',
+  alarmState: 'alarm state',
+};
+
 /** A measurement for display. `unit` is empty when `text` is a word. */
 export interface Reading {
   text: string;
   unit: string;
 }
 
-type Measurement = Pick<Parameter, 'key' | 'unit' | 'max' | 'value'>;
+type Measurement = Pick<Parameter, 'key' | 'unit' | 'max' | 'value' | 'unreadableFields'>;
 
 export function formatReading(measurement: Measurement): Reading {
   const { key, unit, value } = measurement;
   if (value === null) {
-    return { text: ALARM_LABELS.sensorFault, unit: '' };
+    return { text: hasSensorFault(measurement) ? ALARM_LABELS.sensorFault : '–', unit: '' };
   }
   if (key === 'foam') {
     return { text: value === 0 ? 'None' : 'Detected', unit: '' };
@@ -44,8 +51,14 @@ export function formatReadingWithUnit(measurement: Measurement): string {
 }
 
 /** A faulty sensor raises no alarm while the controller is idle, but is always shown as faulty. */
-export function getDisplayedAlarmState({ value, alarmState }: Parameter): AlarmState {
-  return value === null ? 'sensorFault' : alarmState;
+export function getDisplayedAlarmState(parameter: Parameter): AlarmState {
+  return hasSensorFault(parameter) ? 'sensorFault' : parameter.alarmState;
+}
+
+/** Formats as "Cannot read mode", or returns null if every field was readable. */
+export function formatUnreadableFields({ unreadableFields = [] }: Parameter): string | null {
+  const nouns = unreadableFields.map((field) => DEGRADABLE_FIELD_NOUNS[field]);
+  return nouns.length === 0 ? null : `Cannot read ${nouns.join(', ')}`;
 }
 
 /** Formats as "Heat 24 %", or "70 %" when the output has no label. */
@@ -63,4 +76,8 @@ export function formatFlow(flowMlPerHour: number): string {
 
 export function formatLabels(parameters: readonly Parameter[]): string {
   return parameters.map(({ label }) => label).join(', ');
+}
+
+function hasSensorFault({ value, unreadableFields = [] }: Measurement): boolean {
+  return value === null && !unreadableFields.includes('value');
 }

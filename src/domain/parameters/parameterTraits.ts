@@ -1,5 +1,5 @@
 import type { QuantityFormat, QuantityRange } from '../quantity';
-import type { ControlMode, Parameter, ParameterKey } from './parameter';
+import { type ControlMode, type Parameter, PARAMETER_KEYS, type ParameterKey } from './parameter';
 
 /** What is fixed about a parameter and is not reported by the controller. */
 interface ParameterTraits {
@@ -79,6 +79,10 @@ export const PARAMETER_TRAITS: Record<ParameterKey, ParameterTraits> = {
 };
 
 export const OUTPUT_RANGE: QuantityRange = { min: 0, max: 100, decimalCount: 0, unit: '%' };
+
+export function listKeysOfKind(kind: ParameterTraits['kind']): ParameterKey[] {
+  return PARAMETER_KEYS.filter((key) => PARAMETER_TRAITS[key].kind === kind);
+}
 
 export function isContactSensor(key: ParameterKey): boolean {
   return PARAMETER_TRAITS[key].kind === 'contactSensor';

@@ -1,5 +1,5 @@
 import { type AlarmLimit, findViolatedLimit } from '../alarms/alarmLimit';
-import type { Calibration } from '../calibration/calibration';
+import type { Calibration, ProbeState } from '../calibration/calibration';
 import { NEVER_CALIBRATED_LABEL } from '../calibration/calibrationFormat';
 import { isPump, type Parameter, type ParameterKey } from '../parameters/parameter';
 import { formatLabels, formatReadingWithUnit, MODE_LABELS } from '../parameters/parameterFormat';
@@ -23,8 +23,8 @@ export interface ChecklistItem {
 
 export interface ChecklistState {
   vessel: Vessel | undefined;
-  phCalibration: Calibration | null;
-  oxygenCalibration: Calibration | null;
+  /** Null for a probe that the controller does not have. */
+  probes: Record<'pH' | 'DO', ProbeState | null>;
   lastRunEndedAt: Timestamp | null;
   parameters: readonly Parameter[];
   alarmLimits: readonly AlarmLimit[];
@@ -41,8 +41,9 @@ export function createChecklist(state: ChecklistState): ChecklistItem[] {
       problem: vessel ? null : 'Choose the vessel',
       target: { type: 'vessel' },
     },
-    createCalibrationItem('pH', state.phCalibration, lastRunEndedAt),
-    createCalibrationItem('DO', state.oxygenCalibration, lastRunEndedAt),
+    ...Object.entries(state.probes).flatMap(([label, probe]) =>
+      probe ? createCalibrationItem(label, probe.saved, lastRunEndedAt) : [],
+    ),
     createAbsenceItem(
       'No sensor fault',
       'No reading',

@@ -1,6 +1,7 @@
-import type { Parameter } from '../parameters/parameter';
-import type { SeriesByKey, TrendSeries } from './trend';
-import { addSample, appendGap, mergeBuckets, sliceSeries } from './trendSeries';
+import { isParameterKey, type Parameter } from '../parameters/parameter';
+import { EMPTY_SERIES, type SeriesByKey, type TrendSeries } from './trend';
+import { addSample, appendGap, mergeBuckets, replaceSeriesTail, sliceSeries } from './trendSeries';
+import type { TrendQuery } from './trendView';
 
 const MAX_BUCKET_COUNT = 1600;
 
@@ -37,6 +38,23 @@ export function appendPoll(data: TrendData, poll: PollSnapshot, visibleFromMs: n
     }
   }
   return limitBucketCount({ seriesByKey, bucketMs, endMs: poll.timeMs });
+}
+
+/** Applies `newSeriesByKey`, the response to a catch-up `query`. */
+export function appendHistory(
+  data: TrendData,
+  query: TrendQuery,
+  newSeriesByKey: SeriesByKey,
+): TrendData {
+  const seriesByKey: SeriesByKey = {};
+  for (const key of Object.keys(newSeriesByKey).filter(isParameterKey)) {
+    seriesByKey[key] = replaceSeriesTail(
+      data.seriesByKey[key] ?? EMPTY_SERIES,
+      query.fromMs,
+      newSeriesByKey[key] ?? EMPTY_SERIES,
+    );
+  }
+  return limitBucketCount({ seriesByKey, bucketMs: data.bucketMs, endMs: query.toMs });
 }
 
 function limitBucketCount(data: TrendData): TrendData {

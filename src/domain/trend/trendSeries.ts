@@ -97,6 +97,24 @@ export function addSample(
   };
 }
 
+/** Replaces everything from `fromMs`, the start of a bucket, with `newSeries`. */
+export function replaceSeriesTail(
+  series: TrendSeries,
+  fromMs: number,
+  newSeries: TrendSeries,
+): TrendSeries {
+  const keptCount = bisectLeft(series.bucketStartsMs, fromMs);
+  const joinColumn = (name: Exclude<keyof TrendSeries, 'gaps'>): number[] =>
+    series[name].slice(0, keptCount).concat(newSeries[name]);
+  return {
+    bucketStartsMs: joinColumn('bucketStartsMs'),
+    minValues: joinColumn('minValues'),
+    maxValues: joinColumn('maxValues'),
+    lastValues: joinColumn('lastValues'),
+    gaps: [...series.gaps.filter((gap) => gap.toMs < fromMs), ...newSeries.gaps],
+  };
+}
+
 /** Extends the last gap if it reaches `gap`. */
 export function appendGap(series: TrendSeries, gap: TimeRange): TrendSeries {
   const lastGap = series.gaps.at(-1);

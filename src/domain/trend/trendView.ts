@@ -7,8 +7,10 @@ const MAX_VIEW_DURATION_MS = 365 * 24 * HOUR_MS;
 const VISIBLE_BUCKET_COUNT = 800;
 /** Lets a line reach the chart's edge even when samples are 5 min apart. */
 const MIN_MARGIN_MS = 6 * MINUTE_MS;
-/** The share of a chart's width that a finger cannot resolve. */
+/** The fraction of a chart's width that a finger cannot resolve. */
 const TOUCH_TOLERANCE_FRACTION = 0.02;
+/** Covers what was polled less often than the values, or was in transit, when updates stopped. */
+export const CATCH_UP_OVERLAP_MS = 30 * SECOND_MS;
 const ALARM_CONTEXT_MS = 30 * MINUTE_MS;
 
 /** Which times a chart shows. `trailing` and `growing` end now and follow live values. */
@@ -35,13 +37,31 @@ export function getVisibleRange(view: TrendView, currentTimeMs: number): TimeRan
   }
 }
 
+/** The controller accepts no time before 1970, where a clock that was never set starts. */
+export function getQueryRange(view: TrendView, currentTimeMs: number): TimeRange {
+  const { fromMs, toMs } = getVisibleRange(view, currentTimeMs);
+  return { fromMs: Math.max(0, fromMs), toMs: Math.max(0, toMs) };
+}
+
+/** Covers the time since `data` ended, or returns null if loading the whole view is cheaper. */
+export function createCatchUpQuery(
+  { endMs, bucketMs }: { endMs: number; bucketMs: number },
+  currentTimeMs: number,
+): TrendQuery | null {
+  const fromMs = Math.floor(Math.max(0, endMs - CATCH_UP_OVERLAP_MS) / bucketMs) * bucketMs;
+  const bucketCount = (currentTimeMs - fromMs) / bucketMs;
+  return bucketCount >= 0 && bucketCount < VISIBLE_BUCKET_COUNT
+    ? { fromMs, toMs: currentTimeMs, bucketMs }
+    : null;
+}
+
 /** Covers `range` and a margin with at most 1,600 buckets, whatever its duration. */
 export function createTrendQuery({ fromMs, toMs }: TimeRange, currentTimeMs: number): TrendQuery {
   const bucketMs = Math.max(SECOND_MS, Math.ceil((toMs - fromMs) / VISIBLE_BUCKET_COUNT));
   const marginMs = Math.max(MIN_MARGIN_MS, 2 * bucketMs);
   return {
-    fromMs: Math.floor(fromMs - marginMs),
-    toMs: Math.ceil(Math.max(toMs, Math.min(toMs + marginMs, currentTimeMs))),
+    fromMs: Math.floor(Math.max(0, fromMs - marginMs)),
+    toMs: Math.ceil(Math.max(0, toMs, Math.min(toMs + marginMs, currentTimeMs))),
     bucketMs,
   };
 }

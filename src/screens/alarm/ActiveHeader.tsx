@@ -5,6 +5,7 @@ import { ListRow } from '../../ui/ListRow';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { useSessionNavigation } from '../routes';
 import { AlertStatusCard } from '../shared/alarms/AlertStatusCard';
+import { ClockNotice } from '../shared/session/ClockNotice';
 import { useSessionStores } from '../shared/storeContexts';
 
 export const ActiveHeader = observer(function ActiveHeader() {
@@ -12,13 +13,16 @@ export const ActiveHeader = observer(function ActiveHeader() {
   const { alarmStore, connectionStore } = useSessionStores();
   return (
     <>
+      <ClockNotice />
       <AlertStatusCard onFixSettings={() => navigation.navigate('AppSettings')} />
       <SectionTitle title="Active" />
       {alarmStore.openAlarms.length === 0 && (
         <List>
           <ListRow
             title={
-              connectionStore.isLive ? 'No active alarms' : 'Unknown until the controller answers'
+              connectionStore.areAlarmsLive
+                ? 'No active alarms'
+                : 'Unknown until the controller answers'
             }
           />
         </List>

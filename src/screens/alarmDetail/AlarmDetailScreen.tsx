@@ -9,18 +9,19 @@ import { SessionScreen } from '../shared/layout/SessionScreen';
 import { useSessionStores } from '../shared/storeContexts';
 import { AlarmAdvice } from './AlarmAdvice';
 import { AlarmChart } from './AlarmChart';
+import { useLatestAlarm } from './useLatestAlarm';
 
 export const AlarmDetailScreen = observer(function AlarmDetailScreen({
   navigation,
   route,
 }: SessionScreenProps<'AlarmDetail'>) {
-  const { alarmHistoryStore, parameterStore } = useSessionStores();
-  const alarm = alarmHistoryStore.getLatestState(route.params.alarm);
+  const { parameterStore } = useSessionStores();
+  const alarm = useLatestAlarm(route.params.alarm);
   const { parameterKey } = alarm;
   return (
     <SessionScreen>
       <AlarmCard alarm={alarm} />
-      {isParameterKey(parameterKey) && (
+      {isParameterKey(parameterKey) && !parameterStore.isAbsent(parameterKey) && (
         <>
           <AlarmAdvice alarm={alarm} parameterKey={parameterKey} />
           <AlarmChart alarm={alarm} parameterKey={parameterKey} />

@@ -15,7 +15,7 @@ import { SaveButton } from '../shared/forms/SaveButton';
 import { useForm } from '../shared/forms/useForm';
 import { useSessionStores } from '../shared/storeContexts';
 import { ConfirmationSheet } from '../shared/writes/ConfirmationSheet';
-import { useWriteRestriction } from '../shared/writes/useWriteRestriction';
+import { useIsReadOnly, useWriteRestriction } from '../shared/writes/useWriteRestriction';
 import { AlarmLimitFields } from './AlarmLimitFields';
 
 interface AlarmLimitFormProps {
@@ -28,6 +28,7 @@ export const AlarmLimitForm = observer(function AlarmLimitForm({
   savedLimit,
 }: AlarmLimitFormProps) {
   const { alarmLimitStore, runStore } = useSessionStores();
+  const isReadOnly = useIsReadOnly('operator');
   const restriction = useWriteRestriction('operator');
   const form = useForm(createAlarmLimitDraft(savedLimit, parameter), (draft) =>
     parseAlarmLimitDraft(draft, savedLimit, parameter),
@@ -35,7 +36,7 @@ export const AlarmLimitForm = observer(function AlarmLimitForm({
   const newLimit = form.submittedValue;
   return (
     <>
-      <AlarmLimitFields parameter={parameter} form={form} isDisabled={restriction !== null} />
+      <AlarmLimitFields parameter={parameter} form={form} isDisabled={isReadOnly} />
       <SaveButton form={form} restriction={restriction} />
       {newLimit && (
         <ConfirmationSheet

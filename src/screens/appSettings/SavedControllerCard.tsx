@@ -1,7 +1,8 @@
 import { type ReactNode, useState } from 'react';
 
+import { formatAddress } from '../../domain/connection/address';
 import type { Controller } from '../../domain/connection/controller';
-import { formatControllerDetails } from '../../domain/connection/controllerList';
+import { formatControllerDetails, getEntryKey } from '../../domain/connection/controllerList';
 import { MINUTE_MS } from '../../domain/time';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
@@ -16,7 +17,7 @@ import { usePhoneTimeMs } from '../shared/usePhoneTimeMs';
 
 export function SavedControllerCard({ controller }: { controller: Controller }): ReactNode {
   const { savedControllerStore } = useAppStores();
-  const isCurrent = useSessionStores().controller.id === controller.id;
+  const isCurrent = getEntryKey(useSessionStores().controller) === getEntryKey(controller);
   const phoneTimeMs = usePhoneTimeMs(MINUTE_MS);
   const [openSheet, setOpenSheet] = useState<'switch' | 'remove' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -55,12 +56,14 @@ export function SavedControllerCard({ controller }: { controller: Controller }):
       {openSheet === 'remove' && (
         <Sheet title={`Remove ${controller.name}?`} onClose={closeSheet}>
           <Text>
-            This phone forgets its address and your trend selection. Nothing changes on the
-            controller.
+            {savedControllerStore.listAddresses(controller.id).length > 1
+              ? `This phone forgets ${formatAddress(controller)} and keeps the other address.`
+              : 'This phone forgets its address and your trend selection.'}{' '}
+            Nothing changes on the controller.
           </Text>
           <Button
             label="Confirm"
-            onPress={() => savedControllerStore.removeController(controller.id)}
+            onPress={() => savedControllerStore.removeController(controller)}
           />
           <Button variant="secondary" label="Cancel" onPress={closeSheet} />
         </Sheet>

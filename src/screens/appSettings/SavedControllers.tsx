@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react-lite';
 
+import { getEntryKey } from '../../domain/connection/controllerList';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Text } from '../../ui/Text';
 import { useAppStores } from '../shared/storeContexts';
@@ -14,7 +15,7 @@ export const SavedControllers = observer(function SavedControllers() {
         <Text color="secondaryText">None. Signing in to a controller saves it.</Text>
       )}
       {controllers.map((controller) => (
-        <SavedControllerCard key={controller.id} controller={controller} />
+        <SavedControllerCard key={getEntryKey(controller)} controller={controller} />
       ))}
     </>
   );

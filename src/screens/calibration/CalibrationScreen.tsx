@@ -9,12 +9,12 @@ import { useWriteRestriction } from '../shared/writes/useWriteRestriction';
 import { ProbeCard } from './ProbeCard';
 
 export const CalibrationScreen = observer(function CalibrationScreen() {
-  const { calibrationStore } = useSessionStores();
+  const { calibrationStore, parameterStore } = useSessionStores();
   const restriction = useWriteRestriction('operator');
   return (
     <SessionScreen>
       <RestrictionNote restriction={restriction} />
-      {PROBE_KEYS.map((probeKey) => (
+      {PROBE_KEYS.filter((key) => !parameterStore.isAbsent(key)).map((probeKey) => (
         <ResourceView key={probeKey} resource={calibrationStore.probes.getResource(probeKey)}>
           {(probe) => (
             <ProbeCard probeKey={probeKey} probe={probe} isDisabled={restriction !== null} />

@@ -28,9 +28,9 @@ export const MeasureStep = observer(function MeasureStep({
   procedure,
   onMeasure,
 }: MeasureStepProps) {
-  const { store } = wizard;
-  const { currentRawReading } = store;
-  const steadyMs = store.getSteadyDurationMs(procedure.maxDrift);
+  const { readings } = wizard.store;
+  const currentRawReading = readings?.currentRawReading ?? null;
+  const steadyMs = readings?.getSteadyDurationMs(procedure.maxDrift) ?? 0;
   const isStable = steadyMs >= STABILITY_WINDOW_MS;
   useAnnouncement(isStable ? STABLE_TEXT : null);
 
@@ -65,7 +65,7 @@ export const MeasureStep = observer(function MeasureStep({
             <Text color="secondaryText">{procedure.formatEstimate?.(currentRawReading)}</Text>
           </Row>
         )}
-        <SampleChart samples={store.samples} maxDrift={procedure.maxDrift} />
+        <SampleChart samples={readings?.samples ?? []} maxDrift={procedure.maxDrift} />
         <ProgressBar percent={(100 * steadyMs) / STABILITY_WINDOW_MS} color="accent" />
         <Text variant="detail" color={isStable ? 'accent' : 'secondaryText'}>
           {isStable

@@ -41,7 +41,7 @@ export const WizardStep = observer(function WizardStep({
   const nextRestriction =
     useWriteRestriction('operator') ?? wizard.store.restriction ?? restriction;
   const nextAction = useAsyncAction(async () => onNext());
-  const error = nextAction.error ?? wizard.store.probe.error;
+  const error = nextAction.error ?? wizard.store.readError;
   return (
     <WizardLayout
       stepIndex={wizard.stepIndex}

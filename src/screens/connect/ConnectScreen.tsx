@@ -1,5 +1,4 @@
 import { observer } from 'mobx-react-lite';
-import { useEffect } from 'react';
 
 import { mergeControllerLists } from '../../domain/connection/controllerList';
 import { Button } from '../../ui/Button';
@@ -7,6 +6,7 @@ import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { SectionTitle } from '../../ui/SectionTitle';
 import type { SignedOutScreenProps } from '../routes';
+import { useScan } from '../shared/discovery/useScan';
 import { useAppStores } from '../shared/storeContexts';
 import { ControllerRow } from './ControllerRow';
 import { ScanStatus } from './ScanStatus';
@@ -15,20 +15,13 @@ import { Welcome } from './Welcome';
 export const ConnectScreen = observer(function ConnectScreen({
   navigation,
 }: SignedOutScreenProps<'Connect'>) {
-  const { deviceStore, discoveryStore, savedControllerStore } = useAppStores();
+  const { discoveryStore, savedControllerStore } = useAppStores();
   const entries = mergeControllerLists(
     savedControllerStore.controllers,
     discoveryStore.controllers,
   );
 
-  // The iOS permission prompt makes the app inactive, so answering it also starts a new scan.
-  const isAppActive = deviceStore.appState === 'active';
-  useEffect(() => {
-    if (isAppActive) {
-      discoveryStore.startScan();
-    }
-    return () => discoveryStore.stopScan();
-  }, [discoveryStore, isAppActive]);
+  const restartScan = useScan(null);
 
   return (
     <Screen>
@@ -48,7 +41,7 @@ export const ConnectScreen = observer(function ConnectScreen({
           </List>
         </>
       )}
-      <ScanStatus />
+      <ScanStatus onRetry={restartScan} />
       <Button
         variant="secondary"
         label="Manual entry"

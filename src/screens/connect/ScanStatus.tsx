@@ -5,6 +5,7 @@ import { observer } from 'mobx-react-lite';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { LoadingIndicator } from '../../ui/LoadingIndicator';
+import { MobileDataHint } from '../shared/discovery/MobileDataHint';
 import { useAppStores } from '../shared/storeContexts';
 
 const NOT_FOUND_DETAILS = {
@@ -14,7 +15,7 @@ const NOT_FOUND_DETAILS = {
     'This phone could not search the network. Check that Wi-Fi is on, or use Manual entry.',
 };
 
-export const ScanStatus = observer(function ScanStatus() {
+export const ScanStatus = observer(function ScanStatus({ onRetry }: { onRetry: () => void }) {
   const { deviceStore, discoveryStore } = useAppStores();
   const { scanStatus, controllers } = discoveryStore;
 
@@ -37,7 +38,8 @@ export const ScanStatus = observer(function ScanStatus() {
   }
   return (
     <EmptyState icon={SearchX} title="No controller found" detail={NOT_FOUND_DETAILS[scanStatus]}>
-      <Button label="Retry" onPress={() => discoveryStore.startScan()} />
+      <MobileDataHint />
+      <Button label="Retry" onPress={onRetry} />
     </EmptyState>
   );
 });

@@ -18,11 +18,12 @@ import { UnsavedEditsGuard } from '../shared/forms/UnsavedEditsGuard';
 import { useForm } from '../shared/forms/useForm';
 import { useSessionStores } from '../shared/storeContexts';
 import { ConfirmationSheet } from '../shared/writes/ConfirmationSheet';
-import { useWriteRestriction } from '../shared/writes/useWriteRestriction';
+import { useIsReadOnly, useWriteRestriction } from '../shared/writes/useWriteRestriction';
 
 export const DoseForm = observer(function DoseForm({ pump }: { pump: Pump }) {
   const { calibrationStore, controllerClock, feedStore } = useSessionStores();
   const controllerTimeMs = controllerClock.timeMs;
+  const isReadOnly = useIsReadOnly('operator');
   const restriction = useWriteRestriction('operator') ?? getDoseRestriction(pump, controllerTimeMs);
   const range = getDoseRange(pump);
   const form = useForm({ volume: '' }, ({ volume }) =>
@@ -39,7 +40,7 @@ export const DoseForm = observer(function DoseForm({ pump }: { pump: Pump }) {
         label="Volume"
         unit={range.unit}
         hint={formatRange(range)}
-        isDisabled={restriction !== null}
+        isDisabled={isReadOnly}
         accessory={
           <Button label="Dose" isDisabled={restriction !== null} onPress={form.submitForm} />
         }

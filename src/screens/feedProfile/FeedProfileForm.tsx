@@ -6,7 +6,7 @@ import type { Pump } from '../../domain/parameters/parameter';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { SaveButton } from '../shared/forms/SaveButton';
 import { useForm } from '../shared/forms/useForm';
-import { useWriteRestriction } from '../shared/writes/useWriteRestriction';
+import { useIsReadOnly, useWriteRestriction } from '../shared/writes/useWriteRestriction';
 import { FeedGenerator } from './FeedGenerator';
 import { FeedProfileSheet } from './FeedProfileSheet';
 import { ProfilePreview } from './ProfilePreview';
@@ -21,17 +21,18 @@ export const FeedProfileForm = observer(function FeedProfileForm({
   pump,
   savedSteps,
 }: FeedProfileFormProps) {
+  const isReadOnly = useIsReadOnly('operator');
   const restriction = useWriteRestriction('operator');
   const form = useForm({ steps: createStepDrafts(savedSteps) }, ({ steps }) =>
     parseStepDrafts(steps, savedSteps),
   );
-  const isDisabled = restriction !== null;
+
   return (
     <>
       <ProfilePreview pump={pump} steps={form.value} savedSteps={savedSteps} />
       <FeedGenerator
         pump={pump}
-        isDisabled={isDisabled}
+        isDisabled={isReadOnly}
         onGenerate={(steps) => form.editDraft({ steps: createStepDrafts(steps) })}
       />
       {/* Above the steps, because up to 50 rows follow. */}
@@ -41,7 +42,7 @@ export const FeedProfileForm = observer(function FeedProfileForm({
         drafts={form.draft.steps}
         errors={form.draftErrors}
         isSubmitted={Object.keys(form.errors).length > 0}
-        isDisabled={isDisabled}
+        isDisabled={isReadOnly}
         onChange={(steps) => form.editDraft({ steps })}
       />
       {form.submittedValue && (

@@ -24,7 +24,7 @@ import { UnsavedEditsGuard } from '../shared/forms/UnsavedEditsGuard';
 import { useForm } from '../shared/forms/useForm';
 import { useSessionStores } from '../shared/storeContexts';
 import { ConfirmationSheet } from '../shared/writes/ConfirmationSheet';
-import { useWriteRestriction } from '../shared/writes/useWriteRestriction';
+import { useIsReadOnly, useWriteRestriction } from '../shared/writes/useWriteRestriction';
 
 export const LoggerControls = observer(function LoggerControls({
   config,
@@ -34,6 +34,7 @@ export const LoggerControls = observer(function LoggerControls({
   isExporting: boolean;
 }) {
   const { loggerStore } = useSessionStores();
+  const isReadOnly = useIsReadOnly('admin');
   const restriction = useWriteRestriction('admin');
   const isDisabled = restriction !== null;
   const [change, setChange] = useState<LoggerChange | null>(null);
@@ -69,7 +70,7 @@ export const LoggerControls = observer(function LoggerControls({
           label="Interval"
           unit={LOG_INTERVAL_RANGE.unit}
           hint={`${formatRange(LOG_INTERVAL_RANGE)}. TREND records with or without the logger.`}
-          isDisabled={isDisabled}
+          isDisabled={isReadOnly}
           accessory={<Button label="Apply" isDisabled={isDisabled} onPress={applyInterval} />}
           {...form.bindTextField('intervalSec')}
         />

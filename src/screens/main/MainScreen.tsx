@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { SessionScreen } from '../shared/layout/SessionScreen';
+import { ClockNotice } from '../shared/session/ClockNotice';
 import { RestartNotice } from './RestartNotice';
 import { StorageNotice } from './StorageNotice';
 import { TileGrid } from './TileGrid';
@@ -9,6 +10,7 @@ export function MainScreen(): ReactNode {
   return (
     <SessionScreen isFullWidth>
       <RestartNotice />
+      <ClockNotice />
       <StorageNotice />
       <TileGrid />
     </SessionScreen>

@@ -48,6 +48,7 @@ export const ParameterTile = memo(function ParameterTile({
         text={content.valueText}
         unit={content.unit}
         alarmState={alarmState}
+        unreadableText={content.unreadableText}
         isStale={isStale}
         isLive={isLive}
       />

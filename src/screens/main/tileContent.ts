@@ -1,14 +1,10 @@
-import type {
-  AlarmState,
-  ControlMode,
-  Parameter,
-  ParameterKey,
-} from '../../domain/parameters/parameter';
+import type { AlarmState, Parameter, ParameterKey } from '../../domain/parameters/parameter';
 import { formatChange, type ParameterWrite } from '../../domain/parameters/parameterChange';
 import {
   ALARM_LABELS,
   formatOutput,
   formatReading,
+  formatUnreadableFields,
   formatVolume,
   getDisplayedAlarmState,
   MODE_LABELS,
@@ -26,7 +22,7 @@ export const UNCONFIRMED_LABEL = 'Change not confirmed';
 export interface TileContent {
   parameterKey: ParameterKey;
   label: string;
-  mode: ControlMode;
+  mode: Parameter['mode'];
   valueText: string;
   unit: string;
   /** The setpoint, the pending change, or the pump of a contact sensor. */
@@ -34,6 +30,7 @@ export interface TileContent {
   outputText: string;
   outputPercent: number;
   alarmState: AlarmState;
+  unreadableText: string | null;
   writeStatus: ParameterWrite['status'] | undefined;
   isStale: boolean;
   isLive: boolean;
@@ -62,6 +59,7 @@ export function getTileContent(
       : formatOutput(parameter),
     outputPercent: Math.round(parameter.output),
     alarmState: getDisplayedAlarmState(parameter),
+    unreadableText: formatUnreadableFields(parameter),
     writeStatus: write?.status,
     isStale,
     isLive,
@@ -75,6 +73,7 @@ export function getTileAccessibleName(content: TileContent): string {
     appendUnit(content.valueText, content.unit),
     (content.isStale || !content.isLive) && 'not up to date',
     alarmState !== 'none' && alarmState !== 'sensorFault' && `${ALARM_LABELS[alarmState]} alarm`,
+    content.unreadableText,
     MODE_LABELS[content.mode],
     content.targetText,
     content.writeStatus === 'unconfirmed' && UNCONFIRMED_LABEL,

@@ -7,6 +7,7 @@ import {
   resolveAddress,
 } from '../../domain/connection/addressInput';
 import type { ControllerAddress } from '../../domain/connection/controller';
+import { isApiError } from '../../domain/errors/ApiError';
 import { formatConnectErrorMessage } from '../../domain/errors/errorMessage';
 import { getInputError } from '../../domain/input/parseResult';
 import { Button } from '../../ui/Button';
@@ -16,6 +17,7 @@ import { NumberField } from '../../ui/NumberField';
 import { Screen } from '../../ui/Screen';
 import { TextField } from '../../ui/TextField';
 import type { SignedOutScreenProps } from '../routes';
+import { MobileDataHint } from '../shared/discovery/MobileDataHint';
 import { useAppStores } from '../shared/storeContexts';
 import { useAsyncAction } from '../shared/useAsyncAction';
 
@@ -24,7 +26,10 @@ export function ManualEntryScreen({ navigation }: SignedOutScreenProps<'ManualEn
   const [input, setInput] = useState({ host: '', port: '' });
   const [isSubmitted, setIsSubmitted] = useState(false);
   const connection = useAsyncAction(async (address: ControllerAddress) => {
-    const controller = await discoveryStore.identifyController(address);
+    const controller = await discoveryStore.identifyController({
+      ...address,
+      addressSource: 'typed',
+    });
     if (navigation.isFocused()) {
       navigation.navigate('SignIn', { controller });
     }
@@ -76,6 +81,7 @@ export function ManualEntryScreen({ navigation }: SignedOutScreenProps<'ManualEn
       {connection.error !== null && address?.isValid && (
         <ErrorBanner message={formatConnectErrorMessage(connection.error, address.value)} />
       )}
+      {isApiError(connection.error, 'network', 'timeout') && <MobileDataHint />}
       <Button label="Connect" isBusy={connection.isRunning} onPress={submitAddress} />
     </Screen>
   );

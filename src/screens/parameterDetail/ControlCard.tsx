@@ -15,7 +15,7 @@ import { SegmentedControl } from '../../ui/SegmentedControl';
 import { UnsavedEditsGuard } from '../shared/forms/UnsavedEditsGuard';
 import { useSessionStores } from '../shared/storeContexts';
 import { ParameterChangeSheet } from '../shared/writes/ParameterChangeSheet';
-import { useWriteRestriction } from '../shared/writes/useWriteRestriction';
+import { useIsReadOnly, useWriteRestriction } from '../shared/writes/useWriteRestriction';
 import { NumericFieldEditor } from './NumericFieldEditor';
 
 export const ControlCard = observer(function ControlCard({ parameter }: { parameter: Parameter }) {
@@ -25,6 +25,7 @@ export const ControlCard = observer(function ControlCard({ parameter }: { parame
 
   const write = parameterWriteStore.findWrite(parameter.key);
   const isPending = write?.status === 'pending';
+  const isReadOnly = useIsReadOnly('operator');
   const restriction =
     useWriteRestriction('operator') ??
     (isPending ? 'Waiting for the controller to confirm.' : null);
@@ -47,7 +48,7 @@ export const ControlCard = observer(function ControlCard({ parameter }: { parame
 
   return (
     <Card>
-      <SegmentedControl
+      <SegmentedControl<ControlMode>
         accessibleName="Mode"
         values={PARAMETER_TRAITS[parameter.key].modes}
         labels={MODE_LABELS}
@@ -61,7 +62,8 @@ export const ControlCard = observer(function ControlCard({ parameter }: { parame
           parameter={parameter}
           field={field}
           text={drafts[field] ?? ''}
-          isDisabled={restriction !== null}
+          isReadOnly={isReadOnly || isPending}
+          canApply={restriction === null}
           onChangeText={(text) => setDrafts({ ...drafts, [field]: text })}
           onApply={setProposedChange}
         />

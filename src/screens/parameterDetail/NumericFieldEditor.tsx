@@ -30,7 +30,8 @@ interface NumericFieldEditorProps {
   parameter: Parameter;
   field: NumericField;
   text: string;
-  isDisabled: boolean;
+  isReadOnly: boolean;
+  canApply: boolean;
   onChangeText: (text: string) => void;
   /** Called only with a valid change. */
   onApply: (change: ParameterChange) => void;
@@ -41,7 +42,8 @@ export function NumericFieldEditor({
   parameter,
   field,
   text,
-  isDisabled,
+  isReadOnly,
+  canApply,
   onChangeText,
   onApply,
 }: NumericFieldEditorProps): ReactNode {
@@ -70,13 +72,13 @@ export function NumericFieldEditor({
       placeholder="New value"
       value={text}
       error={error}
-      isDisabled={isDisabled}
+      isDisabled={isReadOnly}
       onChangeText={editText}
       accessory={
         <Button
           label="Apply"
           accessibleName={buttonName}
-          isDisabled={isDisabled}
+          isDisabled={!canApply}
           onPress={applyText}
         />
       }

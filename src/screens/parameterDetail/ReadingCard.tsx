@@ -5,6 +5,7 @@ import { formatChange, formatField } from '../../domain/parameters/parameterChan
 import {
   formatOutput,
   formatReading,
+  formatUnreadableFields,
   getDisplayedAlarmState,
 } from '../../domain/parameters/parameterFormat';
 import { isContactSensor } from '../../domain/parameters/parameterTraits';
@@ -24,6 +25,7 @@ export const ReadingCard = observer(function ReadingCard({ parameter }: { parame
         variant="largeValue"
         {...formatReading(parameter)}
         alarmState={getDisplayedAlarmState(parameter)}
+        unreadableText={formatUnreadableFields(parameter)}
         isStale={parameterStore.isStale(parameter)}
         isLive={connectionStore.isLive}
       />

@@ -20,7 +20,7 @@ import { SaveButton } from '../shared/forms/SaveButton';
 import { useForm } from '../shared/forms/useForm';
 import { useSessionStores } from '../shared/storeContexts';
 import { ConfirmationSheet } from '../shared/writes/ConfirmationSheet';
-import { useWriteRestriction } from '../shared/writes/useWriteRestriction';
+import { useIsReadOnly, useWriteRestriction } from '../shared/writes/useWriteRestriction';
 
 const TERM_HINTS: Record<PidTerm, string> = {
   p: 'How strongly the output reacts to a deviation. Too high makes it oscillate.',
@@ -36,6 +36,7 @@ interface PidFormProps {
 
 export const PidForm = observer(function PidForm({ parameter, savedSettings }: PidFormProps) {
   const { pidStore } = useSessionStores();
+  const isReadOnly = useIsReadOnly('admin');
   const restriction = useWriteRestriction('admin');
   const ranges = getPidRanges(parameter);
   const form = useForm(createPidDraft(savedSettings), (draft) =>
@@ -51,7 +52,7 @@ export const PidForm = observer(function PidForm({ parameter, savedSettings }: P
             label={PID_LABELS[term]}
             unit={ranges[term].unit}
             hint={TERM_HINTS[term]}
-            isDisabled={restriction !== null}
+            isDisabled={isReadOnly}
             {...form.bindTextField(term)}
           />
         ))}

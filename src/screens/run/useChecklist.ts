@@ -1,3 +1,4 @@
+import type { ProbeKey, ProbeState } from '../../domain/calibration/calibration';
 import { type ChecklistItem, createChecklist } from '../../domain/run/runChecklist';
 import type { Resource } from '../../stores/loading/Resource';
 import { useReloadWhenLive } from '../shared/loading/useReloadWhenLive';
@@ -9,21 +10,24 @@ export function useChecklist(): { items: ChecklistItem[] | null; resources: Reso
     useSessionStores();
   const { selection } = vesselStore;
   const { limits } = alarmLimitStore;
-  const phProbe = calibrationStore.probes.getResource('pH');
-  const oxygenProbe = calibrationStore.probes.getResource('DO');
+  const findProbe = (key: ProbeKey): Resource<ProbeState> | null =>
+    parameterStore.isAbsent(key) ? null : calibrationStore.probes.getResource(key);
+  const phProbe = findProbe('pH');
+  const oxygenProbe = findProbe('DO');
   useReloadWhenLive(selection);
   useReloadWhenLive(limits);
   useReloadWhenLive(phProbe);
   useReloadWhenLive(oxygenProbe);
 
-  const resources = [selection, limits, phProbe, oxygenProbe];
-  if (!selection.value || !limits.value || !phProbe.value || !oxygenProbe.value) {
+  const resources = [selection, limits, phProbe, oxygenProbe].filter(
+    (resource) => resource !== null,
+  );
+  if (!limits.value || resources.some(({ value }) => value === null)) {
     return { items: null, resources };
   }
   const items = createChecklist({
     vessel: vesselStore.currentVessel,
-    phCalibration: phProbe.value.saved,
-    oxygenCalibration: oxygenProbe.value.saved,
+    probes: { pH: phProbe?.value ?? null, DO: oxygenProbe?.value ?? null },
     lastRunEndedAt: runStore.run?.endedAt ?? null,
     parameters: parameterStore.parameters,
     alarmLimits: limits.value,

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 
-/** Returns the phone's time, and re-renders the component every `intervalMs`. */
-export function usePhoneTimeMs(intervalMs: number): number {
-  const [timeMs, setTimeMs] = useState(Date.now);
+/** Returns the time of `readClock`, and re-renders the component every `intervalMs`. */
+export function usePhoneTimeMs(intervalMs: number, readClock: () => number = Date.now): number {
+  const [timeMs, setTimeMs] = useState(readClock);
   useEffect(() => {
-    const timer = setInterval(() => setTimeMs(Date.now()), intervalMs);
+    const timer = setInterval(() => setTimeMs(readClock()), intervalMs);
     return () => clearInterval(timer);
-  }, [intervalMs]);
+  }, [intervalMs, readClock]);
   return timeMs;
 }

@@ -30,7 +30,7 @@ export const ParameterSelectionSheet = observer(function ParameterSelectionSheet
   return (
     <Sheet title="Select parameters" subtitle={subtitle} onClose={onClose}>
       <List>
-        {PARAMETER_KEYS.map((key) => {
+        {PARAMETER_KEYS.filter((key) => !parameterStore.isAbsent(key)).map((key) => {
           const isChecked = selection.keys.includes(key);
           return (
             <CheckboxRow

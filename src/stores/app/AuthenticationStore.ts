@@ -2,13 +2,14 @@ import { makeAutoObservable, observableRef } from 'mobx';
 
 import { HttpClient } from '../../api/HttpClient';
 import { postLogout } from '../../api/sessionApi';
+import { isSameAddress } from '../../domain/connection/address';
 import {
   type Controller,
   type ControllerInfo,
   createController,
 } from '../../domain/connection/controller';
 import type { Credentials, Session } from '../../domain/connection/session';
-import { getSessionEndReason, type SignInPrompt } from '../../domain/connection/sessionEnd';
+import type { SignInPrompt } from '../../domain/connection/sessionEnd';
 import { toTimestamp } from '../../domain/time';
 import { Resource } from '../loading/Resource';
 import {
@@ -47,15 +48,16 @@ export class AuthenticationStore {
     credentials: Credentials,
     isCancelled: () => boolean,
   ): Promise<void> {
-    const { session, info } = await authenticateUser(
-      this.createClient(controller),
-      controller,
-      credentials,
-    );
+    const httpClient = this.createClient(controller);
+    const { session, info } = await authenticateUser(httpClient, controller, credentials);
     if (isCancelled()) {
       await this.revokeToken(controller, session.token);
     } else {
-      this.startSession(createController(controller, info, toTimestamp(Date.now())), session);
+      this.startSession(
+        createController(controller, info, toTimestamp(Date.now())),
+        session,
+        httpClient,
+      );
     }
   }
 
@@ -65,7 +67,11 @@ export class AuthenticationStore {
       return;
     }
     const { controller, accountStore } = this.sessionStores;
-    this.endSession({ controller: nextController });
+    const userName =
+      nextController.id === controller.id && !isSameAddress(nextController, controller)
+        ? accountStore.session.userName
+        : undefined;
+    this.endSession({ controller: nextController, userName });
     await this.revokeToken(controller, accountStore.session.token);
   }
 
@@ -79,19 +85,20 @@ export class AuthenticationStore {
     await postLogout(this.createClient(controller), token).catch(() => undefined);
   }
 
-  private startSession(controller: Controller, session: Session): void {
+  private startSession(controller: Controller, session: Session, httpClient: HttpClient): void {
     this.sessionAbortController.abort();
     this.sessionAbortController = new AbortController();
     this.savedControllerStore.saveController(controller);
     this.sessionStores = createSessionStores(this.dependencies, {
       controller,
       session,
+      httpClient,
       signal: this.sessionAbortController.signal,
-      onUnauthorized: (refusal) =>
+      onSessionEnd: (reason) =>
         this.endSession({
           controller,
           userName: session.userName,
-          reason: getSessionEndReason(refusal),
+          reason,
         }),
     });
   }

@@ -1,21 +1,27 @@
-import { makeAutoObservable, observableShallow, runInAction } from 'mobx';
+import { compareStructural, makeAutoObservable, runInAction } from 'mobx';
 
 import { HttpClient } from '../../api/HttpClient';
 import { fetchInfo } from '../../api/infoApi';
+import { formatBaseUrl, isSameAddress } from '../../domain/connection/address';
 import { isValidHost } from '../../domain/connection/addressInput';
 import {
   type Controller,
-  type ControllerAddress,
   createController,
+  type SourcedAddress,
 } from '../../domain/connection/controller';
 import { SECOND_MS, toTimestamp } from '../../domain/time';
-import { waitForDelay } from '../../domain/waitForDelay';
 import type { ScanFailure, ServiceRecord } from '../../services/DiscoveryService';
 import type { Services } from '../../services/Services';
+import { waitForDelay } from '../../services/waitForDelay';
 import type { SavedControllerStore } from './SavedControllerStore';
 
 const SEARCH_TIMEOUT_MS = 10 * SECOND_MS;
 const IDENTIFY_RETRY_DELAY_MS = 5 * SECOND_MS;
+/** Lets a preferred address win without waiting for the timeout of an unreachable one. */
+const ADDRESS_STAGGER_MS = 250;
+/** A longer list is updated in batches, because one update per controller takes quadratic time. */
+const MAX_UNBATCHED_COUNT = 8;
+const BATCH_DELAY_MS = 250;
 
 /** The scan continues after `timedOut`, so a controller that starts later still appears. */
 type ScanStatus = 'searching' | 'timedOut' | ScanFailure;
@@ -23,87 +29,131 @@ type ScanStatus = 'searching' | 'timedOut' | ScanFailure;
 /** Finds controllers: on the local network, or at an address that the user entered. */
 export class DiscoveryStore {
   scanStatus: ScanStatus = 'searching';
-  private readonly recordsByName = new Map<string, ServiceRecord>();
-  private readonly controllersByRecordName = new Map<string, Controller>();
+  controllers: readonly Controller[] = [];
+  /** A candidate is the addresses of one advertised service, or one known address. */
+  private readonly candidatesByName = new Map<string, SourcedAddress[]>();
+  private readonly controllersByName = new Map<string, Controller>();
   private scanAbortController = new AbortController();
+  private isBatchPending = false;
 
   constructor(
-    private readonly services: Pick<Services, 'device' | 'discovery' | 'http'>,
+    private readonly services: Pick<Services, 'device' | 'discovery' | 'http' | 'timers'>,
     private readonly savedControllerStore: SavedControllerStore,
   ) {
-    makeAutoObservable<this, 'services' | 'recordsByName' | 'controllersByRecordName'>(this, {
-      services: false,
-      recordsByName: false,
-      controllersByRecordName: observableShallow,
-    });
+    makeAutoObservable(this, {}, { deep: false });
   }
 
-  get controllers(): Controller[] {
-    return [...this.controllersByRecordName.values()];
-  }
-
-  /** Replaces a running scan and its results. */
-  startScan(): void {
-    this.stopScan();
-    this.scanAbortController = new AbortController();
-    const { signal } = this.scanAbortController;
+  /** Replaces a running scan and its results. Returns a function that stops the new scan. */
+  startScan(knownAddresses: readonly SourcedAddress[]): () => void {
+    const abortController = new AbortController();
+    const { signal } = abortController;
+    this.scanAbortController.abort();
+    this.scanAbortController = abortController;
     this.scanStatus = 'searching';
-    this.recordsByName.clear();
-    this.controllersByRecordName.clear();
+    this.controllers = [];
+    this.candidatesByName.clear();
+    this.controllersByName.clear();
 
-    const timer = setTimeout(() => this.endSearch('timedOut'), SEARCH_TIMEOUT_MS);
+    const cancelTimeout = this.services.timers.startTimer(
+      () => this.endSearch('timedOut'),
+      SEARCH_TIMEOUT_MS,
+    );
     const stopBrowsing = this.services.discovery.startScan({
-      onResolve: (record) => void this.addRecord(record, signal),
-      onRemove: (recordName) => this.removeRecord(recordName),
+      onResolve: (record) => void this.addCandidate(record.name, listAddresses(record), signal),
+      onRemove: (name) => this.removeCandidate(name, signal),
       onFailure: (failure) => {
-        clearTimeout(timer);
+        cancelTimeout();
         this.endSearch(failure);
       },
     });
     signal.addEventListener('abort', () => {
-      clearTimeout(timer);
+      cancelTimeout();
       stopBrowsing();
     });
+    for (const address of knownAddresses) {
+      void this.addCandidate(formatBaseUrl(address), [address], signal);
+    }
+    return () => abortController.abort();
   }
 
-  stopScan(): void {
-    this.scanAbortController.abort();
+  findAtOtherAddress(controller: Controller): Controller | undefined {
+    return this.controllers.find(
+      (found) => found.id === controller.id && !isSameAddress(found, controller),
+    );
   }
 
-  async identifyController(address: ControllerAddress, signal?: AbortSignal): Promise<Controller> {
+  async identifyController(address: SourcedAddress, signal?: AbortSignal): Promise<Controller> {
     const info = await fetchInfo(new HttpClient(address, this.services), signal);
     return createController(address, info, toTimestamp(Date.now()));
   }
 
-  private async addRecord(record: ServiceRecord, signal: AbortSignal): Promise<void> {
-    if (!isValidHost(record.host)) {
+  private async addCandidate(
+    name: string,
+    addresses: SourcedAddress[],
+    signal: AbortSignal,
+  ): Promise<void> {
+    if (compareStructural(this.candidatesByName.get(name), addresses)) {
       return;
     }
-    this.recordsByName.set(record.name, record);
-    const address = { scheme: 'http', host: record.host, port: record.port } as const;
-    const isRecordCurrent = (): boolean =>
-      !signal.aborted && this.recordsByName.get(record.name) === record;
+    this.candidatesByName.set(name, addresses);
+    const isCandidateCurrent = (): boolean =>
+      !signal.aborted && this.candidatesByName.get(name) === addresses;
 
     // A controller that is starting up can advertise itself before it serves HTTP.
-    while (isRecordCurrent()) {
-      const controller = await this.identifyController(address, signal).catch(() => null);
-      if (controller && isRecordCurrent()) {
-        runInAction(() => {
-          this.controllersByRecordName.set(record.name, controller);
-          this.savedControllerStore.updateFromDiscovery(controller);
-        });
+    while (isCandidateCurrent()) {
+      const controller = await this.identifyAtAnyAddress(addresses, signal).catch(() => null);
+      if (controller && isCandidateCurrent()) {
+        this.controllersByName.set(name, controller);
+        this.savedControllerStore.updateController(controller);
+        await this.publishControllers(signal);
         return;
       }
-      await waitForDelay(IDENTIFY_RETRY_DELAY_MS, signal);
+      await waitForDelay(this.services.timers, IDENTIFY_RETRY_DELAY_MS, signal);
     }
   }
 
-  private removeRecord(recordName: string): void {
-    this.recordsByName.delete(recordName);
-    this.controllersByRecordName.delete(recordName);
+  private identifyAtAnyAddress(
+    addresses: readonly SourcedAddress[],
+    scanSignal: AbortSignal,
+  ): Promise<Controller> {
+    const abortController = new AbortController();
+    const signal = AbortSignal.any([scanSignal, abortController.signal]);
+    const identifications = addresses.map(async (address, index) => {
+      if (index > 0) {
+        await waitForDelay(this.services.timers, index * ADDRESS_STAGGER_MS, signal);
+      }
+      return this.identifyController(address, signal);
+    });
+    return Promise.any(identifications).finally(() => abortController.abort());
+  }
+
+  private removeCandidate(name: string, signal: AbortSignal): void {
+    this.candidatesByName.delete(name);
+    this.controllersByName.delete(name);
+    void this.publishControllers(signal);
+  }
+
+  private async publishControllers(signal: AbortSignal): Promise<void> {
+    if (this.isBatchPending) {
+      return;
+    }
+    if (this.controllersByName.size > MAX_UNBATCHED_COUNT) {
+      this.isBatchPending = true;
+      await waitForDelay(this.services.timers, BATCH_DELAY_MS, signal);
+    }
+    runInAction(() => {
+      this.isBatchPending = false;
+      this.controllers = [...this.controllersByName.values()];
+    });
   }
 
   private endSearch(scanStatus: ScanStatus): void {
     this.scanStatus = scanStatus;
   }
+}
+
+function listAddresses({ hosts, port }: ServiceRecord): SourcedAddress[] {
+  return hosts
+    .filter(isValidHost)
+    .map((host) => ({ scheme: 'http', host, port, addressSource: 'discovered' }));
 }

@@ -1,12 +1,14 @@
-import { makeAutoObservable, observableShallow, runInAction } from 'mobx';
+import { groups } from 'd3-array';
+import { makeAutoObservable, observableShallow } from 'mobx';
 import * as v from 'valibot';
 
-import type { Controller } from '../../domain/connection/controller';
+import { ADDRESS_SOURCES, type Controller } from '../../domain/connection/controller';
+import { getEntryKey } from '../../domain/connection/controllerList';
 import { nonEmptyStringSchema, timestampSchema } from '../../domain/schemas';
-import { CONTROLLER_KEY_PREFIX, TREND_SELECTION_KEY_PREFIX } from './storageKeys';
+import { CONTROLLER_KEY_PREFIXES, TREND_SELECTION_KEY_PREFIX } from './storageKeys';
 import type { StorageStore } from './StorageStore';
 
-const controllerSchema: v.GenericSchema<Controller> = v.object({
+const controllerSchema: v.GenericSchema<Omit<Controller, 'addressSource'>> = v.object({
   id: nonEmptyStringSchema,
   name: nonEmptyStringSchema,
   scheme: v.picklist(['http', 'https']),
@@ -18,46 +20,75 @@ const controllerSchema: v.GenericSchema<Controller> = v.object({
   savedByUser: v.boolean(),
 });
 
+/** Keeps a typed and a discovered address per controller, because each works on another network. */
 export class SavedControllerStore {
-  private readonly controllersById = new Map<string, Controller>();
+  private readonly controllersByKey = new Map<string, Controller>();
 
   constructor(private readonly storageStore: StorageStore) {
-    makeAutoObservable<this, 'controllersById'>(this, { controllersById: observableShallow });
+    makeAutoObservable<this, 'controllersByKey'>(this, { controllersByKey: observableShallow });
   }
 
+  /** One entry per controller and address, by name and then with the last seen first. */
   get controllers(): Controller[] {
-    return [...this.controllersById.values()].sort((first, second) =>
-      first.name.localeCompare(second.name),
+    const sortedControllers = [...this.controllersByKey.values()].sort(
+      (first, second) =>
+        first.name.localeCompare(second.name) ||
+        Date.parse(second.lastSeenAt) - Date.parse(first.lastSeenAt),
     );
+    return groups(sortedControllers, getEntryKey).flatMap(([, entries]) => entries.slice(0, 1));
+  }
+
+  listAddresses(controllerId: string): Controller[] {
+    return this.controllers.filter(({ id }) => id === controllerId);
   }
 
   async loadControllers(): Promise<void> {
-    const controllers = await this.storageStore.readEntries(
-      CONTROLLER_KEY_PREFIX,
-      controllerSchema,
-    );
-    runInAction(() => {
-      controllers.forEach((controller) => this.controllersById.set(controller.id, controller));
-    });
+    for (const addressSource of ADDRESS_SOURCES) {
+      const entries = await this.storageStore.readEntries(
+        CONTROLLER_KEY_PREFIXES[addressSource],
+        controllerSchema,
+      );
+      entries.forEach((entry) => this.addController({ ...entry, addressSource }));
+    }
   }
 
   saveController(controller: Controller): void {
-    const savedController = { ...controller, savedByUser: true };
-    this.controllersById.set(controller.id, savedController);
-    void this.storageStore.writeEntry(CONTROLLER_KEY_PREFIX + controller.id, savedController);
+    const { addressSource, ...entry } = { ...controller, savedByUser: true };
+    this.addController({ ...entry, addressSource });
+    void this.storageStore.writeEntry(getStorageKey(controller), entry);
   }
 
-  removeController(controllerId: string): void {
-    this.controllersById.delete(controllerId);
-    for (const keyPrefix of [CONTROLLER_KEY_PREFIX, TREND_SELECTION_KEY_PREFIX]) {
-      void this.storageStore.removeEntry(keyPrefix + controllerId);
+  /** Removes `controller`'s address and, with its last address, its trend selection. */
+  removeController(controller: Controller): void {
+    for (const [key, savedController] of this.controllersByKey) {
+      if (getEntryKey(savedController) === getEntryKey(controller)) {
+        this.controllersByKey.delete(key);
+        void this.storageStore.removeEntry(key);
+      }
+    }
+    if (!this.isSaved(controller.id)) {
+      void this.storageStore.removeEntry(TREND_SELECTION_KEY_PREFIX + controller.id);
     }
   }
 
-  /** A saved HTTPS address is kept: it is how the user reaches the controller from elsewhere. */
-  updateFromDiscovery(controller: Controller): void {
-    if (this.controllersById.get(controller.id)?.scheme === 'http') {
+  isSaved(id: string): boolean {
+    return ADDRESS_SOURCES.some((addressSource) =>
+      this.controllersByKey.has(getStorageKey({ id, addressSource })),
+    );
+  }
+
+  /** Has no effect unless the controller is saved. */
+  updateController(controller: Controller): void {
+    if (this.isSaved(controller.id)) {
       this.saveController(controller);
     }
   }
+
+  private addController(controller: Controller): void {
+    this.controllersByKey.set(getStorageKey(controller), controller);
+  }
+}
+
+function getStorageKey({ id, addressSource }: Pick<Controller, 'id' | 'addressSource'>): string {
+  return CONTROLLER_KEY_PREFIXES[addressSource] + id;
 }

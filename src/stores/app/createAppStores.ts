@@ -5,6 +5,7 @@ import { AuthenticationStore } from './AuthenticationStore';
 import { BackgroundStore } from './BackgroundStore';
 import { DeviceStore } from './DeviceStore';
 import { DiscoveryStore } from './DiscoveryStore';
+import { MonotonicClock } from './MonotonicClock';
 import { NotificationStore } from './NotificationStore';
 import { PreferenceStore } from './PreferenceStore';
 import { SavedControllerStore } from './SavedControllerStore';
@@ -15,6 +16,7 @@ export interface AppStores {
   backgroundStore: BackgroundStore;
   deviceStore: DeviceStore;
   discoveryStore: DiscoveryStore;
+  monotonicClock: MonotonicClock;
   notificationStore: NotificationStore;
   preferenceStore: PreferenceStore;
   savedControllerStore: SavedControllerStore;
@@ -30,6 +32,7 @@ export async function createAppStores(services: Services): Promise<AppStores> {
     backgroundStore: new BackgroundStore(services.background),
     deviceStore: new DeviceStore(services.device),
     discoveryStore: new DiscoveryStore(services, savedControllerStore),
+    monotonicClock: new MonotonicClock(services.device),
     notificationStore: new NotificationStore(services.notifications),
     preferenceStore: new PreferenceStore(storageStore),
     savedControllerStore,

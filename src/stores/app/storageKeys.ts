@@ -1,4 +1,7 @@
 export const PREFERENCES_KEY = 'preferences';
 /** Each prefix is followed by a controller's `id`. */
-export const CONTROLLER_KEY_PREFIX = 'controller/';
+export const CONTROLLER_KEY_PREFIXES = {
+  typed: 'controller/',
+  discovered: 'discoveredController/',
+};
 export const TREND_SELECTION_KEY_PREFIX = 'trendSelection/';

@@ -1,10 +1,11 @@
-import { waitForDelay } from '../../domain/waitForDelay';
+import type { TimerService } from '../../services/TimerService';
 
 interface PollerOptions {
   /** Must not reject, and must discard its result once `signal` has aborted. */
   poll: (signal: AbortSignal) => Promise<void>;
   /** Returns the time from the start of one poll to the start of the next. */
   getIntervalMs: () => number;
+  timers: TimerService;
   /** Stops the poller permanently. */
   signal: AbortSignal;
 }
@@ -13,40 +14,54 @@ interface PollerOptions {
 export class Poller {
   private pollAbortController = new AbortController();
   private latestPoll = Promise.resolve();
+  private queuedPoll: Promise<void> | null = null;
+  private cancelTimer?: () => void;
 
   constructor(private readonly options: PollerOptions) {
-    options.signal.addEventListener('abort', () => this.pollAbortController.abort());
+    options.signal.addEventListener('abort', () => {
+      this.pollAbortController.abort();
+      this.cancelTimer?.();
+    });
   }
 
   /**
-   * Aborts a poll in flight, because its response may predate the caller's reason to poll.
-   * Resolves when the new poll has ended, or the one that aborted it.
+   * Resolves when a poll that started after this call has ended. A poll in flight completes first,
+   * because frequent calls would otherwise let no response arrive on a slow link.
    */
-  async pollNow(): Promise<void> {
+  pollNow(): Promise<void> {
+    this.queuedPoll ??= this.latestPoll.then(() => {
+      this.queuedPoll = null;
+      this.latestPoll = this.runPoll();
+      return this.latestPoll;
+    });
+    return this.queuedPoll;
+  }
+
+  /** Discards a poll in flight, and starts another. */
+  restartPolling(): void {
+    this.pollAbortController.abort();
+    void this.pollNow();
+  }
+
+  private async runPoll(): Promise<void> {
+    this.cancelTimer?.();
     if (this.options.signal.aborted) {
       return;
     }
-    this.pollAbortController.abort();
     this.pollAbortController = new AbortController();
-    this.latestPoll = this.runPoll(this.pollAbortController.signal);
-    await this.latestPoll;
-  }
-
-  private async runPoll(signal: AbortSignal): Promise<void> {
     // Unlike `Date.now()`, this does not jump when the phone's clock is set.
     const startedAtMs = performance.now();
-    await this.options.poll(signal);
-    if (signal !== this.pollAbortController.signal) {
-      return this.latestPoll;
-    }
-    void this.scheduleNextPoll(startedAtMs, signal);
+    await this.options.poll(this.pollAbortController.signal);
+    this.scheduleNextPoll(performance.now() - startedAtMs);
   }
 
-  private async scheduleNextPoll(startedAtMs: number, signal: AbortSignal): Promise<void> {
-    const elapsedMs = performance.now() - startedAtMs;
-    await waitForDelay(Math.max(0, this.options.getIntervalMs() - elapsedMs), signal);
+  private scheduleNextPoll(elapsedMs: number): void {
+    const { getIntervalMs, timers, signal } = this.options;
     if (!signal.aborted) {
-      await this.pollNow();
+      this.cancelTimer = timers.startTimer(
+        () => void this.pollNow(),
+        Math.max(0, getIntervalMs() - elapsedMs),
+      );
     }
   }
 }

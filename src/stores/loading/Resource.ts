@@ -4,7 +4,7 @@ import { makeAutoObservable, observableRef } from 'mobx';
 export class Resource<Value> {
   /** The last value that loaded. It outlasts a failed reload, so that a form keeps its input. */
   value: Value | null = null;
-  /** The failure of the last load; null while loading and after success. */
+  /** The failure of the last load, or null. */
   error: unknown = null;
   private pendingLoad: Promise<Value> | null = null;
 
@@ -16,11 +16,16 @@ export class Resource<Value> {
     return this.pendingLoad !== null;
   }
 
+  /** Like `refreshValue`, but removes the error first, so that the user sees a new attempt. */
+  loadValue(): Promise<void> {
+    this.error = null;
+    return this.refreshValue();
+  }
+
   /** Supersedes a load in flight. Never rejects. */
-  async loadValue(): Promise<void> {
+  async refreshValue(): Promise<void> {
     const load = this.fetchValue();
     this.pendingLoad = load;
-    this.error = null;
     const [result] = await Promise.allSettled([load]);
     if (this.pendingLoad !== load) {
       return;

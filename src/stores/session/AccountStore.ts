@@ -7,8 +7,8 @@ import type { Session } from '../../domain/connection/session';
 import { MINUTE_MS } from '../../domain/time';
 import { hasRole, type Role } from '../../domain/users/role';
 import { authenticateUser } from '../app/authentication';
-import type { Poller } from '../loading/Poller';
 import type { ControllerClock } from './ControllerClock';
+import type { ControllerPoller } from './ControllerPoller';
 
 const EXPIRY_WARNING_MS = 15 * MINUTE_MS;
 
@@ -18,7 +18,7 @@ interface AccountDependencies {
   loginClient: ApiClient;
   client: ApiClient;
   controllerClock: ControllerClock;
-  poller: Poller;
+  poller: ControllerPoller;
 }
 
 /** Who is signed in, and until when. */
@@ -35,9 +35,9 @@ export class AccountStore {
     makeAutoObservable<this, 'dependencies'>(this, { session: observableRef, dependencies: false });
   }
 
-  /** On the phone's clock, by which the user plans. Rounding keeps latency from changing it. */
+  /** On the phone's clock, by which the user plans.  */
   get expiresAtMs(): number {
-    const offsetMinutes = Math.round(this.dependencies.controllerClock.offsetMs / MINUTE_MS);
+    const { offsetMinutes } = this.dependencies.controllerClock;
     return Date.parse(this.session.expiresAt) - offsetMinutes * MINUTE_MS;
   }
 
@@ -70,6 +70,6 @@ export class AccountStore {
     runInAction(() => {
       this.session = { ...this.session, token: session.token, expiresAt: session.expiresAt };
     });
-    void poller.pollNow();
+    void poller.pollAllRoutes();
   }
 }

@@ -1,4 +1,4 @@
-import { makeAutoObservable } from 'mobx';
+import { makeAutoObservable, reaction } from 'mobx';
 
 import { fetchAlarmHistory } from '../../api/alarmsApi';
 import type { ApiClient } from '../../api/ApiClient';
@@ -10,6 +10,10 @@ import {
   upsertAlarms,
 } from '../../domain/alarms/alarmList';
 import { PagedList } from '../loading/PagedList';
+import type { AlarmStore } from './AlarmStore';
+
+/** With more polled changes than this, reloading the pages is cheaper than keeping the changes. */
+const MAX_POLLED_ALARM_COUNT = 500;
 
 /** The filtered alarm history: pages from the controller, kept current by polls. */
 export class AlarmHistoryStore {
@@ -18,9 +22,23 @@ export class AlarmHistoryStore {
   /** These override the pages, so a page that arrives late cannot undo a poll. */
   private polledAlarms: readonly Alarm[] = [];
 
-  constructor(private readonly client: ApiClient) {
+  constructor(
+    private readonly client: ApiClient,
+    alarmStore: AlarmStore,
+    signal: AbortSignal,
+  ) {
     this.pages = this.createPages(this.filter);
     makeAutoObservable(this, {}, { deep: false });
+    reaction(
+      () => alarmStore.resetCount,
+      () => this.reloadPages(),
+      { signal },
+    );
+    reaction(
+      () => alarmStore.changedAlarms,
+      (alarms) => this.mergePolledAlarms(alarms),
+      { signal },
+    );
   }
 
   get alarms(): Alarm[] {
@@ -30,19 +48,21 @@ export class AlarmHistoryStore {
     return mergeAlarmHistory(this.pages, polledAlarms);
   }
 
-  getLatestState(alarm: Alarm): Alarm {
-    return this.polledAlarms.find(({ id }) => id === alarm.id) ?? alarm;
-  }
-
   setFilter(filter: AlarmFilter): void {
     this.filter = filter;
     this.pages = this.createPages(filter);
   }
 
-  mergePolledAlarms(alarms: readonly Alarm[]): void {
-    if (alarms.length > 0) {
-      this.polledAlarms = upsertAlarms(this.polledAlarms, alarms);
+  private mergePolledAlarms(alarms: readonly Alarm[]): void {
+    this.polledAlarms = upsertAlarms(this.polledAlarms, alarms);
+    if (this.polledAlarms.length > MAX_POLLED_ALARM_COUNT) {
+      this.reloadPages();
     }
+  }
+
+  private reloadPages(): void {
+    this.polledAlarms = [];
+    this.pages = this.createPages(this.filter);
   }
 
   private createPages(filter: AlarmFilter): PagedList<Alarm> {

@@ -1,34 +1,24 @@
-import type { ApiClient } from '../../api/ApiClient';
 import { fetchProbeState, putCalibration } from '../../api/calibrationApi';
 import type { ProbeKey } from '../../domain/calibration/calibration';
 import { ResourceMap } from '../loading/ResourceMap';
-import type { ConnectionStore } from './ConnectionStore';
-import type { ControllerClock } from './ControllerClock';
-import { WizardStore } from './WizardStore';
+import { type CalibrationDependencies, WizardStore } from './WizardStore';
 
 export class CalibrationStore {
-  readonly probes = new ResourceMap((probeKey: ProbeKey) => fetchProbeState(this.client, probeKey));
+  readonly probes = new ResourceMap((probeKey: ProbeKey) =>
+    fetchProbeState(this.dependencies.client, probeKey),
+  );
 
-  constructor(
-    private readonly client: ApiClient,
-    private readonly connectionStore: ConnectionStore,
-    private readonly controllerClock: ControllerClock,
-    private readonly userName: string,
-  ) {}
+  constructor(private readonly dependencies: CalibrationDependencies) {}
 
   async cancelCalibration(probeKey: ProbeKey): Promise<void> {
     this.probes
       .getResource(probeKey)
-      .setValue(await putCalibration(this.client, probeKey, { status: 'cancelled' }));
+      .setValue(await putCalibration(this.dependencies.client, probeKey, { status: 'cancelled' }));
   }
 
   createWizardStore(probeKey: ProbeKey): WizardStore {
-    const { client, connectionStore, controllerClock, userName } = this;
     return new WizardStore(probeKey, this.probes.getResource(probeKey), {
-      client,
-      connectionStore,
-      controllerClock,
-      userName,
+      ...this.dependencies,
       cancelCalibration: () => this.cancelCalibration(probeKey),
     });
   }

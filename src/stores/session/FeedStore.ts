@@ -3,8 +3,8 @@ import { deleteDose, postDose } from '../../api/dosesApi';
 import { fetchFeedProfile, putFeedProfile } from '../../api/feedProfilesApi';
 import type { FeedProfile } from '../../domain/feed/feedProfile';
 import type { PumpKey } from '../../domain/parameters/parameter';
-import type { Poller } from '../loading/Poller';
 import { ResourceMap } from '../loading/ResourceMap';
+import type { ControllerPoller } from './ControllerPoller';
 
 /** The substrate pumps' profiles and doses. A dose's state comes from polls, so its methods await one. */
 export class FeedStore {
@@ -12,7 +12,7 @@ export class FeedStore {
 
   constructor(
     private readonly client: ApiClient,
-    private readonly poller: Poller,
+    private readonly poller: ControllerPoller,
   ) {}
 
   async saveProfile(profile: FeedProfile): Promise<void> {
@@ -21,11 +21,11 @@ export class FeedStore {
 
   async startDose(key: PumpKey, durationSec: number): Promise<void> {
     await postDose(this.client, key, durationSec);
-    await this.poller.pollNow();
+    await this.poller.pollRoute('parameters');
   }
 
   async stopDose(key: PumpKey): Promise<void> {
     await deleteDose(this.client, key);
-    await this.poller.pollNow();
+    await this.poller.pollRoute('parameters');
   }
 }

@@ -57,6 +57,11 @@ export class ParameterStore {
     return this.descriptors.find((descriptor) => descriptor.key === key);
   }
 
+  /** False for every key until the first poll succeeds. */
+  isAbsent(key: ParameterKey): boolean {
+    return this.descriptors.length > 0 && this.findDescriptor(key) === undefined;
+  }
+
   getLabel(key: ParameterKey): string {
     return this.findDescriptor(key)?.label ?? key;
   }
@@ -65,10 +70,13 @@ export class ParameterStore {
     return this.parameters.find((parameter) => parameter.key === key);
   }
 
-  /** Returns whether the controller answers polls but no longer updates `parameter`. */
+  /** Returns whether the controller responds to polls but no longer updates `parameter`. */
   isStale(parameter: Parameter): boolean {
-    const { timeMs, stallMs } = this.controllerClock;
-    return isParameterStale(parameter, timeMs + stallMs);
+    const { succeededAtMs } = this.connectionStore.pollStates.parameters;
+    return (
+      succeededAtMs !== null &&
+      isParameterStale(parameter, this.controllerClock.convertMonotonicTime(succeededAtMs))
+    );
   }
 
   isCurrent(parameter: Parameter): boolean {

@@ -2,7 +2,7 @@ import { makeAutoObservable, observableShallow, runInAction, when } from 'mobx';
 
 import type { ApiClient } from '../../api/ApiClient';
 import { putParameterChange } from '../../api/parametersApi';
-import { isApiError, isWriteRejected } from '../../domain/errors/ApiError';
+import { isWriteRejected } from '../../domain/errors/ApiError';
 import type { Parameter, ParameterKey } from '../../domain/parameters/parameter';
 import {
   isChangeApplied,
@@ -10,10 +10,11 @@ import {
   type ParameterWrite,
 } from '../../domain/parameters/parameterChange';
 import { SECOND_MS } from '../../domain/time';
-import { waitForDelay } from '../../domain/waitForDelay';
-import type { Poller } from '../loading/Poller';
+import type { TimerService } from '../../services/TimerService';
+import { waitForDelay } from '../../services/waitForDelay';
+import type { ControllerPoller } from './ControllerPoller';
 
-/** Equal to the request timeout, so no retry is sent after it. */
+/** Counts from the controller's 202 or, without one, from Confirm. */
 const ECHO_TIMEOUT_MS = 5 * SECOND_MS;
 
 /** Parameter changes from Confirm until the controller echoes them; at most one per parameter. */
@@ -22,10 +23,14 @@ export class ParameterWriteStore {
 
   constructor(
     private readonly client: ApiClient,
-    private readonly poller: Poller,
+    private readonly poller: ControllerPoller,
+    private readonly timers: TimerService,
     private readonly sessionSignal: AbortSignal,
   ) {
-    makeAutoObservable<this, 'writesByKey'>(this, { writesByKey: observableShallow });
+    makeAutoObservable<this, 'timers' | 'writesByKey'>(this, {
+      timers: false,
+      writesByKey: observableShallow,
+    });
   }
 
   /** Whether any change is pending or unconfirmed. */
@@ -50,20 +55,22 @@ export class ParameterWriteStore {
     const previousWrite = this.findWrite(key);
     const write: ParameterWrite = { change, status: 'pending' };
     this.writesByKey.set(key, write);
-    void this.expireWrite(key, write);
+    const sentAtMs = performance.now();
     try {
       await putParameterChange(this.client, key, change);
-      void this.poller.pollNow();
+      void this.expireWrite(key, write, ECHO_TIMEOUT_MS);
     } catch (error) {
       if (isWriteRejected(error)) {
         this.restoreWrite(key, previousWrite);
         throw error;
       }
-      // After a timeout, restarting the poll would only delay the connection banner.
-      if (!isApiError(error, 'timeout')) {
-        void this.poller.pollNow();
-      }
+      void this.expireWrite(
+        key,
+        write,
+        Math.max(0, sentAtMs + ECHO_TIMEOUT_MS - performance.now()),
+      );
     }
+    void this.poller.pollRoute('parameters');
   }
 
   /** Resolves with whether the pending change of `key` was echoed within the echo timeout. */
@@ -101,8 +108,12 @@ export class ParameterWriteStore {
     }
   }
 
-  private async expireWrite(key: ParameterKey, write: ParameterWrite): Promise<void> {
-    await waitForDelay(ECHO_TIMEOUT_MS, this.sessionSignal);
+  private async expireWrite(
+    key: ParameterKey,
+    write: ParameterWrite,
+    delayMs: number,
+  ): Promise<void> {
+    await waitForDelay(this.timers, delayMs, this.sessionSignal);
     if (this.findWrite(key) === write) {
       runInAction(() => this.writesByKey.set(key, { ...write, status: 'unconfirmed' }));
     }

@@ -5,8 +5,8 @@ import { putRunState } from '../../api/runApi';
 import { formatRunSummary } from '../../domain/run/runFormat';
 import type { ControllerStatus, Run } from '../../domain/run/status';
 import type { Timestamp } from '../../domain/time';
-import type { Poller } from '../loading/Poller';
 import type { ControllerClock } from './ControllerClock';
+import type { ControllerPoller } from './ControllerPoller';
 
 export class RunStore {
   /** Undefined until the controller has reported its status. */
@@ -15,7 +15,7 @@ export class RunStore {
 
   constructor(
     private readonly client: ApiClient,
-    private readonly poller: Poller,
+    private readonly poller: ControllerPoller,
     private readonly controllerClock: ControllerClock,
   ) {
     makeAutoObservable(this, { run: observableStruct });
@@ -36,6 +36,6 @@ export class RunStore {
 
   async setRunState(state: Run['state']): Promise<void> {
     await putRunState(this.client, state);
-    await this.poller.pollNow();
+    await this.poller.pollAllRoutes();
   }
 }

@@ -1,15 +1,17 @@
-import { makeAutoObservable, observableRef, runInAction } from 'mobx';
+import { makeAutoObservable, runInAction } from 'mobx';
 import * as v from 'valibot';
 
 import { PARAMETER_KEYS } from '../../domain/parameters/parameter';
 import {
   EMPTY_SELECTION,
   MAX_SERIES_COUNT,
+  removeKey,
   TREND_WINDOWS,
   type TrendSelection,
 } from '../../domain/trend/trendSelection';
 import { TREND_SELECTION_KEY_PREFIX } from '../app/storageKeys';
 import type { StorageStore } from '../app/StorageStore';
+import type { ParameterStore } from './ParameterStore';
 
 const colorIndexSchema = v.optional(
   v.pipe(v.number(), v.integer(), v.minValue(0), v.ltValue(MAX_SERIES_COUNT)),
@@ -23,14 +25,24 @@ const selectionSchema: v.GenericSchema<TrendSelection> = v.object({
 
 /** What TREND shows for one controller. */
 export class TrendSelectionStore {
-  /** Null until it is read from storage. */
-  selection: TrendSelection | null = null;
+  private storedSelection: TrendSelection | null = null;
 
   constructor(
     private readonly controllerId: string,
     private readonly storageStore: StorageStore,
+    private readonly parameterStore: ParameterStore,
   ) {
-    makeAutoObservable(this, { selection: observableRef });
+    makeAutoObservable(this, {}, { deep: false });
+  }
+
+  /** Omits parameters that the controller does not report. Null until it is read from storage. */
+  get selection(): TrendSelection | null {
+    return (
+      this.storedSelection &&
+      this.storedSelection.keys
+        .filter((key) => this.parameterStore.isAbsent(key))
+        .reduce(removeKey, this.storedSelection)
+    );
   }
 
   async loadSelection(): Promise<void> {
@@ -39,12 +51,12 @@ export class TrendSelectionStore {
       selectionSchema,
     );
     runInAction(() => {
-      this.selection = selection ?? EMPTY_SELECTION;
+      this.storedSelection = selection ?? EMPTY_SELECTION;
     });
   }
 
   saveSelection(selection: TrendSelection): void {
-    this.selection = selection;
+    this.storedSelection = selection;
     void this.storageStore.writeEntry(TREND_SELECTION_KEY_PREFIX + this.controllerId, selection);
   }
 }

@@ -1,36 +1,36 @@
-import { makeAutoObservable, observableRef, reaction, runInAction } from 'mobx';
+import { makeAutoObservable, reaction, runInAction } from 'mobx';
 
 import type { ApiClient } from '../../api/ApiClient';
 import { fetchProbeState, putCalibration } from '../../api/calibrationApi';
-import type {
-  CalibrationResult,
-  ProbeKey,
-  ProbeReading,
-  ProbeState,
-} from '../../domain/calibration/calibration';
-import { calculateSteadyDurationMs, isReadingFresh } from '../../domain/calibration/stability';
-import { MINUTE_MS } from '../../domain/time';
-import type { Sample } from '../../domain/trend/trend';
+import type { CalibrationResult, ProbeKey, ProbeState } from '../../domain/calibration/calibration';
+import { isReadingFresh } from '../../domain/calibration/stability';
+import { getValuePollIntervalMs } from '../../domain/connection/connection';
+import type { TimerService } from '../../services/TimerService';
+import type { DeviceStore } from '../app/DeviceStore';
+import type { MonotonicClock } from '../app/MonotonicClock';
+import { Poller } from '../loading/Poller';
 import type { Resource } from '../loading/Resource';
-import type { ConnectionStore } from './ConnectionStore';
 import type { ControllerClock } from './ControllerClock';
+import { ReadingWindow } from './ReadingWindow';
 
-const SAMPLE_HISTORY_MS = 2 * MINUTE_MS;
-
-interface WizardDependencies {
+export interface CalibrationDependencies {
   client: ApiClient;
-  connectionStore: ConnectionStore;
   controllerClock: ControllerClock;
+  deviceStore: DeviceStore;
+  monotonicClock: MonotonicClock;
+  timers: TimerService;
   userName: string;
+}
+
+interface WizardDependencies extends CalibrationDependencies {
   cancelCalibration: () => Promise<void>;
 }
 
 /** One attempt to calibrate a probe. The previous calibration stays in force until `saveResult`. */
 export class WizardStore {
-  /** The latest readings of the current step. */
-  samples: readonly Sample[] = [];
-  /** On the controller's clock; null until the controller has accepted a step. */
-  private stepStartedAtMs: number | null = null;
+  /** Null until the controller has accepted a step. */
+  readings: ReadingWindow | null = null;
+  private consecutiveFailureCount = 0;
   /** Whether the controller may hold a calibration in progress that this wizard began. */
   private needsCancel = false;
 
@@ -39,14 +39,14 @@ export class WizardStore {
     readonly probe: Resource<ProbeState>,
     private readonly dependencies: WizardDependencies,
   ) {
-    makeAutoObservable<this, 'dependencies'>(this, { dependencies: false, samples: observableRef });
+    makeAutoObservable<this, 'dependencies'>(this, { dependencies: false });
   }
 
   /** Why this user cannot continue, or null. */
   get restriction(): string | null {
     const calibratingUserName = this.probe.value?.calibratingUserName ?? null;
     if (calibratingUserName === null) {
-      return this.stepStartedAtMs === null
+      return this.readings === null
         ? null
         : 'The controller has ended this calibration. Cancel it and start again.';
     }
@@ -59,37 +59,25 @@ export class WizardStore {
     return this.probe.value?.calibratingUserName === this.dependencies.userName;
   }
 
-  /** The newest reading of the current step; null unless it is fresh. */
-  get currentRawReading(): number | null {
-    const { isLive } = this.dependencies.connectionStore;
-    const controllerTimeMs = this.dependencies.controllerClock.timeMs;
-    const sample = this.samples.at(-1);
-    return isLive && sample && isReadingFresh(sample.timeMs, controllerTimeMs)
-      ? sample.value
-      : null;
+  /** Why the probe cannot be read, or null. A single failure interrupts nothing and is not reported. */
+  get readError(): unknown {
+    return this.consecutiveFailureCount > 1 ? this.probe.error : null;
   }
 
-  getSteadyDurationMs(maxDrift: number): number {
-    const { isLive } = this.dependencies.connectionStore;
-    const controllerTimeMs = this.dependencies.controllerClock.timeMs;
-    return isLive ? calculateSteadyDurationMs(this.samples, maxDrift, controllerTimeMs) : 0;
-  }
-
-  /** Reads the probe after each poll. The returned function ends the attempt. */
+  /** Polls the probe as often as the values. The returned function ends the attempt. */
   startUpdates(): () => void {
+    const { deviceStore, timers } = this.dependencies;
     const abortController = new AbortController();
-    const { signal } = abortController;
-    const readProbe = (): void => {
-      if (!this.probe.isLoading) {
-        void this.probe.loadValue();
-      }
-    };
-    readProbe();
-    this.dependencies.connectionStore.onPollSuccess(readProbe, signal);
+    const poller = new Poller({
+      poll: () => this.readProbe(),
+      getIntervalMs: () => getValuePollIntervalMs(deviceStore.isForeground),
+      timers,
+      signal: abortController.signal,
+    });
     reaction(
-      () => this.probe.value?.reading,
-      (reading) => this.addReading(reading),
-      { signal },
+      () => deviceStore.isForeground,
+      () => void poller.pollNow(),
+      { signal: abortController.signal, fireImmediately: true },
     );
     return () => {
       abortController.abort();
@@ -99,12 +87,11 @@ export class WizardStore {
 
   /** Begins a new stability window for the reference value `ref`. */
   async startStep(ref: number): Promise<void> {
-    const { client, controllerClock } = this.dependencies;
+    const { client, monotonicClock } = this.dependencies;
     this.needsCancel = true;
     const probeState = await putCalibration(client, this.probeKey, { status: 'inProgress', ref });
     runInAction(() => {
-      this.stepStartedAtMs = Date.now() + controllerClock.offsetMs;
-      this.samples = [];
+      this.readings = new ReadingWindow(probeState.reading, monotonicClock);
       this.probe.setValue(probeState);
     });
   }
@@ -138,20 +125,16 @@ export class WizardStore {
     try {
       await this.dependencies.cancelCalibration();
     } catch {
-      // The controller cancels it by itself after 10 min, and the list shows it until then.
+      // The controller cancels it automatically after 10 min, and the list shows it until then.
     }
   }
 
-  private addReading(reading: ProbeReading | null | undefined): void {
-    if (!reading || this.stepStartedAtMs === null) {
-      return;
-    }
-    const timeMs = Date.parse(reading.measuredAt);
-    if (timeMs > (this.samples.at(-1)?.timeMs ?? this.stepStartedAtMs)) {
-      const recentSamples = this.samples.filter(
-        (sample) => timeMs - sample.timeMs <= SAMPLE_HISTORY_MS,
-      );
-      this.samples = [...recentSamples, { timeMs, value: reading.raw }];
-    }
+  private async readProbe(): Promise<void> {
+    await this.probe.refreshValue();
+    runInAction(() => {
+      this.consecutiveFailureCount =
+        this.probe.error === null ? 0 : this.consecutiveFailureCount + 1;
+      this.readings?.recordReading(this.probe.value?.reading ?? null);
+    });
   }
 }

@@ -1,14 +1,11 @@
-import { reaction } from 'mobx';
-
-import { HttpClient } from '../../api/HttpClient';
+import type { HttpClient } from '../../api/HttpClient';
 import { SessionClient } from '../../api/SessionClient';
-import { getPollIntervalMs } from '../../domain/connection/connection';
 import type { Controller } from '../../domain/connection/controller';
 import type { Session } from '../../domain/connection/session';
-import type { Refusal } from '../../domain/errors/ApiError';
+import type { SessionEndReason } from '../../domain/connection/sessionEnd';
 import type { Services } from '../../services/Services';
+import type { MonotonicClock } from '../app/MonotonicClock';
 import type { StorageStore } from '../app/StorageStore';
-import { Poller } from '../loading/Poller';
 import { AccountStore } from './AccountStore';
 import { AlarmHistoryStore } from './AlarmHistoryStore';
 import { AlarmLimitStore } from './AlarmLimitStore';
@@ -19,15 +16,14 @@ import { CalibrationStore } from './CalibrationStore';
 import { ChartStore } from './chart/ChartStore';
 import { ConnectionStore } from './ConnectionStore';
 import { ControllerClock } from './ControllerClock';
+import { ControllerPoller } from './ControllerPoller';
 import { EventLogStore } from './EventLogStore';
 import { FeedStore } from './FeedStore';
-import { limitDataAge } from './limitDataAge';
 import { LoggerStore } from './LoggerStore';
 import { NetworkStore } from './NetworkStore';
 import { ParameterStore } from './ParameterStore';
 import { ParameterWriteStore } from './ParameterWriteStore';
 import { PidStore } from './PidStore';
-import { pollController } from './pollController';
 import { RunStore } from './RunStore';
 import { TrendSelectionStore } from './TrendSelectionStore';
 import { UserStore } from './UserStore';
@@ -60,6 +56,7 @@ export interface SessionStores {
 
 /** What a session uses of the app that outlives it. */
 export interface SessionDependencies extends AlertDependencies {
+  monotonicClock: MonotonicClock;
   services: Services;
   storageStore: StorageStore;
 }
@@ -67,35 +64,34 @@ export interface SessionDependencies extends AlertDependencies {
 interface SessionOptions {
   controller: Controller;
   session: Session;
+  /** The client that signed in, which has already measured the round trip. */
+  httpClient: HttpClient;
   /** Aborts when the session ends, which stops its requests, timers and reactions. */
   signal: AbortSignal;
-  onUnauthorized: (refusal: Refusal) => void;
+  onSessionEnd: (reason: SessionEndReason) => void;
 }
 
 /** Creates the stores of one session, and starts its polls and alerts. */
 export function createSessionStores(
   dependencies: SessionDependencies,
-  { controller, session, signal, onUnauthorized }: SessionOptions,
+  { controller, session, httpClient, signal, onSessionEnd }: SessionOptions,
 ): SessionStores {
-  const { services, deviceStore, storageStore } = dependencies;
-  const connectionStore = new ConnectionStore(deviceStore);
-  const controllerClock = new ControllerClock();
-  const httpClient = new HttpClient(controller, services);
+  const { services, deviceStore, monotonicClock, storageStore } = dependencies;
+  const { timers } = services;
+  const connectionStore = new ConnectionStore({ deviceStore, monotonicClock, timers }, signal);
+  const controllerClock = new ControllerClock(monotonicClock);
   const client = new SessionClient({
     httpClient,
     signal,
     getToken: () => stores.accountStore.session.token,
     canWrite: () => connectionStore.isLive,
-    onUnauthorized,
+    onSessionEnd,
   });
-  const poller = new Poller({
-    poll: (pollSignal) => pollController(client, stores, pollSignal),
-    getIntervalMs: () =>
-      getPollIntervalMs({
-        connectionStatus: connectionStore.status,
-        isForeground: deviceStore.isForeground,
-        hasPendingWrite: stores.parameterWriteStore.hasPendingWrite,
-      }),
+  const poller = new ControllerPoller({
+    client,
+    getStores: () => stores,
+    deviceStore,
+    timers,
     signal,
   });
 
@@ -106,13 +102,13 @@ export function createSessionStores(
     controllerClock,
     poller,
   });
-  const alarmStore = new AlarmStore(client, poller, signal);
+  const alarmStore = new AlarmStore(client, poller, timers, signal);
   const runStore = new RunStore(client, poller, controllerClock);
   const parameterStore = new ParameterStore(connectionStore, controllerClock, runStore);
   const stores: SessionStores = {
     controller,
     accountStore,
-    alarmHistoryStore: new AlarmHistoryStore(client),
+    alarmHistoryStore: new AlarmHistoryStore(client, alarmStore, signal),
     alarmLimitStore: new AlarmLimitStore(client),
     alarmStore,
     alertStore: new AlertStore(
@@ -127,12 +123,14 @@ export function createSessionStores(
       },
       dependencies,
     ),
-    calibrationStore: new CalibrationStore(
+    calibrationStore: new CalibrationStore({
       client,
-      connectionStore,
       controllerClock,
-      session.userName,
-    ),
+      deviceStore,
+      monotonicClock,
+      timers,
+      userName: session.userName,
+    }),
     connectionStore,
     controllerClock,
     eventLogStore: new EventLogStore(client),
@@ -140,10 +138,10 @@ export function createSessionStores(
     loggerStore: new LoggerStore(client, services.fileExport),
     networkStore: new NetworkStore(client),
     parameterStore,
-    parameterWriteStore: new ParameterWriteStore(client, poller, signal),
+    parameterWriteStore: new ParameterWriteStore(client, poller, timers, signal),
     pidStore: new PidStore(client),
     runStore,
-    trendSelectionStore: new TrendSelectionStore(controller.id, storageStore),
+    trendSelectionStore: new TrendSelectionStore(controller.id, storageStore, parameterStore),
     userStore: new UserStore(client),
     vesselStore: new VesselStore(client, poller),
     createChartStore: () => new ChartStore({ client, alarmStore, controllerClock, parameterStore }),
@@ -153,14 +151,6 @@ export function createSessionStores(
 
   stores.alertStore.startAlerts(signal);
   announceNewAlarms(stores, deviceStore, signal);
-  limitDataAge(connectionStore, signal);
-  reaction(
-    () => deviceStore.isForeground,
-    () => {
-      connectionStore.markConnecting();
-      void poller.pollNow();
-    },
-    { signal, fireImmediately: true },
-  );
+  poller.startPolling();
   return stores;
 }

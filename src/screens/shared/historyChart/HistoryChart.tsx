@@ -51,7 +51,7 @@ export const HistoryChart = observer(function HistoryChart({
   referenceLines,
   includesEvents = false,
 }: HistoryChartProps) {
-  const { parameterStore, runStore } = useSessionStores();
+  const { controllerClock, parameterStore, runStore } = useSessionStores();
   const [viewOverride, setViewOverride] = useState<ViewOverride | null>(null);
   const hasViewOverride = viewOverride?.baseView === baseView;
   const { view, selectedTimeMs } = hasViewOverride
@@ -59,13 +59,17 @@ export const HistoryChart = observer(function HistoryChart({
     : { view: baseView, selectedTimeMs: null };
 
   const isScreenLive = useIsScreenLive();
-  const request = useMemo(() => ({ keys, view, includesEvents }), [keys, view, includesEvents]);
+  const clockStepCount = controllerClock.stepCount;
+  const request = useMemo(
+    () => ({ keys, view, includesEvents, clockStepCount }),
+    [keys, view, includesEvents, clockStepCount],
+  );
   const { chartStore, retryLoad } = useChartStore(request, isScreenLive);
-  const { data, loadedRequest, staleKeys, currentTimeMs } = chartStore.seriesStore;
+  const { data, loadedRequest, isCurrent, staleKeys, currentTimeMs } = chartStore.seriesStore;
   const { alarms } = chartStore.alarmMarkerStore;
   const { events } = chartStore.eventMarkerStore;
   const isLoaded = loadedRequest === request;
-  const isFollowingLive = isScreenLive && view.type !== 'fixed';
+  const isFollowingLive = isScreenLive && (isCurrent || !isLoaded) && view.type !== 'fixed';
   const range = getVisibleRange(view, currentTimeMs);
   const crosshairMs =
     selectedTimeMs !== null && selectedTimeMs >= range.fromMs ? selectedTimeMs : null;

@@ -1,5 +1,6 @@
 import { formatAlarmCause, formatAlarmTitle } from '../../../domain/alarms/alarmFormat';
 import { type AlarmGroup, type AlarmSound, isSoundDue } from '../../../domain/alarms/alarmGroup';
+import { MINUTE_MS } from '../../../domain/time';
 import { formatClockTime } from '../../../domain/timeFormat';
 import type { LocalNotification } from '../../../services/NotificationService';
 import type { NotificationStore } from '../../app/NotificationStore';
@@ -21,8 +22,8 @@ export class AlarmNotifier {
   ) {}
 
   updateNotifications(): void {
-    const { alarmStore } = this.sources;
-    if (alarmStore.revision === undefined) {
+    const { alarmStore, controllerClock } = this.sources;
+    if (alarmStore.revision === undefined || !controllerClock.isSynchronized) {
       return;
     }
     const groups = alarmStore.unacknowledgedGroups;
@@ -45,7 +46,8 @@ export class AlarmNotifier {
     const { accountStore, controllerClock } = this.sources;
     return (
       this.isFirstUpdate &&
-      Date.parse(newestAlarm.raisedAt) <= accountStore.signedInAtMs + controllerClock.offsetMs
+      Date.parse(newestAlarm.raisedAt) <=
+        accountStore.signedInAtMs + controllerClock.offsetMinutes * MINUTE_MS
     );
   }
 

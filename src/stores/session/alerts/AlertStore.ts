@@ -36,7 +36,7 @@ export class AlertStore {
       hasFailure: notificationStore.hasFailure || backgroundStore.hasFailure,
       canRunInBackground: backgroundStore.isSupported,
       isBatteryRestricted: backgroundStore.isBatteryRestricted,
-      isConnectionLost: this.sources.connectionStore.status === 'lost',
+      lostRoute: this.sources.connectionStore.lostRoute,
       staleLabels: this.sources.parameterStore.staleLabels,
       expiresAtMs: this.sources.accountStore.expiresAtMs,
     });

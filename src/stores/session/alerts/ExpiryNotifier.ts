@@ -16,7 +16,7 @@ export class ExpiryNotifier {
   updateNotifications(): void {
     const { accountStore, controller } = this.sources;
     const { expiresAtMs, timeUntilExpiryWarningMs: delayMs } = accountStore;
-    if (delayMs === null || delayMs <= 0 || expiresAtMs === this.scheduledExpiryMs) {
+    if (delayMs === null || expiresAtMs === this.scheduledExpiryMs) {
       return;
     }
     this.scheduledExpiryMs = expiresAtMs;
@@ -27,7 +27,7 @@ export class ExpiryNotifier {
         title: `Your sign-in to ${controller.name} ends at ${formatClockTime(expiresAtMs)}`,
         body: 'This phone cannot alert you after that. Open the app to renew it.',
       },
-      delayMs,
+      Math.max(0, delayMs),
     );
   }
 }

@@ -12,13 +12,19 @@ const MIN_RESCHEDULE_INTERVAL_MS = 30 * SECOND_MS;
  * it when they stop for any reason, including one that also stops this code.
  */
 export class WatchdogNotifier {
-  /** On the phone's clock; null while nothing is scheduled. */
-  private lastRescheduleMs: number | null = null;
+  /** Null while nothing is scheduled. */
+  private lastSchedule: { monitoredAtMs: number; phoneTimeMs: number } | null = null;
 
   constructor(
     private readonly sources: AlertSources,
     private readonly notificationStore: NotificationStore,
   ) {}
+
+  /** When both the values and the alarms had last been read, on the monotonic clock. */
+  private get monitoredAtMs(): number {
+    const { parameters, alarms } = this.sources.connectionStore.pollStates;
+    return Math.min(parameters.succeededAtMs ?? 0, alarms.succeededAtMs ?? 0);
+  }
 
   updateNotifications(): void {
     const { parameterStore, runStore } = this.sources;
@@ -31,17 +37,20 @@ export class WatchdogNotifier {
   }
 
   private isRescheduleDue(hasFreshValue: boolean): boolean {
-    if (this.lastRescheduleMs === null) {
+    if (this.lastSchedule === null) {
       return true;
     }
-    // The absolute difference covers a phone clock that was set back.
+    const { monitoredAtMs, phoneTimeMs } = this.lastSchedule;
+    // The phone schedules by its own clock, so a jump in either direction makes a reschedule due.
     return (
-      hasFreshValue && Math.abs(Date.now() - this.lastRescheduleMs) >= MIN_RESCHEDULE_INTERVAL_MS
+      hasFreshValue &&
+      this.monitoredAtMs > monitoredAtMs &&
+      Math.abs(Date.now() - phoneTimeMs) >= MIN_RESCHEDULE_INTERVAL_MS
     );
   }
 
   private scheduleNotification(): void {
-    this.lastRescheduleMs = Date.now();
+    this.lastSchedule = { monitoredAtMs: this.monitoredAtMs, phoneTimeMs: Date.now() };
     this.notificationStore.scheduleNotification(
       {
         id: WATCHDOG_NOTIFICATION_ID,
@@ -54,8 +63,8 @@ export class WatchdogNotifier {
   }
 
   private cancelNotification(): void {
-    if (this.lastRescheduleMs !== null) {
-      this.lastRescheduleMs = null;
+    if (this.lastSchedule !== null) {
+      this.lastSchedule = null;
       this.notificationStore.cancelNotification(WATCHDOG_NOTIFICATION_ID);
     }
   }

@@ -3,8 +3,8 @@ import { makeAutoObservable, reaction } from 'mobx';
 import { fetchAlarmsInRange } from '../../../api/alarmsApi';
 import type { ApiClient } from '../../../api/ApiClient';
 import type { Alarm } from '../../../domain/alarms/alarm';
-import { addMarkedAlarms } from '../../../domain/alarms/alarmList';
-import { getVisibleRange } from '../../../domain/trend/trendView';
+import { addMarkedAlarms, upsertAlarms } from '../../../domain/alarms/alarmList';
+import { CATCH_UP_OVERLAP_MS, getQueryRange } from '../../../domain/trend/trendView';
 import type { AlarmStore } from '../AlarmStore';
 import type { ControllerClock } from '../ControllerClock';
 import type { ChartRequest } from './ChartRequest';
@@ -12,6 +12,8 @@ import type { ChartRequest } from './ChartRequest';
 /** The newest alarms in one chart's visible range. */
 export class AlarmMarkerStore {
   alarms: readonly Alarm[] = [];
+  /** The request that `alarms` belongs to, and the time up to which the history was read. */
+  private loaded: { request: ChartRequest; toMs: number } | null = null;
 
   constructor(
     private readonly client: ApiClient,
@@ -22,20 +24,24 @@ export class AlarmMarkerStore {
   }
 
   /** Loads the alarms. Unless `view` is fixed, adds new ones until `signal` aborts. */
-  async startUpdates({ keys, view }: ChartRequest, signal: AbortSignal): Promise<void> {
+  async startUpdates(request: ChartRequest, signal: AbortSignal): Promise<void> {
     const { client, controllerClock, alarmStore } = this;
-    const parameterKey = keys.length === 1 ? keys[0] : undefined;
-    let alarms = await fetchAlarmsInRange(
+    const { keys, view } = request;
+    const loaded = this.loaded?.request === request ? this.loaded : null;
+    const { fromMs, toMs } = getQueryRange(view, controllerClock.timeMs);
+    const missedAlarms = await fetchAlarmsInRange(
       client,
-      parameterKey,
-      getVisibleRange(view, controllerClock.timeMs),
+      keys.length === 1 ? keys[0] : undefined,
+      { fromMs: loaded ? Math.max(fromMs, loaded.toMs - CATCH_UP_OVERLAP_MS) : fromMs, toMs },
       signal,
     );
+    let alarms = upsertAlarms(loaded ? this.alarms : [], missedAlarms);
     reaction(
       () => alarmStore.openAlarms,
       (openAlarms) => {
         alarms = view.type === 'fixed' ? alarms : addMarkedAlarms(alarms, openAlarms, keys);
         this.alarms = alarms;
+        this.loaded = { request, toMs };
       },
       { signal, fireImmediately: true },
     );

@@ -5,4 +5,6 @@ export interface ChartRequest {
   keys: readonly ParameterKey[];
   view: TrendView;
   includesEvents: boolean;
+  /** Data from before a jump of the controller's clock cannot be continued. */
+  clockStepCount: number;
 }

@@ -4,7 +4,7 @@ import type { ApiClient } from '../../../api/ApiClient';
 import { fetchEvents } from '../../../api/eventsApi';
 import { type ControllerEvent, prependEvents } from '../../../domain/run/event';
 import { toTimestamp } from '../../../domain/time';
-import { getVisibleRange } from '../../../domain/trend/trendView';
+import { getQueryRange } from '../../../domain/trend/trendView';
 import type { ControllerClock } from '../ControllerClock';
 import type { ChartRequest } from './ChartRequest';
 
@@ -13,6 +13,7 @@ export const MAX_MARKED_EVENT_COUNT = 100;
 /** The newest events in one chart's visible range. */
 export class EventMarkerStore {
   events: readonly ControllerEvent[] = [];
+  private loadedRequest: ChartRequest | null = null;
 
   constructor(
     private readonly client: ApiClient,
@@ -22,11 +23,12 @@ export class EventMarkerStore {
   }
 
   /** Loads the events. Unless `view` is fixed, adds new ones until `signal` aborts. */
-  async startUpdates({ view }: ChartRequest, signal: AbortSignal): Promise<void> {
+  async startUpdates(request: ChartRequest, signal: AbortSignal): Promise<void> {
+    const { view } = request;
     const { client, controllerClock } = this;
-    const { fromMs, toMs } = getVisibleRange(view, controllerClock.timeMs);
+    const { fromMs, toMs } = getQueryRange(view, controllerClock.timeMs);
     const to = view.type === 'fixed' ? toTimestamp(toMs) : undefined;
-    let events: ControllerEvent[] = [];
+    let events = request === this.loadedRequest ? this.events : [];
     const loadNewEvents = async (): Promise<void> => {
       const { items } = await fetchEvents(
         client,
@@ -34,7 +36,10 @@ export class EventMarkerStore {
         signal,
       );
       events = prependEvents(items, events).slice(0, MAX_MARKED_EVENT_COUNT);
-      runInAction(() => (this.events = events));
+      runInAction(() => {
+        this.events = events;
+        this.loadedRequest = request;
+      });
     };
     await loadNewEvents();
     if (view.type !== 'fixed') {

@@ -3,8 +3,18 @@ import { makeAutoObservable, reaction, runInAction, untracked } from 'mobx';
 import type { ApiClient } from '../../../api/ApiClient';
 import { fetchTrend } from '../../../api/trendApi';
 import type { ParameterKey } from '../../../domain/parameters/parameter';
-import { appendPoll, type PollSnapshot, type TrendData } from '../../../domain/trend/trendData';
-import { createTrendQuery, getVisibleRange, type TrendView } from '../../../domain/trend/trendView';
+import {
+  appendHistory,
+  appendPoll,
+  type PollSnapshot,
+  type TrendData,
+} from '../../../domain/trend/trendData';
+import {
+  createCatchUpQuery,
+  createTrendQuery,
+  getVisibleRange,
+  type TrendView,
+} from '../../../domain/trend/trendView';
 import type { ControllerClock } from '../ControllerClock';
 import type { ParameterStore } from '../ParameterStore';
 import type { ChartRequest } from './ChartRequest';
@@ -13,8 +23,10 @@ import type { ChartRequest } from './ChartRequest';
 export class SeriesStore {
   /** The previous data stays while other data loads. */
   data: TrendData | null = null;
-  /** The request that `data` answers; null while loading and after a failure. */
+  /** The request that `data` belongs to. */
   loadedRequest: ChartRequest | null = null;
+  /** Whether `data` reaches the last poll. */
+  isCurrent = false;
   staleKeys: readonly ParameterKey[] = [];
   currentTimeMs: number;
 
@@ -27,11 +39,13 @@ export class SeriesStore {
     makeAutoObservable(this, {}, { deep: false });
   }
 
-  /** Loads `request`, then appends each poll until `signal` aborts. */
+  /** Loads what `data` lacks for `request`, then appends each poll until `signal` aborts. */
   async startUpdates(request: ChartRequest, signal: AbortSignal): Promise<void> {
-    const { client, controllerClock, parameterStore } = this;
-    this.currentTimeMs = controllerClock.timeMs;
-    this.loadedRequest = null;
+    const { controllerClock, parameterStore } = this;
+    this.isCurrent = false;
+    if (request !== this.loadedRequest) {
+      this.currentTimeMs = controllerClock.timeMs;
+    }
 
     // Appending these to the previous data would draw a line across time that is not loaded yet.
     const queuedPolls: PollSnapshot[] = [];
@@ -40,30 +54,39 @@ export class SeriesStore {
       (parameters) => {
         this.staleKeys = parameterStore.staleParameters.map(({ key }) => key);
         queuedPolls.push({ timeMs: controllerClock.timeMs, parameters });
-        if (this.loadedRequest) {
+        if (this.isCurrent) {
           this.appendPolls(queuedPolls.splice(0), request.view);
         }
       },
       { signal, fireImmediately: true },
     );
 
-    const query = createTrendQuery(
-      getVisibleRange(request.view, this.currentTimeMs),
-      this.currentTimeMs,
-    );
-    const seriesByKey = await fetchTrend(client, request.keys, query, signal).catch(
-      (error: unknown) => {
-        unsubscribe();
-        throw error;
-      },
-    );
+    const data = await this.fetchData(request, signal).catch((error: unknown) => {
+      unsubscribe();
+      throw error;
+    });
     if (!signal.aborted) {
       runInAction(() => {
-        this.data = { seriesByKey, bucketMs: query.bucketMs, endMs: query.toMs };
+        this.data = data;
         this.loadedRequest = request;
+        this.isCurrent = true;
         this.appendPolls(queuedPolls.splice(0), request.view);
       });
     }
+  }
+
+  private async fetchData(request: ChartRequest, signal: AbortSignal): Promise<TrendData> {
+    const { timeMs } = this.controllerClock;
+    const loadedData = request === this.loadedRequest ? this.data : null;
+    if (loadedData && request.view.type === 'fixed') {
+      return loadedData;
+    }
+    const catchUpQuery = loadedData && createCatchUpQuery(loadedData, timeMs);
+    const query = catchUpQuery ?? createTrendQuery(getVisibleRange(request.view, timeMs), timeMs);
+    const seriesByKey = await fetchTrend(this.client, request.keys, query, signal);
+    return loadedData && catchUpQuery
+      ? appendHistory(loadedData, query, seriesByKey)
+      : { seriesByKey, bucketMs: query.bucketMs, endMs: query.toMs };
   }
 
   private appendPolls(polls: readonly PollSnapshot[], view: TrendView): void {

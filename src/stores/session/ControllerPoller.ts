@@ -1,0 +1,103 @@
+import { compareStructural, reaction, runInAction } from 'mobx';
+
+import type { ApiClient } from '../../api/ApiClient';
+import {
+  getPollIntervalMs,
+  POLLED_ROUTES,
+  type PolledRoute,
+} from '../../domain/connection/connection';
+import type { TimerService } from '../../services/TimerService';
+import type { DeviceStore } from '../app/DeviceStore';
+import { Poller } from '../loading/Poller';
+import { type PolledStores, ROUTE_READERS } from './routeReaders';
+
+interface ControllerPollerOptions {
+  client: ApiClient;
+  /** A function, because these stores need the poller for their construction. */
+  getStores: () => PolledStores;
+  deviceStore: DeviceStore;
+  timers: TimerService;
+  signal: AbortSignal;
+}
+
+/** Polls each route on its own schedule, so that a failure of one does not delay the others. */
+export class ControllerPoller {
+  private readonly pollers: Record<PolledRoute, Poller>;
+
+  constructor(private readonly options: ControllerPollerOptions) {
+    this.pollers = {
+      parameters: this.createPoller('parameters'),
+      alarms: this.createPoller('alarms'),
+      status: this.createPoller('status'),
+    };
+  }
+
+  startPolling(): void {
+    const { getStores, deviceStore, signal } = this.options;
+    const { connectionStore, parameterStore } = getStores();
+    reaction(
+      () => deviceStore.isForeground,
+      () => POLLED_ROUTES.forEach((route) => this.pollers[route].restartPolling()),
+      { signal, fireImmediately: true },
+    );
+    // The values reveal an alarm, the end of a run, a reconnect and a jump of the clock first.
+    reaction(
+      () => ({
+        states: parameterStore.parameters.map(({ alarmState, mode }) => [alarmState, mode]),
+        hasFreshValue: parameterStore.hasFreshValue,
+        isLost: connectionStore.status === 'lost',
+      }),
+      ({ isLost }, previous) => {
+        if (!isLost && (previous.isLost || previous.states.length > 0)) {
+          void this.pollRoute('alarms');
+          void this.pollRoute('status');
+        }
+      },
+      { signal, equals: compareStructural },
+    );
+  }
+
+  /** Resolves when a poll that started after this call has succeeded or failed. */
+  pollRoute(route: PolledRoute): Promise<void> {
+    return this.pollers[route].pollNow();
+  }
+
+  async pollAllRoutes(): Promise<void> {
+    await Promise.all(POLLED_ROUTES.map((route) => this.pollRoute(route)));
+  }
+
+  private createPoller(route: PolledRoute): Poller {
+    const { getStores, deviceStore, timers, signal } = this.options;
+    return new Poller({
+      poll: (pollSignal) => this.runPoll(route, pollSignal),
+      getIntervalMs: () =>
+        getPollIntervalMs(route, {
+          connectionStatus: getStores().connectionStore.pollStates[route].status,
+          isForeground: deviceStore.isForeground,
+          hasPendingWrite: getStores().parameterWriteStore.hasPendingWrite,
+        }),
+      timers,
+      signal,
+    });
+  }
+
+  private async runPoll(route: PolledRoute, signal: AbortSignal): Promise<void> {
+    const stores = this.options.getStores();
+    const [result] = await Promise.allSettled([
+      ROUTE_READERS[route](this.options.client, stores, signal),
+    ]);
+    if (signal.aborted) {
+      return;
+    }
+    runInAction(() => {
+      if (result.status === 'fulfilled') {
+        const applyResponse = result.value;
+        applyResponse();
+        stores.connectionStore.recordPollSuccess(route);
+      } else {
+        stores.connectionStore.recordPollFailure(route, result.reason);
+      }
+      stores.controllerClock.advanceTime();
+    });
+  }
+}

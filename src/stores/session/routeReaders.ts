@@ -1,0 +1,65 @@
+import { fetchAlarmChanges } from '../../api/alarmsApi';
+import type { ApiClient } from '../../api/ApiClient';
+import { fetchParameters } from '../../api/parametersApi';
+import { fetchStatus } from '../../api/statusApi';
+import type { PolledRoute } from '../../domain/connection/connection';
+import type { AlarmStore } from './AlarmStore';
+import type { ConnectionStore } from './ConnectionStore';
+import type { ControllerClock } from './ControllerClock';
+import type { ParameterStore } from './ParameterStore';
+import type { ParameterWriteStore } from './ParameterWriteStore';
+import type { RunStore } from './RunStore';
+
+export interface PolledStores {
+  alarmStore: AlarmStore;
+  connectionStore: ConnectionStore;
+  controllerClock: ControllerClock;
+  parameterStore: ParameterStore;
+  parameterWriteStore: ParameterWriteStore;
+  runStore: RunStore;
+}
+
+/** Fetches one route, and resolves with a function that applies the response to `stores`. */
+type RouteReader = (
+  client: ApiClient,
+  stores: PolledStores,
+  signal: AbortSignal,
+) => Promise<() => void>;
+
+export const ROUTE_READERS: Record<PolledRoute, RouteReader> = {
+  parameters: async (client, { controllerClock, parameterStore, parameterWriteStore }, signal) => {
+    const earlierChanges = parameterWriteStore.sentChanges;
+    const parameters = await fetchParameters(client, signal);
+    return () => {
+      // The newest measurement is the best estimate of the time until `/status` responds.
+      if (!controllerClock.isSynchronized) {
+        controllerClock.synchronizeTime(
+          Math.max(...parameters.map(({ updatedAt }) => Date.parse(updatedAt))),
+        );
+      }
+      parameterStore.setParameters(parameters);
+      parameterWriteStore.removeEchoedWrites(parameters, earlierChanges);
+    };
+  },
+
+  alarms: async (client, { alarmStore }, signal) => {
+    const { revision } = alarmStore;
+    if (revision !== undefined) {
+      const changes = await fetchAlarmChanges(client, revision, signal);
+      // A lower revision means that the controller has reset its alarm log.
+      if (changes.revision >= revision) {
+        return () => alarmStore.mergeChanges(changes);
+      }
+    }
+    const openAlarms = await fetchAlarmChanges(client, undefined, signal);
+    return () => alarmStore.replaceAlarms(openAlarms);
+  },
+
+  status: async (client, { controllerClock, runStore }, signal) => {
+    const status = await fetchStatus(client, signal);
+    return () => {
+      controllerClock.synchronizeTime(Date.parse(status.currentTime));
+      runStore.setStatus(status);
+    };
+  },
+};
