@@ -6,8 +6,10 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { RootNavigator } from './navigation/RootNavigator';
 import { RenderErrorScreen } from './screens/renderError/RenderErrorScreen';
+import { RingingBanner } from './screens/shared/alarms/RingingBanner';
 import { AppStoresContext } from './screens/shared/storeContexts';
 import type { AppStores } from './stores/app/createAppStores';
+import { UrgentBannerContext } from './ui/UrgentBannerContext';
 
 export function App({ storesPromise }: { storesPromise: Promise<AppStores> }): ReactNode {
   const [stores, setStores] = useState<AppStores | null>(null);
@@ -23,11 +25,13 @@ export function App({ storesPromise }: { storesPromise: Promise<AppStores> }): R
     <AppStoresContext value={stores}>
       <SafeAreaProvider>
         <StatusBar />
-        <ErrorBoundary FallbackComponent={RenderErrorScreen}>
-          <GestureHandlerRootView>
-            <RootNavigator />
-          </GestureHandlerRootView>
-        </ErrorBoundary>
+        <UrgentBannerContext value={<RingingBanner />}>
+          <ErrorBoundary FallbackComponent={RenderErrorScreen}>
+            <GestureHandlerRootView>
+              <RootNavigator />
+            </GestureHandlerRootView>
+          </ErrorBoundary>
+        </UrgentBannerContext>
       </SafeAreaProvider>
     </AppStoresContext>
   );

@@ -40,4 +40,14 @@ export function createTestEnvironment(controller = new StandInController()) {
   };
 }
 
+/** With a controller whose login response has no `monitorToken`. */
+export function createEnvironmentWithoutMonitorToken(controller = new StandInController()) {
+  const environment = createTestEnvironment(controller);
+  environment.http.editResponseBodies('POST /login', (grant) => ({
+    ...grant,
+    monitorToken: undefined,
+  }));
+  return environment;
+}
+
 export type TestEnvironment = ReturnType<typeof createTestEnvironment>;

@@ -19,6 +19,10 @@ export async function pressButton(name: Name) {
   await pressElement(getButton(name));
 }
 
+export async function pressFirstButton(name: Name) {
+  await pressElement(screen.getAllByRole('button', { name })[0]);
+}
+
 export async function selectRadio(name: Name) {
   await pressElement(screen.getByRole('radio', { name }));
 }

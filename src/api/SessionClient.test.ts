@@ -11,7 +11,7 @@ function createClient(responseStatus: number) {
   const canWrite = jest.fn(() => true);
   const abortController = new AbortController();
   const getToken = jest.fn(() => 'firstToken');
-  const onSessionEnd = jest.fn(() => abortController.abort());
+  const onTokenRefusal = jest.fn(() => abortController.abort());
   const client = new SessionClient({
     httpClient: new HttpClient(
       { scheme: 'http', host: '10.0.0.42', port: 8080 },
@@ -20,27 +20,27 @@ function createClient(responseStatus: number) {
     signal: abortController.signal,
     getToken,
     canWrite,
-    onSessionEnd,
+    onTokenRefusal,
   });
-  return { client, fetch, canWrite, getToken, onSessionEnd };
+  return { client, fetch, canWrite, getToken, onTokenRefusal };
 }
 
 test('ends the session once when parallel requests get a 401', async () => {
-  const { client, onSessionEnd } = createClient(401);
+  const { client, onTokenRefusal } = createClient(401);
 
   await Promise.allSettled([fetchStatus(client), fetchStatus(client)]);
 
-  expect(onSessionEnd).toHaveBeenCalledTimes(1);
+  expect(onTokenRefusal).toHaveBeenCalledTimes(1);
 });
 
 test('keeps the session after a 401 for a token that a renewal has replaced', async () => {
-  const { client, getToken, onSessionEnd } = createClient(401);
+  const { client, getToken, onTokenRefusal } = createClient(401);
   const request = fetchStatus(client);
 
   getToken.mockReturnValue('renewedToken');
   await Promise.allSettled([request]);
 
-  expect(onSessionEnd).not.toHaveBeenCalled();
+  expect(onTokenRefusal).not.toHaveBeenCalled();
 });
 
 test('does not retry a write once the data is stale', async () => {

@@ -5,11 +5,12 @@ import type { DownloadSource, HttpClient } from './HttpClient';
 
 interface SessionClientOptions {
   httpClient: HttpClient;
-  /** Aborts when the session ends. */
+  /** Aborts at sign-out. */
   signal: AbortSignal;
-  getToken: () => string;
+  /** Returns null once the controller has refused the last token. */
+  getToken: () => string | null;
   canWrite: () => boolean;
-  onSessionEnd: (reason: SessionEndReason) => void;
+  onTokenRefusal: (reason: SessionEndReason) => void;
 }
 
 /** Sends the requests of one session: adds its token, and sends no write while the connection is not live. */
@@ -17,16 +18,21 @@ export class SessionClient implements ApiClient {
   constructor(private readonly options: SessionClientOptions) {}
 
   createDownloadSource(path: string): DownloadSource {
-    return this.options.httpClient.createDownloadSource(path, this.options.getToken());
+    const token = this.options.getToken();
+    if (token === null) {
+      throw new ApiError('notSent', `GET ${path} needs a session`);
+    }
+    return this.options.httpClient.createDownloadSource(path, token);
   }
 
   async sendRequest<Result>(request: ApiRequest<Result>): Promise<Result> {
-    const { httpClient, signal, getToken, canWrite, onSessionEnd } = this.options;
+    const { httpClient, signal, getToken, canWrite, onTokenRefusal } = this.options;
     const canSend = (): boolean => !signal.aborted && (request.method === 'GET' || canWrite());
-    if (!canSend()) {
+    const token = getToken();
+    if (token === null || !canSend()) {
       throw new ApiError('notSent', `${formatRoute(request)} needs a live session`);
     }
-    const token = getToken();
+
     try {
       return await httpClient.sendRequest(request, {
         token,
@@ -38,7 +44,7 @@ export class SessionClient implements ApiClient {
       // During the request, the session may have ended or a renewal may have replaced the token.
       const isTokenInUse = !signal.aborted && token === getToken();
       if (reason !== null && isTokenInUse) {
-        onSessionEnd(reason);
+        onTokenRefusal(reason);
       }
       throw error;
     }

@@ -13,15 +13,17 @@ import { formatQuery } from './formatQuery';
 /** `/alarms` is not paged. This allows about 60,000 open alarms. */
 const MAX_ALARM_LIST_BYTES = 15_000_000;
 
-/** An unreadable number must not hide the alarm. */
+// An unreadable detail must not hide the alarm.
 const alarmNumberSchema = v.fallback(v.nullable(finiteNumberSchema), null);
+const alarmTextSchema = v.fallback(nonEmptyStringSchema, 'unknown');
 
 const alarmSchema: v.GenericSchema<unknown, Alarm> = v.object({
   id: nonEmptyStringSchema,
-  parameterKey: nonEmptyStringSchema,
-  type: nonEmptyStringSchema,
+  parameterKey: alarmTextSchema,
+  type: alarmTextSchema,
   value: alarmNumberSchema,
   limit: alarmNumberSchema,
+  setpoint: v.optional(alarmNumberSchema),
   raisedAt: timestampSchema,
   clearedAt: v.nullable(timestampSchema),
   acknowledgedBy: v.nullable(v.string()),
@@ -87,10 +89,16 @@ export async function fetchAlarmsInRange(
   return alarms;
 }
 
-export async function postAcknowledgement(client: ApiClient, alarmId: string): Promise<void> {
+/** `includeEarlier` extends the acknowledgement to earlier alarms of the same parameter and type. */
+export async function postAcknowledgement(
+  client: ApiClient,
+  alarmId: string,
+  includeEarlier: boolean,
+): Promise<void> {
   await client.sendRequest({
     method: 'POST',
     path: `/alarms/${encodeURIComponent(alarmId)}/ack`,
+    body: includeEarlier ? { includeEarlier } : undefined,
     responseSchema: alarmSchema,
   });
 }

@@ -26,7 +26,7 @@ const commonEntries = {
   min: finiteNumberSchema,
   max: finiteNumberSchema,
   mode: v.fallback(v.optional(v.picklist(CONTROL_MODES)), undefined),
-  output: finiteNumberSchema,
+  output: v.fallback(v.optional(finiteNumberSchema), undefined),
   outputLabel: v.string(),
   alarmState: v.fallback(v.optional(v.picklist(ALARM_STATES)), undefined),
   updatedAt: timestampSchema,
@@ -54,12 +54,13 @@ const pumpSchema = v.object({
   ),
 });
 
-/** A parameter stays controllable without its value, its mode or its alarm state. */
+/** A parameter stays controllable without its value, its output, its mode or its alarm state. */
 const parameterSchema = v.pipe(
   v.variant('key', [pidLoopSchema, contactSensorSchema, pumpSchema]),
   v.transform((entry): Parameter => ({
     ...entry,
     value: entry.value ?? null,
+    output: entry.output ?? 0,
     mode: entry.mode ?? 'unknown',
     alarmState: entry.alarmState ?? 'none',
     unreadableFields: DEGRADABLE_FIELDS.filter((field) => entry[field] === undefined),

@@ -5,13 +5,14 @@ const PROGRESS_STEP_BYTES = 5000;
 
 /** Returns the body as text. Calls `onProgress` whenever `PROGRESS_STEP_BYTES` more have arrived. */
 export async function readBody(
-  { body }: HttpResponse,
+  { body, headers }: HttpResponse,
   maxBytes: number,
   onProgress: () => void,
 ): Promise<string> {
   if (body === null) {
     return '';
   }
+  requireSize(Number(headers.get('Content-Length')), maxBytes);
   const reader = body.getReader();
   const decoder = new TextDecoder();
   let text = '';
@@ -19,12 +20,7 @@ export async function readBody(
   let reportedBytes = 0;
   for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
     receivedBytes += chunk.value.byteLength;
-    if (receivedBytes > maxBytes) {
-      throw new ApiError(
-        'oversizedResponse',
-        `The body must be at most ${maxBytes} bytes, got ${receivedBytes} or more`,
-      );
-    }
+    requireSize(receivedBytes, maxBytes);
     if (receivedBytes - reportedBytes >= PROGRESS_STEP_BYTES) {
       reportedBytes = receivedBytes;
       onProgress();
@@ -32,4 +28,13 @@ export async function readBody(
     text += decoder.decode(chunk.value, { stream: true });
   }
   return text;
+}
+
+function requireSize(byteCount: number, maxBytes: number): void {
+  if (byteCount > maxBytes) {
+    throw new ApiError(
+      'oversizedResponse',
+      `The body must be at most ${maxBytes} bytes, got ${byteCount} or more`,
+    );
+  }
 }

@@ -6,9 +6,12 @@ import { ROLES } from '../domain/users/role';
 import type { ApiClient } from './ApiClient';
 import type { HttpClient } from './HttpClient';
 
+/** Visible ASCII only, because a token is sent back in a header. */
+const tokenSchema = v.pipe(v.string(), v.regex(/^[!-~]+$/));
+
 const sessionGrantSchema: v.GenericSchema<SessionGrant> = v.object({
-  // Visible ASCII only, because the token is sent back in a header.
-  token: v.pipe(v.string(), v.regex(/^[!-~]+$/)),
+  token: tokenSchema,
+  monitorToken: v.optional(tokenSchema),
   role: v.picklist(ROLES),
   expiresAt: timestampSchema,
 });
@@ -26,9 +29,13 @@ export function postLogin(
   });
 }
 
-export async function postLogout(client: HttpClient, token: string): Promise<void> {
+export async function postLogout(
+  client: HttpClient,
+  token: string,
+  signal?: AbortSignal,
+): Promise<void> {
   await client.sendRequest(
     { method: 'POST', path: '/logout', responseSchema: ignoredBodySchema },
-    { token },
+    { token, signal },
   );
 }

@@ -1,6 +1,6 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import type { SignInPrompt } from '../domain/connection/sessionEnd';
 import { ConnectScreen } from '../screens/connect/ConnectScreen';
@@ -19,9 +19,19 @@ export function SignedOutNavigator({
 }): ReactNode {
   const theme = useNavigationTheme();
   const screenOptions = useStackScreenOptions();
+  const navigation = useNavigationContainerRef<SignedOutRoutes>();
   const signInRoutes = signInPrompt ? [{ name: 'SignIn', params: signInPrompt }] : [];
+  const [initialPrompt] = useState(signInPrompt);
+  // A tapped notification replaces the prompt.
+  useEffect(() => {
+    if (signInPrompt && signInPrompt !== initialPrompt) {
+      navigation.navigate('SignIn', signInPrompt);
+    }
+  }, [initialPrompt, navigation, signInPrompt]);
+
   return (
     <NavigationContainer
+      ref={navigation}
       theme={theme}
       initialState={{ routes: [{ name: 'Connect' }, ...signInRoutes] }}
     >

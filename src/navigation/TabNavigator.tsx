@@ -20,6 +20,7 @@ import { TabHeader } from '../screens/shared/layout/TabHeader';
 import { useAppStores, useSessionStores } from '../screens/shared/storeContexts';
 import { TrendScreen } from '../screens/trend/TrendScreen';
 import { type Colors, MIN_TOUCH_SIZE, SPACING, useColors } from '../ui/theme';
+import { CoveredTabFreeze } from './CoveredTabFreeze';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -40,31 +41,38 @@ export const TabNavigator = observer(function TabNavigator({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { notificationStore } = useAppStores();
-  const { alarmStore } = useSessionStores();
+  const { alarmStore, controller } = useSessionStores();
 
-  const { hasUnhandledTap } = notificationStore;
+  const { unhandledTap } = notificationStore;
+
   useEffect(() => {
-    if (!hasUnhandledTap) {
+    notificationStore.clearTap();
+    if (unhandledTap?.controllerId !== controller.id) {
       return;
     }
-    notificationStore.setHasUnhandledTap(false);
-    if (navigation.isFocused()) {
+    if (unhandledTap.category === 'status') {
+      navigation.navigate('Tabs', { screen: 'MAIN' }, { pop: true });
+    } else if (navigation.isFocused()) {
       navigation.navigate('Tabs', { screen: 'ALARM' });
     } else {
       navigation.navigate('Alarms', undefined, { pop: true });
     }
-  }, [hasUnhandledTap, navigation, notificationStore]);
+  }, [controller.id, navigation, notificationStore, unhandledTap]);
   return (
-    <Tab.Navigator screenOptions={({ route }) => getTabOptions(route.name, colors, insets.bottom)}>
-      <Tab.Screen name="MAIN" component={MainScreen} />
-      <Tab.Screen name="TREND" component={TrendScreen} />
-      <Tab.Screen name="SETTINGS" component={SettingsScreen} />
-      <Tab.Screen
-        name="ALARM"
-        component={AlarmScreen}
-        options={getBadgeOptions(alarmStore.unacknowledgedAlarms.length)}
-      />
-    </Tab.Navigator>
+    <CoveredTabFreeze navigation={navigation}>
+      <Tab.Navigator
+        screenOptions={({ route }) => getTabOptions(route.name, colors, insets.bottom)}
+      >
+        <Tab.Screen name="MAIN" component={MainScreen} />
+        <Tab.Screen name="TREND" component={TrendScreen} />
+        <Tab.Screen name="SETTINGS" component={SettingsScreen} />
+        <Tab.Screen
+          name="ALARM"
+          component={AlarmScreen}
+          options={getBadgeOptions(alarmStore.unacknowledgedAlarms.length)}
+        />
+      </Tab.Navigator>
+    </CoveredTabFreeze>
   );
 });
 

@@ -9,6 +9,7 @@ export interface HttpRequestOptions {
 
 export interface HttpResponse {
   status: number;
+  headers: { get: (name: string) => string | null };
   /** Null for a response without content. */
   body: ReadableStream<Uint8Array> | null;
 }

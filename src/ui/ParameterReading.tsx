@@ -13,18 +13,18 @@ interface ParameterReadingProps extends Reading {
   variant: ValueVariant;
   alarmState: AlarmState;
   unreadableText: string | null;
-  isStale: boolean;
+  isFrozen: boolean;
   isLive: boolean;
 }
 
-/** A measured value with its alarm and stale badges. */
+/** A measured value with its alarm and frozen badges. */
 export function ParameterReading({
   variant,
   text,
   unit,
   alarmState,
   unreadableText,
-  isStale,
+  isFrozen,
   isLive,
 }: ParameterReadingProps): ReactNode {
   const severity = getAlarmSeverity(alarmState);
@@ -36,7 +36,7 @@ export function ParameterReading({
           text={text}
           unit={unit}
           variant={variant}
-          color={isLive && !isStale ? 'text' : 'secondaryText'}
+          color={isLive && !isFrozen ? 'text' : 'secondaryText'}
         />
       )}
       {alarmState !== 'none' && (
@@ -50,7 +50,7 @@ export function ParameterReading({
       {unreadableText !== null && (
         <IconLabel icon={SEVERITY_ICONS.warning} label={unreadableText} color="warning" />
       )}
-      {isStale && <IconLabel icon={Clock} label="Stale" color="warning" />}
+      {isFrozen && <IconLabel icon={Clock} label="Frozen" color="warning" />}
     </Row>
   );
 }

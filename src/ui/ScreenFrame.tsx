@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, StyleSheet } fr
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_READABLE_WIDTH, SPACING } from './theme';
+import { UrgentBannerContext } from './UrgentBannerContext';
 
 export interface ScreenFrameProps {
   /** Stays above the content while that scrolls. Takes at most half the height, then scrolls too. */
@@ -25,6 +26,7 @@ export function ScreenFrame({
 }: ScreenFrameProps): ReactNode {
   const insets = useSafeAreaInsets();
   const headerHeight = use(HeaderHeightContext);
+  const urgentBanner = use(UrgentBannerContext);
   const hasTabBar = use(TabBarLayoutContext) !== undefined;
   const paddingBottom = SPACING.medium + (hasTabBar ? 0 : insets.bottom);
   const columnStyle = [styles.column, !isFullWidth && styles.readableWidth];
@@ -41,6 +43,7 @@ export function ScreenFrame({
         style={styles.banner}
         contentContainerStyle={columnStyle}
       >
+        {urgentBanner}
         {banner}
       </ScrollView>
       {children({

@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from './Text';
 import { createThemedStyles, MAX_READABLE_WIDTH, RADII, SPACING } from './theme';
+import { UrgentBannerContext } from './UrgentBannerContext';
 
 interface SheetProps {
   title: string;
@@ -25,6 +26,7 @@ interface SheetProps {
 export function Sheet({ title, subtitle, onClose, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const urgentBanner = use(UrgentBannerContext);
   const navigation = use(NavigationContext);
   useEffect(() => Keyboard.dismiss(), []);
   // A tapped notification can open another screen, which the sheet must not cover.
@@ -64,6 +66,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
               { paddingBottom: insets.bottom + SPACING.large },
             ]}
           >
+            {urgentBanner}
             <View>
               <Text role="heading" variant="title">
                 {title}

@@ -27,12 +27,30 @@ async function renderWithDeniedPermission() {
   return renderAppSettings(environment);
 }
 
-test('sends a test notification', async () => {
-  const { notifications } = await renderAppSettings();
+test('rings for a test', async () => {
+  const { ringer } = await renderAppSettings();
 
-  await pressButton('Send test notification');
+  await pressButton('Test the alarm');
 
-  expect(notifications.soundedTitles).toEqual(['Test notification']);
+  expect(ringer.isRinging).toBe(true);
+});
+
+test('warns of a volume near zero', async () => {
+  const { ringer } = await renderAppSettings();
+
+  ringer.volume = 0.1;
+  await advanceTime({ seconds: 4 });
+
+  expect(screen.getByText(/^The alarm volume is almost off/)).toBeVisible();
+});
+
+test('warns of notifications that the phone has made silent', async () => {
+  const environment = createTestEnvironment();
+  environment.notifications.hasSound = false;
+
+  await renderAppSettings(environment);
+
+  expect(screen.getByText('This phone may not alert you')).toBeVisible();
 });
 
 describe('with notifications off', () => {
@@ -60,10 +78,10 @@ describe('with notifications off', () => {
 });
 
 describe('with the permission denied', () => {
-  test('says that the phone will not alert', async () => {
+  test('displays that the phone may not alert', async () => {
     await renderWithDeniedPermission();
 
-    expect(screen.getByText('This phone will not alert you')).toBeVisible();
+    expect(screen.getByText('This phone may not alert you')).toBeVisible();
   });
 
   test('leads to the system settings', async () => {
@@ -81,7 +99,7 @@ describe('with the permission denied', () => {
 
     await changeAppState(device, 'active');
 
-    expect(screen.getByText('Alerts until 02:00')).toBeVisible();
+    expect(screen.getByText('Alerts are on')).toBeVisible();
   });
 });
 

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { PARAMETER_KEYS } from '../../src/domain/parameters/parameter';
 import { advanceTime, skipTime } from '../advanceTime';
+import { createEnvironmentWithoutMonitorToken } from '../createTestEnvironment';
 import { changeAppState, closeApp, renderSignedInApp, startHeadlessSession } from '../renderApp';
 import { openTab, pressButton, signOut } from '../userActions';
 
@@ -68,8 +69,8 @@ describe('the user is notified within 4 min', () => {
     expect(notifications.getDisplayedTitles()).toEqual(['Reactor-2: no new values for pH']);
   });
 
-  test('of the session expiring', async () => {
-    const { notifications } = await startHeadlessSession();
+  test('of the session expiring without a monitor token', async () => {
+    const { notifications } = await startHeadlessSession(createEnvironmentWithoutMonitorToken());
     skipTime({ hours: 7, minutes: 59 });
 
     await advanceTime({ minutes: 5 });

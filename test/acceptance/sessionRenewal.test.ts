@@ -2,12 +2,15 @@ import { screen } from '@testing-library/react-native';
 
 import { StandInController } from '../../dev/controller/StandInController';
 import { advanceTime, skipTime } from '../advanceTime';
-import { createTestEnvironment } from '../createTestEnvironment';
+import { createEnvironmentWithoutMonitorToken } from '../createTestEnvironment';
 import { renderSignedInApp } from '../renderApp';
 import { fillField, openTab, pressButton } from '../userActions';
 
 /** Signs in at 18:00 and ends on ALARM, `minutes` before the session expires. */
-async function renderBeforeExpiry(minutes: number, environment = createTestEnvironment()) {
+async function renderBeforeExpiry(
+  minutes: number,
+  environment = createEnvironmentWithoutMonitorToken(),
+) {
   await renderSignedInApp({ environment });
   await openTab('ALARM');
   skipTime({ hours: 8, minutes: -minutes });
@@ -46,7 +49,9 @@ test('shows a notice 15 min before expiry', async () => {
 });
 
 test('notifies 15 min before expiry, with the phone’s time, when the controller’s clock is 1 h ahead', async () => {
-  const environment = createTestEnvironment(new StandInController({ clockOffsetMs: 3_600_000 }));
+  const environment = createEnvironmentWithoutMonitorToken(
+    new StandInController({ clockOffsetMs: 3_600_000 }),
+  );
 
   await renderBeforeExpiry(15, environment);
 

@@ -233,7 +233,7 @@ test('does not show a frozen value as the latest', async () => {
   controller.freezeParameter('pH');
   await advanceTime({ seconds: 14 });
 
-  expect(getSubplot('pH')).toHaveAccessibleName(/latest Stale/);
+  expect(getSubplot('pH')).toHaveAccessibleName(/latest Frozen/);
 });
 
 test('requests only the missed minute after a reconnect', async () => {

@@ -71,7 +71,7 @@ export class Operator {
   async acknowledgeAlarm() {
     const alarm = this.stores?.alarmStore.unacknowledgedAlarms[0];
     if (alarm) {
-      await this.stores?.alarmStore.acknowledgeAlarm(alarm.id);
+      await this.stores?.alarmStore.acknowledgeAlarm(alarm);
     }
   }
 }

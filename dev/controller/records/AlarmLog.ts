@@ -9,6 +9,8 @@ export interface AlarmCause {
   /** `value` and `limit` are null for a sensor fault. */
   value: number | null;
   limit: number | null;
+  /** Only for an overshoot. */
+  setpoint?: number;
 }
 
 export interface AlarmRecord {

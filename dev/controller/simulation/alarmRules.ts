@@ -65,7 +65,8 @@ export function getAlarmDelayMs(controlLoop: ControlLoop, type: AlarmType): numb
 export function getAlarmCause(controlLoop: ControlLoop, type: AlarmType): AlarmCause {
   const value = readSensorWithoutNoise(controlLoop);
   const limit = value === null ? null : getCrossedLimit(controlLoop, type, value);
-  return { parameterKey: controlLoop.key, type, value, limit };
+  const setpoint = type === 'overshoot' ? controlLoop.setpoint : undefined;
+  return { parameterKey: controlLoop.key, type, value, limit, setpoint };
 }
 
 function getCrossedLimit(controlLoop: ControlLoop, type: AlarmType, value: number): number {

@@ -4,6 +4,8 @@ export const ALARM_TYPES = ['low', 'high', 'overshoot', 'sensorFault'] as const;
 
 export type AlarmType = (typeof ALARM_TYPES)[number];
 
+export type AlarmDirection = 'low' | 'high';
+
 export interface Alarm {
   id: string;
   /** `parameterKey` and `type` are open, so that the app shows the alarms of newer firmware too. */
@@ -13,6 +15,8 @@ export interface Alarm {
   value: number | null;
   /** The threshold that `value` crossed. For an overshoot, the setpoint plus or minus the band. */
   limit: number | null;
+  /** For an overshoot, the setpoint when it was raised. A controller need not report it. */
+  setpoint?: number | null;
   raisedAt: Timestamp;
   clearedAt: Timestamp | null;
   acknowledgedBy: string | null;
@@ -27,4 +31,15 @@ export interface AlarmChanges {
 
 export function isAlarmOpen({ clearedAt, acknowledgedAt }: Alarm): boolean {
   return clearedAt === null || acknowledgedAt === null;
+}
+
+/** Returns on which side of its limit the value was, or null if that is unknown. */
+export function getAlarmDirection({ type, value, limit }: Alarm): AlarmDirection | null {
+  if (type === 'low' || type === 'high') {
+    return type;
+  }
+  if (type !== 'overshoot' || value === null || limit === null) {
+    return null;
+  }
+  return value < limit ? 'low' : 'high';
 }

@@ -1,6 +1,6 @@
 import type { Parameter, ParameterKey } from '../parameters/parameter';
 import { isPumpDosing } from '../parameters/parameterState';
-import type { Alarm } from './alarm';
+import { type Alarm, getAlarmDirection } from './alarm';
 
 const PUMP_CHECKS = {
   low: ['Are the mode, the setpoint and the feed profile as you intend?'],
@@ -21,7 +21,11 @@ const LIMIT_CHECKS: Record<ParameterKey, { low?: string[]; high: string[] }> = {
     high: ['Is the substrate used up?', 'Is base siphoning into the vessel?'],
   },
   DO: {
-    low: ['Is the feed too fast?', 'Are the gas flow and the stirrer on?', 'Is a gas filter wet?'],
+    low: [
+      'Is the feed too fast?',
+      'Can the stirrer or the gas flow go higher?',
+      'Is a gas filter wet?',
+    ],
     high: [
       'Is the substrate used up? A sudden rise marks the end of the batch.',
       'Is the feed bottle empty?',
@@ -42,9 +46,9 @@ const LIMIT_CHECKS: Record<ParameterKey, { low?: string[]; high: string[] }> = {
   substrateB: PUMP_CHECKS,
 };
 
-/** Returns what `parameter`'s present state says about the cause of an active `alarm`, or null. */
-export function findAlarmEvidence(alarm: Alarm, parameter: Parameter): string | null {
-  const { label, mode, output, outputLabel } = parameter;
+/** Returns what `parameter`'s present state implies about the cause of an active `alarm`, or null. */
+export function describeControlState(alarm: Alarm, parameter: Parameter): string | null {
+  const { label, mode, output } = parameter;
   if (alarm.clearedAt !== null || alarm.type === 'sensorFault') {
     return null;
   }
@@ -57,25 +61,44 @@ export function findAlarmEvidence(alarm: Alarm, parameter: Parameter): string | 
   if (mode === 'manual') {
     return `${label} is in Manual, so the output does not follow the value.`;
   }
-  return Math.round(output) >= 100
-    ? `${outputLabel || 'The output'} is at its maximum of 100 %.`
-    : null;
+  return Math.round(output) >= 100 ? describeSaturation(parameter) : null;
 }
 
 /** Returns the usual causes of `alarm`, as questions. */
-export function listAlarmChecks({ type }: Alarm, key: ParameterKey): string[] {
-  switch (type) {
+export function listAlarmChecks(alarm: Alarm, key: ParameterKey): string[] {
+  const direction = getAlarmDirection(alarm);
+  const directionChecks = (direction && LIMIT_CHECKS[key][direction]) ?? [];
+  switch (alarm.type) {
     case 'low':
     case 'high':
-      return LIMIT_CHECKS[key][type] ?? [];
+      return directionChecks;
     case 'overshoot':
       return [
         'Was the setpoint just changed, or control just switched on? The value needs time to follow.',
+        ...directionChecks,
         'Does the chart oscillate? Ask an administrator to check the PID settings.',
       ];
     case 'sensorFault':
       return ['Was the cable reconnected after autoclaving?', 'Is the connector wet?'];
     default:
       return [];
+  }
+}
+
+/** Names the actuator, because "oxygen is at 100 %" would contradict a low DO. */
+function describeSaturation({ key, outputLabel }: Parameter): string {
+  switch (key) {
+    case 'DO':
+      return 'The oxygen valve is fully open.';
+    case 'gasFlow':
+      return 'The gas valve is fully open.';
+    case 'stirrer':
+      return 'The motor is at full power.';
+    case 'temp':
+      return `Temperature control is at full power (${outputLabel}).`;
+    case 'pH':
+      return `The ${outputLabel.toLowerCase()} pump is at full speed.`;
+    default:
+      return 'The pump is at full speed.';
   }
 }

@@ -2,7 +2,9 @@ import type { ParameterDescriptor } from '../parameters/parameter';
 import { getValueFormat, isContactSensor } from '../parameters/parameterTraits';
 import { formatExactQuantity, formatQuantity } from '../quantity';
 import { formatDateTime, formatDuration } from '../timeFormat';
-import type { Alarm } from './alarm';
+import { type Alarm, getAlarmDirection } from './alarm';
+
+const DIRECTION_WORDS = { low: 'below', high: 'above' };
 
 // In this file `parameter` is undefined for an alarm whose key the app does not know.
 
@@ -12,8 +14,12 @@ export function formatAlarmTitle(alarm: Alarm, parameter: ParameterDescriptor | 
     case 'low':
     case 'high':
       return `${label} ${alarm.clearedAt === null ? 'is' : 'was'} ${alarm.type}`;
-    case 'overshoot':
-      return `${label} overshoot`;
+    case 'overshoot': {
+      const direction = getAlarmDirection(alarm);
+      return direction
+        ? `${label} overshoot, ${DIRECTION_WORDS[direction]} setpoint`
+        : `${label} overshoot`;
+    }
     case 'sensorFault':
       return `${label} sensor fault`;
     default:
@@ -22,7 +28,7 @@ export function formatAlarmTitle(alarm: Alarm, parameter: ParameterDescriptor | 
 }
 
 export function formatAlarmCause(
-  { type, value, limit }: Alarm,
+  { type, value, limit, setpoint = null }: Alarm,
   parameter: ParameterDescriptor | undefined,
 ): string {
   if (type === 'sensorFault') {
@@ -39,6 +45,12 @@ export function formatAlarmCause(
   }
   const format = getValueFormat(parameter);
   const valueText = formatQuantity(value, format);
+  if (type === 'overshoot') {
+    const side = DIRECTION_WORDS[value < limit ? 'low' : 'high'];
+    return setpoint === null
+      ? `${valueText} was too far ${side} the setpoint.`
+      : `${valueText} was more than ${formatQuantity(Math.abs(limit - setpoint), format)} ${side} the setpoint of ${formatQuantity(setpoint, format)}.`;
+  }
   const limitText = formatExactQuantity(limit, format);
   return valueText === limitText
     ? `The value went just past the limit of ${limitText}.`
@@ -59,4 +71,8 @@ export function formatAcknowledgement(
     return 'Not acknowledged';
   }
   return `Acknowledged by ${acknowledgedBy ?? 'the controller'}, ${formatDateTime(Date.parse(acknowledgedAt), currentTimeMs)}`;
+}
+
+export function formatUnacknowledgedCount(alarmCount: number): string {
+  return `${alarmCount} such alarms are not acknowledged.`;
 }

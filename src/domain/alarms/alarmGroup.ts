@@ -1,50 +1,40 @@
-import { MINUTE_MS } from '../time';
+import { groups, sort } from 'd3-array';
+
 import type { Alarm } from './alarm';
 import { sortNewestFirst } from './alarmList';
 import { getAlarmSeverity } from './severity';
 
-const MIN_SOUND_INTERVAL_MS = 5 * MINUTE_MS;
-
-/** The unacknowledged alarms of one parameter and type, which share one notification. */
+/** Alarms of one parameter and type, which share one card and one notification. */
 export interface AlarmGroup {
   id: string;
-  newestAlarm: Alarm;
-  alarmIds: string[];
+  /** The active alarm or, without one, the newest. */
+  leadAlarm: Alarm;
+  /** Newest first. */
+  alarms: Alarm[];
 }
 
-/** The last time that a group's notification sounded, and for which alarm. */
-export interface AlarmSound {
-  alarmId: string;
-  timeMs: number;
-}
-
+/** Returns the most urgent group first and, among equally urgent ones, the newest. */
 export function groupAlarms(alarms: readonly Alarm[]): AlarmGroup[] {
-  const groupsById = new Map<string, AlarmGroup>();
-  for (const alarm of sortNewestFirst(alarms)) {
-    const id = `alarm/${alarm.parameterKey}/${alarm.type}`;
-    const group = groupsById.get(id) ?? { id, newestAlarm: alarm, alarmIds: [] };
-    group.alarmIds.push(alarm.id);
-    groupsById.set(id, group);
-  }
-  return [...groupsById.values()];
+  const alarmGroups = groups(sortNewestFirst(alarms), getGroupId).flatMap(([id, groupedAlarms]) => {
+    const leadAlarm = groupedAlarms.find(({ clearedAt }) => clearedAt === null) ?? groupedAlarms[0];
+    return leadAlarm ? { id, leadAlarm, alarms: groupedAlarms } : [];
+  });
+  return sort(alarmGroups, ({ leadAlarm }) => getUrgencyRank(leadAlarm));
 }
 
-export function isSoundDue(
-  { newestAlarm, alarmIds }: AlarmGroup,
-  lastSound: AlarmSound,
-  currentTimeMs: number,
-): boolean {
-  // An acknowledgement elsewhere and a new alarm can both fall between two polls.
-  const wasAcknowledged = !alarmIds.includes(lastSound.alarmId);
-  if (wasAcknowledged && Date.parse(newestAlarm.raisedAt) >= lastSound.timeMs) {
-    return true;
-  }
-  const isRecurrence = newestAlarm.id !== lastSound.alarmId;
-  const isActiveAndCritical =
-    newestAlarm.clearedAt === null && getAlarmSeverity(newestAlarm.type) === 'critical';
-  // The absolute difference keeps a clock that was set back from silencing the alarm.
+export function getGroupId({ parameterKey, type }: Alarm): string {
+  return `alarm/${parameterKey}/${type}`;
+}
+
+export function includesAlarm({ alarms }: AlarmGroup, { id }: Alarm): boolean {
+  return alarms.some((alarm) => alarm.id === id);
+}
+
+/** Returns 0 for the most urgent alarm. Each criterion outweighs all later ones. */
+function getUrgencyRank({ clearedAt, acknowledgedAt, type }: Alarm): number {
   return (
-    (isRecurrence || isActiveAndCritical) &&
-    Math.abs(currentTimeMs - lastSound.timeMs) >= MIN_SOUND_INTERVAL_MS
+    (clearedAt === null ? 0 : 4) +
+    (acknowledgedAt === null ? 0 : 2) +
+    (getAlarmSeverity(type) === 'critical' ? 0 : 1)
   );
 }

@@ -1,9 +1,8 @@
-import { groups, sort } from 'd3-array';
+import { sort } from 'd3-array';
 
 import type { Page } from '../page';
 import type { ParameterKey } from '../parameters/parameter';
 import type { Alarm, AlarmType } from './alarm';
-import { getAlarmSeverity } from './severity';
 
 const MAX_MARKED_ALARM_COUNT = 100;
 
@@ -14,21 +13,6 @@ export interface AlarmFilter {
 
 export function sortNewestFirst(alarms: Iterable<Alarm>): Alarm[] {
   return sort(alarms, (alarm) => -Date.parse(alarm.raisedAt));
-}
-
-/** Orders unacknowledged before acknowledged, then by severity, then active before cleared. */
-export function sortMostUrgentFirst(alarms: Iterable<Alarm>): Alarm[] {
-  const alarmsByRank = groups(sortNewestFirst(alarms), getUrgencyRank);
-  return sort(alarmsByRank, ([rank]) => rank).flatMap(([, rankedAlarms]) => rankedAlarms);
-}
-
-/** Returns 0 for the most urgent alarm. Each criterion outweighs all later ones. */
-function getUrgencyRank({ acknowledgedAt, type, clearedAt }: Alarm): number {
-  return (
-    (acknowledgedAt === null ? 0 : 4) +
-    (getAlarmSeverity(type) === 'critical' ? 0 : 2) +
-    (clearedAt === null ? 0 : 1)
-  );
 }
 
 /** Returns `alarms` with `changedAlarms` added, each replacing the alarm with its `id`. */

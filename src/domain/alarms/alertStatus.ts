@@ -2,72 +2,112 @@ import type { PolledRoute } from '../connection/connection';
 import { formatClockTime } from '../timeFormat';
 import type { UserMessage } from '../userMessage';
 
+/** Android's lowest alarm volume is one step of seven. */
+const MIN_AUDIBLE_VOLUME = 0.2;
+const MAY_NOT_ALERT_TITLE = 'This phone may not alert you';
+
 interface AlertConditions {
   areNotificationsEnabled: boolean;
+  isOnCall: boolean;
   isPermissionGranted: boolean;
-  /** Whether the phone refused a notification or the background service. */
+  /** Whether the phone's settings let notifications make a sound. */
+  isSoundEnabled: boolean;
+  /** From 0 to 1; null if it is unknown. */
+  ringVolume: number | null;
+  /** Whether the phone refused a notification, the sound or the background service. */
   hasFailure: boolean;
   canRunInBackground: boolean;
   isBatteryRestricted: boolean;
   lostRoute: PolledRoute | undefined;
   /** The parameters that the controller no longer updates. */
-  staleLabels: readonly string[];
-  expiresAtMs: number;
+  frozenLabels: readonly string[];
+  /** Null if alerts outlast the session. */
+  alertsEndAtMs: number | null;
 }
 
-/** The answer to "will this phone alert me?" */
+/** What the app displays under "Will this phone alert me?" */
 export interface AlertStatus extends UserMessage {
-  /** What prevents or endangers alerts; `settings` can be fixed in the app's settings. */
-  problem: 'settings' | 'connection' | 'staleValues' | null;
+  /** What prevents or endangers alerts; `settings` can be fixed on this phone. */
+  problem: 'settings' | 'connection' | 'frozenValues' | null;
 }
 
 export function getAlertStatus(conditions: AlertConditions): AlertStatus {
-  const title = `Alerts until ${formatClockTime(conditions.expiresAtMs)}`;
-  const noAlertsTitle = 'This phone will not alert you';
+  const settingsMessage = findSettingsProblem(conditions);
+  if (settingsMessage) {
+    return { problem: 'settings', ...settingsMessage };
+  }
+  return findDataProblem(conditions) ?? describeCoverage(conditions);
+}
+
+function findSettingsProblem(conditions: AlertConditions): UserMessage | null {
+  const { isOnCall, ringVolume, canRunInBackground } = conditions;
   if (!conditions.areNotificationsEnabled) {
     return {
-      problem: 'settings',
-      title: noAlertsTitle,
+      title: 'This phone will not alert you',
       detail: 'Notifications are off. Alarms appear only in the app.',
     };
   }
   if (!conditions.isPermissionGranted) {
     return {
-      problem: 'settings',
-      title: noAlertsTitle,
-      detail: 'The phone blocks this app’s notifications. Alarms appear only in the app.',
+      title: isOnCall ? MAY_NOT_ALERT_TITLE : 'This phone will not alert you',
+      detail: 'The phone blocks this app’s notifications.',
     };
   }
   if (conditions.hasFailure) {
     return {
-      problem: 'settings',
-      title: 'This phone may not alert you',
+      title: MAY_NOT_ALERT_TITLE,
       detail:
-        'The phone refused a request from the app. Switch notifications off and on, then send a test.',
+        'The phone refused a request from the app. Switch notifications off and on, then test the alarm.',
     };
   }
-  if (conditions.lostRoute === 'parameters') {
+  if (isOnCall && ringVolume !== null && ringVolume < MIN_AUDIBLE_VOLUME) {
+    return {
+      title: MAY_NOT_ALERT_TITLE,
+      detail: `The ${canRunInBackground ? 'alarm' : 'media'} volume is almost off. Turn it up.`,
+    };
+  }
+  if (!conditions.isSoundEnabled) {
+    return {
+      title: MAY_NOT_ALERT_TITLE,
+      detail: 'The phone’s settings make this app’s notifications silent.',
+    };
+  }
+  return null;
+}
+
+function findDataProblem({ lostRoute, frozenLabels }: AlertConditions): AlertStatus | null {
+  if (lostRoute === 'parameters') {
     return {
       problem: 'connection',
       title: 'No alerts while offline',
       detail: 'Missed alarms arrive when the connection is back.',
     };
   }
-  if (conditions.lostRoute === 'alarms') {
+  if (lostRoute === 'alarms') {
     return {
       problem: 'connection',
       title: 'No alerts while alarms cannot be read',
       detail: 'Missed alarms arrive once the controller sends them.',
     };
   }
-  if (conditions.staleLabels.length > 0) {
+  if (frozenLabels.length > 0) {
     return {
-      problem: 'staleValues',
-      title: `No alerts for ${conditions.staleLabels.join(', ')}`,
+      problem: 'frozenValues',
+      title: `No alerts for ${frozenLabels.join(', ')}`,
       detail: 'The controller has stopped updating the values. Check the controller.',
     };
   }
-  if (conditions.isBatteryRestricted) {
+  return null;
+}
+
+function describeCoverage({
+  alertsEndAtMs,
+  isBatteryRestricted,
+  canRunInBackground,
+}: AlertConditions): AlertStatus {
+  const title =
+    alertsEndAtMs === null ? 'Alerts are on' : `Alerts until ${formatClockTime(alertsEndAtMs)}`;
+  if (isBatteryRestricted) {
     return {
       problem: 'settings',
       title,
@@ -77,7 +117,7 @@ export function getAlertStatus(conditions: AlertConditions): AlertStatus {
   return {
     problem: null,
     title,
-    detail: conditions.canRunInBackground
+    detail: canRunInBackground
       ? 'Also while the screen is off.'
       : 'Only while this app is on screen.',
   };

@@ -1,3 +1,5 @@
+import type { Alarm } from './alarm';
+
 export type Severity = 'critical' | 'warning';
 
 export const SEVERITY_LABELS: Record<Severity, string> = {
@@ -8,4 +10,8 @@ export const SEVERITY_LABELS: Record<Severity, string> = {
 /** An unknown `alarmType` is critical, because the app cannot tell that it is harmless. */
 export function getAlarmSeverity(alarmType: string): Severity {
   return alarmType === 'overshoot' ? 'warning' : 'critical';
+}
+
+export function isActiveAndCritical({ clearedAt, type }: Alarm): boolean {
+  return clearedAt === null && getAlarmSeverity(type) === 'critical';
 }

@@ -22,7 +22,7 @@ export function getPollIntervalMs(
   route: PolledRoute,
   { connectionStatus, isForeground, hasPendingWrite }: PollConditions,
 ): number {
-  if (connectionStatus === 'lost') {
+  if (connectionStatus === 'lost' && route !== 'status') {
     // Repeating all three routes every 5 s would keep an overloaded controller from recovering.
     return route === 'parameters' ? 5 * SECOND_MS : SLOW_ROUTE_INTERVAL_MS;
   }

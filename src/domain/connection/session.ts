@@ -9,6 +9,8 @@ export interface Credentials {
 /** What the controller issues for a correct password. Kept in memory only. */
 export interface SessionGrant {
   token: string;
+  /** Reads only what alerts need, and outlasts `token`. A controller need not issue one. */
+  monitorToken?: string;
   role: Role;
   /** On the controller's clock. */
   expiresAt: Timestamp;

@@ -10,9 +10,6 @@ export interface SignInPrompt {
   controller: Controller;
   /** The user to preselect. */
   userName?: string;
-  reason?: SessionEndReason;
-  /** Whether the session ended before the controller had echoed a parameter change. */
-  hasUnconfirmedWrite?: boolean;
 }
 
 export const SESSION_END_MESSAGES: Record<SessionEndReason, Required<UserMessage>> = {

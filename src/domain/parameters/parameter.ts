@@ -15,7 +15,7 @@ export const PARAMETER_KEYS = [
 export const CONTROL_MODES = ['off', 'auto', 'manual', 'profile'] as const;
 export const ALARM_STATES = ['none', 'low', 'high', 'overshoot', 'sensorFault'] as const;
 
-export const DEGRADABLE_FIELDS = ['value', 'mode', 'alarmState'] as const;
+export const DEGRADABLE_FIELDS = ['value', 'output', 'mode', 'alarmState'] as const;
 
 export type DegradableField = (typeof DEGRADABLE_FIELDS)[number];
 export type ParameterKey = (typeof PARAMETER_KEYS)[number];
@@ -63,7 +63,7 @@ export interface Parameter extends Partial<PumpFields> {
   updatedAt: Timestamp;
   /** Foam and level only: how long their pump runs on contact. */
   doseTimeSec?: number;
-  /** Fields that the app could not read, and that hold null, `unknown` or `none` instead. */
+  /** Fields that the app could not read, and that hold null, 0, `unknown` or `none` instead. */
   unreadableFields?: DegradableField[];
 }
 

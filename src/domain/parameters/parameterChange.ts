@@ -1,7 +1,7 @@
 import { formatQuantity, type QuantityRange } from '../quantity';
 import type { ControlMode, Parameter } from './parameter';
 import { MODE_LABELS } from './parameterFormat';
-import { getValueFormat, isContactSensor, OUTPUT_RANGE } from './parameterTraits';
+import { getOutputRange, getValueFormat, isContactSensor } from './parameterTraits';
 
 export type NumericField = 'setpoint' | 'output' | 'doseTimeSec';
 
@@ -37,7 +37,7 @@ export function getFieldRange(parameter: Parameter, field: NumericField): Quanti
     case 'setpoint':
       return { ...getValueFormat(parameter), min: parameter.min, max: parameter.max };
     case 'output':
-      return OUTPUT_RANGE;
+      return getOutputRange(parameter.key);
     case 'doseTimeSec':
       return DOSE_TIME_RANGE;
   }

@@ -1,6 +1,6 @@
 import { appendUnit, formatNumber, formatQuantity } from '../quantity';
 import type { AlarmState, DegradableField, Parameter } from './parameter';
-import { getValueFormat, OUTPUT_RANGE } from './parameterTraits';
+import { getOutputRange, getValueFormat } from './parameterTraits';
 
 export const MODE_LABELS: Record<Parameter['mode'], string> = {
   off: 'Off',
@@ -19,6 +19,7 @@ export const ALARM_LABELS: Record<Exclude<AlarmState, 'none'>, string> = {
 
 const DEGRADABLE_FIELD_NOUNS: Record<DegradableField, string> = {
   value: 'value',
+  output: 'output',
   mode: 'mode',
   alarmState: 'alarm state',
 };
@@ -62,8 +63,11 @@ export function formatUnreadableFields({ unreadableFields = [] }: Parameter): st
 }
 
 /** Formats as "Heat 24 %", or "70 %" when the output has no label. */
-export function formatOutput({ outputLabel, output }: Parameter): string {
-  return `${outputLabel} ${formatQuantity(output, OUTPUT_RANGE)}`.trim();
+export function formatOutput(parameter: Parameter): string {
+  const outputText = parameter.unreadableFields?.includes('output')
+    ? '–'
+    : formatQuantity(parameter.output, getOutputRange(parameter.key));
+  return `${parameter.outputLabel} ${outputText}`.trim();
 }
 
 export function formatVolume(volumeMl: number): string {

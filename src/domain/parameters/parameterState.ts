@@ -5,7 +5,7 @@ import { isPump, type Parameter } from './parameter';
 const MAX_VALUE_AGE_MS = 10 * SECOND_MS;
 
 /** A value that froze before the controller's clock was set back has a time in the future. */
-export function isParameterStale(parameter: Parameter, controllerTimeMs: number): boolean {
+export function isParameterFrozen(parameter: Parameter, controllerTimeMs: number): boolean {
   return Math.abs(controllerTimeMs - Date.parse(parameter.updatedAt)) > MAX_VALUE_AGE_MS;
 }
 

@@ -78,7 +78,14 @@ export const PARAMETER_TRAITS: Record<ParameterKey, ParameterTraits> = {
   },
 };
 
-export const OUTPUT_RANGE: QuantityRange = { min: 0, max: 100, decimalCount: 0, unit: '%' };
+export function getOutputRange(key: ParameterKey): QuantityRange {
+  return {
+    min: 0,
+    max: 100,
+    decimalCount: PARAMETER_TRAITS[key].kind === 'substratePump' ? 1 : 0,
+    unit: '%',
+  };
+}
 
 export function listKeysOfKind(kind: ParameterTraits['kind']): ParameterKey[] {
   return PARAMETER_KEYS.filter((key) => PARAMETER_TRAITS[key].kind === kind);

@@ -13,9 +13,9 @@ export const AlarmScreen = observer(function AlarmScreen() {
   const { alarmHistoryStore, alarmStore } = useSessionStores();
   const rows = [
     <ActiveHeader key="active" />,
-    ...alarmStore.openAlarms.map((alarm) => (
+    ...alarmStore.openGroups.map(({ id, leadAlarm: alarm }) => (
       <AlarmCard
-        key={`active/${alarm.id}`}
+        key={id}
         alarm={alarm}
         onOpenDetails={() => navigation.navigate('AlarmDetail', { alarm })}
       />

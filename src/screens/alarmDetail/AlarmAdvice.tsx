@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 
 import type { Alarm } from '../../domain/alarms/alarm';
-import { findAlarmEvidence, listAlarmChecks } from '../../domain/alarms/alarmAdvice';
+import { describeControlState, listAlarmChecks } from '../../domain/alarms/alarmAdvice';
 import type { ParameterKey } from '../../domain/parameters/parameter';
 import { Card } from '../../ui/Card';
 import { Column } from '../../ui/Column';
@@ -18,10 +18,12 @@ export const AlarmAdvice = observer(function AlarmAdvice({
 }) {
   const { parameterStore } = useSessionStores();
   const parameter = parameterStore.findParameter(parameterKey);
-  const evidence =
-    parameter && parameterStore.isCurrent(parameter) ? findAlarmEvidence(alarm, parameter) : null;
+  const controlState =
+    parameter && parameterStore.isCurrent(parameter)
+      ? describeControlState(alarm, parameter)
+      : null;
   const checks = listAlarmChecks(alarm, parameterKey);
-  if (evidence === null && checks.length === 0) {
+  if (controlState === null && checks.length === 0) {
     return null;
   }
   return (
@@ -29,7 +31,7 @@ export const AlarmAdvice = observer(function AlarmAdvice({
       <SectionTitle title="What to check" />
       <Card>
         <Column>
-          {evidence !== null && <Text variant="heading">{evidence}</Text>}
+          {controlState !== null && <Text variant="heading">{controlState}</Text>}
           {checks.map((check) => (
             <Text key={check}>• {check}</Text>
           ))}

@@ -1,18 +1,16 @@
 import { observer } from 'mobx-react-lite';
 
 import { isParameterKey } from '../../domain/parameters/parameter';
-import { List } from '../../ui/List';
-import { ListRow } from '../../ui/ListRow';
 import type { SessionScreenProps } from '../routes';
 import { AlarmCard } from '../shared/alarms/AlarmCard';
 import { SessionScreen } from '../shared/layout/SessionScreen';
 import { useSessionStores } from '../shared/storeContexts';
 import { AlarmAdvice } from './AlarmAdvice';
 import { AlarmChart } from './AlarmChart';
+import { RelatedParameters } from './RelatedParameters';
 import { useLatestAlarm } from './useLatestAlarm';
 
 export const AlarmDetailScreen = observer(function AlarmDetailScreen({
-  navigation,
   route,
 }: SessionScreenProps<'AlarmDetail'>) {
   const { parameterStore } = useSessionStores();
@@ -24,13 +22,8 @@ export const AlarmDetailScreen = observer(function AlarmDetailScreen({
       {isParameterKey(parameterKey) && !parameterStore.isAbsent(parameterKey) && (
         <>
           <AlarmAdvice alarm={alarm} parameterKey={parameterKey} />
+          <RelatedParameters parameterKey={parameterKey} />
           <AlarmChart alarm={alarm} parameterKey={parameterKey} />
-          <List>
-            <ListRow
-              title={`${parameterStore.getLabel(parameterKey)} control`}
-              onPress={() => navigation.navigate('ParameterDetail', { parameterKey })}
-            />
-          </List>
         </>
       )}
     </SessionScreen>

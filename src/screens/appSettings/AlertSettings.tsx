@@ -7,10 +7,11 @@ import { SectionTitle } from '../../ui/SectionTitle';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
 import { AlertStatusCard } from '../shared/alarms/AlertStatusCard';
-import { useAppStores } from '../shared/storeContexts';
+import { useAppStores, useSessionStores } from '../shared/storeContexts';
 
 export const AlertSettings = observer(function AlertSettings() {
   const { backgroundStore, deviceStore, notificationStore, preferenceStore } = useAppStores();
+  const { alertStore } = useSessionStores();
   const { preferences } = preferenceStore;
   const isPermitted = notificationStore.permission === 'granted';
   const canNotify = preferences.areNotificationsEnabled && isPermitted;
@@ -40,6 +41,14 @@ export const AlertSettings = observer(function AlertSettings() {
           warning={isPermitted ? undefined : 'Tap to allow notifications'}
           onPress={changePermission}
         />
+        {isPermitted && !notificationStore.isSoundEnabled && (
+          <ListRow
+            title="Notification sound"
+            value="Off"
+            warning="Tap to switch this app’s sounds on"
+            onPress={changePermission}
+          />
+        )}
         {backgroundStore.isSupported && (
           <ListRow
             title="Battery use"
@@ -65,13 +74,13 @@ export const AlertSettings = observer(function AlertSettings() {
       </List>
       <Button
         variant="secondary"
-        label="Send test notification"
+        label="Test the alarm"
         isDisabled={!canNotify}
-        onPress={() => notificationStore.showTestNotification()}
+        onPress={() => alertStore.startTest()}
       />
       <Text variant="caption" color="secondaryText">
         {canNotify
-          ? 'Silent mode and Do Not Disturb can mute alerts. Test with the phone set as it will be at night.'
+          ? 'Do Not Disturb and a low volume can mute alerts. Test with the phone set as it will be at night.'
           : 'Available once notifications are on and allowed.'}
       </Text>
     </>

@@ -7,6 +7,7 @@ import { Screen } from '../../ui/Screen';
 import { SectionTitle } from '../../ui/SectionTitle';
 import type { SignedOutScreenProps } from '../routes';
 import { useScan } from '../shared/discovery/useScan';
+import { SessionEndNotice } from '../shared/session/SessionEndNotice';
 import { useAppStores } from '../shared/storeContexts';
 import { ControllerRow } from './ControllerRow';
 import { ScanStatus } from './ScanStatus';
@@ -26,6 +27,7 @@ export const ConnectScreen = observer(function ConnectScreen({
   return (
     <Screen>
       <Welcome />
+      <SessionEndNotice controllerId={null} />
       {entries.length > 0 && (
         <>
           <SectionTitle title="Choose your controller" />

@@ -25,7 +25,7 @@ export const ParameterTile = memo(function ParameterTile({
 }: ParameterTileProps) {
   const navigation = useSessionNavigation();
   const styles = useStyles();
-  const { parameterKey, alarmState, writeStatus, isStale, isLive } = content;
+  const { parameterKey, alarmState, writeStatus, isFrozen, isLive } = content;
   const isPending = writeStatus === 'pending';
   return (
     <Pressable
@@ -35,7 +35,7 @@ export const ParameterTile = memo(function ParameterTile({
       style={({ pressed }) => [
         styles.tile,
         alarmState !== 'none' && styles[getAlarmSeverity(alarmState)],
-        (isStale || !isLive) && styles.outdated,
+        (isFrozen || !isLive) && styles.outdated,
         pressed && PRESSED_STYLE,
       ]}
     >
@@ -49,7 +49,7 @@ export const ParameterTile = memo(function ParameterTile({
         unit={content.unit}
         alarmState={alarmState}
         unreadableText={content.unreadableText}
-        isStale={isStale}
+        isFrozen={isFrozen}
         isLive={isLive}
       />
       {writeStatus === 'unconfirmed' && (

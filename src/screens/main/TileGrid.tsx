@@ -26,7 +26,7 @@ export const TileGrid = observer(function TileGrid() {
         }
         const content = getTileContent(parameter, {
           write: parameterWriteStore.findWrite(key),
-          isStale: parameterStore.isStale(parameter),
+          isFrozen: parameterStore.isFrozen(parameter),
           isLive: connectionStore.isLive,
         });
         return <ParameterTile key={key} valueVariant={valueVariant} {...content} />;

@@ -9,12 +9,8 @@ import {
   getDisplayedAlarmState,
   MODE_LABELS,
 } from '../../domain/parameters/parameterFormat';
-import {
-  getValueFormat,
-  isContactSensor,
-  OUTPUT_RANGE,
-} from '../../domain/parameters/parameterTraits';
-import { appendUnit, formatNumber, formatQuantity } from '../../domain/quantity';
+import { getValueFormat, isContactSensor } from '../../domain/parameters/parameterTraits';
+import { appendUnit, formatNumber } from '../../domain/quantity';
 
 export const UNCONFIRMED_LABEL = 'Change not confirmed';
 
@@ -32,19 +28,19 @@ export interface TileContent {
   alarmState: AlarmState;
   unreadableText: string | null;
   writeStatus: ParameterWrite['status'] | undefined;
-  isStale: boolean;
+  isFrozen: boolean;
   isLive: boolean;
 }
 
 interface TileState {
   write: ParameterWrite | undefined;
-  isStale: boolean;
+  isFrozen: boolean;
   isLive: boolean;
 }
 
 export function getTileContent(
   parameter: Parameter,
-  { write, isStale, isLive }: TileState,
+  { write, isFrozen, isLive }: TileState,
 ): TileContent {
   const reading = formatReading(parameter);
   return {
@@ -54,14 +50,14 @@ export function getTileContent(
     valueText: reading.text,
     unit: reading.unit,
     targetText: formatTarget(parameter, write),
-    outputText: isContactSensor(parameter.key)
-      ? formatQuantity(parameter.output, OUTPUT_RANGE)
-      : formatOutput(parameter),
+    outputText: formatOutput(
+      isContactSensor(parameter.key) ? { ...parameter, outputLabel: '' } : parameter,
+    ),
     outputPercent: Math.round(parameter.output),
     alarmState: getDisplayedAlarmState(parameter),
     unreadableText: formatUnreadableFields(parameter),
     writeStatus: write?.status,
-    isStale,
+    isFrozen,
     isLive,
   };
 }
@@ -71,7 +67,7 @@ export function getTileAccessibleName(content: TileContent): string {
   return [
     content.label,
     appendUnit(content.valueText, content.unit),
-    (content.isStale || !content.isLive) && 'not up to date',
+    (content.isFrozen || !content.isLive) && 'not up to date',
     alarmState !== 'none' && alarmState !== 'sensorFault' && `${ALARM_LABELS[alarmState]} alarm`,
     content.unreadableText,
     MODE_LABELS[content.mode],

@@ -26,7 +26,7 @@ export const ReadingCard = observer(function ReadingCard({ parameter }: { parame
         {...formatReading(parameter)}
         alarmState={getDisplayedAlarmState(parameter)}
         unreadableText={formatUnreadableFields(parameter)}
-        isStale={parameterStore.isStale(parameter)}
+        isFrozen={parameterStore.isFrozen(parameter)}
         isLive={connectionStore.isLive}
       />
       <Row>

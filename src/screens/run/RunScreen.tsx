@@ -28,7 +28,7 @@ export const RunScreen = observer(function RunScreen() {
       pages={pages}
       header={
         <>
-          {isRunInProgress ? <ActiveRunCard /> : <RunPreparation />}
+          {runStore.run && (isRunInProgress ? <ActiveRunCard /> : <RunPreparation />)}
           <SectionTitle title="Event log" />
           <NoteForm />
           {events.length === 0 && !pages.hasMore && (

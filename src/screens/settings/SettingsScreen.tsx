@@ -1,6 +1,9 @@
-import type { ReactNode } from 'react';
+import { observer } from 'mobx-react-lite';
 
+import { formatClockTime } from '../../domain/timeFormat';
 import { ROLE_LABELS } from '../../domain/users/role';
+import { ActionRow } from '../../ui/ActionRow';
+import { Button } from '../../ui/Button';
 import { List } from '../../ui/List';
 import { ListRow } from '../../ui/ListRow';
 import { SectionTitle } from '../../ui/SectionTitle';
@@ -9,7 +12,7 @@ import { SessionScreen } from '../shared/layout/SessionScreen';
 import { SignOutButton } from '../shared/session/SignOutButton';
 import { useSessionStores } from '../shared/storeContexts';
 
-export function SettingsScreen(): ReactNode {
+export const SettingsScreen = observer(function SettingsScreen() {
   const navigation = useSessionNavigation();
   const { accountStore } = useSessionStores();
   const isAdmin = accountStore.hasRole('admin');
@@ -53,8 +56,19 @@ export function SettingsScreen(): ReactNode {
           title={`Signed in as ${accountStore.session.userName}`}
           value={ROLE_LABELS[accountStore.session.role]}
         />
+        <ActionRow
+          title={`Sign-in ends at ${formatClockTime(accountStore.expiresAtMs)}`}
+          button={
+            <Button
+              variant="secondary"
+              label="Renew"
+              accessibleName="Renew sign-in"
+              onPress={() => accountStore.setIsRenewing(true)}
+            />
+          }
+        />
       </List>
       <SignOutButton />
     </SessionScreen>
   );
-}
+});

@@ -3,10 +3,8 @@ import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatAddress } from '../../domain/connection/address';
-import { SESSION_END_MESSAGES } from '../../domain/connection/sessionEnd';
 import { isApiError } from '../../domain/errors/ApiError';
 import { SECOND_MS } from '../../domain/time';
-import { Banner } from '../../ui/Banner';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
@@ -14,6 +12,7 @@ import type { SignedOutScreenProps } from '../routes';
 import { MobileDataHint } from '../shared/discovery/MobileDataHint';
 import { OtherAddressOffer } from '../shared/discovery/OtherAddressOffer';
 import { LoadStatus } from '../shared/loading/LoadStatus';
+import { SessionEndNotice } from '../shared/session/SessionEndNotice';
 import { useAppStores } from '../shared/storeContexts';
 import { SignInForm } from './SignInForm';
 
@@ -24,17 +23,21 @@ export const SignInScreen = observer(function SignInScreen({
   navigation,
   route,
 }: SignedOutScreenProps<'SignIn'>) {
-  const { controller, userName, reason, hasUnconfirmedWrite } = route.params;
-  const { authenticationStore } = useAppStores();
+  const { controller, userName } = route.params;
+  const { authenticationStore, deviceStore } = useAppStores();
+  const { isForeground } = deviceStore;
   const infoResource = useMemo(
     () => authenticationStore.createInfoResource(controller),
     [authenticationStore, controller],
   );
   useEffect(() => {
+    if (!isForeground) {
+      return;
+    }
     void infoResource.loadValue();
     const timer = setInterval(() => void infoResource.refreshValue(), REFRESH_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [infoResource]);
+  }, [infoResource, isForeground]);
 
   const { value: info, error } = infoResource;
   return (
@@ -47,14 +50,7 @@ export const SignInScreen = observer(function SignInScreen({
           {formatAddress(controller)}
         </Text>
       </View>
-      {reason && <Banner severity="warning" {...SESSION_END_MESSAGES[reason]} />}
-      {hasUnconfirmedWrite && (
-        <Banner
-          severity="critical"
-          title="Your last change was not confirmed"
-          detail="Sign in and check it."
-        />
-      )}
+      <SessionEndNotice controllerId={controller.id} />
       <LoadStatus
         isIncomplete={info === null}
         error={error}

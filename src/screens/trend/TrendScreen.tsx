@@ -53,9 +53,7 @@ export const TrendScreen = observer(function TrendScreen() {
             values={TREND_WINDOWS}
             labels={WINDOW_LABELS}
             selectedValue={selection.window}
-            onSelect={(trendWindow) =>
-              trendSelectionStore.saveSelection({ ...selection, window: trendWindow })
-            }
+            onSelect={(trendWindow) => trendSelectionStore.setWindow(trendWindow)}
           />
           <TrendChart selection={selection} />
         </>

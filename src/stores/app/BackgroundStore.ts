@@ -21,7 +21,7 @@ export class BackgroundStore {
     this.hasFailure = false;
     try {
       await this.background?.startExecution(
-        `Signed in to ${controllerName}`,
+        `Monitoring ${controllerName}`,
         'This phone checks for alarms while it is connected.',
       );
     } catch {

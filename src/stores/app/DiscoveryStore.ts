@@ -76,10 +76,10 @@ export class DiscoveryStore {
     return () => abortController.abort();
   }
 
+  /** Returns undefined while `controller` responds at its own address, since a move would not help. */
   findAtOtherAddress(controller: Controller): Controller | undefined {
-    return this.controllers.find(
-      (found) => found.id === controller.id && !isSameAddress(found, controller),
-    );
+    const matches = this.controllers.filter(({ id }) => id === controller.id);
+    return matches.some((match) => isSameAddress(match, controller)) ? undefined : matches[0];
   }
 
   async identifyController(address: SourcedAddress, signal?: AbortSignal): Promise<Controller> {

@@ -1,17 +1,11 @@
-import { makeAutoObservable, observableShallow, runInAction } from 'mobx';
+import { makeAutoObservable, observableRef, observableShallow, runInAction } from 'mobx';
 
 import type {
   LocalNotification,
   NotificationPermission,
+  NotificationPress,
   NotificationService,
 } from '../../services/NotificationService';
-
-const TEST_NOTIFICATION: LocalNotification = {
-  id: 'test',
-  category: 'alarm',
-  title: 'Test notification',
-  body: 'Alarms will look and sound like this.',
-};
 
 /** The latest request to show or schedule one notification. */
 interface Delivery {
@@ -22,31 +16,36 @@ interface Delivery {
 /** The phone's notifications. No method rejects; a delivery that the phone refused can be retried. */
 export class NotificationStore {
   permission: NotificationPermission = 'undetermined';
-  /** Stays set while signed out, so that the next session opens on ALARM. */
-  hasUnhandledTap = false;
+  isSoundEnabled = true;
+  /** Stays set while signed out, so that the next session opens on the right tab. */
+  unhandledTap: NotificationPress | null = null;
+  silencePressCount = 0;
   private readonly deliveriesById = new Map<string, Delivery>();
 
   constructor(private readonly notifications: NotificationService) {
     makeAutoObservable<this, 'notifications' | 'deliveriesById'>(this, {
       notifications: false,
+      unhandledTap: observableRef,
       deliveriesById: observableShallow,
     });
-    notifications.setTapListener(() => this.setHasUnhandledTap(true));
+    notifications.setTapListener((press) => this.recordPress(press));
   }
 
   get hasFailure(): boolean {
     return [...this.deliveriesById.values()].some((delivery) => delivery.hasFailed);
   }
 
-  setHasUnhandledTap(hasUnhandledTap: boolean): void {
-    this.hasUnhandledTap = hasUnhandledTap;
+  clearTap(): void {
+    this.unhandledTap = null;
   }
 
   async refreshPermission(): Promise<void> {
     const permission = await this.notifications
       .getPermission()
       .catch(() => 'undetermined' as const);
+    const isSoundEnabled = await this.notifications.isSoundEnabled().catch(() => false);
     runInAction(() => {
+      this.isSoundEnabled = isSoundEnabled;
       this.permission = permission;
     });
   }
@@ -56,18 +55,10 @@ export class NotificationStore {
     await this.refreshPermission();
   }
 
-  /** Resolves with whether the phone accepted `notification`. */
-  showNotification(
-    notification: LocalNotification,
-    options = { isSilent: false },
-  ): Promise<boolean> {
-    return this.deliverNotification(notification.id, () =>
+  showNotification(notification: LocalNotification, options: { isSilent: boolean }): void {
+    void this.deliverNotification(notification.id, () =>
       this.notifications.showNotification(notification, options),
     );
-  }
-
-  showTestNotification(): void {
-    void this.showNotification(TEST_NOTIFICATION);
   }
 
   scheduleNotification(notification: LocalNotification, delayMs: number): void {
@@ -95,20 +86,23 @@ export class NotificationStore {
     }
   }
 
-  private async deliverNotification(
-    id: string,
-    sendRequest: () => Promise<void>,
-  ): Promise<boolean> {
+  private recordPress(press: NotificationPress): void {
+    if (press.action === 'silence') {
+      this.silencePressCount += 1;
+    } else {
+      this.unhandledTap = press;
+    }
+  }
+
+  private async deliverNotification(id: string, sendRequest: () => Promise<void>): Promise<void> {
     const delivery = { sendRequest, hasFailed: false };
     this.deliveriesById.set(id, delivery);
     try {
       await sendRequest();
-      return true;
     } catch {
       if (this.deliveriesById.get(id) === delivery) {
         runInAction(() => this.deliveriesById.set(id, { sendRequest, hasFailed: true }));
       }
-      return false;
     }
   }
 }

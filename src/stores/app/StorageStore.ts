@@ -24,7 +24,10 @@ export class StorageStore {
   }
 
   /** Returns null for an entry that is missing or unreadable; the latter stays in storage. */
-  async readEntry<Value>(key: string, schema: v.GenericSchema<Value>): Promise<Value | null> {
+  async readEntry<Value>(
+    key: string,
+    schema: v.GenericSchema<unknown, Value>,
+  ): Promise<Value | null> {
     try {
       const text = await this.storage.getItem(key);
       if (text === null) {
@@ -36,7 +39,10 @@ export class StorageStore {
     }
   }
 
-  async readEntries<Value>(keyPrefix: string, schema: v.GenericSchema<Value>): Promise<Value[]> {
+  async readEntries<Value>(
+    keyPrefix: string,
+    schema: v.GenericSchema<unknown, Value>,
+  ): Promise<Value[]> {
     const allKeys = await this.storage.getAllKeys().catch(() => []);
     const keys = allKeys.filter((key) => key.startsWith(keyPrefix));
     const values = await Promise.all(keys.map((key) => this.readEntry(key, schema)));

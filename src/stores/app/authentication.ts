@@ -1,6 +1,7 @@
 import type { ApiClient } from '../../api/ApiClient';
+import type { HttpClient } from '../../api/HttpClient';
 import { fetchInfo } from '../../api/infoApi';
-import { postLogin } from '../../api/sessionApi';
+import { postLogin, postLogout } from '../../api/sessionApi';
 import type { Controller, ControllerInfo } from '../../domain/connection/controller';
 import type { Credentials, Session } from '../../domain/connection/session';
 import { ControllerMismatchError } from '../../domain/errors/ControllerMismatchError';
@@ -24,6 +25,17 @@ export async function authenticateUser(
   { userName, password }: Credentials,
 ): Promise<{ session: Session; info: ControllerInfo }> {
   const info = await fetchVerifiedInfo(client, controller);
-  const { token, role, expiresAt } = await postLogin(client, userName, password);
-  return { session: { controllerId: controller.id, userName, token, role, expiresAt }, info };
+  const grant = await postLogin(client, userName, password);
+  return { session: { controllerId: controller.id, userName, ...grant }, info };
+}
+
+/** Never rejects. If the controller is unreachable, the token expires there. */
+export async function revokeToken(
+  client: HttpClient,
+  token: string | undefined,
+  signal?: AbortSignal,
+): Promise<void> {
+  if (token !== undefined) {
+    await postLogout(client, token, signal).catch(() => undefined);
+  }
 }

@@ -8,6 +8,7 @@ import { DiscoveryStore } from './DiscoveryStore';
 import { MonotonicClock } from './MonotonicClock';
 import { NotificationStore } from './NotificationStore';
 import { PreferenceStore } from './PreferenceStore';
+import { RingerStore } from './RingerStore';
 import { SavedControllerStore } from './SavedControllerStore';
 import { StorageStore } from './StorageStore';
 
@@ -19,6 +20,7 @@ export interface AppStores {
   monotonicClock: MonotonicClock;
   notificationStore: NotificationStore;
   preferenceStore: PreferenceStore;
+  ringerStore: RingerStore;
   savedControllerStore: SavedControllerStore;
   authenticationStore: AuthenticationStore;
   storageStore: StorageStore;
@@ -35,6 +37,7 @@ export async function createAppStores(services: Services): Promise<AppStores> {
     monotonicClock: new MonotonicClock(services.device),
     notificationStore: new NotificationStore(services.notifications),
     preferenceStore: new PreferenceStore(storageStore),
+    ringerStore: new RingerStore(services.ringer),
     savedControllerStore,
     storageStore,
   };

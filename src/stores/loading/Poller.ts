@@ -1,7 +1,7 @@
 import type { TimerService } from '../../services/TimerService';
 
 interface PollerOptions {
-  /** Must not reject, and must discard its result once `signal` has aborted. */
+  /** Must not reject. `signal` aborts when the result is no longer needed. */
   poll: (signal: AbortSignal) => Promise<void>;
   /** Returns the time from the start of one poll to the start of the next. */
   getIntervalMs: () => number;

@@ -10,7 +10,7 @@ import {
   upsertAlarms,
 } from '../../domain/alarms/alarmList';
 import { PagedList } from '../loading/PagedList';
-import type { AlarmStore } from './AlarmStore';
+import type { AlarmStore } from '../monitoring/AlarmStore';
 
 /** With more polled changes than this, reloading the pages is cheaper than keeping the changes. */
 const MAX_POLLED_ALARM_COUNT = 500;

@@ -4,7 +4,7 @@ import { fetchFeedProfile, putFeedProfile } from '../../api/feedProfilesApi';
 import type { FeedProfile } from '../../domain/feed/feedProfile';
 import type { PumpKey } from '../../domain/parameters/parameter';
 import { ResourceMap } from '../loading/ResourceMap';
-import type { ControllerPoller } from './ControllerPoller';
+import type { ControllerPoller } from '../monitoring/ControllerPoller';
 
 /** The substrate pumps' profiles and doses. A dose's state comes from polls, so its methods await one. */
 export class FeedStore {

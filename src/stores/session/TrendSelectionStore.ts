@@ -8,10 +8,11 @@ import {
   removeKey,
   TREND_WINDOWS,
   type TrendSelection,
+  type TrendWindow,
 } from '../../domain/trend/trendSelection';
 import { TREND_SELECTION_KEY_PREFIX } from '../app/storageKeys';
 import type { StorageStore } from '../app/StorageStore';
-import type { ParameterStore } from './ParameterStore';
+import type { ParameterStore } from '../monitoring/ParameterStore';
 
 const colorIndexSchema = v.optional(
   v.pipe(v.number(), v.integer(), v.minValue(0), v.ltValue(MAX_SERIES_COUNT)),
@@ -53,6 +54,11 @@ export class TrendSelectionStore {
     runInAction(() => {
       this.storedSelection = selection ?? EMPTY_SELECTION;
     });
+  }
+
+  /** Keeps the parameters that the controller does not report at the moment. */
+  setWindow(trendWindow: TrendWindow): void {
+    this.saveSelection({ ...(this.storedSelection ?? EMPTY_SELECTION), window: trendWindow });
   }
 
   saveSelection(selection: TrendSelection): void {

@@ -2,7 +2,7 @@ import type { ApiClient } from '../../api/ApiClient';
 import { fetchVesselSelection, putVesselSelection } from '../../api/vesselApi';
 import { type Vessel, VESSELS } from '../../domain/settings/vessel';
 import { Resource } from '../loading/Resource';
-import type { ControllerPoller } from './ControllerPoller';
+import type { ControllerPoller } from '../monitoring/ControllerPoller';
 
 export class VesselStore {
   readonly selection = new Resource(() => fetchVesselSelection(this.client));

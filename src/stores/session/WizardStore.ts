@@ -10,7 +10,7 @@ import type { DeviceStore } from '../app/DeviceStore';
 import type { MonotonicClock } from '../app/MonotonicClock';
 import { Poller } from '../loading/Poller';
 import type { Resource } from '../loading/Resource';
-import type { ControllerClock } from './ControllerClock';
+import type { ControllerClock } from '../monitoring/ControllerClock';
 import { ReadingWindow } from './ReadingWindow';
 
 export interface CalibrationDependencies {
@@ -130,11 +130,17 @@ export class WizardStore {
   }
 
   private async readProbe(): Promise<void> {
+    // After a suspension, this ends the freshness of the last reading before the response arrives.
+    this.recordReading();
     await this.probe.refreshValue();
     runInAction(() => {
       this.consecutiveFailureCount =
         this.probe.error === null ? 0 : this.consecutiveFailureCount + 1;
-      this.readings?.recordReading(this.probe.value?.reading ?? null);
+      this.recordReading();
     });
+  }
+
+  private recordReading(): void {
+    this.readings?.recordReading(this.probe.value?.reading ?? null);
   }
 }

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 
 import type { Alarm } from '../../../domain/alarms/alarm';
-import { formatAlarmTitle } from '../../../domain/alarms/alarmFormat';
+import { formatAlarmTitle, formatUnacknowledgedCount } from '../../../domain/alarms/alarmFormat';
 import { getAlarmSeverity } from '../../../domain/alarms/severity';
 import { formatErrorMessage } from '../../../domain/errors/errorMessage';
 import { Button } from '../../../ui/Button';
@@ -9,6 +9,7 @@ import { ButtonRow } from '../../../ui/ButtonRow';
 import { Card } from '../../../ui/Card';
 import { ErrorBanner } from '../../../ui/ErrorBanner';
 import { RestrictionNote } from '../../../ui/RestrictionNote';
+import { Text } from '../../../ui/Text';
 import { useSessionStores } from '../storeContexts';
 import { useAsyncAction } from '../useAsyncAction';
 import { useWriteRestriction } from '../writes/useWriteRestriction';
@@ -20,15 +21,24 @@ interface AlarmCardProps {
   onOpenDetails?: () => void;
 }
 
+/** An alarm, which also stands for the earlier unacknowledged ones of its parameter and type. */
 export const AlarmCard = observer(function AlarmCard({ alarm, onOpenDetails }: AlarmCardProps) {
   const { alarmStore, parameterStore } = useSessionStores();
   const restriction = useWriteRestriction('operator');
-  const acknowledgement = useAsyncAction(() => alarmStore.acknowledgeAlarm(alarm.id));
-  const isUnacknowledged = alarm.acknowledgedAt === null;
+  const coveredAlarms = alarmStore.listCoveredAlarms(alarm);
+  const acknowledgement = useAsyncAction(() => alarmStore.acknowledgeAlarm(alarm));
+  const isUnacknowledged = coveredAlarms.length > 0;
   const title = formatAlarmTitle(alarm, parameterStore.findDescriptor(alarm.parameterKey));
   return (
-    <Card severity={isUnacknowledged ? getAlarmSeverity(alarm.type) : undefined}>
+    <Card
+      severity={
+        isUnacknowledged && alarm.clearedAt === null ? getAlarmSeverity(alarm.type) : undefined
+      }
+    >
       <AlarmSummary alarm={alarm} />
+      {coveredAlarms.length > 1 && (
+        <Text variant="label">{formatUnacknowledgedCount(coveredAlarms.length)}</Text>
+      )}
 
       {acknowledgement.error !== null && (
         <ErrorBanner message={formatErrorMessage(acknowledgement.error)} />

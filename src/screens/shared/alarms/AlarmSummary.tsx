@@ -37,11 +37,15 @@ export const AlarmSummary = observer(function AlarmSummary({ alarm }: { alarm: A
   return (
     <Column>
       <Row>
-        <IconLabel
-          icon={SEVERITY_ICONS[severity]}
-          label={SEVERITY_LABELS[severity]}
-          color={severity}
-        />
+        {alarm.clearedAt === null ? (
+          <IconLabel
+            icon={SEVERITY_ICONS[severity]}
+            label={SEVERITY_LABELS[severity]}
+            color={severity}
+          />
+        ) : (
+          <IconLabel icon={Check} label="Cleared" color="secondaryText" />
+        )}
         <Text variant="detail" color="secondaryText">
           {formatDateTime(raisedAtMs, controllerTimeMs)} ·{' '}
           {formatDuration(controllerTimeMs - raisedAtMs)} ago

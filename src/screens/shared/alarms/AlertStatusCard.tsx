@@ -6,6 +6,7 @@ import { Button } from '../../../ui/Button';
 import { ButtonRow } from '../../../ui/ButtonRow';
 import { List } from '../../../ui/List';
 import { useSessionStores } from '../storeContexts';
+import { OnCallSwitch } from './OnCallSwitch';
 
 interface AlertStatusCardProps {
   /** Omitted on the screen that has the settings. */
@@ -18,27 +19,29 @@ export const AlertStatusCard = observer(function AlertStatusCard({
   const { accountStore, alertStore } = useSessionStores();
   const { problem, ...message } = alertStore.status;
   // Shortly before expiry, the banner above this card has the button.
-  const renewButton = problem !== 'connection' && !accountStore.isExpiringSoon && (
-    <Button variant="secondary" label="Renew" onPress={() => accountStore.setIsRenewing(true)} />
-  );
-  if (problem === 'staleValues') {
-    return <Banner severity="warning" {...message} />;
-  }
-  if (problem === 'settings') {
-    return (
-      <Banner severity="warning" {...message}>
-        <ButtonRow>
-          {onFixSettings && (
-            <Button variant="secondary" label="Alert settings" onPress={onFixSettings} />
-          )}
-          {renewButton}
-        </ButtonRow>
-      </Banner>
+  const renewButton = problem !== 'connection' &&
+    accountStore.alertsEndAtMs !== null &&
+    !accountStore.isExpiringSoon && (
+      <Button variant="secondary" label="Renew" onPress={() => accountStore.setIsRenewing(true)} />
     );
-  }
+  const isWarning = problem === 'settings' || problem === 'frozenValues';
+
   return (
-    <List>
-      <ActionRow {...message} button={renewButton} />
-    </List>
+    <>
+      {isWarning && (
+        <Banner severity="warning" {...message}>
+          <ButtonRow>
+            {problem === 'settings' && onFixSettings && (
+              <Button variant="secondary" label="Alert settings" onPress={onFixSettings} />
+            )}
+            {renewButton}
+          </ButtonRow>
+        </Banner>
+      )}
+      <List>
+        {!isWarning && <ActionRow {...message} button={renewButton} />}
+        <OnCallSwitch />
+      </List>
+    </>
   );
 });

@@ -65,7 +65,7 @@ export const HistoryChart = observer(function HistoryChart({
     [keys, view, includesEvents, clockStepCount],
   );
   const { chartStore, retryLoad } = useChartStore(request, isScreenLive);
-  const { data, loadedRequest, isCurrent, staleKeys, currentTimeMs } = chartStore.seriesStore;
+  const { data, loadedRequest, isCurrent, frozenKeys, currentTimeMs } = chartStore.seriesStore;
   const { alarms } = chartStore.alarmMarkerStore;
   const { events } = chartStore.eventMarkerStore;
   const isLoaded = loadedRequest === request;
@@ -73,7 +73,7 @@ export const HistoryChart = observer(function HistoryChart({
   const range = getVisibleRange(view, currentTimeMs);
   const crosshairMs =
     selectedTimeMs !== null && selectedTimeMs >= range.fromMs ? selectedTimeMs : null;
-  const chartState = { data, alarms, staleKeys, range, crosshairMs, isLoaded, isFollowingLive };
+  const chartState = { data, alarms, frozenKeys, range, crosshairMs, isLoaded, isFollowingLive };
   const subplots = keys
     .flatMap((key) => parameterStore.findDescriptor(key) ?? [])
     .map((parameter) => ({

@@ -21,7 +21,7 @@ const VISIBLE_SPREAD_FRACTION = 0.1;
 export interface ChartState {
   data: TrendData | null;
   alarms: readonly Alarm[];
-  staleKeys: readonly ParameterKey[];
+  frozenKeys: readonly ParameterKey[];
   range: TimeRange;
   crosshairMs: number | null;
   /** False while `data` is still that of another range, or of an earlier visit. */
@@ -71,14 +71,14 @@ function formatLegendValue(
   bucketMs: number,
   state: ChartState,
 ): string {
-  const { range, crosshairMs, isFollowingLive, staleKeys } = state;
+  const { range, crosshairMs, isFollowingLive, frozenKeys } = state;
   const bucket = findBucketAt(series, bucketMs, crosshairMs ?? range.toMs);
   if (!bucket) {
     return 'No data';
   }
   const valueText = formatReadingWithUnit({ ...parameter, value: bucket.last });
   if (crosshairMs === null && isFollowingLive) {
-    return staleKeys.includes(parameter.key) ? 'Stale' : valueText;
+    return frozenKeys.includes(parameter.key) ? 'Frozen' : valueText;
   }
   if (crosshairMs === null) {
     return `${valueText} at ${formatClockTime(range.toMs)}`;

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import type { Parameter, ParameterKey } from '../../../domain/parameters/parameter';
 import { Banner } from '../../../ui/Banner';
@@ -16,14 +16,18 @@ export const ParameterScreen = observer(function ParameterScreen({
   parameterKey,
   children,
 }: ParameterScreenProps) {
-  const parameter = useSessionStores().parameterStore.findParameter(parameterKey);
+  const reportedParameter = useSessionStores().parameterStore.findParameter(parameterKey);
+  // One unreadable poll must not unmount a form or cancel a calibration.
+  const [parameter, setParameter] = useState(reportedParameter);
+  if (reportedParameter && reportedParameter !== parameter) {
+    setParameter(reportedParameter);
+  }
   return (
     <SessionScreen>
-      {parameter ? (
-        children(parameter)
-      ) : (
+      {!reportedParameter && (
         <Banner severity="warning" title="The controller does not report this parameter." />
       )}
+      {parameter && children(parameter)}
     </SessionScreen>
   );
 });

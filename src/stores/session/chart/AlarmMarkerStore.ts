@@ -5,8 +5,8 @@ import type { ApiClient } from '../../../api/ApiClient';
 import type { Alarm } from '../../../domain/alarms/alarm';
 import { addMarkedAlarms, upsertAlarms } from '../../../domain/alarms/alarmList';
 import { CATCH_UP_OVERLAP_MS, getQueryRange } from '../../../domain/trend/trendView';
-import type { AlarmStore } from '../AlarmStore';
-import type { ControllerClock } from '../ControllerClock';
+import type { AlarmStore } from '../../monitoring/AlarmStore';
+import type { ControllerClock } from '../../monitoring/ControllerClock';
 import type { ChartRequest } from './ChartRequest';
 
 /** The newest alarms in one chart's visible range. */

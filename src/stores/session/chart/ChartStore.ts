@@ -1,9 +1,9 @@
 import { makeAutoObservable, runInAction } from 'mobx';
 
 import type { ApiClient } from '../../../api/ApiClient';
-import type { AlarmStore } from '../AlarmStore';
-import type { ControllerClock } from '../ControllerClock';
-import type { ParameterStore } from '../ParameterStore';
+import type { AlarmStore } from '../../monitoring/AlarmStore';
+import type { ControllerClock } from '../../monitoring/ControllerClock';
+import type { ParameterStore } from '../../monitoring/ParameterStore';
 import { AlarmMarkerStore } from './AlarmMarkerStore';
 import type { ChartRequest } from './ChartRequest';
 import { EventMarkerStore } from './EventMarkerStore';

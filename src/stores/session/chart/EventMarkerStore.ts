@@ -5,7 +5,7 @@ import { fetchEvents } from '../../../api/eventsApi';
 import { type ControllerEvent, prependEvents } from '../../../domain/run/event';
 import { toTimestamp } from '../../../domain/time';
 import { getQueryRange } from '../../../domain/trend/trendView';
-import type { ControllerClock } from '../ControllerClock';
+import type { ControllerClock } from '../../monitoring/ControllerClock';
 import type { ChartRequest } from './ChartRequest';
 
 export const MAX_MARKED_EVENT_COUNT = 100;

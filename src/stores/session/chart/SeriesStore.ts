@@ -15,8 +15,8 @@ import {
   getVisibleRange,
   type TrendView,
 } from '../../../domain/trend/trendView';
-import type { ControllerClock } from '../ControllerClock';
-import type { ParameterStore } from '../ParameterStore';
+import type { ControllerClock } from '../../monitoring/ControllerClock';
+import type { ParameterStore } from '../../monitoring/ParameterStore';
 import type { ChartRequest } from './ChartRequest';
 
 /** The lines of one chart: history from the controller, extended by each poll. */
@@ -27,7 +27,7 @@ export class SeriesStore {
   loadedRequest: ChartRequest | null = null;
   /** Whether `data` reaches the last poll. */
   isCurrent = false;
-  staleKeys: readonly ParameterKey[] = [];
+  frozenKeys: readonly ParameterKey[] = [];
   currentTimeMs: number;
 
   constructor(
@@ -52,7 +52,7 @@ export class SeriesStore {
     const unsubscribe = reaction(
       () => parameterStore.parameters,
       (parameters) => {
-        this.staleKeys = parameterStore.staleParameters.map(({ key }) => key);
+        this.frozenKeys = parameterStore.frozenParameters.map(({ key }) => key);
         queuedPolls.push({ timeMs: controllerClock.timeMs, parameters });
         if (this.isCurrent) {
           this.appendPolls(queuedPolls.splice(0), request.view);

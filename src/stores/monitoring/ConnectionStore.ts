@@ -12,7 +12,11 @@ import type { DeviceStore } from '../app/DeviceStore';
 import type { MonotonicClock } from '../app/MonotonicClock';
 
 /** The foreground poll interval plus the request timeout. */
-const MAX_DATA_AGE_MS = 7 * SECOND_MS;
+const MAX_DATA_AGES_MS: Record<PolledRoute, number> = {
+  parameters: 7 * SECOND_MS,
+  alarms: 15 * SECOND_MS,
+  status: 15 * SECOND_MS,
+};
 
 interface PollState {
   status: ConnectionStatus;
@@ -38,19 +42,21 @@ export class ConnectionStore {
     status: INITIAL_STATE,
   };
   private successfulPollCount = 0;
-  private cancelAgeLimit: (() => void) | null = null;
+  private readonly ageLimitCancellers = new Map<PolledRoute, () => void>();
 
   constructor(
     private readonly dependencies: ConnectionDependencies,
     signal: AbortSignal,
   ) {
-    makeAutoObservable<this, 'cancelAgeLimit'>(this, { cancelAgeLimit: false }, { deep: false });
+    makeAutoObservable(this, {}, { deep: false });
     reaction(
       () => dependencies.deviceStore.isForeground,
       () => this.markConnecting('live'),
       { signal },
     );
-    signal.addEventListener('abort', () => this.cancelAgeLimit?.());
+    signal.addEventListener('abort', () =>
+      this.ageLimitCancellers.forEach((cancelTimer) => cancelTimer()),
+    );
   }
 
   get status(): ConnectionStatus {
@@ -77,13 +83,11 @@ export class ConnectionStore {
 
   recordPollSuccess(route: PolledRoute): void {
     const { deviceStore, monotonicClock } = this.dependencies;
-    if (route === 'parameters') {
-      this.restartAgeLimit();
-      if (this.status === 'lost') {
-        deviceStore.announceToScreenReader('Connection restored');
-        // The other routes probably failed for the same reason, and are polled next.
-        this.markConnecting('lost');
-      }
+    this.restartAgeLimit(route);
+    if (route === 'parameters' && this.status === 'lost') {
+      deviceStore.announceToScreenReader('Connection restored');
+      // The other routes probably failed for the same reason, and are polled next.
+      this.forgetFailures();
     }
     this.updateState(route, {
       // The last frame drawn in the background is the first one seen on return, possibly hours later.
@@ -101,14 +105,19 @@ export class ConnectionStore {
     this.updateState(route, { status: 'lost', error });
   }
 
-  /** The request timeout does not limit the age of the values, because a slow body extends it. */
-  private restartAgeLimit(): void {
-    this.cancelAgeLimit?.();
-    this.cancelAgeLimit = this.dependencies.timers.startTimer(() => {
-      if (this.isLive) {
-        this.recordPollFailure('parameters', null);
+  forgetFailures(): void {
+    this.markConnecting('lost');
+  }
+
+  /** The request timeout does not limit the age of the data, because a slow body extends it. */
+  private restartAgeLimit(route: PolledRoute): void {
+    this.ageLimitCancellers.get(route)?.();
+    const cancelTimer = this.dependencies.timers.startTimer(() => {
+      if (this.pollStates[route].status === 'live') {
+        this.recordPollFailure(route, null);
       }
-    }, MAX_DATA_AGE_MS);
+    }, MAX_DATA_AGES_MS[route]);
+    this.ageLimitCancellers.set(route, cancelTimer);
   }
 
   private markConnecting(previousStatus: ConnectionStatus): void {

@@ -21,8 +21,9 @@ export class RunStore {
     makeAutoObservable(this, { run: observableStruct });
   }
 
+  /** Also true while the run's state is unknown, so that no warning is lost. */
   get isRunInProgress(): boolean {
-    return this.run?.state === 'running';
+    return this.run?.state !== 'idle';
   }
 
   get runSummary(): string {

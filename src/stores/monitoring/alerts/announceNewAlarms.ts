@@ -2,16 +2,16 @@ import { reaction } from 'mobx';
 
 import { formatAlarmTitle } from '../../../domain/alarms/alarmFormat';
 import type { DeviceStore } from '../../app/DeviceStore';
-import type { AlertSources } from './AlertSources';
+import type { MonitoredState } from './MonitoredState';
 
 /** Has the screen reader speak new alarms until `signal` aborts, also with notifications off. */
 export function announceNewAlarms(
-  { alarmStore, parameterStore }: AlertSources,
+  { alarmStore, parameterStore }: MonitoredState,
   deviceStore: DeviceStore,
   signal: AbortSignal,
 ): void {
   reaction(
-    () => alarmStore.unacknowledgedGroups.map((group) => group.newestAlarm),
+    () => alarmStore.unacknowledgedGroups.map((group) => group.leadAlarm),
     (alarms, previousAlarms) => {
       const titles = alarms
         .filter((alarm) => !previousAlarms.some(({ id }) => id === alarm.id))

@@ -1,4 +1,4 @@
-import { compareStructural, reaction, runInAction } from 'mobx';
+import { compareShallow, compareStructural, reaction, runInAction } from 'mobx';
 
 import type { ApiClient } from '../../api/ApiClient';
 import {
@@ -34,16 +34,20 @@ export class ControllerPoller {
 
   startPolling(): void {
     const { getStores, deviceStore, signal } = this.options;
-    const { connectionStore, parameterStore } = getStores();
+    const { accountStore, connectionStore, parameterStore } = getStores();
     reaction(
-      () => deviceStore.isForeground,
+      () => [deviceStore.isForeground, accountStore.token],
       () => POLLED_ROUTES.forEach((route) => this.pollers[route].restartPolling()),
-      { signal, fireImmediately: true },
+      { signal, fireImmediately: true, equals: compareShallow },
     );
     // The values reveal an alarm, the end of a run, a reconnect and a jump of the clock first.
     reaction(
       () => ({
-        states: parameterStore.parameters.map(({ alarmState, mode }) => [alarmState, mode]),
+        states: parameterStore.parameters.map(({ alarmState, mode, unreadableFields }) => [
+          alarmState,
+          mode,
+          unreadableFields,
+        ]),
         hasFreshValue: parameterStore.hasFreshValue,
         isLost: connectionStore.status === 'lost',
       }),

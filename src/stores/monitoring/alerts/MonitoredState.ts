@@ -3,12 +3,14 @@ import type { AccountStore } from '../AccountStore';
 import type { AlarmStore } from '../AlarmStore';
 import type { ConnectionStore } from '../ConnectionStore';
 import type { ControllerClock } from '../ControllerClock';
+import type { ControllerPoller } from '../ControllerPoller';
 import type { ParameterStore } from '../ParameterStore';
 import type { RunStore } from '../RunStore';
 
-/** The state of a session from which alerts are derived. */
-export interface AlertSources {
+/** The state  from which alerts are derived. */
+export interface MonitoredState {
   controller: Controller;
+  poller: ControllerPoller;
   accountStore: AccountStore;
   alarmStore: AlarmStore;
   connectionStore: ConnectionStore;

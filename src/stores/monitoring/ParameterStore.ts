@@ -5,7 +5,7 @@ import type {
   ParameterDescriptor,
   ParameterKey,
 } from '../../domain/parameters/parameter';
-import { isParameterRunning, isParameterStale } from '../../domain/parameters/parameterState';
+import { isParameterFrozen, isParameterRunning } from '../../domain/parameters/parameterState';
 import type { ConnectionStore } from './ConnectionStore';
 import type { ControllerClock } from './ControllerClock';
 import type { RunStore } from './RunStore';
@@ -23,7 +23,7 @@ export class ParameterStore {
     makeAutoObservable(this, {
       parameters: observableRef,
       descriptors: computedStruct,
-      staleLabels: computedStruct,
+      frozenLabels: computedStruct,
     });
   }
 
@@ -41,16 +41,16 @@ export class ParameterStore {
     return this.runStore.isRunInProgress || this.runningParameters.length > 0;
   }
 
-  get staleParameters(): Parameter[] {
-    return this.parameters.filter((parameter) => this.isStale(parameter));
+  get frozenParameters(): Parameter[] {
+    return this.parameters.filter((parameter) => this.isFrozen(parameter));
   }
 
-  get staleLabels(): string[] {
-    return this.staleParameters.map(({ label }) => label);
+  get frozenLabels(): string[] {
+    return this.frozenParameters.map(({ label }) => label);
   }
 
   get hasFreshValue(): boolean {
-    return this.staleLabels.length < this.parameters.length;
+    return this.frozenLabels.length < this.parameters.length;
   }
 
   findDescriptor(key: string): ParameterDescriptor | undefined {
@@ -71,16 +71,16 @@ export class ParameterStore {
   }
 
   /** Returns whether the controller responds to polls but no longer updates `parameter`. */
-  isStale(parameter: Parameter): boolean {
+  isFrozen(parameter: Parameter): boolean {
     const { succeededAtMs } = this.connectionStore.pollStates.parameters;
     return (
       succeededAtMs !== null &&
-      isParameterStale(parameter, this.controllerClock.convertMonotonicTime(succeededAtMs))
+      isParameterFrozen(parameter, this.controllerClock.convertMonotonicTime(succeededAtMs))
     );
   }
 
   isCurrent(parameter: Parameter): boolean {
-    return this.connectionStore.isLive && !this.isStale(parameter);
+    return this.connectionStore.isLive && !this.isFrozen(parameter);
   }
 
   setParameters(parameters: readonly Parameter[]): void {

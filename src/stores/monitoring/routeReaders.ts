@@ -1,8 +1,11 @@
+import { median } from 'd3-array';
+
 import { fetchAlarmChanges } from '../../api/alarmsApi';
 import type { ApiClient } from '../../api/ApiClient';
 import { fetchParameters } from '../../api/parametersApi';
 import { fetchStatus } from '../../api/statusApi';
 import type { PolledRoute } from '../../domain/connection/connection';
+import type { AccountStore } from './AccountStore';
 import type { AlarmStore } from './AlarmStore';
 import type { ConnectionStore } from './ConnectionStore';
 import type { ControllerClock } from './ControllerClock';
@@ -11,6 +14,7 @@ import type { ParameterWriteStore } from './ParameterWriteStore';
 import type { RunStore } from './RunStore';
 
 export interface PolledStores {
+  accountStore: AccountStore;
   alarmStore: AlarmStore;
   connectionStore: ConnectionStore;
   controllerClock: ControllerClock;
@@ -27,14 +31,18 @@ type RouteReader = (
 ) => Promise<() => void>;
 
 export const ROUTE_READERS: Record<PolledRoute, RouteReader> = {
-  parameters: async (client, { controllerClock, parameterStore, parameterWriteStore }, signal) => {
+  parameters: async (
+    client,
+    { connectionStore, controllerClock, parameterStore, parameterWriteStore },
+    signal,
+  ) => {
     const earlierChanges = parameterWriteStore.sentChanges;
     const parameters = await fetchParameters(client, signal);
     return () => {
-      // The newest measurement is the best estimate of the time until `/status` responds.
-      if (!controllerClock.isSynchronized) {
+      // Without `/status`, the measurements are the best estimate of the controller's time.
+      if (!controllerClock.isSynchronized || connectionStore.pollStates.status.status === 'lost') {
         controllerClock.synchronizeTime(
-          Math.max(...parameters.map(({ updatedAt }) => Date.parse(updatedAt))),
+          median(parameters, ({ updatedAt }) => Date.parse(updatedAt)) ?? 0,
         );
       }
       parameterStore.setParameters(parameters);
