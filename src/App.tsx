@@ -9,10 +9,12 @@ import { RenderErrorScreen } from './screens/renderError/RenderErrorScreen';
 import { RingingBanner } from './screens/shared/alarms/RingingBanner';
 import { AppStoresContext } from './screens/shared/storeContexts';
 import type { AppStores } from './stores/app/createAppStores';
+import { PressGuard, PressGuardContext } from './ui/PressGuard';
 import { UrgentBannerContext } from './ui/UrgentBannerContext';
 
 export function App({ storesPromise }: { storesPromise: Promise<AppStores> }): ReactNode {
   const [stores, setStores] = useState<AppStores | null>(null);
+  const [pressGuard] = useState(() => new PressGuard());
   useEffect(() => {
     void storesPromise.then(setStores);
   }, [storesPromise]);
@@ -25,13 +27,15 @@ export function App({ storesPromise }: { storesPromise: Promise<AppStores> }): R
     <AppStoresContext value={stores}>
       <SafeAreaProvider>
         <StatusBar />
-        <UrgentBannerContext value={<RingingBanner />}>
-          <ErrorBoundary FallbackComponent={RenderErrorScreen}>
-            <GestureHandlerRootView>
-              <RootNavigator />
-            </GestureHandlerRootView>
-          </ErrorBoundary>
-        </UrgentBannerContext>
+        <PressGuardContext value={pressGuard}>
+          <UrgentBannerContext value={<RingingBanner />}>
+            <ErrorBoundary FallbackComponent={RenderErrorScreen}>
+              <GestureHandlerRootView>
+                <RootNavigator />
+              </GestureHandlerRootView>
+            </ErrorBoundary>
+          </UrgentBannerContext>
+        </PressGuardContext>
       </SafeAreaProvider>
     </AppStoresContext>
   );

@@ -2,7 +2,7 @@ import type { ProbeKey } from '../src/domain/calibration/calibration';
 import { advanceTime } from './advanceTime';
 import { createTestEnvironment } from './createTestEnvironment';
 import { renderSignedInApp } from './renderApp';
-import { pressButton } from './userActions';
+import { pressButton, toggleCheckbox } from './userActions';
 
 /** Ends on the wizard's second step, with the probe's control loop off. */
 export async function renderWizard(probeKey: ProbeKey) {
@@ -11,8 +11,16 @@ export async function renderWizard(probeKey: ProbeKey) {
   await renderSignedInApp({ environment });
   await pressButton('Calibrate');
   await pressButton(`Calibrate ${environment.controller.getParameter(probeKey).label}`);
+  if (probeKey === 'pH' || probeKey === 'DO') {
+    await acceptRunWarning();
+  }
   await pressButton('Next');
   return environment;
+}
+
+export async function acceptRunWarning() {
+  await toggleCheckbox('I accept losing this culture');
+  await pressButton('Calibrate anyway');
 }
 
 /** Goes from a point's instruction past its measurement. */

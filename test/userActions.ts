@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 
@@ -6,7 +6,9 @@ import { flushPromises } from './advanceTime';
 
 type Name = string | RegExp;
 
-async function pressElement(element: ReactTestInstance) {
+/** Waits first, as a user who reads the screen does, because a control ignores an immediate press. */
+export async function pressElement(element: ReactTestInstance) {
+  await act(() => jest.advanceTimersByTimeAsync(500));
   await userEvent.press(element);
   await flushPromises();
 }

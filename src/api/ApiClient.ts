@@ -10,6 +10,8 @@ export interface ApiRequest<Result> {
   responseSchema: GenericSchema<unknown, Result>;
   /** Replaces the default limit of the response body. */
   maxResponseBytes?: number;
+  /** Replaces the new key that a write otherwise gets. */
+  idempotencyKey?: string;
   signal?: AbortSignal;
 }
 

@@ -100,7 +100,11 @@ export class HttpClient implements ApiClient {
   }
 
   private createHeaders(
-    { method, body }: Pick<ApiRequest<unknown>, 'method' | 'body'>,
+    {
+      method,
+      body,
+      idempotencyKey,
+    }: Pick<ApiRequest<unknown>, 'method' | 'body' | 'idempotencyKey'>,
     token?: string,
   ): Record<string, string> {
     return {
@@ -109,7 +113,9 @@ export class HttpClient implements ApiClient {
       'Cache-Control': 'no-cache, no-store',
       ...(body && { 'Content-Type': 'application/json' }),
       ...(token !== undefined && { Authorization: `Bearer ${token}` }),
-      ...(method !== 'GET' && { 'Idempotency-Key': this.services.device.createUuid() }),
+      ...(method !== 'GET' && {
+        'Idempotency-Key': idempotencyKey ?? this.services.device.createUuid(),
+      }),
     };
   }
 }

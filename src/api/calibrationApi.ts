@@ -27,11 +27,19 @@ const readingSchema = v.object({
   measuredAt: timestampSchema,
 });
 
-const probeStateSchema: v.GenericSchema<ProbeState> = v.object({
-  saved: v.nullable(calibrationSchema),
-  calibratingUserName: v.nullable(v.string()),
-  reading: v.nullable(readingSchema),
-});
+const probeStateSchema: v.GenericSchema<unknown, ProbeState> = v.pipe(
+  v.object({
+    calibratedAt: v.nullish(timestampSchema),
+    saved: v.nullable(calibrationSchema),
+    calibratingUserName: v.nullable(v.string()),
+    reading: v.nullable(readingSchema),
+  }),
+  v.transform(({ saved, calibratedAt, ...probe }) => ({
+    ...probe,
+    saved,
+    calibratedAt: calibratedAt ?? (saved && saved.type !== 'pH1pt' ? saved.performedAt : null),
+  })),
+);
 
 export function fetchProbeState(client: ApiClient, probeKey: ProbeKey): Promise<ProbeState> {
   return client.sendRequest({

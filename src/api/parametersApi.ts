@@ -28,6 +28,8 @@ const commonEntries = {
   mode: v.fallback(v.optional(v.picklist(CONTROL_MODES)), undefined),
   output: v.fallback(v.optional(finiteNumberSchema), undefined),
   outputLabel: v.string(),
+  manualOutput: v.optional(finiteNumberSchema),
+  calibratingUserName: v.nullish(v.string()),
   alarmState: v.fallback(v.optional(v.picklist(ALARM_STATES)), undefined),
   updatedAt: timestampSchema,
 };

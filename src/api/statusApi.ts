@@ -1,12 +1,13 @@
 import * as v from 'valibot';
 
 import { type ControllerStatus, RUN_STATES } from '../domain/run/status';
-import { timestampSchema } from '../domain/schemas';
+import { finiteNumberSchema, timestampSchema } from '../domain/schemas';
 import type { ApiClient } from './ApiClient';
 
 const statusSchema: v.GenericSchema<ControllerStatus> = v.object({
   currentTime: timestampSchema,
   bootedAt: timestampSchema,
+  settingsRevision: v.optional(finiteNumberSchema),
   run: v.object({
     state: v.picklist(RUN_STATES),
     startedAt: v.nullable(timestampSchema),

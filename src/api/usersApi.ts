@@ -18,11 +18,14 @@ export function fetchUsers(client: ApiClient): Promise<ControllerUser[]> {
   return client.sendRequest({ method: 'GET', path: '/users', responseSchema: userListSchema });
 }
 
-export function postUser(client: ApiClient, user: NewUser): Promise<ControllerUser> {
+export function postUser(
+  client: ApiClient,
+  { name, role, password }: NewUser,
+): Promise<ControllerUser> {
   return client.sendRequest({
     method: 'POST',
     path: '/users',
-    body: user,
+    body: { name, role, password },
     responseSchema: userSchema,
   });
 }

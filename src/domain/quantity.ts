@@ -46,3 +46,20 @@ export function formatExactQuantity(value: number, { decimalCount, unit }: Quant
 export function formatRange(range: QuantityRange): string {
   return `${formatNumber(range.min, range.decimalCount)} to ${formatQuantity(range.max, range)}`;
 }
+
+/** Compares structurally, and allows for a controller that stores 7.1 as the float32 7.099999904. */
+export function isEqualAsFloat32(first: unknown, second: unknown): boolean {
+  if (typeof first === 'number' && typeof second === 'number') {
+    return Math.abs(first - second) <= Math.abs(first) / 10 ** FLOAT32_DIGIT_COUNT;
+  }
+  if (typeof first !== 'object' || typeof second !== 'object' || !first || !second) {
+    return first === second;
+  }
+  const secondValuesByName = new Map(Object.entries(second));
+  return (
+    Object.keys(first).length === secondValuesByName.size &&
+    Object.entries(first).every(([name, value]) =>
+      isEqualAsFloat32(value, secondValuesByName.get(name)),
+    )
+  );
+}

@@ -1,4 +1,4 @@
-import { appendUnit } from './quantity';
+import { appendUnit, roundNumber } from './quantity';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from './time';
 
 const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
@@ -22,7 +22,7 @@ export function formatExactDuration(durationMs: number): string {
   const minutesText = appendUnit(Math.floor(totalSeconds / 60), 'min');
   const secondsText = appendUnit(totalSeconds % 60, 's');
   if (totalSeconds < 60) {
-    return secondsText;
+    return appendUnit(roundNumber(durationMs / SECOND_MS, 1), 's');
   }
   return totalSeconds % 60 === 0 ? minutesText : `${minutesText} ${secondsText}`;
 }

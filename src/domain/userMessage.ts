@@ -3,3 +3,7 @@ export interface UserMessage {
   title: string;
   detail?: string;
 }
+
+export function convertToSentence(title: string): string {
+  return title.replace(/[.!]?$/, '.');
+}

@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { observer } from 'mobx-react-lite';
+import { use } from 'react';
 
 import type { ParameterKey } from '../domain/parameters/parameter';
 import { AboutParameterScreen } from '../screens/aboutParameter/AboutParameterScreen';
@@ -26,6 +27,7 @@ import { AddUserScreen } from '../screens/users/AddUserScreen';
 import { EditUserScreen } from '../screens/users/EditUserScreen';
 import { UsersScreen } from '../screens/users/UsersScreen';
 import { VesselScreen } from '../screens/vessel/VesselScreen';
+import { PressGuardContext } from '../ui/PressGuard';
 import { TabNavigator } from './TabNavigator';
 import { useNavigationTheme } from './useNavigationTheme';
 import { useStackScreenOptions } from './useStackScreenOptions';
@@ -34,13 +36,14 @@ const Stack = createNativeStackNavigator<SessionRoutes>();
 
 export const SessionNavigator = observer(function SessionNavigator() {
   const theme = useNavigationTheme();
+  const { blockPresses } = use(PressGuardContext);
   const screenOptions = useStackScreenOptions();
   const { accountStore, parameterStore } = useSessionStores();
   useKeepScreenOn(useAppStores().preferenceStore.preferences.isScreenKeptOn);
   const getLabel = ({ parameterKey }: { parameterKey: ParameterKey }): string =>
     parameterStore.getLabel(parameterKey);
   return (
-    <NavigationContainer theme={theme}>
+    <NavigationContainer theme={theme} onReady={blockPresses} onStateChange={blockPresses}>
       <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Screen
           name="Tabs"

@@ -1,12 +1,13 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, use, useEffect, useState } from 'react';
 
 import type { SignInPrompt } from '../domain/connection/sessionEnd';
 import { ConnectScreen } from '../screens/connect/ConnectScreen';
 import { ManualEntryScreen } from '../screens/manualEntry/ManualEntryScreen';
 import type { SignedOutRoutes } from '../screens/routes';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
+import { PressGuardContext } from '../ui/PressGuard';
 import { useNavigationTheme } from './useNavigationTheme';
 import { useStackScreenOptions } from './useStackScreenOptions';
 
@@ -18,6 +19,7 @@ export function SignedOutNavigator({
   signInPrompt: SignInPrompt | null;
 }): ReactNode {
   const theme = useNavigationTheme();
+  const { blockPresses } = use(PressGuardContext);
   const screenOptions = useStackScreenOptions();
   const navigation = useNavigationContainerRef<SignedOutRoutes>();
   const signInRoutes = signInPrompt ? [{ name: 'SignIn', params: signInPrompt }] : [];
@@ -33,6 +35,8 @@ export function SignedOutNavigator({
     <NavigationContainer
       ref={navigation}
       theme={theme}
+      onReady={blockPresses}
+      onStateChange={blockPresses}
       initialState={{ routes: [{ name: 'Connect' }, ...signInRoutes] }}
     >
       <Stack.Navigator screenOptions={screenOptions}>

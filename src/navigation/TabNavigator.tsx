@@ -19,7 +19,7 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TabHeader } from '../screens/shared/layout/TabHeader';
 import { useAppStores, useSessionStores } from '../screens/shared/storeContexts';
 import { TrendScreen } from '../screens/trend/TrendScreen';
-import { type Colors, MIN_TOUCH_SIZE, SPACING, useColors } from '../ui/theme';
+import { type Colors, MIN_TOUCH_SIZE, SPACING, TEXT_STYLES, useColors } from '../ui/theme';
 import { CoveredTabFreeze } from './CoveredTabFreeze';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -102,7 +102,7 @@ function getTabOptions(
     tabBarIcon: ({ color }) => <Icon color={color} />,
     tabBarAccessibilityLabel: tabName,
     tabBarInactiveTintColor: colors.secondaryText,
-    tabBarLabelStyle: { fontSize: 11, fontWeight: '600' },
+    tabBarLabelStyle: TEXT_STYLES.tab,
     // Four larger labels would not fit across a phone, and the badge has a fixed height.
     tabBarAllowFontScaling: false,
     tabBarStyle: { height: TAB_BAR_HEIGHT + bottomInset, backgroundColor: colors.surface },

@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { GuardedPressable } from './GuardedPressable';
 import { Text } from './Text';
 import { type ColorName, MIN_TOUCH_SIZE, PRESSED_STYLE, RADII, SPACING, useColors } from './theme';
 
@@ -29,6 +30,8 @@ interface ButtonProps {
   icon?: LucideIcon;
   isDisabled?: boolean;
   isBusy?: boolean;
+  /** Accepts a press the moment it appears. */
+  isUrgent?: boolean;
 }
 
 export function Button({
@@ -40,17 +43,19 @@ export function Button({
   icon: Icon,
   isDisabled = false,
   isBusy = false,
+  isUrgent,
 }: ButtonProps): ReactNode {
   const colors = useColors();
   const colorNames = BUTTON_COLORS[isDisabled ? 'disabled' : variant];
   return (
-    <Pressable
+    <GuardedPressable
       role="button"
       aria-label={accessibleName}
       accessibilityHint={accessibleHint}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      isUrgent={isUrgent}
+      onPress={onPress}
       style={({ pressed }) => [
         styles.button,
         { backgroundColor: colors[colorNames.fill], borderColor: colors[colorNames.border] },
@@ -62,7 +67,7 @@ export function Button({
         {label}
       </Text>
       {Icon && <Icon size={18} color={colors[colorNames.label]} />}
-    </Pressable>
+    </GuardedPressable>
   );
 }
 

@@ -1,8 +1,8 @@
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
 
+import { GuardedPressable } from './GuardedPressable';
 import { ListRowContent } from './ListRowContent';
 import { PRESSED_STYLE, useColors } from './theme';
 
@@ -28,16 +28,16 @@ export function CheckboxRow({
     <Square color={isDisabled ? colors.border : colors.fieldBorder} />
   );
   return (
-    <Pressable
+    <GuardedPressable
       role="checkbox"
       aria-label={title}
       accessibilityHint={restriction ?? undefined}
       aria-checked={isChecked}
       disabled={isDisabled}
-      onPress={() => onToggle()}
+      onPress={onToggle}
       style={({ pressed }) => pressed && PRESSED_STYLE}
     >
       <ListRowContent title={title} value={restriction ?? undefined} accessory={icon} />
-    </Pressable>
+    </GuardedPressable>
   );
 }

@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { GuardedPressable } from './GuardedPressable';
 import { MIN_TOUCH_SIZE, PRESSED_STYLE, useColors } from './theme';
 
 interface IconButtonProps {
@@ -19,15 +20,15 @@ export function IconButton({
 }: IconButtonProps): ReactNode {
   const colors = useColors();
   return (
-    <Pressable
+    <GuardedPressable
       role="button"
       aria-label={accessibleName}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={({ pressed }) => [styles.button, pressed && PRESSED_STYLE]}
     >
       <Icon color={isDisabled ? colors.border : colors.secondaryText} />
-    </Pressable>
+    </GuardedPressable>
   );
 }
 

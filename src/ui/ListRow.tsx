@@ -1,7 +1,8 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
+import { GuardedPressable } from './GuardedPressable';
 import { getRowAccessibleName, ListRowContent, type RowText } from './ListRowContent';
 import { PRESSED_STYLE, useColors } from './theme';
 
@@ -20,16 +21,16 @@ export function ListRow({ onPress, ...text }: ListRowProps): ReactNode {
     );
   }
   return (
-    <Pressable
+    <GuardedPressable
       role="button"
       aria-label={getRowAccessibleName(text)}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={({ pressed }) => pressed && PRESSED_STYLE}
     >
       <ListRowContent
         {...text}
         accessory={<ChevronRight size={20} color={colors.secondaryText} />}
       />
-    </Pressable>
+    </GuardedPressable>
   );
 }

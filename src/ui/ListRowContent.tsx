@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
     gap: SPACING.small,
     paddingVertical: SPACING.medium,
   },
-  text: { flex: 1, gap: 2 },
+  text: { flex: 1, gap: SPACING.hairline },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { type ColorName, createThemedStyles, useColors } from './theme';
+import { type ColorName, createThemedStyles, RADII, useColors } from './theme';
 
 /** Illustrates a `percent` that is also shown as text, so screen readers skip it. */
 export function ProgressBar({ percent, color }: { percent: number; color: ColorName }): ReactNode {
@@ -15,6 +15,6 @@ export function ProgressBar({ percent, color }: { percent: number; color: ColorN
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  track: { height: 4, borderRadius: 2, overflow: 'hidden', backgroundColor: colors.border },
+  track: { height: 4, borderRadius: RADII.bar, overflow: 'hidden', backgroundColor: colors.border },
   fill: { height: '100%' },
 }));

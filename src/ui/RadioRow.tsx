@@ -1,8 +1,8 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
 
+import { GuardedPressable } from './GuardedPressable';
 import { getRowAccessibleName, ListRowContent, type RowText } from './ListRowContent';
 import { PRESSED_STYLE, useColors } from './theme';
 
@@ -25,7 +25,7 @@ export function RadioRow({
     <Circle color={isDisabled ? colors.border : colors.fieldBorder} />
   );
   return (
-    <Pressable
+    <GuardedPressable
       role="radio"
       aria-label={getRowAccessibleName(text)}
       aria-checked={isSelected}
@@ -34,6 +34,6 @@ export function RadioRow({
       style={({ pressed }) => pressed && PRESSED_STYLE}
     >
       <ListRowContent {...text} accessory={icon} />
-    </Pressable>
+    </GuardedPressable>
   );
 }

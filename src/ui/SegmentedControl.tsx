@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
+import { GuardedPressable } from './GuardedPressable';
 import { Text } from './Text';
 import { createThemedStyles, MIN_TOUCH_SIZE, PRESSED_STYLE, RADII, SPACING } from './theme';
 
 interface SegmentedControlProps<Value extends string> {
   accessibleName: string;
   values: readonly Value[];
-  labels: Record<Value, string>;
-  /** Any other text than one of `values` selects no segment. */
-  selectedValue: string;
+  labels: Record<NoInfer<Value>, string>;
+  selectedValue: Value | null;
   /** Also called for the segment that is already selected. */
   onSelect: (value: Value) => void;
   isDisabled?: boolean;
@@ -29,7 +29,7 @@ export function SegmentedControl<Value extends string>({
       {values.map((value) => {
         const isSelected = value === selectedValue;
         return (
-          <Pressable
+          <GuardedPressable
             key={value}
             role="radio"
             aria-label={labels[value]}
@@ -48,7 +48,7 @@ export function SegmentedControl<Value extends string>({
             >
               {labels[value]}
             </Text>
-          </Pressable>
+          </GuardedPressable>
         );
       })}
     </View>

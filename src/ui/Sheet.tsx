@@ -1,16 +1,10 @@
 import { NavigationContext } from '@react-navigation/native';
 import { type ReactNode, use, useEffect } from 'react';
-import {
-  Keyboard,
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { GuardedPressable } from './GuardedPressable';
+import { usePressGuard } from './PressGuard';
 import { Text } from './Text';
 import { createThemedStyles, MAX_READABLE_WIDTH, RADII, SPACING } from './theme';
 import { UrgentBannerContext } from './UrgentBannerContext';
@@ -28,6 +22,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
   const insets = useSafeAreaInsets();
   const urgentBanner = use(UrgentBannerContext);
   const navigation = use(NavigationContext);
+  usePressGuard();
   useEffect(() => Keyboard.dismiss(), []);
   // A tapped notification can open another screen, which the sheet must not cover.
   useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
@@ -51,10 +46,10 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
           },
         ]}
       >
-        <Pressable
+        <GuardedPressable
           aria-hidden
           focusable={false}
-          onPress={() => onClose()}
+          onPress={onClose}
           style={StyleSheet.absoluteFill}
         />
         <View aria-modal onAccessibilityEscape={onClose} style={styles.sheet}>

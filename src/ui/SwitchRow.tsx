@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 
+import { GuardedPressable } from './GuardedPressable';
 import { ListRowContent, type RowText } from './ListRowContent';
 import { PRESSED_STYLE, useColors } from './theme';
 
@@ -19,7 +20,7 @@ export function SwitchRow({
 }: SwitchRowProps): ReactNode {
   const colors = useColors();
   return (
-    <Pressable
+    <GuardedPressable
       role="switch"
       aria-label={text.title}
       accessibilityHint={text.detail}
@@ -41,7 +42,7 @@ export function SwitchRow({
           </View>
         }
       />
-    </Pressable>
+    </GuardedPressable>
   );
 }
 

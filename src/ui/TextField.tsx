@@ -6,6 +6,7 @@ import { SEVERITY_ICONS } from './severityIcons';
 import { Text } from './Text';
 import {
   createThemedStyles,
+  INPUT_TEXT_STYLE,
   MAX_VALUE_FONT_SCALE,
   MIN_TOUCH_SIZE,
   RADII,
@@ -115,7 +116,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingLeft: SPACING.medium,
     paddingRight: SPACING.tiny,
     paddingVertical: SPACING.small,
-    fontSize: 19,
+    ...INPUT_TEXT_STYLE,
     color: colors.text,
   },
   unit: { flexShrink: 0, paddingRight: SPACING.medium },

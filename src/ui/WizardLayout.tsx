@@ -2,9 +2,10 @@ import { type ReactNode, use, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { Column } from './Column';
+import { usePressGuard } from './PressGuard';
 import { ScrollViewRefContext } from './Screen';
 import { Text } from './Text';
-import { createThemedStyles, SPACING } from './theme';
+import { createThemedStyles, RADII, SPACING } from './theme';
 import { useAnnouncement } from './useAnnouncement';
 
 interface WizardLayoutProps {
@@ -28,6 +29,7 @@ export function WizardLayout({
   const styles = useStyles();
   const scrollViewRef = use(ScrollViewRefContext);
   useAnnouncement(title);
+  usePressGuard(title);
   // The previous step's scroll offset would hide this step's instruction in a short window.
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
@@ -56,7 +58,7 @@ export function WizardLayout({
 
 const useStyles = createThemedStyles((colors) => ({
   progress: { flexDirection: 'row', gap: SPACING.tiny },
-  segment: { flex: 1, height: 4, borderRadius: 2, backgroundColor: colors.border },
+  segment: { flex: 1, height: 4, borderRadius: RADII.bar, backgroundColor: colors.border },
   reached: { backgroundColor: colors.accent },
   actions: { flexGrow: 1, justifyContent: 'flex-end', gap: SPACING.small },
 }));

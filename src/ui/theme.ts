@@ -40,8 +40,8 @@ const DARK_COLORS: Colors = {
 const LIGHT_SERIES_COLORS = ['#1F6FEB', '#8250DF', '#0B8A8F', '#BF3989', '#4C8A1E', '#7A6248'];
 const DARK_SERIES_COLORS = ['#6CAEFF', '#C09BFF', '#3FD0D4', '#FF8CCB', '#9AD65C', '#CDB79E'];
 
-export const SPACING = { tiny: 4, small: 8, medium: 12, large: 16, huge: 24 };
-export const RADII = { tag: 8, control: 12, card: 14, sheet: 24 };
+export const SPACING = { hairline: 2, tiny: 4, small: 8, medium: 12, large: 16, huge: 24 };
+export const RADII = { bar: 2, tag: 8, control: 12, card: 14, sheet: 24 };
 /** Large enough for a gloved finger. */
 export const MIN_TOUCH_SIZE = 48;
 export const MAX_READABLE_WIDTH = 600;
@@ -63,8 +63,12 @@ export const TEXT_STYLES = {
   captionStrong: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
   caption: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
   tag: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+  tab: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
   axis: { fontSize: 11, lineHeight: 14, fontWeight: '400' },
 } satisfies Record<string, TextStyle>;
+
+/** No line height, which would misplace the text of an iOS input. */
+export const INPUT_TEXT_STYLE = { fontSize: 19 };
 
 export function useIsDarkMode(): boolean {
   return useColorScheme() === 'dark';

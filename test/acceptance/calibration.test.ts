@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { advanceTime, skipTime } from '../advanceTime';
 import { sendAsAdmin } from '../controllerRequests';
 import { renderSignedInApp } from '../renderApp';
-import { measurePoint, renderWizard } from '../renderWizard';
+import { acceptRunWarning, measurePoint, renderWizard } from '../renderWizard';
 import { fillField, getButton, pressButton, saveAndConfirm } from '../userActions';
 
 test('lists the probes that were never calibrated', async () => {
@@ -19,6 +19,7 @@ describe('while the probe’s control loop is on', () => {
     await renderSignedInApp();
     await pressButton('Calibrate');
     await pressButton('Calibrate DO');
+    await acceptRunWarning();
   }
 
   test('does not begin', async () => {
@@ -110,6 +111,17 @@ describe('a pump calibration', () => {
     await advanceTime({ seconds: 122 });
 
     await saveVolume('4,0');
+
+    expect(controller.getParameter('substrateB').maxFlowMlPerHour).toBe(120);
+  });
+
+  test('keeps the timed run on Previous step', async () => {
+    const controller = await startTimedRun();
+    await advanceTime({ seconds: 122 });
+    await pressButton('Next');
+
+    await pressButton('Previous step');
+    await saveVolume('4');
 
     expect(controller.getParameter('substrateB').maxFlowMlPerHour).toBe(120);
   });

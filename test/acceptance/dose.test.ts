@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { advanceTime, skipTime } from '../advanceTime';
 import { sendAsAdmin } from '../controllerRequests';
 import { renderSignedInApp } from '../renderApp';
-import { fillField, getButton, pressButton } from '../userActions';
+import { fillField, getButton, goBack, pressButton, selectRadio } from '../userActions';
 
 /** Ends on the sheet that doses 5 mL of substrate B, which takes 180 s. */
 async function renderDoseSheet() {
@@ -89,4 +89,15 @@ test('does not dose with a pump that is being calibrated', async () => {
   await pressButton('Dose');
 
   expect(getButton('Confirm')).toBeDisabled();
+});
+
+test('stops a dose when the user selects Off', async () => {
+  const { controller } = await renderDoseSheet();
+  await pressButton('Confirm');
+  await goBack();
+
+  await selectRadio('Off');
+  await pressButton('Confirm');
+
+  expect(controller.getParameter('substrateB').output).toBe(0);
 });

@@ -133,3 +133,41 @@ describe.each([
     expect(fileExport).toMatchObject({ sharedFiles: [], cachedFiles: new Set() });
   });
 });
+
+test('displays the controller’s message for a refused export', async () => {
+  const { fileRoute, http } = await renderLogger();
+  http.interceptRoute(fileRoute, () =>
+    createResponse(409, { code: 'BUSY', message: 'The card is busy' }),
+  );
+
+  await pressButton(/^Export/);
+
+  expect(screen.getByText('The card is busy.')).toBeVisible();
+});
+
+test('retries an export after a 5xx response', async () => {
+  const { fileExport, fileRoute, http } = await renderLogger();
+  http.interceptRoute(fileRoute, () => {
+    http.restoreRoute(fileRoute);
+    return createResponse(503);
+  });
+
+  await pressButton(/^Export/);
+
+  expect(fileExport.sharedFiles).toHaveLength(1);
+});
+
+test('starts logging with a typed interval', async () => {
+  const { controller } = await renderLogger();
+  await pressButton('Stop logging');
+  await pressButton('Confirm');
+
+  await fillField('Interval', '30');
+  await pressButton('Start logging');
+  await pressButton('Confirm');
+
+  expect(await sendAsAdmin(controller, 'GET /logger')).toMatchObject({
+    running: true,
+    intervalSec: 30,
+  });
+});

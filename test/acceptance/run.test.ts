@@ -77,22 +77,46 @@ describe('the checklist', () => {
     expect(getButton(expectedButtonName)).toBeVisible();
   });
 
-  test('accepts a calibration made since the last run', async () => {
-    const controller = new StandInController();
-    controller.endRun();
-    skipTime({ minutes: 1 });
-    await sendAsAdmin(controller, 'PUT /calibration/pH', {
-      status: 'saved',
-      type: 'pH1pt',
-      points: [{ ref: 7, raw: 0 }],
-      slope: 98.5,
-      zero: 0,
-    });
+  test.each([
+    {
+      kind: 'calibration',
+      writes: [
+        { status: 'inProgress', ref: 7 },
+        {
+          status: 'saved',
+          type: 'pH2pt',
+          points: [
+            { ref: 7, raw: 0 },
+            { ref: 4, raw: 175 },
+          ],
+          slope: 98.5,
+          zero: 0,
+        },
+      ],
+      expectedName: 'pH calibrated, OK',
+    },
+    {
+      kind: 'correction',
+      writes: [
+        { status: 'saved', type: 'pH1pt', points: [{ ref: 7, raw: 0 }], slope: 98.5, zero: 0 },
+      ],
+      expectedName: 'pH calibrated, Not since the last run',
+    },
+  ])(
+    'displays $expectedName after a $kind since the last run',
+    async ({ writes, expectedName }) => {
+      const controller = new StandInController();
+      controller.endRun();
+      skipTime({ minutes: 1 });
+      for (const write of writes) {
+        await sendAsAdmin(controller, 'PUT /calibration/pH', write);
+      }
 
-    await renderRunScreen(controller);
+      await renderRunScreen(controller);
 
-    expect(getButton('pH calibrated, OK')).toBeVisible();
-  });
+      expect(getButton(expectedName)).toBeVisible();
+    },
+  );
 
   test('lets the user start anyway', async () => {
     await renderChecklist();

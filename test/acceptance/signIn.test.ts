@@ -4,7 +4,15 @@ import { StandInController } from '../../dev/controller/StandInController';
 import { advanceTime, skipTime } from '../advanceTime';
 import { CONTROLLER_ORIGIN, createTestEnvironment } from '../createTestEnvironment';
 import { renderApp, renderSignedInApp } from '../renderApp';
-import { fillField, getButton, goBack, pressButton, signIn, signOut } from '../userActions';
+import {
+  fillField,
+  getButton,
+  goBack,
+  pressButton,
+  selectRadio,
+  signIn,
+  signOut,
+} from '../userActions';
 
 async function renderSignInScreen() {
   const environment = await renderApp();
@@ -24,13 +32,30 @@ describe('acceptance check 2: wrong password', () => {
   test('shows "account locked" at the fifth failure', async () => {
     await renderSignInScreen();
 
-    await signIn('operator', 'incorrect');
-    await pressButton('Sign in');
-    await pressButton('Sign in');
-    await pressButton('Sign in');
-    await pressButton('Sign in');
+    for (let index = 0; index < 5; index += 1) {
+      await signIn('operator', 'incorrect');
+    }
 
     expect(screen.getByText(/account locked/)).toBeVisible();
+  });
+
+  test('does not send a rejected password again', async () => {
+    const { http } = await renderApp();
+    await pressButton(/^Reactor-2/);
+    await signIn('operator', 'incorrect');
+
+    await pressButton('Sign in');
+
+    expect(http.getRequests('POST /login')).toHaveLength(1);
+  });
+
+  test('removes the error when another user is picked', async () => {
+    await renderSignInScreen();
+    await signIn('operator', 'incorrect');
+
+    await selectRadio('viewer');
+
+    expect(screen.queryByText('Wrong password')).toBeNull();
   });
 });
 

@@ -188,6 +188,7 @@ test('warns about switching a control loop off while the run’s state is unknow
   const environment = createTestEnvironment();
   environment.http.interceptRoute('GET /status', () => createResponse(500));
   await renderSignedInApp({ environment });
+  await advanceTime({ seconds: 1 });
   await pressButton(/^Temperature/);
 
   await selectRadio('Off');

@@ -11,6 +11,7 @@ import {
   saveAndConfirm,
   selectRadio,
 } from '../userActions';
+import { prepareWriteKind } from '../writeKinds';
 
 async function renderUsers() {
   const environment = await renderSignedInApp({ role: 'admin' });
@@ -22,6 +23,7 @@ async function enterOperator(name: string, password = 'secret1') {
   await pressButton('Add user');
   await fillField('Name', name);
   await fillField('Password', password);
+  await fillField('Repeat the password', password);
   await selectRadio(/^Operator/);
 }
 
@@ -82,6 +84,7 @@ test('sends a new password exactly as typed', async () => {
   await pressButton(/^viewer/);
 
   await fillField('New password', ' Pass wörd ');
+  await fillField('Repeat the password', ' Pass wörd ');
   await pressButton('Reset password');
   await pressButton('Confirm');
 
@@ -112,6 +115,7 @@ test('tells admins who change their own account that they will be signed out', a
   await pressButton(/^admin/);
 
   await fillField('New password', 'secret1');
+  await fillField('Repeat the password', 'secret1');
   await pressButton('Reset password');
 
   expect(screen.getByText(/^This is your own account\. You will be signed out/)).toBeVisible();
@@ -138,8 +142,22 @@ describe('when a colleague has just added the same name', () => {
   test('keeps the input', async () => {
     await addDuplicateUser();
 
-    await pressButton('Cancel');
-
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Maria');
   });
+});
+
+test('refuses two passwords that differ', async () => {
+  await prepareWriteKind({
+    steps: [
+      'SETTINGS',
+      /^Users/,
+      /^viewer/,
+      ['New password', 'secret1'],
+      ['Repeat the password', 'secret2'],
+    ],
+  });
+
+  await pressButton('Reset password');
+
+  expect(screen.getByText('The two passwords differ.')).toBeVisible();
 });

@@ -36,12 +36,23 @@ export class FakeNetwork implements HttpService {
     this.interceptorsByRoute.set(route, interceptor);
   }
 
-  /** The server handles the request at once; only its response is late. */
+  /** The server handles the request immediately; only its response is late. */
   delayResponses(route: string, delayMs: number) {
     this.interceptRoute(route, async (forwardRequest) => {
       const response = await forwardRequest();
       await new Promise((resolve) => setTimeout(resolve, delayMs));
       return response;
+    });
+  }
+
+  loseRequests(route: string) {
+    this.interceptRoute(route, () => Promise.reject(new Error('The connection was reset')));
+  }
+
+  loseResponses(route: string) {
+    this.interceptRoute(route, async (forwardRequest) => {
+      await forwardRequest();
+      throw new Error('The connection was reset');
     });
   }
 

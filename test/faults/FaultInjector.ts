@@ -24,6 +24,8 @@ export interface Fault {
 
 /** Forwards requests to `server`, and applies the current fault to them. */
 export class FaultInjector implements HttpService {
+  /** Increases when a request that fails starts, and again when it ends. */
+  activityCount = 0;
   private fault: Fault | null = null;
   private affectedRequestCount = 0;
 
@@ -41,9 +43,11 @@ export class FaultInjector implements HttpService {
       return this.server.fetch(url, options);
     }
     this.affectedRequestCount += 1;
-    return this.fetchWithFault(url, options, fault).finally(() =>
-      waitForDelay(standardTimers, fault.delayMs, options.signal),
-    );
+    this.activityCount += 1;
+    return this.fetchWithFault(url, options, fault).finally(async () => {
+      await waitForDelay(standardTimers, fault.delayMs, options.signal);
+      this.activityCount += 1;
+    });
   }
 
   private async fetchWithFault(url: string, options: HttpRequestOptions, { type }: Fault) {

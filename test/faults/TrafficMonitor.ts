@@ -20,14 +20,15 @@ export class TrafficMonitor implements HttpService {
   readonly reportedSetpoints: number[] = [];
   /** The route of each write, or retry of one, that was sent while the data was stale. */
   readonly staleWriteRoutes: string[] = [];
-  /** Counts only the responses since the app last entered or left the foreground. */
-  private readonly receivedAtMsByPath = new Map<string, number>();
+  /** The controller's time at the last valid response of each path. */
+  readonly receivedAtMsByPath = new Map<string, number>();
+  private hasValuesSinceAppStateChange = false;
 
   constructor(
     private readonly server: HttpService,
     private readonly dependencies: MonitorDependencies,
   ) {
-    dependencies.device.addAppStateListener(() => this.receivedAtMsByPath.clear());
+    dependencies.device.addAppStateListener(() => (this.hasValuesSinceAppStateChange = false));
   }
 
   async fetch(url: string, options: HttpRequestOptions) {
@@ -50,6 +51,7 @@ export class TrafficMonitor implements HttpService {
     }
     this.receivedAtMsByPath.set(path, this.dependencies.clock.controllerTimeMs);
     if (path === '/parameters') {
+      this.hasValuesSinceAppStateChange = true;
       this.reportedSetpoints.push(body.find(({ key }: Parameter) => key === 'temp').setpoint);
     }
   }
@@ -60,6 +62,7 @@ export class TrafficMonitor implements HttpService {
     const receivedAtMs = this.receivedAtMsByPath.get('/parameters') ?? -Infinity;
     return (
       !isShownAsLive() ||
+      !this.hasValuesSinceAppStateChange ||
       device.getAppState() === 'background' ||
       clock.controllerTimeMs - receivedAtMs > MAX_DATA_AGE_MS
     );

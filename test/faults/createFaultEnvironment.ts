@@ -8,6 +8,7 @@ import {
 import { FaultInjector } from './FaultInjector';
 import { Operator } from './Operator';
 import { PhoneClock } from './PhoneClock';
+import { RingMonitor } from './RingMonitor';
 import { TrafficMonitor } from './TrafficMonitor';
 
 /** A signed-in phone whose requests pass through `monitor`, then `injector`, to the stand-in. */
@@ -33,7 +34,14 @@ export async function createFaultEnvironment() {
     monitor,
   );
   await operator.signIn();
-  return { ...environment, clock, injector, monitor, operator, authenticationStore };
+  const ringMonitor = new RingMonitor({
+    ...environment,
+    authenticationStore,
+    clock,
+    injector,
+    monitor,
+  });
+  return { ...environment, ringMonitor, clock, injector, monitor, operator, authenticationStore };
 }
 
 export type FaultEnvironment = Awaited<ReturnType<typeof createFaultEnvironment>>;

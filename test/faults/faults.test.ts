@@ -1,103 +1,135 @@
-import { serializeAlarm } from '../../dev/controller/records/AlarmLog';
-import type { ControllerEvent } from '../../src/domain/run/event';
-import { MINUTE_MS } from '../../src/domain/time';
-import { sendAsAdmin } from '../controllerRequests';
-import { checkAfterSequences, PROPERTY_TIMEOUT_MS } from './checkAfterSequences';
-import type { FaultEnvironment } from './createFaultEnvironment';
-import { CREDENTIALS } from './Operator';
+import * as fc from 'fast-check';
 
-jest.setTimeout(PROPERTY_TIMEOUT_MS);
+import { runSequence, type SequenceResult } from './runSequence';
+import { sequenceArbitrary } from './sequenceArbitrary';
 
-/** Waits past the request timeout and one poll interval, then signs in if the session has ended. */
-async function waitForReconnection({ device, operator, authenticationStore }: FaultEnvironment) {
-  await jest.advanceTimersByTimeAsync(device.getAppState() === 'active' ? 8000 : 36_000);
-  await operator.signIn();
-  return authenticationStore.sessionStores!;
+const RUN_COUNT = Number(process.env.FAULT_RUN_COUNT ?? 60);
+const SEED = Number(process.env.FAULT_SEED ?? 1);
+
+const results: SequenceResult[] = [];
+
+beforeAll(
+  async () => {
+    // The default bias towards small values would spend a short run on trivial sequences.
+    for (const steps of fc.sample(sequenceArbitrary, {
+      numRuns: RUN_COUNT,
+      seed: SEED,
+      unbiased: true,
+    })) {
+      jest.useFakeTimers({ now: new Date('2027-01-07T17:00:00Z') });
+      results.push(await runSequence(steps));
+    }
+  },
+  60_000 + RUN_COUNT * 1000,
+);
+
+/** Fails if no sequence is relevant, and names the steps of the first that violates the property. */
+function checkProperty(
+  isRelevant: (result: SequenceResult) => boolean,
+  assertResult: (result: SequenceResult) => void,
+) {
+  const relevantResults = results
+    .filter(isRelevant)
+    .sort((first, second) => first.steps.length - second.steps.length);
+  expect(relevantResults.length).toBeGreaterThan(0);
+  for (const result of relevantResults) {
+    try {
+      assertResult(result);
+    } catch (error) {
+      throw new Error(`${(error as Error).message}\nSteps: ${fc.stringify(result.steps)}`);
+    }
+  }
 }
 
-test('the setpoint shown is one that the controller reported', async () => {
-  await checkAfterSequences(({ monitor, authenticationStore }) => {
-    const setpoint =
-      authenticationStore.sessionStores?.parameterStore.findParameter('temp')?.setpoint;
-
-    expect([undefined, ...monitor.reportedSetpoints]).toContain(setpoint);
-  });
+test('the displayed setpoint is one that the controller reported', () => {
+  checkProperty(
+    ({ displayedSetpoint }) => displayedSetpoint !== undefined,
+    ({ displayedSetpoint, reportedSetpoints }) =>
+      expect(reportedSetpoints).toContain(displayedSetpoint),
+  );
 });
 
-test('a setpoint change is confirmed only after the controller has reported it', async () => {
-  await checkAfterSequences(({ operator }) => {
-    for (const { setpoint, reportedSetpoints } of operator.confirmations) {
-      expect(reportedSetpoints).toContain(setpoint);
-    }
-  });
+test('a setpoint change is confirmed only after the controller has reported it', () => {
+  checkProperty(
+    ({ confirmations }) => confirmations.length > 0,
+    ({ confirmations }) =>
+      confirmations.forEach(({ setpoint, reportedSetpoints }) =>
+        expect(reportedSetpoints).toContain(setpoint),
+      ),
+  );
 });
 
-test('no write is sent while the data is stale', async () => {
-  await checkAfterSequences(({ monitor }) => {
-    expect(monitor.staleWriteRoutes).toEqual([]);
-  });
+test('no write is sent while the data is stale', () => {
+  checkProperty(
+    ({ writeCount }) => writeCount > 0,
+    ({ staleWriteRoutes }) => expect(staleWriteRoutes).toEqual([]),
+  );
 });
 
-test('no dose or note is applied twice', async () => {
-  await checkAfterSequences(async ({ controller }) => {
-    const { events } = await sendAsAdmin(controller, 'GET /events');
-
-    const texts = events
-      .map(({ text }: ControllerEvent) => text)
-      .filter((text: string) => /dose of|^Note/.test(text));
-    expect(texts).toEqual([...new Set(texts)]);
-  });
+test('no dose or note is applied twice', () => {
+  checkProperty(
+    ({ additionTexts }) => additionTexts.length > 0,
+    ({ additionTexts }) => expect(additionTexts).toEqual([...new Set(additionTexts)]),
+  );
 });
 
-test('the open alarms equal the controller’s once the connection is back', async () => {
-  await checkAfterSequences(async (environment) => {
-    const { alarmStore } = await waitForReconnection(environment);
-
-    const expectedAlarms = environment.controller.state.alarmLog.listOpenAlarms();
-    expect(new Set(alarmStore.openAlarms)).toEqual(new Set(expectedAlarms.map(serializeAlarm)));
-  });
+test('a note whose outcome is known is stored exactly if it is reported as applied', () => {
+  checkProperty(
+    ({ notes }) => notes.length > 0,
+    ({ notes, additionTexts }) =>
+      notes
+        .filter(({ status }) => status !== 'unknown')
+        .forEach(({ text, status }) =>
+          expect(additionTexts.includes(text)).toBe(status === 'applied'),
+        ),
+  );
 });
 
-test('the badge counts the controller’s unacknowledged alarms once the connection is back', async () => {
-  await checkAfterSequences(async (environment) => {
-    const { alarmStore } = await waitForReconnection(environment);
-
-    const expectedAlarms = environment.controller.state.alarmLog
-      .listOpenAlarms()
-      .filter(({ acknowledgedAtMs }) => acknowledgedAtMs === null);
-    expect(alarmStore.unacknowledgedAlarms).toHaveLength(expectedAlarms.length);
-  });
+test('a calibration that was left is cancelled once the connection is back', () => {
+  checkProperty(
+    ({ hasLeftCalibration }) => hasLeftCalibration,
+    ({ isCalibrationInProgress }) => expect(isCalibrationInProgress).toBe(false),
+  );
 });
 
-test('no token or password reaches storage', async () => {
-  await checkAfterSequences(({ http, storage }) => {
-    const tokens = http.requests.flatMap(
-      ({ options }) => options.headers.Authorization?.replace('Bearer ', '') ?? [],
-    );
-
-    const storedText = [...storage.items].join();
-    for (const secret of new Set([CREDENTIALS.password, ...tokens])) {
-      expect(storedText).not.toContain(secret);
-    }
-  });
+test('the open alarms equal the controller’s once the connection is back', () => {
+  checkProperty(
+    ({ expectedAlarms }) => expectedAlarms.length > 0,
+    ({ openAlarms, expectedAlarms }) =>
+      expect(new Set(openAlarms)).toEqual(new Set(expectedAlarms)),
+  );
 });
 
-test('no request outlives sign-out', async () => {
-  await checkAfterSequences(async ({ http, operator }) => {
-    await operator.signOut();
-
-    // The client aborts the signal of every request that has ended.
-    const openRequests = http.requests.filter(({ options }) => !options.signal.aborted);
-    http.clearRequests();
-    await jest.advanceTimersByTimeAsync(MINUTE_MS);
-    expect([...openRequests, ...http.requests].map(({ route }) => route)).toEqual([]);
-  });
+test('a critical alarm of a reachable controller rings within 35 s unless it is silenced', () => {
+  checkProperty(
+    ({ alarmRingSamples }) => alarmRingSamples.length > 0,
+    ({ alarmRingSamples }) => expect(alarmRingSamples).not.toContain(false),
+  );
 });
 
-test('no timer outlives sign-out', async () => {
-  await checkAfterSequences(async ({ operator }) => {
-    await operator.signOut();
+test('a loss of monitoring rings within 4 min unless it is silenced', () => {
+  checkProperty(
+    ({ lossRingSamples }) => lossRingSamples.length > 0,
+    ({ lossRingSamples }) => expect(lossRingSamples).not.toContain(false),
+  );
+});
 
-    expect(jest.getTimerCount()).toBe(0);
-  });
+test('no token or password reaches storage', () => {
+  checkProperty(
+    ({ storedText }) => storedText !== '',
+    ({ secrets, storedText }) =>
+      secrets.forEach((secret) => expect(storedText).not.toContain(secret)),
+  );
+});
+
+test.each([
+  ['request', { remainingRoutes: [] }],
+  ['timer', { timerCount: 0 }],
+  ['notification', { remainingTitles: [] }],
+  ['ringing', { isRingingAfterSignOut: false }],
+])('no %s outlives sign-out', (_, expected) => {
+  checkProperty(
+    () => true,
+    (result) => expect(result).toMatchObject(expected),
+  );
 });

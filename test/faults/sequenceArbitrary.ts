@@ -6,9 +6,22 @@ import { type Fault, FAULT_TYPES } from './FaultInjector';
 
 const MAX_STEP_COUNT = 10;
 
-const WRITE_TYPES = ['startDose', 'addNote', 'acknowledgeAlarm'] as const;
+const WRITE_TYPES = [
+  'startDose',
+  'addNote',
+  'acknowledgeAlarm',
+  'confirmAgain',
+  'changeAlarmLimit',
+  'startAndLeaveCalibration',
+] as const;
 const SESSION_END_TYPES = ['signOut', 'reboot', 'expireSessions'] as const;
-const OTHER_TYPES = ['renewSession', 'toggleBackground', 'acknowledgeAsSecondUser'] as const;
+const OTHER_TYPES = [
+  'renewSession',
+  'toggleBackground',
+  'acknowledgeAsSecondUser',
+  'doseAsSecondUser',
+  'silencePhone',
+] as const;
 
 export type Action =
   | { type: (typeof WRITE_TYPES | typeof SESSION_END_TYPES | typeof OTHER_TYPES)[number] }
@@ -55,12 +68,12 @@ const clockShiftArbitrary = fc.record({
 
 const actionArbitrary: fc.Arbitrary<Action> = fc.oneof(
   { weight: 3, arbitrary: setpointChangeArbitrary },
-  { weight: 6, arbitrary: fc.record({ type: fc.constantFrom(...WRITE_TYPES) }) },
+  { weight: 9, arbitrary: fc.record({ type: fc.constantFrom(...WRITE_TYPES) }) },
   { weight: 3, arbitrary: phArbitrary },
-  { weight: 4, arbitrary: fc.record({ type: fc.constantFrom(...OTHER_TYPES) }) },
+  { weight: 5, arbitrary: fc.record({ type: fc.constantFrom(...OTHER_TYPES) }) },
   { weight: 2, arbitrary: fc.record({ type: fc.constantFrom(...SESSION_END_TYPES) }) },
   { weight: 1, arbitrary: secondUserChangeArbitrary },
-  { weight: 1, arbitrary: connectionModeArbitrary },
+  { weight: 2, arbitrary: connectionModeArbitrary },
   { weight: 1, arbitrary: clockShiftArbitrary },
 );
 
@@ -75,7 +88,10 @@ const faultArbitrary: fc.Arbitrary<Fault> = fc.record({
 const stepArbitrary: fc.Arbitrary<Step> = fc.record({
   fault: fc.option(faultArbitrary, { freq: 2 }),
   action: actionArbitrary,
-  durationMs: fc.constantFrom(0, 100, 400, 1000, 2000, 4500),
+  durationMs: fc.oneof(
+    { weight: 12, arbitrary: fc.constantFrom(0, 100, 400, 1000, 2000, 4500) },
+    { weight: 2, arbitrary: fc.constantFrom(40_000, 40_000, 250_000) },
+  ),
 });
 
 export const sequenceArbitrary = fc.array(stepArbitrary, {

@@ -27,7 +27,7 @@ import {
 } from '../simulation/calibration';
 import { getLabel, PROBE_KEYS } from '../simulation/parameterModels';
 import { convertPotentialToPh, readRawSignal } from '../simulation/rawSignal';
-import type { ControllerState, Probe } from '../state';
+import type { ControllerState } from '../state';
 import { createCalibrationWriteSchema, createLimitsSchema } from './calibrationSchemas';
 
 const ONE_DECIMAL: FieldFormat = { decimalCount: 1, isRounded: true };
@@ -57,10 +57,7 @@ export function addCalibrationRoutes(router: Hono, state: ControllerState): void
   });
 }
 
-function readProbe(
-  state: ControllerState,
-  key: ProbeKey,
-): ProbeState & Pick<Probe, 'calibratedAt'> {
+function readProbe(state: ControllerState, key: ProbeKey): ProbeState {
   const { saved, calibratedAt } = state.probes[key];
   const calibratingUserName = getCalibratingUserName(state, key);
   return { saved, calibratedAt, calibratingUserName, reading: readRawSignal(state, key) };

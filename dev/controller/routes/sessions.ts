@@ -62,7 +62,7 @@ function authenticateUser(state: ControllerState, userName: string, password: st
   return user;
 }
 
-function startSession(state: ControllerState, user: User): SessionGrant & { monitorToken: string } {
+function startSession(state: ControllerState, user: User): SessionGrant {
   const token = crypto.randomUUID();
   const monitorToken = crypto.randomUUID();
   const session = {

@@ -1,4 +1,3 @@
-import type { PolledRoute } from '../connection/connection';
 import { formatClockTime } from '../timeFormat';
 import type { UserMessage } from '../userMessage';
 
@@ -18,7 +17,8 @@ interface AlertConditions {
   hasFailure: boolean;
   canRunInBackground: boolean;
   isBatteryRestricted: boolean;
-  lostRoute: PolledRoute | undefined;
+  isConnectionLost: boolean;
+  areAlarmsLost: boolean;
   /** The parameters that the controller no longer updates. */
   frozenLabels: readonly string[];
   /** Null if alerts outlast the session. */
@@ -75,15 +75,19 @@ function findSettingsProblem(conditions: AlertConditions): UserMessage | null {
   return null;
 }
 
-function findDataProblem({ lostRoute, frozenLabels }: AlertConditions): AlertStatus | null {
-  if (lostRoute === 'parameters') {
+function findDataProblem({
+  isConnectionLost,
+  areAlarmsLost,
+  frozenLabels,
+}: AlertConditions): AlertStatus | null {
+  if (isConnectionLost) {
     return {
       problem: 'connection',
-      title: 'No alerts while offline',
-      detail: 'Missed alarms arrive when the connection is back.',
+      title: MAY_NOT_ALERT_TITLE,
+      detail: 'It is offline. Missed alarms arrive when the connection is back.',
     };
   }
-  if (lostRoute === 'alarms') {
+  if (areAlarmsLost) {
     return {
       problem: 'connection',
       title: 'No alerts while alarms cannot be read',

@@ -38,6 +38,8 @@ export interface ProbeReading {
 
 export interface ProbeState {
   saved: Calibration | null;
+  /** When the probe was last calibrated; a correction against a sample does not count. */
+  calibratedAt: Timestamp | null;
   calibratingUserName: string | null;
   /** Null for a pump and during a sensor fault. */
   reading: ProbeReading | null;
@@ -53,4 +55,8 @@ export interface CalibrationEvaluation {
   result: CalibrationResult | null;
   /** Why `result` cannot be saved, and what to check; null if it can. */
   problem: { title: string; detail: string } | null;
+}
+
+export function isProbeKey(key: string): key is ProbeKey {
+  return PROBE_KEYS.some((probeKey) => probeKey === key);
 }

@@ -1,7 +1,8 @@
 import { formatQuantity, formatRange } from '../quantity';
 import type { SettingChange } from '../settings/settingChange';
 import type { CalibrationResult } from './calibration';
-import { CALIBRATION_LIMITS } from './calibrationLimits';
+import { listLimits } from './calibrationLimits';
+import { PH_RANGE } from './phCalibration';
 
 export const NEVER_CALIBRATED_LABEL = 'Never calibrated';
 
@@ -10,7 +11,10 @@ export function summarizeCalibration(result: CalibrationResult): string {
   if (result.type === 'level') {
     return 'Check passed';
   }
-  return CALIBRATION_LIMITS[result.type]
+  if (result.type === 'pH1pt') {
+    return `Corrected against a sample of pH ${result.points.map(({ ref }) => formatQuantity(ref, PH_RANGE)).join()}`;
+  }
+  return listLimits(result)
     .map((limit) => `${limit.label} ${formatQuantity(result[limit.field], limit)}`)
     .join(' · ');
 }
@@ -29,9 +33,13 @@ export function compareCalibrations(
       },
     ];
   }
-  return CALIBRATION_LIMITS[result.type].map((limit) => ({
+  return listLimits(result).map((limit) => ({
     label: `${limit.label} (limits ${formatRange(limit)})`,
     oldValue: saved ? formatQuantity(saved[limit.field], limit) : NEVER_CALIBRATED_LABEL,
     newValue: formatQuantity(result[limit.field], limit),
   }));
+}
+
+export function formatCalibrationInProgress(userName: string): string {
+  return `${userName} is calibrating; alarms are off`;
 }

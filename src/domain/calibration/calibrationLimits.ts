@@ -20,9 +20,12 @@ const PH_SLOPE_LIMIT: CalibrationLimit = {
     'Check the buffer values and their temperature, use fresh buffers and clean the probe. If it fails again, replace the probe.',
 };
 
+/** Of the reading in air. */
+const MAX_OXYGEN_ZERO_FRACTION = 0.1;
+
 const PH_ZERO = { field: 'zero', label: 'Zero', decimalCount: 1, unit: 'mV' } as const;
 
-export const CALIBRATION_LIMITS: Record<CalibrationResult['type'], readonly CalibrationLimit[]> = {
+const CALIBRATION_LIMITS: Record<CalibrationResult['type'], readonly CalibrationLimit[]> = {
   pH2pt: [
     PH_SLOPE_LIMIT,
     {
@@ -32,9 +35,7 @@ export const CALIBRATION_LIMITS: Record<CalibrationResult['type'], readonly Cali
       advice: 'Use fresh buffers, and check the probe’s electrolyte and that its connector is dry.',
     },
   ],
-  // The slope does not change, but is listed with the result.
   pH1pt: [
-    PH_SLOPE_LIMIT,
     {
       ...PH_ZERO,
       min: -60,
@@ -43,15 +44,6 @@ export const CALIBRATION_LIMITS: Record<CalibrationResult['type'], readonly Cali
     },
   ],
   DO2pt: [
-    {
-      field: 'zero',
-      label: 'Zero',
-      min: -1,
-      max: 10,
-      decimalCount: 1,
-      unit: 'nA',
-      advice: 'Sparge with nitrogen for longer, and check for air leaks and a damaged membrane.',
-    },
     {
       field: 'slope',
       label: 'Slope',
@@ -77,9 +69,25 @@ export const CALIBRATION_LIMITS: Record<CalibrationResult['type'], readonly Cali
   level: [],
 };
 
+export function listLimits({ type, slope, zero }: CalibrationResult): readonly CalibrationLimit[] {
+  if (type !== 'DO2pt') {
+    return CALIBRATION_LIMITS[type];
+  }
+  const zeroLimit: CalibrationLimit = {
+    field: 'zero',
+    label: 'Zero',
+    min: -1,
+    max: roundNumber(MAX_OXYGEN_ZERO_FRACTION * (slope + zero), 1),
+    decimalCount: 1,
+    unit: 'nA',
+    advice: 'Sparge with nitrogen for longer, and check for air leaks and a damaged membrane.',
+  };
+  return [zeroLimit, ...CALIBRATION_LIMITS.DO2pt];
+}
+
 /** Compares as displayed, so that a result shown as 85.0 % is never refused. */
 export function evaluateResult(result: CalibrationResult): CalibrationEvaluation {
-  const violatedLimit = CALIBRATION_LIMITS[result.type].find((limit) => {
+  const violatedLimit = listLimits(result).find((limit) => {
     const value = roundNumber(result[limit.field], limit.decimalCount);
     return value < limit.min || value > limit.max;
   });

@@ -1,5 +1,6 @@
 import ipaddr from 'ipaddr.js';
 
+import { type FormResult, rejectField } from '../input/formResult';
 import { normalizeDigits } from '../input/normalizeDigits';
 import { acceptInput, type ParseResult, rejectInput } from '../input/parseResult';
 import type { ControllerAddress } from './controller';
@@ -24,6 +25,18 @@ export interface HostInput {
   scheme: ControllerAddress['scheme'] | null;
   host: string;
   port: number | null;
+}
+
+export function parseAddressDraft(draft: {
+  host: string;
+  port: string;
+}): FormResult<ControllerAddress> {
+  const hostInput = parseHostInput(draft.host);
+  if (!hostInput.isValid) {
+    return rejectField('host', hostInput.message);
+  }
+  const address = resolveAddress(hostInput.value, draft.port);
+  return address.isValid ? address : rejectField('port', address.message);
 }
 
 /** Reads a host name, an IP address, `host:port` or a URL, whose path is ignored. */

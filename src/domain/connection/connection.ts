@@ -15,20 +15,17 @@ const SLOW_ROUTE_INTERVAL_MS = 10 * SECOND_MS;
 interface PollConditions {
   connectionStatus: ConnectionStatus;
   isForeground: boolean;
-  hasPendingWrite: boolean;
 }
 
 export function getPollIntervalMs(
   route: PolledRoute,
-  { connectionStatus, isForeground, hasPendingWrite }: PollConditions,
+  { connectionStatus, isForeground }: PollConditions,
 ): number {
   if (connectionStatus === 'lost' && route !== 'status') {
     // Repeating all three routes every 5 s would keep an overloaded controller from recovering.
     return route === 'parameters' ? 5 * SECOND_MS : SLOW_ROUTE_INTERVAL_MS;
   }
-  if (route === 'parameters' && hasPendingWrite) {
-    return 0.5 * SECOND_MS;
-  }
+
   const valueIntervalMs = getValuePollIntervalMs(isForeground);
   return route === 'parameters'
     ? valueIntervalMs

@@ -1,9 +1,8 @@
-import { hasRole, type Role } from '../users/role';
+import { type Action, isPermitted, REQUIRED_ROLES } from '../users/permissions';
+import type { Role } from '../users/role';
 import type { ConnectionStatus } from './connection';
 
-export type WriterRole = Exclude<Role, 'viewer'>;
-
-const ROLE_RESTRICTIONS: Record<WriterRole, string> = {
+const ROLE_RESTRICTIONS = {
   operator: 'Viewers cannot make changes. Sign in as an operator.',
   admin: 'Only an administrator can change this.',
 };
@@ -17,10 +16,10 @@ export const CONNECTION_RESTRICTIONS: Record<ConnectionStatus, string | null> = 
 /** Returns why a write is unavailable, as text for the user, or null if it is available. */
 export function getWriteRestriction(
   role: Role,
-  requiredRole: WriterRole,
+  action: Action,
   connectionStatus: ConnectionStatus,
 ): string | null {
-  return hasRole(role, requiredRole)
+  return isPermitted(role, action)
     ? CONNECTION_RESTRICTIONS[connectionStatus]
-    : ROLE_RESTRICTIONS[requiredRole];
+    : ROLE_RESTRICTIONS[REQUIRED_ROLES[action]];
 }

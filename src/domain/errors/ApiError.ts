@@ -42,8 +42,3 @@ export function isApiError(error: unknown, ...kinds: ApiErrorKind[]): boolean {
 export function getRefusal(error: unknown): Refusal | null {
   return error instanceof ApiError ? error.refusal : null;
 }
-
-/** After any other failure of a write, the controller may have applied it. */
-export function isWriteRejected(error: unknown): boolean {
-  return isApiError(error, 'refused', 'notSent');
-}

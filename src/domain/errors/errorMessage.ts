@@ -1,9 +1,15 @@
 import { formatAddress, formatBaseUrl } from '../connection/address';
 import { convertToHttp } from '../connection/addressInput';
 import type { ControllerAddress } from '../connection/controller';
-import type { UserMessage } from '../userMessage';
-import { ApiError, isApiError, isWriteRejected, type Refusal } from './ApiError';
+import { convertToSentence, type UserMessage } from '../userMessage';
+import { ApiError, isApiError, type Refusal } from './ApiError';
+import { ConcurrentChangeError } from './ConcurrentChangeError';
 import { ControllerMismatchError } from './ControllerMismatchError';
+
+export const CONCURRENT_CHANGE_MESSAGE: UserMessage = {
+  title: 'This has changed on the controller meanwhile',
+  detail: 'Check the values before you confirm.',
+};
 
 export function formatErrorMessage(error: unknown): UserMessage {
   if (error instanceof ControllerMismatchError) {
@@ -11,6 +17,9 @@ export function formatErrorMessage(error: unknown): UserMessage {
       title: 'A different controller has this address',
       detail: `${formatAddress(error.expected)} now belongs to another device, named ${error.actual.name}. No password was sent. Go back and find ${error.expected.name} again.`,
     };
+  }
+  if (error instanceof ConcurrentChangeError) {
+    return CONCURRENT_CHANGE_MESSAGE;
   }
   if (!(error instanceof ApiError)) {
     return { title: 'Something went wrong', detail: 'Try again.' };
@@ -47,22 +56,11 @@ export function formatErrorMessage(error: unknown): UserMessage {
   }
 }
 
-/** Returns a sentence about a response that failed a poll, or null if there was no response. */
-export function formatPollFailure(error: unknown): string | null {
+/** Returns a sentence about a response that the app could not use, or null if there was no response. */
+export function formatResponseFailure(error: unknown): string | null {
   return isApiError(error, 'server', 'refused', 'invalidResponse', 'oversizedResponse')
-    ? formatErrorMessage(error).title.replace(/[.!]?$/, '.')
+    ? convertToSentence(formatErrorMessage(error).title)
     : null;
-}
-
-/** Like `formatErrorMessage`, but warns when the controller may have applied the write. */
-export function formatWriteErrorMessage(error: unknown): UserMessage {
-  if (error instanceof ApiError && !isWriteRejected(error)) {
-    return {
-      title: 'The change was not confirmed',
-      detail: 'It may still have reached the controller. Check before you try again.',
-    };
-  }
-  return formatErrorMessage(error);
 }
 
 /** Explains why a manually entered `address` led to no controller. */

@@ -1,10 +1,10 @@
 import type { Dose, Pump } from '../parameters/parameter';
 import { formatVolume } from '../parameters/parameterFormat';
-import type { QuantityRange } from '../quantity';
-import { SECONDS_PER_HOUR } from '../time';
+import { type QuantityRange, roundNumber } from '../quantity';
+import { SECOND_MS, SECONDS_PER_HOUR } from '../time';
 import { formatDateTime } from '../timeFormat';
 
-/** The controller times a dose in whole seconds, from one second to one hour. */
+/** The controller times a dose from one second to one hour. */
 export function getDoseRange({ maxFlowMlPerHour }: Pump): QuantityRange {
   return {
     min: Math.ceil((10 * maxFlowMlPerHour) / SECONDS_PER_HOUR) / 10,
@@ -14,18 +14,30 @@ export function getDoseRange({ maxFlowMlPerHour }: Pump): QuantityRange {
   };
 }
 
-/** Returns the whole seconds that come closest to `requestedMl`, and the volume that they deliver. */
+/** Returns the duration for `requestedMl`, to a millisecond, and the volume that it delivers. */
 export function planDose(
   requestedMl: number,
   { maxFlowMlPerHour }: Pump,
 ): { durationSec: number; volumeMl: number } {
   const mlPerSecond = maxFlowMlPerHour / SECONDS_PER_HOUR;
-  const durationSec = Math.round(requestedMl / mlPerSecond);
+  const durationSec = Math.max(1, roundNumber(requestedMl / mlPerSecond, 3));
   return { durationSec, volumeMl: durationSec * mlPerSecond };
 }
 
 export function getDoseDurationMs({ startedAt, endsAt }: Dose): number {
   return Date.parse(endsAt) - Date.parse(startedAt);
+}
+
+/** Returns null for a new dose of another duration: another user's, or this one stopped early. */
+export function isDoseApplied(
+  durationSec: number,
+  previousDose: Dose | null,
+  lastDose: Dose | null,
+): boolean | null {
+  if (!lastDose || lastDose.startedAt === previousDose?.startedAt) {
+    return false;
+  }
+  return Math.abs(getDoseDurationMs(lastDose) - durationSec * SECOND_MS) < SECOND_MS ? true : null;
 }
 
 export function findRunningDose({ lastDose }: Pump, controllerTimeMs: number): Dose | null {

@@ -5,11 +5,11 @@ import { formatFlow } from '../parameters/parameterFormat';
 import type { QuantityRange } from '../quantity';
 import type { FeedCurve, FeedShape } from './feedGenerator';
 
-const FLOW_RANGE: QuantityRange = { min: 0, max: 100_000, decimalCount: 2, unit: 'mL/h' };
+const FLOW_RANGE: QuantityRange = { min: 0, max: 100_000, decimalCount: 3, unit: 'mL/h' };
 const DURATION_RANGE: QuantityRange = { min: 0.1, max: 720, decimalCount: 2, unit: 'h' };
 const GROWTH_RATE_RANGE: QuantityRange = { min: 0.001, max: 2, decimalCount: 3, unit: 'per h' };
 const SLOPE_RANGE: QuantityRange = { min: 0, max: 1000, decimalCount: 2, unit: 'mL/h per h' };
-/** Below this share of the pump's maximum, rounding a step's rate changes it by over 5 %. */
+/** Below this fraction of the pump's maximum, rounding a step's rate changes it by over 5 %. */
 const MIN_FLOW_FRACTION = 0.001;
 
 export interface FeedCurveDraft {
@@ -36,7 +36,7 @@ export function parseFeedCurveDraft(
 ): FormResult<FeedCurve> {
   const isExponential = draft.shape === 'exponential';
   const fields = combineFields({
-    startRate: parseQuantity(draft.startRate, FLOW_RANGE),
+    startRate: parseQuantity(draft.startRate, { ...FLOW_RANGE, max: pumpMaxMlPerHour }),
     growthRate: isExponential ? parseQuantity(draft.growthRate, GROWTH_RATE_RANGE) : acceptInput(0),
     slope: isExponential ? acceptInput(0) : parseQuantity(draft.slope, SLOPE_RANGE),
     duration: parseQuantity(draft.duration, DURATION_RANGE),
@@ -51,7 +51,7 @@ export function parseFeedCurveDraft(
 
   const { startRate, growthRate, slope, duration, maxRate } = fields.value;
   const minFlow = MIN_FLOW_FRACTION * pumpMaxMlPerHour;
-  if (startRate > pumpMaxMlPerHour || (isExponential && startRate < minFlow)) {
+  if (isExponential && startRate < minFlow) {
     return rejectField(
       'startRate',
       `The pump cannot reach this rate. It delivers ${formatFlow(minFlow)} to ${formatFlow(pumpMaxMlPerHour)}.`,

@@ -53,3 +53,20 @@ export function calculateDailyVolumeMl(steps: readonly FeedStep[], pump: Pump): 
   const minute = getProfileMinute(pump);
   return calculateFeedVolumeMl(steps, pump.maxFlowMlPerHour, minute, minute + 24 * 60);
 }
+
+/** Applies the differences between `baseSteps` and `editedSteps` to `savedSteps`, minute by minute. */
+export function mergeSteps(
+  baseSteps: readonly FeedStep[],
+  editedSteps: readonly FeedStep[],
+  savedSteps: readonly FeedStep[],
+): FeedStep[] {
+  const isEdited = ({ atMinute }: FeedStep): boolean =>
+    findStep(baseSteps, atMinute)?.ratePercent !== findStep(editedSteps, atMinute)?.ratePercent;
+  return [...editedSteps.filter(isEdited), ...savedSteps.filter((step) => !isEdited(step))].sort(
+    (first, second) => first.atMinute - second.atMinute,
+  );
+}
+
+export function findStep(steps: readonly FeedStep[], minute: number): FeedStep | undefined {
+  return steps.find(({ atMinute }) => atMinute === minute);
+}

@@ -13,6 +13,7 @@ import {
   calculateFeedVolumeMl,
   calculateFlowMlPerHour,
   type FeedStep,
+  findStep,
   findStepIndex,
   getProfileMinute,
   getRatePercentAt,
@@ -97,6 +98,10 @@ export function listStepChanges(
 }
 
 function formatStepAt(steps: readonly FeedStep[], minute: number): string {
-  const step = steps.find(({ atMinute }) => atMinute === minute);
+  const step = findStep(steps, minute);
   return step ? formatStepRate(step.ratePercent) : 'None';
+}
+
+export function formatStepCount(stepCount: number): string {
+  return stepCount === 1 ? '1 step' : `${stepCount || 'No'} steps`;
 }

@@ -12,7 +12,8 @@ const SPACE_GROUPED_PATTERN = /^[+-]?[1-9]\d{0,2}(\s\d{3})+([.,]\d*)?$/;
 const UNIT_PATTERN = /[^\d\s.,+-]\D*$/;
 
 /** Reads a decimal number that was typed with a point or a comma, and possibly with its unit. */
-function parseNumber(input: string, { min, max, unit }: QuantityRange): ParseResult<number> {
+function parseNumber(input: string, range: QuantityRange): ParseResult<number> {
+  const { min, max, unit } = range;
   if (input.trim().length > MAX_TEXT_LENGTH) {
     return rejectInput(`Use at most ${MAX_TEXT_LENGTH} characters.`);
   }
@@ -34,9 +35,10 @@ function parseNumber(input: string, { min, max, unit }: QuantityRange): ParseRes
   const groupedValue = Number(text.replace(/[.,]/, ''));
   if (AMBIGUOUS_PATTERN.test(text) && groupedValue >= min && groupedValue <= max) {
     const decimalText = text.endsWith('0') ? String(value) : `${text}0`;
-    return rejectInput(
-      `${text} could mean ${value} or ${groupedValue}. Type ${decimalText} or ${groupedValue}.`,
-    );
+    const advice = validateQuantity(value, range).isValid
+      ? `Type ${decimalText} or ${groupedValue}.`
+      : `For ${groupedValue}, remove the separator.`;
+    return rejectInput(`${text} could mean ${value} or ${groupedValue}. ${advice}`);
   }
   return acceptInput(value);
 }
@@ -44,9 +46,10 @@ function parseNumber(input: string, { min, max, unit }: QuantityRange): ParseRes
 /** Refuses extra decimals instead of rounding them, so that the value sent is the value typed. */
 export function parseQuantity(input: string, range: QuantityRange): ParseResult<number> {
   const result = parseNumber(input, range);
-  if (!result.isValid) {
-    return result;
-  }
+  return result.isValid ? validateQuantity(result.value, range) : result;
+}
+
+function validateQuantity(quantity: number, range: QuantityRange): ParseResult<number> {
   const rangeMessage = `Enter a value from ${formatRange(range)}.`;
   const schema = number()
     .required()
@@ -57,7 +60,7 @@ export function parseQuantity(input: string, range: QuantityRange): ParseResult<
       describeDecimalLimit(range.decimalCount),
       (value) => roundNumber(value, range.decimalCount) === value,
     );
-  return validateInput(schema, result.value);
+  return validateInput(schema, quantity);
 }
 
 /** For a prefilled field: unchanged text keeps `savedValue`, even if it could not be typed. */

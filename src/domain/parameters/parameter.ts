@@ -59,6 +59,10 @@ export interface Parameter extends Partial<PumpFields> {
   output: number;
   /** What the output drives now, such as "Heat"; may be empty. */
   outputLabel: string;
+  /** In manual mode, the output as written; `output` is 0 during a sensor fault. */
+  manualOutput?: number;
+  /** The owner of a calibration in progress, during which the parameter raises no alarms. */
+  calibratingUserName?: string | null;
   alarmState: AlarmState;
   updatedAt: Timestamp;
   /** Foam and level only: how long their pump runs on contact. */

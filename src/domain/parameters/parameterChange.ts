@@ -1,6 +1,7 @@
 import { formatQuantity, type QuantityRange } from '../quantity';
-import type { ControlMode, Parameter } from './parameter';
+import { type ControlMode, isPump, type Parameter } from './parameter';
 import { MODE_LABELS } from './parameterFormat';
+import { getCommandedValue } from './parameterState';
 import { getOutputRange, getValueFormat, isContactSensor } from './parameterTraits';
 
 export type NumericField = 'setpoint' | 'output' | 'doseTimeSec';
@@ -12,8 +13,7 @@ export type ParameterChange =
 /** A change that was sent and that the controller has not reported back. */
 export interface ParameterWrite {
   change: ParameterChange;
-  /** `unconfirmed` once the echo timeout has passed. */
-  status: 'pending' | 'unconfirmed';
+  status: 'pending' | 'unknown' | 'notApplied';
 }
 
 export const FIELD_NOUNS: Record<ParameterChange['field'], string> = {
@@ -44,7 +44,7 @@ export function getFieldRange(parameter: Parameter, field: NumericField): Quanti
 }
 
 export function applyChange(parameter: Parameter, { field, value }: ParameterChange): Parameter {
-  return { ...parameter, [field]: value };
+  return { ...parameter, [field]: value, ...(field === 'output' && { manualOutput: value }) };
 }
 
 /** Formats the value that the controller reports for `field`. */
@@ -52,7 +52,7 @@ export function formatField(parameter: Parameter, field: ParameterChange['field'
   if (field === 'mode') {
     return MODE_LABELS[parameter.mode];
   }
-  const value = parameter[field];
+  const value = getFieldValue(parameter, field);
   return value === undefined ? 'None' : formatQuantity(value, getFieldRange(parameter, field));
 }
 
@@ -60,7 +60,19 @@ export function formatChange(parameter: Parameter, change: ParameterChange): str
   return formatField(applyChange(parameter, change), change.field);
 }
 
-/** Compares as displayed, because a controller may echo 7.1 as the float32 7.099999904. */
-export function isChangeApplied(parameter: Parameter, change: ParameterChange): boolean {
-  return formatField(parameter, change.field) === formatChange(parameter, change);
+export function getFieldValue<Field extends ParameterChange['field']>(
+  parameter: Parameter,
+  field: Field,
+): Parameter[Field] {
+  return { ...parameter, output: parameter.manualOutput ?? parameter.output }[field];
+}
+
+/** Returns whether `change` switches a control loop off or stops a pump. */
+export function isStoppingChange(parameter: Parameter, change: ParameterChange): boolean {
+  return (
+    change.value === 'off' ||
+    (isPump(parameter) &&
+      getCommandedValue(parameter) > 0 &&
+      getCommandedValue(applyChange(parameter, change)) === 0)
+  );
 }

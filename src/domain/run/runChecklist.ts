@@ -1,5 +1,5 @@
 import { type AlarmLimit, findViolatedLimit } from '../alarms/alarmLimit';
-import type { Calibration, ProbeState } from '../calibration/calibration';
+import type { ProbeState } from '../calibration/calibration';
 import { NEVER_CALIBRATED_LABEL } from '../calibration/calibrationFormat';
 import { isPump, type Parameter, type ParameterKey } from '../parameters/parameter';
 import { formatLabels, formatReadingWithUnit, MODE_LABELS } from '../parameters/parameterFormat';
@@ -42,9 +42,9 @@ export function createChecklist(state: ChecklistState): ChecklistItem[] {
       target: { type: 'vessel' },
     },
     ...Object.entries(state.probes).flatMap(([label, probe]) =>
-      probe ? createCalibrationItem(label, probe.saved, lastRunEndedAt) : [],
+      probe ? createCalibrationItem(label, probe.calibratedAt, lastRunEndedAt) : [],
     ),
-    createAbsenceItem(
+    createParameterListItem(
       'No sensor fault',
       'No reading',
       parameters.filter(({ value }) => value === null),
@@ -59,7 +59,7 @@ export function createChecklist(state: ChecklistState): ChecklistItem[] {
       problem: findModeProblem(parameter),
       target: createParameterTarget(parameter),
     })),
-    createAbsenceItem(
+    createParameterListItem(
       'Substrate pumps off',
       'On',
       parameters.filter(isPump).filter(isParameterRunning),
@@ -69,30 +69,30 @@ export function createChecklist(state: ChecklistState): ChecklistItem[] {
 
 function createCalibrationItem(
   label: string,
-  calibration: Calibration | null,
+  calibratedAt: Timestamp | null,
   lastRunEndedAt: Timestamp | null,
 ): ChecklistItem {
   const item = { title: `${label} calibrated`, target: { type: 'calibration' } } as const;
-  if (!calibration) {
+  if (calibratedAt === null) {
     return { ...item, problem: NEVER_CALIBRATED_LABEL };
   }
   const isOutdated =
-    lastRunEndedAt !== null && Date.parse(calibration.performedAt) < Date.parse(lastRunEndedAt);
+    lastRunEndedAt !== null && Date.parse(calibratedAt) < Date.parse(lastRunEndedAt);
   return { ...item, problem: isOutdated ? 'Not since the last run' : null };
 }
 
-function createAbsenceItem(
+function createParameterListItem(
   title: string,
   problemPrefix: string,
-  foundParameters: readonly Parameter[],
+  failingParameters: readonly Parameter[],
 ): ChecklistItem {
-  const [firstParameter] = foundParameters;
+  const [firstParameter] = failingParameters;
   if (!firstParameter) {
     return { title, problem: null, target: null };
   }
   return {
     title,
-    problem: `${problemPrefix}: ${formatLabels(foundParameters)}`,
+    problem: `${problemPrefix}: ${formatLabels(failingParameters)}`,
     target: createParameterTarget(firstParameter),
   };
 }

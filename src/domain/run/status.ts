@@ -12,4 +12,6 @@ export interface ControllerStatus {
   currentTime: Timestamp;
   bootedAt: Timestamp;
   run: Run;
+  /** Changes whenever a setting does. A controller need not report it. */
+  settingsRevision?: number;
 }

@@ -15,6 +15,7 @@ export interface LoggerConfig {
   files: LogFile[];
 }
 
+/** The controller takes one field per request. */
 export type LoggerChange = { intervalSec: number } | { running: boolean };
 
 export const LOG_INTERVAL_RANGE: QuantityRange = { min: 1, max: 3600, decimalCount: 0, unit: 's' };

@@ -15,3 +15,13 @@ export function listChanges(
     .map(([label, newValue]) => ({ label, oldValue: oldSettings[label] ?? 'None', newValue }))
     .filter(({ oldValue, newValue }) => oldValue !== newValue);
 }
+
+/** Formats as "Low limit 35.0 °C, High alarm Off". */
+export function summarizeChanges(
+  oldSettings: SettingsDescription,
+  newSettings: SettingsDescription,
+): string {
+  return listChanges(oldSettings, newSettings)
+    .map(({ label, newValue }) => `${label} ${newValue}`)
+    .join(', ');
+}

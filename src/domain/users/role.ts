@@ -8,7 +8,3 @@ export const ROLE_LABELS: Record<Role, string> = {
   operator: 'Operator',
   admin: 'Administrator',
 };
-
-export function hasRole(role: Role, requiredRole: Role): boolean {
-  return ROLES.indexOf(role) >= ROLES.indexOf(requiredRole);
-}

@@ -16,6 +16,10 @@ export interface NewUser {
 
 export type UserChange = { role: Role } | { password: string } | { locked: false };
 
+/** A locked administrator cannot sign in, and so does not count. */
 export function isLastAdmin(user: ControllerUser, users: readonly ControllerUser[]): boolean {
-  return user.role === 'admin' && users.filter(({ role }) => role === 'admin').length === 1;
+  return (
+    user.role === 'admin' &&
+    !users.some(({ name, role, locked }) => name !== user.name && role === 'admin' && !locked)
+  );
 }

@@ -4,7 +4,12 @@ import { parseNewUser } from './userForm';
 const USERS: ControllerUser[] = [
   { name: 'Jörg', role: 'admin', locked: false, createdAt: '2027-01-01T00:00:00Z' },
 ];
-const DRAFT = { name: 'Maria', password: 'secret', role: 'viewer' } as const;
+const DRAFT = {
+  name: 'Maria',
+  password: 'secret',
+  repeatedPassword: 'secret',
+  role: 'viewer',
+} as const;
 
 test.each(['李小龙', 'a'.repeat(20), '🧪'.repeat(20)])('accepts the name %s', (name) => {
   expect(parseNewUser({ ...DRAFT, name }, USERS).isValid).toBe(true);
@@ -23,8 +28,11 @@ test.each([
 });
 
 test('refuses a password of five characters', () => {
-  expect(parseNewUser({ ...DRAFT, password: '12345' }, USERS)).toEqual({
+  expect(parseNewUser({ ...DRAFT, password: '12345', repeatedPassword: '12345' }, USERS)).toEqual({
     isValid: false,
-    errors: { password: 'Use at least 6 characters.' },
+    errors: {
+      password: 'Use at least 6 characters.',
+      repeatedPassword: 'Use at least 6 characters.',
+    },
   });
 });

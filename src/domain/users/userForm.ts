@@ -1,7 +1,7 @@
 import { string } from 'yup';
 
 import { combineFields, type FormResult } from '../input/formResult';
-import { acceptInput, type ParseResult, validateInput } from '../input/parseResult';
+import { acceptInput, type ParseResult, rejectInput, validateInput } from '../input/parseResult';
 import type { ControllerUser, NewUser } from './user';
 
 const MIN_NAME_LENGTH = 3;
@@ -29,13 +29,27 @@ export function normalizeUserName(name: string): string {
   return name.trim().normalize('NFKC').toUpperCase();
 }
 
+export interface PasswordDraft {
+  password: string;
+  repeatedPassword: string;
+}
+
 /** Neither trims nor normalises, because a password is sent exactly as typed. */
-export function parsePassword(text: string): ParseResult<string> {
-  return validateInput(passwordSchema, text);
+export function parsePasswordFields({
+  password,
+  repeatedPassword,
+}: PasswordDraft): Record<keyof PasswordDraft, ParseResult<string>> {
+  return {
+    password: validateInput(passwordSchema, password),
+    repeatedPassword:
+      repeatedPassword === password
+        ? acceptInput(password)
+        : rejectInput('The two passwords differ.'),
+  };
 }
 
 export function parseNewUser(
-  draft: NewUser,
+  draft: NewUser & PasswordDraft,
   existingUsers: readonly ControllerUser[],
 ): FormResult<NewUser> {
   const uniqueNameSchema = nameSchema.test('unique', 'A user with this name exists.', (name) =>
@@ -44,7 +58,7 @@ export function parseNewUser(
   return combineFields({
     name: validateInput(uniqueNameSchema, draft.name.trim().normalize()),
     role: acceptInput(draft.role),
-    password: parsePassword(draft.password),
+    ...parsePasswordFields(draft),
   });
 }
 

@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 
 import { List } from '../../ui/List';
 import { ListRow } from '../../ui/ListRow';
+import { usePressGuard } from '../../ui/PressGuard';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { useSessionNavigation } from '../routes';
 import { AlertStatusCard } from '../shared/alarms/AlertStatusCard';
@@ -11,6 +12,9 @@ import { useSessionStores } from '../shared/storeContexts';
 export const ActiveHeader = observer(function ActiveHeader() {
   const navigation = useSessionNavigation();
   const { alarmStore, connectionStore } = useSessionStores();
+  // An acknowledgement moves the next alarm's button under the finger.
+  usePressGuard(alarmStore.unacknowledgedGroups.map(({ id }) => id).join());
+
   return (
     <>
       <ClockNotice />

@@ -2,8 +2,7 @@ import { observer } from 'mobx-react-lite';
 
 import { formatRelatedReading, RELATED_KEYS } from '../../domain/alarms/relatedParameters';
 import type { ParameterKey } from '../../domain/parameters/parameter';
-import { formatField } from '../../domain/parameters/parameterChange';
-import { MODE_LABELS } from '../../domain/parameters/parameterFormat';
+import { formatOutput, MODE_LABELS } from '../../domain/parameters/parameterFormat';
 import { List } from '../../ui/List';
 import { ListRow } from '../../ui/ListRow';
 import { SectionTitle } from '../../ui/SectionTitle';
@@ -31,7 +30,7 @@ export const RelatedParameters = observer(function RelatedParameters({
             key={parameter.key}
             title={parameter.label}
             value={formatRelatedReading(parameter)}
-            detail={`${MODE_LABELS[parameter.mode]} · Output ${formatField(parameter, 'output')}`}
+            detail={`${MODE_LABELS[parameter.mode]} · ${formatOutput({ ...parameter, outputLabel: 'Output' })}`}
             warning={parameterStore.isCurrent(parameter) ? undefined : 'Not up to date'}
             onPress={() => navigation.navigate('ParameterDetail', { parameterKey: parameter.key })}
           />

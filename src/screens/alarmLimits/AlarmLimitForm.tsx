@@ -28,8 +28,8 @@ export const AlarmLimitForm = observer(function AlarmLimitForm({
   savedLimit,
 }: AlarmLimitFormProps) {
   const { alarmLimitStore, runStore } = useSessionStores();
-  const isReadOnly = useIsReadOnly('operator');
-  const restriction = useWriteRestriction('operator');
+  const isReadOnly = useIsReadOnly('changeAlarmLimits');
+  const restriction = useWriteRestriction('changeAlarmLimits');
   const form = useForm(createAlarmLimitDraft(savedLimit, parameter), (draft) =>
     parseAlarmLimitDraft(draft, savedLimit, parameter),
   );
@@ -41,10 +41,10 @@ export const AlarmLimitForm = observer(function AlarmLimitForm({
       {newLimit && (
         <ConfirmationSheet
           title={`Change ${PARAMETER_TRAITS[parameter.key].noun} alarm limits?`}
-          requiredRole="operator"
           resource={alarmLimitStore.limits}
           warnings={[getDisabledAlarmsWarning(savedLimit, newLimit, runStore.isRunInProgress)]}
-          onConfirm={() => alarmLimitStore.saveLimit(newLimit).then(form.resetForm)}
+          operation={alarmLimitStore.createSaveOperation(parameter, savedLimit, newLimit)}
+          onApplied={form.resetForm}
           onClose={form.cancelSubmit}
         >
           <ChangeList

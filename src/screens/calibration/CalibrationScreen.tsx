@@ -10,7 +10,7 @@ import { ProbeCard } from './ProbeCard';
 
 export const CalibrationScreen = observer(function CalibrationScreen() {
   const { calibrationStore, parameterStore } = useSessionStores();
-  const restriction = useWriteRestriction('operator');
+  const restriction = useWriteRestriction('calibrate');
   return (
     <SessionScreen>
       <RestrictionNote restriction={restriction} />

@@ -10,8 +10,8 @@ import { ActionRow } from '../../ui/ActionRow';
 import { Button } from '../../ui/Button';
 import { List } from '../../ui/List';
 import { useSessionNavigation } from '../routes';
+import { CalibrationInProgressRow } from '../shared/CalibrationInProgressRow';
 import { useSessionStores } from '../shared/storeContexts';
-import { AbandonedCalibrationRow } from './AbandonedCalibrationRow';
 
 interface ProbeCardProps {
   probeKey: ProbeKey;
@@ -21,11 +21,11 @@ interface ProbeCardProps {
 
 export const ProbeCard = observer(function ProbeCard({
   probeKey,
-  probe: { saved, calibratingUserName },
+  probe: { saved, calibratedAt, calibratingUserName },
   isDisabled,
 }: ProbeCardProps) {
   const navigation = useSessionNavigation();
-  const { accountStore, controllerClock, parameterStore } = useSessionStores();
+  const { controllerClock, parameterStore } = useSessionStores();
   const label = parameterStore.getLabel(probeKey);
   const detail = saved
     ? `${summarizeCalibration(saved)}\nBy ${saved.performedBy}, ${formatDateTime(Date.parse(saved.performedAt), controllerClock.startOfTodayMs)}`
@@ -35,11 +35,8 @@ export const ProbeCard = observer(function ProbeCard({
       <ActionRow
         title={label}
         detail={detail}
-        warning={
-          calibratingUserName === null
-            ? undefined
-            : `${calibratingUserName} is calibrating; alarms are off`
-        }
+        warning={saved && calibratedAt === null ? NEVER_CALIBRATED_LABEL : undefined}
+
         button={
           <Button
             variant="secondary"
@@ -50,8 +47,8 @@ export const ProbeCard = observer(function ProbeCard({
           />
         }
       />
-      {calibratingUserName === accountStore.session.userName && (
-        <AbandonedCalibrationRow probeKey={probeKey} isDisabled={isDisabled} />
+      {calibratingUserName !== null && (
+        <CalibrationInProgressRow probeKey={probeKey} userName={calibratingUserName} />
       )}
       {probeKey === 'pH' && (
         <ActionRow

@@ -10,7 +10,6 @@ import { Button } from '../../ui/Button';
 import { List } from '../../ui/List';
 import { useSessionStores } from '../shared/storeContexts';
 import { ParameterChangeSheet } from '../shared/writes/ParameterChangeSheet';
-import { UnconfirmedWriteBanner } from '../shared/writes/UnconfirmedWriteBanner';
 import { useWriteRestriction } from '../shared/writes/useWriteRestriction';
 import type { Wizard } from './useWizard';
 import { WizardStep } from './WizardStep';
@@ -30,7 +29,7 @@ export const ControlOffStep = observer(function ControlOffStep({
   initialReferenceValue,
 }: ControlOffStepProps) {
   const { parameterWriteStore } = useSessionStores();
-  const writeRestriction = useWriteRestriction('operator');
+  const writeRestriction = useWriteRestriction('calibrate');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isOff = parameter.mode === 'off';
   const isPending = parameterWriteStore.findWrite(parameter.key)?.status === 'pending';
@@ -61,12 +60,12 @@ export const ControlOffStep = observer(function ControlOffStep({
           }
         />
       </List>
-      <UnconfirmedWriteBanner parameter={parameter} />
+
       {isSheetOpen && (
         <ParameterChangeSheet
           parameter={parameter}
           change={SWITCH_OFF}
-          onConfirm={() => parameterWriteStore.sendChange(parameter.key, SWITCH_OFF)}
+
           onClose={() => setIsSheetOpen(false)}
         />
       )}

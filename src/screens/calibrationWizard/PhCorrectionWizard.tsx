@@ -96,7 +96,14 @@ export const PhCorrectionWizard = observer(function PhCorrectionWizard() {
             coefficients,
             celsius,
           )}
-          note={`What the probe read as ${probePhText} will read ${formatQuantity(samplePh, PH_RANGE)}. In Auto, pH control reacts to that at once.`}
+          changes={[
+            {
+              label: 'pH when the sample was taken',
+              oldValue: probePhText,
+              newValue: formatQuantity(samplePh, PH_RANGE),
+            },
+          ]}
+          note="In Auto, pH control reacts to the corrected value at once."
         />
       );
     }

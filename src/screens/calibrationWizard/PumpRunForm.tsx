@@ -28,7 +28,7 @@ export const PumpRunForm = observer(function PumpRunForm({
   wizardRestriction,
 }: PumpRunFormProps) {
   const { feedStore } = useSessionStores();
-  const restriction = useWriteRestriction('operator') ?? wizardRestriction;
+  const restriction = useWriteRestriction('calibrate') ?? wizardRestriction;
   const form = useForm({ duration: String(initialDurationSec) }, ({ duration }) =>
     combineFields({ duration: parseQuantity(duration, DURATION_RANGE) }),
   );
@@ -50,9 +50,12 @@ export const PumpRunForm = observer(function PumpRunForm({
       {durationSec !== undefined && (
         <ConfirmationSheet
           title={`Run ${pump.label} for ${formatQuantity(durationSec, DURATION_RANGE)}?`}
-          requiredRole="operator"
           restriction={wizardRestriction}
-          onConfirm={() => feedStore.startDose(pump.key, durationSec)}
+          operation={feedStore.createDoseOperation(
+            pump,
+            durationSec,
+            formatQuantity(durationSec, DURATION_RANGE),
+          )}
           onClose={form.cancelSubmit}
         >
           <ValueChange oldValue="Off" newValue="100 %" />

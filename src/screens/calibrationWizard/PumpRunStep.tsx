@@ -1,12 +1,13 @@
+import { compareStructural } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { getDoseDurationMs, getDoseRestriction } from '../../domain/feed/dose';
-import type { Pump } from '../../domain/parameters/parameter';
-import { SECOND_MS } from '../../domain/time';
+import type { Dose, Pump } from '../../domain/parameters/parameter';
 import { formatExactDuration } from '../../domain/timeFormat';
+import { ActionRow } from '../../ui/ActionRow';
+import { Button } from '../../ui/Button';
 import { List } from '../../ui/List';
-import { ListRow } from '../../ui/ListRow';
 import { DoseProgress } from '../shared/DoseProgress';
 import { useSessionStores } from '../shared/storeContexts';
 import { PumpRunForm } from './PumpRunForm';
@@ -19,8 +20,8 @@ interface PumpRunStepProps {
   title: string;
   instruction: string;
   initialDurationSec: number;
-  /** Makes exactly one run required. Receives its duration as the controller reports it. */
-  onMeasure?: (durationSec: number) => void;
+  /** Makes one run required. The wizard holds it, so that it outlasts this step. */
+  measurement?: { dose: Dose | null; onChange: (dose: Dose | null) => void };
 }
 
 export const PumpRunStep = observer(function PumpRunStep({
@@ -29,19 +30,27 @@ export const PumpRunStep = observer(function PumpRunStep({
   title,
   instruction,
   initialDurationSec,
-  onMeasure,
+  measurement,
 }: PumpRunStepProps) {
   const controllerTimeMs = useSessionStores().controllerClock.timeMs;
-  const [previousDoseStartedAt] = useState(pump.lastDose?.startedAt);
-  const measuredDose =
-    onMeasure && pump.lastDose?.startedAt !== previousDoseStartedAt ? pump.lastDose : null;
+  const [ignoredDoseStartedAt, setIgnoredDoseStartedAt] = useState(pump.lastDose?.startedAt);
   const runningRestriction = getDoseRestriction(pump, controllerTimeMs);
+  const measuredDose = measurement?.dose ?? null;
+  const newDose =
+    runningRestriction === null && pump.lastDose?.startedAt !== ignoredDoseStartedAt
+      ? pump.lastDose
+      : null;
 
-  function finishStep(): void {
-    if (measuredDose) {
-      onMeasure?.(getDoseDurationMs(measuredDose) / SECOND_MS);
+  // A dose that someone stopped during an outage gets its real end with the next poll.
+  useEffect(() => {
+    if (newDose && !compareStructural(newDose, measuredDose)) {
+      measurement?.onChange(newDose);
     }
-    wizard.goToNextStep();
+  }, [measuredDose, measurement, newDose]);
+
+  function discardRun(): void {
+    setIgnoredDoseStartedAt(pump.lastDose?.startedAt);
+    measurement?.onChange(null);
   }
 
   return (
@@ -51,16 +60,17 @@ export const PumpRunStep = observer(function PumpRunStep({
       instruction={instruction}
       restriction={
         runningRestriction ??
-        (onMeasure && !measuredDose ? 'Available once the pump has run.' : null)
+        (measurement && !measuredDose ? 'Available once the pump has run.' : null)
       }
-      onNext={finishStep}
-      canGoBack={onMeasure !== undefined}
+      onNext={wizard.goToNextStep}
+      canGoBack={measurement !== undefined && runningRestriction === null}
     >
       <DoseProgress pump={pump} />
       {runningRestriction === null && measuredDose && (
         <List>
-          <ListRow
+          <ActionRow
             title="The pump ran for"
+            button={<Button variant="secondary" label="Repeat" onPress={discardRun} />}
             value={formatExactDuration(getDoseDurationMs(measuredDose))}
           />
         </List>

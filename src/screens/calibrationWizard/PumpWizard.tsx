@@ -4,8 +4,9 @@ import {
   evaluatePumpCalibration,
   MEASURED_VOLUME_RANGE,
 } from '../../domain/calibration/pumpCalibration';
+import { getDoseDurationMs } from '../../domain/feed/dose';
 import { parseQuantity } from '../../domain/input/numberInput';
-import type { Pump } from '../../domain/parameters/parameter';
+import type { Dose, Pump } from '../../domain/parameters/parameter';
 import { formatFlow, formatVolume } from '../../domain/parameters/parameterFormat';
 import { SECOND_MS } from '../../domain/time';
 import { formatExactDuration } from '../../domain/timeFormat';
@@ -20,7 +21,7 @@ const STEPS = ['controlOff', 'fillTubing', 'timedRun', 'volume', 'result'] as co
 
 export function PumpWizard({ pump }: { pump: Pump }): ReactNode {
   const { wizard, step } = useWizard(pump.key, STEPS);
-  const [measuredDurationSec, setMeasuredDurationSec] = useState<number | null>(null);
+  const [measuredDose, setMeasuredDose] = useState<Dose | null>(null);
   const [enteredVolumeMl, setEnteredVolumeMl] = useState<number | null>(null);
 
   switch (step) {
@@ -46,9 +47,12 @@ export function PumpWizard({ pump }: { pump: Pump }): ReactNode {
           title="Pump into a cylinder"
           instruction="Lead the tubing into an empty measuring cylinder and run the pump once."
           initialDurationSec={120}
-          onMeasure={(durationSec) => {
-            setMeasuredDurationSec(durationSec);
-            setEnteredVolumeMl(null);
+          measurement={{
+            dose: measuredDose,
+            onChange: (dose) => {
+              setMeasuredDose(dose);
+              setEnteredVolumeMl(null);
+            },
           }}
         />
       );
@@ -67,7 +71,8 @@ export function PumpWizard({ pump }: { pump: Pump }): ReactNode {
         />
       );
     default: {
-      const durationSec = requireStepValue(measuredDurationSec, 'measuredDurationSec');
+      const durationSec =
+        getDoseDurationMs(requireStepValue(measuredDose, 'measuredDose')) / SECOND_MS;
       const volumeMl = requireStepValue(enteredVolumeMl, 'enteredVolumeMl');
       return (
         <ResultStep

@@ -7,12 +7,14 @@ import {
   summarizeCalibration,
 } from '../../domain/calibration/calibrationFormat';
 import { PARAMETER_TRAITS } from '../../domain/parameters/parameterTraits';
+import type { SettingChange } from '../../domain/settings/settingChange';
 import { Button } from '../../ui/Button';
 import { ChangeList } from '../../ui/ChangeList';
 import { ErrorBanner } from '../../ui/ErrorBanner';
 import { Text } from '../../ui/Text';
 import { WizardLayout } from '../../ui/WizardLayout';
 import { useSessionNavigation } from '../routes';
+import { useSessionStores } from '../shared/storeContexts';
 import { ConfirmationSheet } from '../shared/writes/ConfirmationSheet';
 import { ControlOffNotice } from './ControlOffNotice';
 import type { Wizard } from './useWizard';
@@ -21,6 +23,8 @@ import { WizardStep } from './WizardStep';
 interface ResultStepProps {
   wizard: Wizard;
   evaluation: CalibrationEvaluation;
+  /** Replaces the comparison with the saved calibration. */
+  changes?: SettingChange[];
   /** Helps the user to judge the result. */
   note?: string;
   /** Replaces the way back to the previous step. */
@@ -30,41 +34,40 @@ interface ResultStepProps {
 export const ResultStep = observer(function ResultStep({
   wizard,
   evaluation: { result, problem },
+  changes,
   note,
   onRestart,
 }: ResultStepProps) {
   const navigation = useSessionNavigation();
   const { store } = wizard;
-  const saved = store.probe.value?.saved ?? null;
-  const [previousPerformedAt] = useState(saved?.performedAt);
+  const { calibrationStore } = useSessionStores();
+  const saved = store.probe.value?.calibratedAt ? store.probe.value.saved : null;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isSaved, setIsSaved] = useState(false);
+  const isCorrection = result?.type === 'pH1pt';
 
-  // Read from the controller's state, so that a save whose response was lost is recognised too.
-  if (
-    saved &&
-    result &&
-    saved.performedAt !== previousPerformedAt &&
-    summarizeCalibration(saved) === summarizeCalibration(result)
-  ) {
+  if (isSaved && result) {
     return (
       <WizardLayout
         stepIndex={wizard.stepIndex}
         stepCount={wizard.stepCount}
-        title="Calibration saved"
-        instruction={summarizeCalibration(saved)}
+        title={isCorrection ? 'Correction saved' : 'Calibration saved'}
+        instruction={summarizeCalibration(result)}
         actions={<Button label="Done" onPress={() => navigation.goBack()} />}
       >
-        <ControlOffNotice probeKey={store.probeKey} />
+        <ControlOffNotice wizard={wizard} onRestore={() => navigation.goBack()} />
       </WizardLayout>
     );
   }
 
-  const comparison = result && <ChangeList changes={compareCalibrations(saved, result)} />;
+  const comparison = result && (
+    <ChangeList changes={changes ?? compareCalibrations(saved, result)} />
+  );
   return (
     <WizardStep
       wizard={wizard}
       title="Result"
-      instruction="The previous calibration stays in force until you save."
+      instruction="Check the result, then save it."
       nextLabel="Save"
       restriction={problem && 'This result cannot be saved.'}
       onNext={() => setIsSheetOpen(true)}
@@ -76,10 +79,10 @@ export const ResultStep = observer(function ResultStep({
       {onRestart && <Button variant="secondary" label="Start again" onPress={onRestart} />}
       {isSheetOpen && result && (
         <ConfirmationSheet
-          title={`Save ${PARAMETER_TRAITS[store.probeKey].noun} calibration?`}
-          requiredRole="operator"
+          title={`Save ${PARAMETER_TRAITS[store.probeKey].noun} ${isCorrection ? 'correction' : 'calibration'}?`}
           restriction={store.restriction}
-          onConfirm={() => store.saveResult(result)}
+          operation={calibrationStore.createSaveOperation(store.probeKey, result)}
+          onApplied={() => setIsSaved(true)}
           onClose={() => setIsSheetOpen(false)}
         >
           {comparison}

@@ -10,6 +10,7 @@ import { Text } from '../../ui/Text';
 import { WizardLayout } from '../../ui/WizardLayout';
 import { useSessionNavigation } from '../routes';
 import { LeaveGuard } from '../shared/forms/LeaveGuard';
+import { useSessionStores } from '../shared/storeContexts';
 import { useAsyncAction } from '../shared/useAsyncAction';
 import { useWriteRestriction } from '../shared/writes/useWriteRestriction';
 import { ControlOffNotice } from './ControlOffNotice';
@@ -38,8 +39,13 @@ export const WizardStep = observer(function WizardStep({
   children,
 }: WizardStepProps) {
   const navigation = useSessionNavigation();
+  const { parameterStore, parameterWriteStore } = useSessionStores();
+  const { probeKey } = wizard.store;
+  const hasChangedMode =
+    parameterStore.findParameter(probeKey)?.mode !== wizard.initialMode ||
+    parameterWriteStore.findWrite(probeKey)?.status === 'pending';
   const nextRestriction =
-    useWriteRestriction('operator') ?? wizard.store.restriction ?? restriction;
+    useWriteRestriction('calibrate') ?? wizard.store.restriction ?? restriction;
   const nextAction = useAsyncAction(async () => onNext());
   const error = nextAction.error ?? wizard.store.readError;
   return (
@@ -69,12 +75,16 @@ export const WizardStep = observer(function WizardStep({
             />
           </ButtonRow>
           <LeaveGuard
-            isActive={wizard.stepIndex > 0}
+            isActive={wizard.stepIndex > 0 || hasChangedMode}
             title="Cancel the calibration?"
             stayLabel="Continue calibrating"
           >
-            <Text>The previous calibration stays in force.</Text>
-            <ControlOffNotice probeKey={wizard.store.probeKey} />
+            {(leaveScreen) => (
+              <>
+                <Text>This screen will forget its readings.</Text>
+                <ControlOffNotice wizard={wizard} onRestore={leaveScreen} />
+              </>
+            )}
           </LeaveGuard>
         </>
       }

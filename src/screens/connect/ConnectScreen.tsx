@@ -9,6 +9,7 @@ import type { SignedOutScreenProps } from '../routes';
 import { useScan } from '../shared/discovery/useScan';
 import { SessionEndNotice } from '../shared/session/SessionEndNotice';
 import { useAppStores } from '../shared/storeContexts';
+import { WriteBanners } from '../shared/writes/WriteBanners';
 import { ControllerRow } from './ControllerRow';
 import { ScanStatus } from './ScanStatus';
 import { Welcome } from './Welcome';
@@ -25,7 +26,7 @@ export const ConnectScreen = observer(function ConnectScreen({
   const restartScan = useScan(null);
 
   return (
-    <Screen>
+    <Screen banner={<WriteBanners />}>
       <Welcome />
       <SessionEndNotice controllerId={null} />
       {entries.length > 0 && (

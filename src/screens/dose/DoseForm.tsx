@@ -23,8 +23,9 @@ import { useIsReadOnly, useWriteRestriction } from '../shared/writes/useWriteRes
 export const DoseForm = observer(function DoseForm({ pump }: { pump: Pump }) {
   const { calibrationStore, controllerClock, feedStore } = useSessionStores();
   const controllerTimeMs = controllerClock.timeMs;
-  const isReadOnly = useIsReadOnly('operator');
-  const restriction = useWriteRestriction('operator') ?? getDoseRestriction(pump, controllerTimeMs);
+  const isReadOnly = useIsReadOnly('changeFeed');
+  const restriction =
+    useWriteRestriction('changeFeed') ?? getDoseRestriction(pump, controllerTimeMs);
   const range = getDoseRange(pump);
   const form = useForm({ volume: '' }, ({ volume }) =>
     combineFields({ volume: parseQuantity(volume, range) }),
@@ -51,7 +52,6 @@ export const DoseForm = observer(function DoseForm({ pump }: { pump: Pump }) {
       {dose && (
         <ConfirmationSheet
           title={`Dose ${formatQuantity(dose.volumeMl, range)} of ${PARAMETER_TRAITS[pump.key].noun}?`}
-          requiredRole="operator"
           resource={probe}
           // The controller would count the dose as a calibration run.
           restriction={
@@ -59,7 +59,12 @@ export const DoseForm = observer(function DoseForm({ pump }: { pump: Pump }) {
               ? 'Available once this pump’s calibration has ended.'
               : null
           }
-          onConfirm={() => feedStore.startDose(pump.key, dose.durationSec).then(form.resetForm)}
+          operation={feedStore.createDoseOperation(
+            pump,
+            dose.durationSec,
+            formatQuantity(dose.volumeMl, range),
+          )}
+          onApplied={form.resetForm}
           onClose={form.cancelSubmit}
         >
           <ChangeList

@@ -13,8 +13,8 @@ export function DoseScreen({ route }: SessionScreenProps<'Dose'>): ReactNode {
         isPump(pump) && (
           <>
             <DoseProgress pump={pump} />
-            {/* A new dose resets the form, so one whose response was lost cannot be confirmed again. */}
-            <DoseForm key={pump.lastDose?.startedAt} pump={pump} />
+
+            <DoseForm pump={pump} />
           </>
         )
       }

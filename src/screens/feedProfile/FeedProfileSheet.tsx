@@ -37,13 +37,13 @@ export const FeedProfileSheet = observer(function FeedProfileSheet({
   return (
     <ConfirmationSheet
       title={`Change ${PARAMETER_TRAITS[pump.key].noun} feed profile?`}
-      requiredRole="operator"
       resource={feedStore.profiles.getResource(pump.key)}
       warningResources={[vesselStore.selection]}
       warnings={[
         getFeedVolumeWarning(calculateDailyVolumeMl(newSteps, pump), vesselStore.currentVessel),
       ]}
-      onConfirm={() => feedStore.saveProfile({ pumpKey: pump.key, steps: newSteps }).then(onSaved)}
+      operation={feedStore.createProfileOperation(pump, newSteps)}
+      onApplied={onSaved}
       onClose={onClose}
     >
       <ChangeList

@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 
 import { CONNECTION_RESTRICTIONS } from '../../domain/connection/writeRestriction';
+import { formatResponseFailure } from '../../domain/errors/errorMessage';
 import { formatFileSize } from '../../domain/settings/logFile';
 import type { LogFile } from '../../domain/settings/logger';
 import { formatDateTime } from '../../domain/timeFormat';
@@ -40,7 +41,14 @@ export const LogFileRow = observer(function LogFileRow({
           {formatDateTime(Date.parse(file.startedAt), controllerClock.startOfTodayMs)}
         </Text>
       </Column>
-      {isSelected && logExport.hasFailed && <ErrorBanner message={FAILURE_MESSAGE} />}
+      {isSelected && logExport.error !== null && (
+        <ErrorBanner
+          message={{
+            ...FAILURE_MESSAGE,
+            detail: formatResponseFailure(logExport.error) ?? FAILURE_MESSAGE.detail,
+          }}
+        />
+      )}
       {isSelected && logExport.isRunning ? (
         <>
           <ProgressBar

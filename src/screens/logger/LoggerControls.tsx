@@ -7,7 +7,6 @@ import { formatRange } from '../../domain/quantity';
 import {
   describeLogger,
   LOG_INTERVAL_RANGE,
-  type LoggerChange,
   type LoggerConfig,
 } from '../../domain/settings/logger';
 import { listChanges } from '../../domain/settings/settingChange';
@@ -34,24 +33,24 @@ export const LoggerControls = observer(function LoggerControls({
   isExporting: boolean;
 }) {
   const { loggerStore } = useSessionStores();
-  const isReadOnly = useIsReadOnly('admin');
-  const restriction = useWriteRestriction('admin');
+  const isReadOnly = useIsReadOnly('changeLogger');
+  const restriction = useWriteRestriction('changeLogger');
   const isDisabled = restriction !== null;
-  const [change, setChange] = useState<LoggerChange | null>(null);
+  // The logging state to send with the interval; null keeps the controller's.
+  const [newRunning, setNewRunning] = useState<boolean | null>(null);
   const form = useForm({ intervalSec: String(config.intervalSec) }, ({ intervalSec }) =>
     combineFields({ intervalSec: parseQuantity(intervalSec, LOG_INTERVAL_RANGE) }),
   );
 
-  function applyInterval(): void {
-    form.submitForm();
-    setChange(form.value);
-  }
+  const newConfig = form.submittedValue && {
+    ...config,
+    ...form.submittedValue,
+    running: newRunning ?? config.running,
+  };
 
-  async function sendChange(confirmedChange: LoggerChange): Promise<void> {
-    await loggerStore.changeLogger(confirmedChange);
-    if ('intervalSec' in confirmedChange) {
-      form.resetForm();
-    }
+  function submitChange(running: boolean | null): void {
+    setNewRunning(running);
+    form.submitForm();
   }
 
   return (
@@ -63,7 +62,7 @@ export const LoggerControls = observer(function LoggerControls({
             variant="secondary"
             label={config.running ? 'Stop logging' : 'Start logging'}
             isDisabled={isDisabled}
-            onPress={() => setChange({ running: !config.running })}
+            onPress={() => submitChange(!config.running)}
           />
         </Row>
         <NumberField
@@ -71,7 +70,9 @@ export const LoggerControls = observer(function LoggerControls({
           unit={LOG_INTERVAL_RANGE.unit}
           hint={`${formatRange(LOG_INTERVAL_RANGE)}. TREND records with or without the logger.`}
           isDisabled={isReadOnly}
-          accessory={<Button label="Apply" isDisabled={isDisabled} onPress={applyInterval} />}
+          accessory={
+            <Button label="Apply" isDisabled={isDisabled} onPress={() => submitChange(null)} />
+          }
           {...form.bindTextField('intervalSec')}
         />
         <RestrictionNote restriction={restriction} />
@@ -87,17 +88,15 @@ export const LoggerControls = observer(function LoggerControls({
       ) : (
         <UnsavedEditsGuard hasUnsavedEdits={form.hasEdits} />
       )}
-      {change && (
+      {newConfig && (
         <ConfirmationSheet
           title="Change the data logger?"
-          requiredRole="admin"
           resource={loggerStore.config}
-          onConfirm={() => sendChange(change)}
-          onClose={() => setChange(null)}
+          operation={loggerStore.createChangeOperation(config, newConfig)}
+          onApplied={form.resetForm}
+          onClose={form.cancelSubmit}
         >
-          <ChangeList
-            changes={listChanges(describeLogger(config), describeLogger({ ...config, ...change }))}
-          />
+          <ChangeList changes={listChanges(describeLogger(config), describeLogger(newConfig))} />
         </ConfirmationSheet>
       )}
     </>

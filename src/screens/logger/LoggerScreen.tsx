@@ -13,7 +13,7 @@ export const LoggerScreen = observer(function LoggerScreen() {
   return (
     <ListScreen
       header={
-        <ResourceView resource={config}>
+        <ResourceView resource={config} isVolatile>
           {(value) => <LoggerControls config={value} isExporting={logExport.isRunning} />}
         </ResourceView>
       }

@@ -9,7 +9,8 @@ export interface LogExport {
   fileName: string | null;
   receivedBytes: number;
   isRunning: boolean;
-  hasFailed: boolean;
+  /** The failure of the last export, or null. */
+  error: unknown;
   startExport: (fileName: string) => void;
   cancelExport: () => void;
 }
@@ -42,7 +43,7 @@ export function useLogExport(): LogExport {
   return {
     ...progress,
     isRunning,
-    hasFailed: error !== null,
+    error,
     startExport: runAction,
     cancelExport: () => abortController.current?.abort(),
   };

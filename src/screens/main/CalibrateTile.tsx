@@ -1,7 +1,7 @@
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import { memo } from 'react';
-import { Pressable } from 'react-native';
 
+import { GuardedPressable } from '../../ui/GuardedPressable';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, PRESSED_STYLE, RADII, SPACING, useColors } from '../../ui/theme';
 import { useSessionNavigation } from '../routes';
@@ -11,7 +11,7 @@ export const CalibrateTile = memo(function CalibrateTile() {
   const colors = useColors();
   const styles = useStyles();
   return (
-    <Pressable
+    <GuardedPressable
       role="button"
       aria-label="Calibrate"
       onPress={() => navigation.navigate('Calibration')}
@@ -21,7 +21,7 @@ export const CalibrateTile = memo(function CalibrateTile() {
       <Text variant="heading" color="accent">
         Calibrate
       </Text>
-    </Pressable>
+    </GuardedPressable>
   );
 });
 

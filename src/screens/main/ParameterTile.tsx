@@ -1,8 +1,8 @@
 import { memo } from 'react';
-import { Pressable } from 'react-native';
 
 import { getAlarmSeverity } from '../../domain/alarms/severity';
 import { Column } from '../../ui/Column';
+import { GuardedPressable } from '../../ui/GuardedPressable';
 import { IconLabel } from '../../ui/IconLabel';
 import { ModeTag } from '../../ui/ModeTag';
 import { ParameterReading } from '../../ui/ParameterReading';
@@ -13,7 +13,7 @@ import { SEVERITY_ICONS } from '../../ui/severityIcons';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, PRESSED_STYLE, RADII, SPACING } from '../../ui/theme';
 import { useSessionNavigation } from '../routes';
-import { getTileAccessibleName, type TileContent, UNCONFIRMED_LABEL } from './tileContent';
+import { getTileAccessibleName, type TileContent } from './tileContent';
 
 interface ParameterTileProps extends TileContent {
   valueVariant: ValueVariant;
@@ -25,10 +25,18 @@ export const ParameterTile = memo(function ParameterTile({
 }: ParameterTileProps) {
   const navigation = useSessionNavigation();
   const styles = useStyles();
-  const { parameterKey, alarmState, writeStatus, isFrozen, isLive } = content;
-  const isPending = writeStatus === 'pending';
+  const {
+    parameterKey,
+    alarmState,
+    calibrationText,
+    writeFailureText,
+    isPending,
+    isFrozen,
+    isLive,
+  } = content;
+
   return (
-    <Pressable
+    <GuardedPressable
       role="button"
       aria-label={getTileAccessibleName(content)}
       onPress={() => navigation.navigate('ParameterDetail', { parameterKey })}
@@ -52,8 +60,11 @@ export const ParameterTile = memo(function ParameterTile({
         isFrozen={isFrozen}
         isLive={isLive}
       />
-      {writeStatus === 'unconfirmed' && (
-        <IconLabel icon={SEVERITY_ICONS.critical} label={UNCONFIRMED_LABEL} color="critical" />
+      {calibrationText !== null && (
+        <IconLabel icon={SEVERITY_ICONS.warning} label={calibrationText} color="warning" />
+      )}
+      {writeFailureText !== null && (
+        <IconLabel icon={SEVERITY_ICONS.critical} label={writeFailureText} color="critical" />
       )}
       <Column>
         <Row>
@@ -69,7 +80,7 @@ export const ParameterTile = memo(function ParameterTile({
         </Row>
         <ProgressBar percent={content.outputPercent} color="secondaryText" />
       </Column>
-    </Pressable>
+    </GuardedPressable>
   );
 });
 

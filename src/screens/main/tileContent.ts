@@ -1,3 +1,4 @@
+import { formatCalibrationInProgress } from '../../domain/calibration/calibrationFormat';
 import type { AlarmState, Parameter, ParameterKey } from '../../domain/parameters/parameter';
 import { formatChange, type ParameterWrite } from '../../domain/parameters/parameterChange';
 import {
@@ -12,7 +13,11 @@ import {
 import { getValueFormat, isContactSensor } from '../../domain/parameters/parameterTraits';
 import { appendUnit, formatNumber } from '../../domain/quantity';
 
-export const UNCONFIRMED_LABEL = 'Change not confirmed';
+const WRITE_FAILURE_LABELS = {
+  pending: null,
+  unknown: 'Change not confirmed',
+  notApplied: 'Change not applied',
+};
 
 /** Exactly what a tile displays, as primitives, so that `memo` skips a tile that looks the same. */
 export interface TileContent {
@@ -27,7 +32,9 @@ export interface TileContent {
   outputPercent: number;
   alarmState: AlarmState;
   unreadableText: string | null;
-  writeStatus: ParameterWrite['status'] | undefined;
+  calibrationText: string | null;
+  writeFailureText: string | null;
+  isPending: boolean;
   isFrozen: boolean;
   isLive: boolean;
 }
@@ -56,7 +63,11 @@ export function getTileContent(
     outputPercent: Math.round(parameter.output),
     alarmState: getDisplayedAlarmState(parameter),
     unreadableText: formatUnreadableFields(parameter),
-    writeStatus: write?.status,
+    calibrationText: parameter.calibratingUserName
+      ? formatCalibrationInProgress(parameter.calibratingUserName)
+      : null,
+    writeFailureText: write ? WRITE_FAILURE_LABELS[write.status] : null,
+    isPending: write?.status === 'pending',
     isFrozen,
     isLive,
   };
@@ -72,7 +83,8 @@ export function getTileAccessibleName(content: TileContent): string {
     content.unreadableText,
     MODE_LABELS[content.mode],
     content.targetText,
-    content.writeStatus === 'unconfirmed' && UNCONFIRMED_LABEL,
+    content.calibrationText,
+    content.writeFailureText,
     `output ${content.outputText}`,
   ]
     .filter(Boolean)

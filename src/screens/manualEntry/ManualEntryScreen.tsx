@@ -1,15 +1,14 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import {
   DEFAULT_CONTROLLER_PORT,
   getImpliedPort,
+  parseAddressDraft,
   parseHostInput,
-  resolveAddress,
 } from '../../domain/connection/addressInput';
 import type { ControllerAddress } from '../../domain/connection/controller';
 import { isApiError } from '../../domain/errors/ApiError';
 import { formatConnectErrorMessage } from '../../domain/errors/errorMessage';
-import { getInputError } from '../../domain/input/parseResult';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { ErrorBanner } from '../../ui/ErrorBanner';
@@ -18,13 +17,13 @@ import { Screen } from '../../ui/Screen';
 import { TextField } from '../../ui/TextField';
 import type { SignedOutScreenProps } from '../routes';
 import { MobileDataHint } from '../shared/discovery/MobileDataHint';
+import { useForm } from '../shared/forms/useForm';
 import { useAppStores } from '../shared/storeContexts';
 import { useAsyncAction } from '../shared/useAsyncAction';
 
 export function ManualEntryScreen({ navigation }: SignedOutScreenProps<'ManualEntry'>): ReactNode {
   const { discoveryStore } = useAppStores();
-  const [input, setInput] = useState({ host: '', port: '' });
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const form = useForm({ host: '', port: '' }, parseAddressDraft);
   const connection = useAsyncAction(async (address: ControllerAddress) => {
     const controller = await discoveryStore.identifyController({
       ...address,
@@ -35,19 +34,13 @@ export function ManualEntryScreen({ navigation }: SignedOutScreenProps<'ManualEn
     }
   });
 
-  const hostInput = parseHostInput(input.host);
-  const address = hostInput.isValid ? resolveAddress(hostInput.value, input.port) : null;
-
-  function editInput(edit: Partial<typeof input>): void {
-    setInput({ ...input, ...edit });
-    setIsSubmitted(false);
-    connection.clearError();
-  }
+  const hostInput = parseHostInput(form.draft.host);
+  const failedAddress = connection.error === null ? null : form.submittedValue;
 
   function submitAddress(): void {
-    setIsSubmitted(true);
-    if (address?.isValid) {
-      connection.runAction(address.value);
+    form.submitForm();
+    if (form.value) {
+      connection.runAction(form.value);
     }
   }
 
@@ -59,10 +52,8 @@ export function ManualEntryScreen({ navigation }: SignedOutScreenProps<'ManualEn
           hint="The controller’s IP address or name, such as 192.168.1.20"
           keyboardType="url"
           returnKeyType="go"
-          value={input.host}
-          error={isSubmitted ? getInputError(hostInput) : null}
           isDisabled={connection.isRunning}
-          onChangeText={(host) => editInput({ host })}
+          {...form.bindTextField('host')}
           onSubmitEditing={submitAddress}
         />
         <NumberField
@@ -72,16 +63,14 @@ export function ManualEntryScreen({ navigation }: SignedOutScreenProps<'ManualEn
           placeholder={String(
             hostInput.isValid ? getImpliedPort(hostInput.value) : DEFAULT_CONTROLLER_PORT,
           )}
-          value={input.port}
-          error={isSubmitted && address ? getInputError(address) : null}
           isDisabled={connection.isRunning}
-          onChangeText={(port) => editInput({ port })}
+          {...form.bindTextField('port')}
         />
       </Card>
-      {connection.error !== null && address?.isValid && (
-        <ErrorBanner message={formatConnectErrorMessage(connection.error, address.value)} />
+      {failedAddress && (
+        <ErrorBanner message={formatConnectErrorMessage(connection.error, failedAddress)} />
       )}
-      {isApiError(connection.error, 'network', 'timeout') && <MobileDataHint />}
+      {failedAddress && isApiError(connection.error, 'network', 'timeout') && <MobileDataHint />}
       <Button label="Connect" isBusy={connection.isRunning} onPress={submitAddress} />
     </Screen>
   );

@@ -1,10 +1,8 @@
 import { observer } from 'mobx-react-lite';
-import { useState } from 'react';
 
-import type { Controller } from '../../domain/connection/controller';
-import { isWriteRejected } from '../../domain/errors/ApiError';
 import { findMovedController, IP_MODES, type NetworkConfig } from '../../domain/settings/network';
 import { IP_MODE_LABELS, parseNetworkDraft } from '../../domain/settings/networkForm';
+import { NETWORK_SETTING } from '../../stores/session/NetworkStore';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -30,23 +28,21 @@ export const NetworkForm = observer(function NetworkForm({
 }: {
   savedConfig: NetworkConfig;
 }) {
-  const restriction = useWriteRestriction('admin');
+  const restriction = useWriteRestriction('changeNetwork');
   const form = useForm(savedConfig, (draft) => parseNetworkDraft(draft, savedConfig));
   const isDhcp = form.draft.mode === 'dhcp';
-  const { authenticationStore } = useAppStores();
-  const { controller, networkStore } = useSessionStores();
-  // The controller can change its address before it has answered.
-  const [possiblyMovedController, setPossiblyMovedController] = useState<Controller | null>(null);
+  const { authenticationStore, writeStore } = useAppStores();
+  const { connectionStore, controller } = useSessionStores();
   const newConfig = form.submittedValue;
-  const movedController = newConfig && findMovedController(controller, savedConfig, newConfig);
+  const movedController = form.value && findMovedController(controller, savedConfig, form.value);
+  // The controller can change its address before its response arrives.
+  const mayHaveMoved =
+    connectionStore.status === 'lost' &&
+    writeStore.visibleWrites.some(
+      ({ operation, status }) => operation.setting === NETWORK_SETTING && status === 'unknown',
+    );
 
-  async function saveConfig(config: NetworkConfig): Promise<void> {
-    try {
-      await networkStore.saveConfig(config);
-    } catch (error) {
-      setPossiblyMovedController(isWriteRejected(error) ? null : movedController);
-      throw error;
-    }
+  function followController(): void {
     form.resetForm();
     if (movedController) {
       authenticationStore.switchToNewAddress(movedController);
@@ -55,11 +51,11 @@ export const NetworkForm = observer(function NetworkForm({
 
   return (
     <>
-      {possiblyMovedController && (
+      {mayHaveMoved && movedController && (
         <Banner severity="warning" title="The controller may already have its new address.">
           <Button
-            label={`Sign in at ${possiblyMovedController.host}`}
-            onPress={() => authenticationStore.switchToNewAddress(possiblyMovedController)}
+            label={`Sign in at ${movedController.host}`}
+            onPress={() => void authenticationStore.signOut(movedController)}
           />
         </Banner>
       )}
@@ -97,7 +93,7 @@ export const NetworkForm = observer(function NetworkForm({
           savedConfig={savedConfig}
           newConfig={newConfig}
           newHost={movedController?.host}
-          onConfirm={() => saveConfig(newConfig)}
+          onApplied={followController}
           onClose={form.cancelSubmit}
         />
       )}

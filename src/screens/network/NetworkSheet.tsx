@@ -13,7 +13,7 @@ interface NetworkSheetProps {
   newConfig: NetworkConfig;
   /** Where the user signs in afterwards; undefined if the app keeps its address. */
   newHost: string | undefined;
-  onConfirm: () => Promise<void>;
+  onApplied: () => void;
   onClose: () => void;
 }
 
@@ -21,16 +21,16 @@ export function NetworkSheet({
   savedConfig,
   newConfig,
   newHost,
-  onConfirm,
+  onApplied,
   onClose,
 }: NetworkSheetProps): ReactNode {
   const { networkStore } = useSessionStores();
   return (
     <ConfirmationSheet
       title="Change the network settings?"
-      requiredRole="admin"
       resource={networkStore.config}
-      onConfirm={onConfirm}
+      operation={networkStore.createSaveOperation(savedConfig, newConfig)}
+      onApplied={onApplied}
       onClose={onClose}
     >
       <ChangeList changes={listChanges(describeNetwork(savedConfig), describeNetwork(newConfig))} />

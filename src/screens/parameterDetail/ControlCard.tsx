@@ -1,58 +1,61 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 
-import type { ControlMode, Parameter } from '../../domain/parameters/parameter';
+import { combineFields } from '../../domain/input/formResult';
+import { parseQuantity } from '../../domain/input/numberInput';
+import { type ControlMode, isPump, type Parameter } from '../../domain/parameters/parameter';
 import {
   getEditableFields,
+  getFieldRange,
   type NumericField,
   type ParameterChange,
 } from '../../domain/parameters/parameterChange';
 import { MODE_LABELS } from '../../domain/parameters/parameterFormat';
+import { isPumpDosing } from '../../domain/parameters/parameterState';
 import { PARAMETER_TRAITS } from '../../domain/parameters/parameterTraits';
 import { Card } from '../../ui/Card';
 import { RestrictionNote } from '../../ui/RestrictionNote';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { UnsavedEditsGuard } from '../shared/forms/UnsavedEditsGuard';
+import { useForm } from '../shared/forms/useForm';
 import { useSessionStores } from '../shared/storeContexts';
 import { ParameterChangeSheet } from '../shared/writes/ParameterChangeSheet';
-import { useIsReadOnly, useWriteRestriction } from '../shared/writes/useWriteRestriction';
-import { NumericFieldEditor } from './NumericFieldEditor';
+import { StopDoseSheet } from '../shared/writes/StopDoseSheet';
+import { useWriteRestriction } from '../shared/writes/useWriteRestriction';
+import { NumericFieldEditor, type NumericFieldForm } from './NumericFieldEditor';
 
 export const ControlCard = observer(function ControlCard({ parameter }: { parameter: Parameter }) {
-  const { parameterWriteStore } = useSessionStores();
-  const [drafts, setDrafts] = useState<Partial<Record<NumericField, string>>>({});
-  const [proposedChange, setProposedChange] = useState<ParameterChange | null>(null);
-
-  const write = parameterWriteStore.findWrite(parameter.key);
-  const isPending = write?.status === 'pending';
-  const isReadOnly = useIsReadOnly('operator');
+  const writes = useSessionStores().parameterWriteStore.listWrites(parameter.key);
+  const forms = {
+    setpoint: useFieldForm(parameter, 'setpoint'),
+    output: useFieldForm(parameter, 'output'),
+    doseTimeSec: useFieldForm(parameter, 'doseTimeSec'),
+  };
+  const [proposal, setProposal] = useState<ControlMode | 'stopDose' | null>(null);
+  const closeSheet = (): void => setProposal(null);
+  const isPending = writes.some(({ status }) => status === 'pending');
   const restriction =
-    useWriteRestriction('operator') ??
+    useWriteRestriction('changeParameter') ??
     (isPending ? 'Waiting for the controller to confirm.' : null);
+  const hasWrite = (field: ParameterChange['field']): boolean =>
+    writes.some(({ change }) => change.field === field);
 
-  async function sendChange(change: ParameterChange): Promise<void> {
-    await parameterWriteStore.sendChange(parameter.key, change);
-    void parameterWriteStore.waitForEcho(parameter.key).then((isEchoed) => {
-      if (isEchoed) {
-        setDrafts({ ...drafts, [change.field]: '' });
-      }
-    });
-  }
-
-  // Sending the reported mode again reverses an unconfirmed change that may still be applied.
   function selectMode(mode: ControlMode): void {
-    if (mode !== parameter.mode || write?.change.field === 'mode') {
-      setProposedChange({ field: 'mode', value: mode });
+    if (mode === 'off' && isPumpDosing(parameter)) {
+      setProposal('stopDose');
+    } else if (mode !== parameter.mode || hasWrite('mode')) {
+      // Sending the reported mode again reverses an unconfirmed change that may still be applied.
+      setProposal(mode);
     }
   }
 
   return (
     <Card>
-      <SegmentedControl<ControlMode>
+      <SegmentedControl
         accessibleName="Mode"
         values={PARAMETER_TRAITS[parameter.key].modes}
         labels={MODE_LABELS}
-        selectedValue={parameter.mode}
+        selectedValue={parameter.mode === 'unknown' ? null : parameter.mode}
         isDisabled={restriction !== null}
         onSelect={selectMode}
       />
@@ -61,25 +64,33 @@ export const ControlCard = observer(function ControlCard({ parameter }: { parame
           key={field}
           parameter={parameter}
           field={field}
-          text={drafts[field] ?? ''}
-          isReadOnly={isReadOnly || isPending}
+          form={forms[field]}
           canApply={restriction === null}
-          onChangeText={(text) => setDrafts({ ...drafts, [field]: text })}
-          onApply={setProposedChange}
         />
       ))}
       <RestrictionNote restriction={restriction} />
-      {proposedChange && (
+      {proposal === 'stopDose' && isPump(parameter) && (
+        <StopDoseSheet pump={parameter} onClose={closeSheet} />
+      )}
+      {proposal !== null && proposal !== 'stopDose' && (
         <ParameterChangeSheet
           parameter={parameter}
-          change={proposedChange}
-          onConfirm={() => sendChange(proposedChange)}
-          onClose={() => setProposedChange(null)}
+          change={{ field: 'mode', value: proposal }}
+          onClose={closeSheet}
         />
       )}
       <UnsavedEditsGuard
-        hasUnsavedEdits={!write && getEditableFields(parameter).some((field) => drafts[field])}
+        hasUnsavedEdits={getEditableFields(parameter).some(
+          (field) => forms[field].hasEdits && !hasWrite(field),
+        )}
       />
     </Card>
   );
 });
+
+/** The field never holds the reported value, so a poll cannot overwrite what the user types. */
+function useFieldForm(parameter: Parameter, field: NumericField): NumericFieldForm {
+  return useForm({ number: '' }, ({ number }) =>
+    combineFields({ number: parseQuantity(number, getFieldRange(parameter, field)) }),
+  );
+}

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 
 import { formatLastDose } from '../../domain/feed/dose';
 import { calculateFlowMlPerHour } from '../../domain/feed/feedProfile';
-import { formatProfileProgress } from '../../domain/feed/feedProfileFormat';
+import { formatProfileProgress, formatStepCount } from '../../domain/feed/feedProfileFormat';
 import type { Pump } from '../../domain/parameters/parameter';
 import { formatFlow, formatVolume } from '../../domain/parameters/parameterFormat';
 import { List } from '../../ui/List';
@@ -45,7 +45,3 @@ export const FeedSection = observer(function FeedSection({ pump }: { pump: Pump 
     </>
   );
 });
-
-function formatStepCount(stepCount: number): string {
-  return stepCount === 1 ? '1 step' : `${stepCount || 'No'} steps`;
-}

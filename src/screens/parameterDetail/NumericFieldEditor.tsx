@@ -1,16 +1,13 @@
-import { type ReactNode, useState } from 'react';
+import { observer } from 'mobx-react-lite';
 
-import { parseQuantity } from '../../domain/input/numberInput';
-import { getInputError } from '../../domain/input/parseResult';
 import type { Parameter } from '../../domain/parameters/parameter';
-import {
-  getFieldRange,
-  type NumericField,
-  type ParameterChange,
-} from '../../domain/parameters/parameterChange';
+import { getFieldRange, type NumericField } from '../../domain/parameters/parameterChange';
 import { formatRange } from '../../domain/quantity';
 import { Button } from '../../ui/Button';
 import { NumberField } from '../../ui/NumberField';
+import type { Form } from '../shared/forms/useForm';
+import { ParameterChangeSheet } from '../shared/writes/ParameterChangeSheet';
+import { useIsReadOnly } from '../shared/writes/useWriteRestriction';
 
 const FIELD_TEXT: Record<NumericField, { label: string; buttonName: string; rangeNote: string }> = {
   setpoint: { label: 'Setpoint', buttonName: 'Apply', rangeNote: 'for this vessel' },
@@ -26,62 +23,51 @@ const FIELD_TEXT: Record<NumericField, { label: string; buttonName: string; rang
   },
 };
 
+export type NumericFieldForm = Form<{ number: string }, { number: number }>;
+
 interface NumericFieldEditorProps {
   parameter: Parameter;
   field: NumericField;
-  text: string;
-  isReadOnly: boolean;
+  form: NumericFieldForm;
   canApply: boolean;
-  onChangeText: (text: string) => void;
-  /** Called only with a valid change. */
-  onApply: (change: ParameterChange) => void;
 }
 
-/** The field never holds the reported value, so a poll cannot overwrite what the user types. */
-export function NumericFieldEditor({
+export const NumericFieldEditor = observer(function NumericFieldEditor({
   parameter,
   field,
-  text,
-  isReadOnly,
+  form,
   canApply,
-  onChangeText,
-  onApply,
-}: NumericFieldEditorProps): ReactNode {
-  const [error, setError] = useState<string | null>(null);
+}: NumericFieldEditorProps) {
+  const isReadOnly = useIsReadOnly('changeParameter');
   const range = getFieldRange(parameter, field);
   const { label, buttonName, rangeNote } = FIELD_TEXT[field];
 
-  function editText(newText: string): void {
-    setError(null);
-    onChangeText(newText);
-  }
-
-  function applyText(): void {
-    const result = parseQuantity(text, range);
-    setError(getInputError(result));
-    if (result.isValid) {
-      onApply({ field, value: result.value });
-    }
-  }
-
   return (
-    <NumberField
-      label={label}
-      unit={range.unit}
-      hint={`${formatRange(range)} ${rangeNote}`}
-      placeholder="New value"
-      value={text}
-      error={error}
-      isDisabled={isReadOnly}
-      onChangeText={editText}
-      accessory={
-        <Button
-          label="Apply"
-          accessibleName={buttonName}
-          isDisabled={!canApply}
-          onPress={applyText}
+    <>
+      <NumberField
+        label={label}
+        unit={range.unit}
+        hint={`${formatRange(range)} ${rangeNote}`}
+        placeholder="New value"
+        isDisabled={isReadOnly}
+        accessory={
+          <Button
+            label="Apply"
+            accessibleName={buttonName}
+            isDisabled={!canApply}
+            onPress={form.submitForm}
+          />
+        }
+        {...form.bindTextField('number')}
+      />
+      {form.submittedValue && (
+        <ParameterChangeSheet
+          parameter={parameter}
+          change={{ field, value: form.submittedValue.number }}
+          onApplied={form.resetForm}
+          onClose={form.cancelSubmit}
         />
-      }
-    />
+      )}
+    </>
   );
-}
+});

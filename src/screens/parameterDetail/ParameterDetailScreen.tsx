@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 
+import { isProbeKey } from '../../domain/calibration/calibration';
 import { isPump } from '../../domain/parameters/parameter';
 import { PARAMETER_TRAITS } from '../../domain/parameters/parameterTraits';
 import { List } from '../../ui/List';
 import { ListRow } from '../../ui/ListRow';
 import { SectionTitle } from '../../ui/SectionTitle';
 import type { SessionScreenProps } from '../routes';
+import { CalibrationInProgressRow } from '../shared/CalibrationInProgressRow';
 import { ParameterScreen } from '../shared/layout/ParameterScreen';
 import { useSessionStores } from '../shared/storeContexts';
-import { UnconfirmedWriteBanner } from '../shared/writes/UnconfirmedWriteBanner';
 import { AlarmLimitsRow } from './AlarmLimitsRow';
 import { ControlCard } from './ControlCard';
 import { FeedSection } from './FeedSection';
@@ -25,15 +26,23 @@ export function ParameterDetailScreen({
       {(parameter) => (
         <>
           <ReadingCard parameter={parameter} />
+          {isProbeKey(parameter.key) && typeof parameter.calibratingUserName === 'string' && (
+            <List>
+              <CalibrationInProgressRow
+                probeKey={parameter.key}
+                userName={parameter.calibratingUserName}
+              />
+            </List>
+          )}
           <SectionTitle title="Control" />
-          <UnconfirmedWriteBanner parameter={parameter} />
+
           <ControlCard parameter={parameter} />
           {isPump(parameter) && <FeedSection pump={parameter} />}
           <SectionTitle title="More" />
           <List>
             <AlarmLimitsRow parameter={parameter} />
             {PARAMETER_TRAITS[parameter.key].kind === 'pidLoop' &&
-              accountStore.hasRole('operator') && <PidRow parameterKey={parameter.key} />}
+              accountStore.isPermitted('readPid') && <PidRow parameterKey={parameter.key} />}
             <ListRow
               title={`About ${PARAMETER_TRAITS[parameter.key].noun} control`}
               onPress={() => navigation.navigate('AboutParameter', route.params)}

@@ -36,8 +36,8 @@ interface PidFormProps {
 
 export const PidForm = observer(function PidForm({ parameter, savedSettings }: PidFormProps) {
   const { pidStore } = useSessionStores();
-  const isReadOnly = useIsReadOnly('admin');
-  const restriction = useWriteRestriction('admin');
+  const isReadOnly = useIsReadOnly('changePid');
+  const restriction = useWriteRestriction('changePid');
   const ranges = getPidRanges(parameter);
   const form = useForm(createPidDraft(savedSettings), (draft) =>
     parsePidDraft(draft, savedSettings, ranges),
@@ -61,9 +61,9 @@ export const PidForm = observer(function PidForm({ parameter, savedSettings }: P
       {newSettings && (
         <ConfirmationSheet
           title={`Change ${PARAMETER_TRAITS[parameter.key].noun} PID?`}
-          requiredRole="admin"
           resource={pidStore.settings.getResource(parameter.key)}
-          onConfirm={() => pidStore.saveSettings(newSettings).then(form.resetForm)}
+          operation={pidStore.createSaveOperation(parameter, savedSettings, newSettings)}
+          onApplied={form.resetForm}
           onClose={form.cancelSubmit}
         >
           <ChangeList

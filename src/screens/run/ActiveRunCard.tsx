@@ -13,7 +13,7 @@ import { useWriteRestriction } from '../shared/writes/useWriteRestriction';
 
 export const ActiveRunCard = observer(function ActiveRunCard() {
   const { parameterStore, runStore } = useSessionStores();
-  const restriction = useWriteRestriction('operator');
+  const restriction = useWriteRestriction('changeRun');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const runningLabels = formatLabels(parameterStore.runningParameters);
   return (
@@ -29,9 +29,8 @@ export const ActiveRunCard = observer(function ActiveRunCard() {
       {isSheetOpen && (
         <ConfirmationSheet
           title="End the run?"
-          requiredRole="operator"
 
-          onConfirm={() => runStore.setRunState('idle')}
+          operation={runStore.createStateOperation('idle')}
           onClose={() => setIsSheetOpen(false)}
         >
           <ValueChange oldValue="Running" newValue="Ended" />

@@ -16,7 +16,7 @@ import { useChecklist } from './useChecklist';
 
 export const RunPreparation = observer(function RunPreparation() {
   const { runStore } = useSessionStores();
-  const restriction = useWriteRestriction('operator');
+  const restriction = useWriteRestriction('changeRun');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { items, resources } = useChecklist();
   const openItemLines =
@@ -48,14 +48,13 @@ export const RunPreparation = observer(function RunPreparation() {
       {isSheetOpen && (
         <ConfirmationSheet
           title="Start a run?"
-          requiredRole="operator"
           warningResources={resources}
           warnings={
             openItemLines.length === 0
               ? []
               : [['Open on the checklist:', ...openItemLines].join('\n')]
           }
-          onConfirm={() => runStore.setRunState('running')}
+          operation={runStore.createStateOperation('running')}
           onClose={() => setIsSheetOpen(false)}
         >
           <ValueChange oldValue="No run" newValue="Running" />

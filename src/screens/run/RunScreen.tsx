@@ -14,13 +14,13 @@ import { RunPreparation } from './RunPreparation';
 export const RunScreen = observer(function RunScreen() {
   const { controllerClock, eventLogStore, runStore } = useSessionStores();
   const isScreenLive = useIsScreenLive();
-  const { eventRefreshIndex } = controllerClock;
+  const { refreshIndex } = controllerClock;
   const { isRunInProgress } = runStore;
   useEffect(() => {
     if (isScreenLive) {
       void eventLogStore.loadNewEvents();
     }
-  }, [eventLogStore, eventRefreshIndex, isRunInProgress, isScreenLive]);
+  }, [eventLogStore, refreshIndex, isRunInProgress, isScreenLive]);
 
   const { events, pages } = eventLogStore;
   return (

@@ -15,7 +15,7 @@ import { useSessionStores } from '../shared/storeContexts';
 export const SettingsScreen = observer(function SettingsScreen() {
   const navigation = useSessionNavigation();
   const { accountStore } = useSessionStores();
-  const isAdmin = accountStore.hasRole('admin');
+
   return (
     <SessionScreen>
       <SectionTitle title="Controller" />
@@ -30,14 +30,14 @@ export const SettingsScreen = observer(function SettingsScreen() {
           detail="Interval, files and export"
           onPress={() => navigation.navigate('Logger')}
         />
-        {isAdmin && (
+        {accountStore.isPermitted('manageUsers') && (
           <ListRow
             title="Users"
             detail="Roles, passwords and locked accounts"
             onPress={() => navigation.navigate('Users')}
           />
         )}
-        {isAdmin && (
+        {accountStore.isPermitted('changeNetwork') && (
           <ListRow
             title="Network"
             detail="Address and remote access"

@@ -10,15 +10,14 @@ import { Card } from '../../ui/Card';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { RestrictionNote } from '../../ui/RestrictionNote';
 import { Text } from '../../ui/Text';
-import { ValueChange } from '../../ui/ValueChange';
 import { useSessionStores } from './storeContexts';
-import { ConfirmationSheet } from './writes/ConfirmationSheet';
+import { StopDoseSheet } from './writes/StopDoseSheet';
 import { useWriteRestriction } from './writes/useWriteRestriction';
 
 /** The running dose of `pump`, with a way to stop it; renders nothing without one. */
 export const DoseProgress = observer(function DoseProgress({ pump }: { pump: Pump }) {
-  const { controllerClock, feedStore } = useSessionStores();
-  const restriction = useWriteRestriction('operator');
+  const { controllerClock } = useSessionStores();
+  const restriction = useWriteRestriction('changeFeed');
   // Identifies the dose, so that a sheet left open at its end does not return with the next dose.
   const [stoppingDoseStartedAt, setStoppingDoseStartedAt] = useState<Timestamp | null>(null);
   const dose = findRunningDose(pump, controllerClock.timeMs);
@@ -36,19 +35,13 @@ export const DoseProgress = observer(function DoseProgress({ pump }: { pump: Pum
       <Button
         variant="destructive"
         label="Stop the pump"
+        isUrgent
         isDisabled={restriction !== null}
         onPress={() => setStoppingDoseStartedAt(dose.startedAt)}
       />
       <RestrictionNote restriction={restriction} />
       {stoppingDoseStartedAt === dose.startedAt && (
-        <ConfirmationSheet
-          title={`Stop ${pump.label} now?`}
-          requiredRole="operator"
-          onConfirm={() => feedStore.stopDose(pump.key)}
-          onClose={() => setStoppingDoseStartedAt(null)}
-        >
-          <ValueChange oldValue="Running" newValue="Off" />
-        </ConfirmationSheet>
+        <StopDoseSheet pump={pump} onClose={() => setStoppingDoseStartedAt(null)} />
       )}
     </Card>
   );

@@ -17,8 +17,19 @@ interface SignInFormProps {
 export function SignInForm({ controller, userNames, initialUserName }: SignInFormProps): ReactNode {
   const navigation = useNavigation();
   const { authenticationStore } = useAppStores();
-  const [userName, setUserName] = useState(userNames.find((name) => name === initialUserName));
+  const [selectedName, setSelectedName] = useState(initialUserName);
+  const userName = userNames.find((name) => name === selectedName);
   const [isSubmitted, setIsSubmitted] = useState(false);
+
+  const [formKey, setFormKey] = useState(0);
+
+  /** Discards the previous user's password and error. */
+  function selectUser(name: string): void {
+    if (userName !== undefined && name !== userName) {
+      setFormKey(formKey + 1);
+    }
+    setSelectedName(name);
+  }
 
   async function signIn(password: string): Promise<void> {
     setIsSubmitted(true);
@@ -33,12 +44,12 @@ export function SignInForm({ controller, userNames, initialUserName }: SignInFor
 
   return (
     <>
-      <UserPicker userNames={userNames} selectedName={userName} onSelect={setUserName} />
+      <UserPicker userNames={userNames} selectedName={userName} onSelect={selectUser} />
       {isSubmitted && userName === undefined && (
         <ErrorBanner message={{ title: 'Choose your user name.' }} />
       )}
       <Card>
-        <PasswordForm submitLabel="Sign in" onSubmit={signIn} />
+        <PasswordForm key={formKey} submitLabel="Sign in" onSubmit={signIn} />
       </Card>
     </>
   );

@@ -14,6 +14,7 @@ import { OtherAddressOffer } from '../shared/discovery/OtherAddressOffer';
 import { LoadStatus } from '../shared/loading/LoadStatus';
 import { SessionEndNotice } from '../shared/session/SessionEndNotice';
 import { useAppStores } from '../shared/storeContexts';
+import { WriteBanners } from '../shared/writes/WriteBanners';
 import { SignInForm } from './SignInForm';
 
 /** Keeps the user list current, and detects a controller that has moved. */
@@ -41,7 +42,7 @@ export const SignInScreen = observer(function SignInScreen({
 
   const { value: info, error } = infoResource;
   return (
-    <Screen>
+    <Screen banner={<WriteBanners />}>
       <View style={styles.titles}>
         <Text role="heading" variant="title">
           {controller.name}

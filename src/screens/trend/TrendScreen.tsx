@@ -12,6 +12,7 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { SessionScreen } from '../shared/layout/SessionScreen';
+import { ClockNotice } from '../shared/session/ClockNotice';
 import { useSessionStores } from '../shared/storeContexts';
 import { ParameterSelectionSheet } from './ParameterSelectionSheet';
 import { TrendChart } from './TrendChart';
@@ -33,6 +34,7 @@ export const TrendScreen = observer(function TrendScreen() {
   }
   return (
     <SessionScreen isFullWidth={selection.keys.length > 0}>
+      <ClockNotice />
       {selection.keys.length === 0 ? (
         <EmptyState
           icon={ChartLine}

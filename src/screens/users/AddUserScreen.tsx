@@ -3,10 +3,9 @@ import { useEffect, useState } from 'react';
 
 import { ROLE_LABELS } from '../../domain/users/role';
 import type { NewUser } from '../../domain/users/user';
-import { NAME_RULE, parseNewUser, PASSWORD_RULE } from '../../domain/users/userForm';
+import { NAME_RULE, parseNewUser, type PasswordDraft } from '../../domain/users/userForm';
 import { Card } from '../../ui/Card';
 import { ChangeList } from '../../ui/ChangeList';
-import { PasswordField } from '../../ui/PasswordField';
 import { TextField } from '../../ui/TextField';
 import type { SessionScreenProps } from '../routes';
 import { SaveButton } from '../shared/forms/SaveButton';
@@ -15,15 +14,21 @@ import { SessionScreen } from '../shared/layout/SessionScreen';
 import { useSessionStores } from '../shared/storeContexts';
 import { ConfirmationSheet } from '../shared/writes/ConfirmationSheet';
 import { useWriteRestriction } from '../shared/writes/useWriteRestriction';
+import { NewPasswordFields } from './NewPasswordFields';
 import { RolePicker } from './RolePicker';
 
-const EMPTY_USER: NewUser = { name: '', password: '', role: 'viewer' };
+const EMPTY_USER: NewUser & PasswordDraft = {
+  name: '',
+  password: '',
+  repeatedPassword: '',
+  role: 'viewer',
+};
 
 export const AddUserScreen = observer(function AddUserScreen({
   navigation,
 }: SessionScreenProps<'AddUser'>) {
   const { userStore } = useSessionStores();
-  const restriction = useWriteRestriction('admin');
+  const restriction = useWriteRestriction('manageUsers');
   const form = useForm(EMPTY_USER, (draft) => parseNewUser(draft, userStore.users.value ?? []));
   const newUser = form.submittedValue;
 
@@ -35,8 +40,7 @@ export const AddUserScreen = observer(function AddUserScreen({
     }
   }, [isAdded, navigation]);
 
-  async function addUser(user: NewUser): Promise<void> {
-    await userStore.addUser(user);
+  function finishAdding(): void {
     form.resetForm();
     setIsAdded(true);
   }
@@ -50,12 +54,7 @@ export const AddUserScreen = observer(function AddUserScreen({
           autoComplete="off"
           {...form.bindTextField('name')}
         />
-        <PasswordField
-          label="Password"
-          hint={PASSWORD_RULE}
-          autoComplete="new-password"
-          {...form.bindTextField('password')}
-        />
+        <NewPasswordFields label="Password" form={form} />
       </Card>
       <RolePicker
         selectedRole={form.draft.role}
@@ -66,8 +65,8 @@ export const AddUserScreen = observer(function AddUserScreen({
       {newUser && (
         <ConfirmationSheet
           title={`Add ${newUser.name}?`}
-          requiredRole="admin"
-          onConfirm={() => addUser(newUser)}
+          operation={userStore.createAddOperation(newUser)}
+          onApplied={finishAdding}
           onClose={form.cancelSubmit}
         >
           <ChangeList

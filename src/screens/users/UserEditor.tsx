@@ -3,25 +3,34 @@ import { useState } from 'react';
 
 import { combineFields } from '../../domain/input/formResult';
 import type { ControllerUser } from '../../domain/users/user';
-import { parsePassword, PASSWORD_RULE } from '../../domain/users/userForm';
+import type { UserAction } from '../../domain/users/userAction';
+import { parsePasswordFields } from '../../domain/users/userForm';
+import { ActionRow } from '../../ui/ActionRow';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { PasswordField } from '../../ui/PasswordField';
+import { List } from '../../ui/List';
 import { RestrictionNote } from '../../ui/RestrictionNote';
 import { UnsavedEditsGuard } from '../shared/forms/UnsavedEditsGuard';
 import { useForm } from '../shared/forms/useForm';
 import { useWriteRestriction } from '../shared/writes/useWriteRestriction';
+import { NewPasswordFields } from './NewPasswordFields';
 import { RolePicker } from './RolePicker';
-import { type UserAction, UserActionSheet } from './UserActionSheet';
+import { UserActionSheet } from './UserActionSheet';
 
 export const UserEditor = observer(function UserEditor({ user }: { user: ControllerUser }) {
-  const restriction = useWriteRestriction('admin');
+  const restriction = useWriteRestriction('manageUsers');
   const isDisabled = restriction !== null;
   const [action, setAction] = useState<UserAction | null>(null);
-  const passwordForm = useForm({ password: '' }, ({ password }) =>
-    combineFields({ password: parsePassword(password) }),
+  const passwordForm = useForm({ password: '', repeatedPassword: '' }, (draft) =>
+    combineFields(parsePasswordFields(draft)),
   );
+  const [isPasswordReset, setIsPasswordReset] = useState(false);
+
+  function finishReset(): void {
+    passwordForm.resetForm();
+    setIsPasswordReset(true);
+  }
   return (
     <>
       <RestrictionNote restriction={restriction} />
@@ -40,12 +49,7 @@ export const UserEditor = observer(function UserEditor({ user }: { user: Control
         onSelect={(role) => setAction(role === user.role ? null : { role })}
       />
       <Card>
-        <PasswordField
-          label="New password"
-          hint={PASSWORD_RULE}
-          autoComplete="new-password"
-          {...passwordForm.bindTextField('password')}
-        />
+        <NewPasswordFields label="New password" form={passwordForm} />
         <Button
           variant="secondary"
           label="Reset password"
@@ -53,6 +57,23 @@ export const UserEditor = observer(function UserEditor({ user }: { user: Control
           onPress={passwordForm.submitForm}
         />
       </Card>
+      {isPasswordReset && !passwordForm.hasEdits && (
+        <List>
+          <ActionRow
+            title="The password was reset"
+            warning={user.locked ? 'The account is still locked' : undefined}
+            button={
+              user.locked && (
+                <Button
+                  label="Unlock now"
+                  isDisabled={isDisabled}
+                  onPress={() => setAction({ locked: false })}
+                />
+              )
+            }
+          />
+        </List>
+      )}
       <Button
         variant="destructive"
         label="Delete user"
@@ -64,8 +85,8 @@ export const UserEditor = observer(function UserEditor({ user }: { user: Control
       {passwordForm.submittedValue && (
         <UserActionSheet
           user={user}
-          action={passwordForm.submittedValue}
-          onSaved={passwordForm.resetForm}
+          action={{ password: passwordForm.submittedValue.password }}
+          onSaved={finishReset}
           onClose={passwordForm.cancelSubmit}
         />
       )}

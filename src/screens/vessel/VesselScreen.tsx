@@ -14,7 +14,7 @@ import { VesselSheet } from './VesselSheet';
 
 export const VesselScreen = observer(function VesselScreen() {
   const { vesselStore } = useSessionStores();
-  const restriction = useWriteRestriction('admin');
+  const restriction = useWriteRestriction('changeVessel');
   const [newVessel, setNewVessel] = useState<Vessel | null>(null);
   return (
     <SessionScreen>

@@ -33,12 +33,11 @@ export const VesselSheet = observer(function VesselSheet({
   return (
     <ConfirmationSheet
       title="Change the culture vessel?"
-      requiredRole="admin"
       resource={vesselStore.selection}
       restriction={
         hasRunningLoops && !stopLoops ? 'Available once you agree to stop the control loops.' : null
       }
-      onConfirm={() => vesselStore.selectVessel(vessel, { stopLoops })}
+      operation={vesselStore.createSelectOperation(vessel, { stopLoops })}
       onClose={onClose}
     >
       <ChangeList

@@ -22,7 +22,6 @@ import {
   type SessionStores,
 } from '../session/createSessionStores';
 import { authenticateUser, fetchVerifiedInfo, revokeToken } from './authentication';
-import type { SavedControllerStore } from './SavedControllerStore';
 
 /** Signs in and out, and owns the stores of the monitoring and of the current session. */
 export class AuthenticationStore {
@@ -34,10 +33,7 @@ export class AuthenticationStore {
   private monitoringAbortController = new AbortController();
   private sessionAbortController = new AbortController();
 
-  constructor(
-    private readonly dependencies: SessionDependencies,
-    private readonly savedControllerStore: SavedControllerStore,
-  ) {
+  constructor(private readonly dependencies: SessionDependencies) {
     makeAutoObservable(this, {}, { deep: false });
     reaction(
       () => dependencies.notificationStore.unhandledTap,
@@ -91,7 +87,7 @@ export class AuthenticationStore {
   }
 
   switchToNewAddress(movedController: Controller): void {
-    this.savedControllerStore.saveController(movedController);
+    this.dependencies.savedControllerStore.saveController(movedController);
     void this.signOut(movedController);
   }
 
@@ -99,7 +95,7 @@ export class AuthenticationStore {
     this.sessionAbortController.abort();
     this.sessionAbortController = new AbortController();
     const { signal } = this.sessionAbortController;
-    this.savedControllerStore.saveController(controller);
+    this.dependencies.savedControllerStore.saveController(controller);
     const monitoringStores = this.startMonitoring(controller, session, httpClient);
     this.sessionStores = createSessionStores(this.dependencies, monitoringStores, signal);
     when(
@@ -125,13 +121,18 @@ export class AuthenticationStore {
     void this.stopMonitoring();
     this.monitoringAbortController = new AbortController();
     const { signal } = this.monitoringAbortController;
-    this.monitoringStores = createMonitoringStores(this.dependencies, {
+    const newStores = createMonitoringStores(this.dependencies, {
       controller,
       session,
       httpClient,
       signal,
     });
-    return this.monitoringStores;
+    newStores.connectionStore.onPollSuccess(
+      () => this.dependencies.savedControllerStore.markSeen(controller),
+      signal,
+    );
+    this.monitoringStores = newStores;
+    return newStores;
   }
 
   private endSession(signInPrompt: SignInPrompt): void {
@@ -147,7 +148,7 @@ export class AuthenticationStore {
     const stores =
       this.monitoringStores?.controller.id === controllerId ? this.monitoringStores : null;
     const controller =
-      stores?.controller ?? this.savedControllerStore.listAddresses(controllerId)[0];
+      stores?.controller ?? this.dependencies.savedControllerStore.listAddresses(controllerId)[0];
     if (controller) {
       this.signInPrompt = { controller, userName: stores?.accountStore.session.userName };
     }

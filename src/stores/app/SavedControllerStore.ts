@@ -2,9 +2,11 @@ import { groups } from 'd3-array';
 import { makeAutoObservable, observableShallow } from 'mobx';
 import * as v from 'valibot';
 
+import { isSameAddress } from '../../domain/connection/address';
 import { ADDRESS_SOURCES, type Controller } from '../../domain/connection/controller';
 import { getEntryKey } from '../../domain/connection/controllerList';
 import { nonEmptyStringSchema, timestampSchema } from '../../domain/schemas';
+import { MINUTE_MS, toTimestamp } from '../../domain/time';
 import { CONTROLLER_KEY_PREFIXES, TREND_SELECTION_KEY_PREFIX } from './storageKeys';
 import type { StorageStore } from './StorageStore';
 
@@ -52,9 +54,18 @@ export class SavedControllerStore {
     }
   }
 
-  saveController(controller: Controller): void {
-    const { addressSource, ...entry } = { ...controller, savedByUser: true };
-    this.addController({ ...entry, addressSource });
+  saveController({ addressSource, ...fields }: Controller): void {
+    const entry = { ...fields, savedByUser: true };
+    // Typing the discovered address must not replace another typed one.
+    const discovered = this.controllersByKey.get(
+      getStorageKey({ id: entry.id, addressSource: 'discovered' }),
+    );
+    const controller = {
+      ...entry,
+      addressSource:
+        discovered && isSameAddress(discovered, entry) ? discovered.addressSource : addressSource,
+    };
+    this.addController(controller);
     void this.storageStore.writeEntry(getStorageKey(controller), entry);
   }
 
@@ -81,6 +92,18 @@ export class SavedControllerStore {
   updateController(controller: Controller): void {
     if (this.isSaved(controller.id)) {
       this.saveController(controller);
+    }
+  }
+
+  /** Updates the time of an address that is still saved, at most once a minute. */
+  markSeen(controller: Controller): void {
+    const saved = this.controllersByKey.get(getStorageKey(controller));
+    if (
+      saved &&
+      isSameAddress(saved, controller) &&
+      Math.abs(Date.now() - Date.parse(saved.lastSeenAt)) >= MINUTE_MS
+    ) {
+      this.saveController({ ...saved, lastSeenAt: toTimestamp(Date.now()) });
     }
   }
 

@@ -1,6 +1,7 @@
 import { reaction } from 'mobx';
 
 import type { Services } from '../../services/Services';
+import { WriteStore } from '../writes/WriteStore';
 import { AuthenticationStore } from './AuthenticationStore';
 import { BackgroundStore } from './BackgroundStore';
 import { DeviceStore } from './DeviceStore';
@@ -24,6 +25,7 @@ export interface AppStores {
   savedControllerStore: SavedControllerStore;
   authenticationStore: AuthenticationStore;
   storageStore: StorageStore;
+  writeStore: WriteStore;
 }
 
 /** Resolves once the data stored on the phone is loaded. */
@@ -40,6 +42,7 @@ export async function createAppStores(services: Services): Promise<AppStores> {
     ringerStore: new RingerStore(services.ringer),
     savedControllerStore,
     storageStore,
+    writeStore: new WriteStore(),
   };
 
   // The user changes these in the system settings, outside the app.
@@ -58,6 +61,6 @@ export async function createAppStores(services: Services): Promise<AppStores> {
   ]);
   return {
     ...stores,
-    authenticationStore: new AuthenticationStore({ ...stores, services }, savedControllerStore),
+    authenticationStore: new AuthenticationStore({ ...stores, services }),
   };
 }

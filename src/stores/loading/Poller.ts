@@ -1,8 +1,8 @@
 import type { TimerService } from '../../services/TimerService';
 
-interface PollerOptions {
+interface PollerOptions<Result> {
   /** Must not reject. `signal` aborts when the result is no longer needed. */
-  poll: (signal: AbortSignal) => Promise<void>;
+  poll: (signal: AbortSignal) => Promise<Result>;
   /** Returns the time from the start of one poll to the start of the next. */
   getIntervalMs: () => number;
   timers: TimerService;
@@ -11,13 +11,13 @@ interface PollerOptions {
 }
 
 /** Runs `poll` repeatedly, never twice at the same time. */
-export class Poller {
+export class Poller<Result> {
   private pollAbortController = new AbortController();
-  private latestPoll = Promise.resolve();
-  private queuedPoll: Promise<void> | null = null;
+  private latestPoll: Promise<Result | undefined> = Promise.resolve(undefined);
+  private queuedPoll: Promise<Result | undefined> | null = null;
   private cancelTimer?: () => void;
 
-  constructor(private readonly options: PollerOptions) {
+  constructor(private readonly options: PollerOptions<Result>) {
     options.signal.addEventListener('abort', () => {
       this.pollAbortController.abort();
       this.cancelTimer?.();
@@ -25,10 +25,10 @@ export class Poller {
   }
 
   /**
-   * Resolves when a poll that started after this call has ended. A poll in flight completes first,
-   * because frequent calls would otherwise let no response arrive on a slow link.
+   * Resolves with the result of a poll that starts after this call. A poll in flight completes
+   * first, because frequent calls would otherwise let no response arrive on a slow link.
    */
-  pollNow(): Promise<void> {
+  pollNow(): Promise<Result | undefined> {
     this.queuedPoll ??= this.latestPoll.then(() => {
       this.queuedPoll = null;
       this.latestPoll = this.runPoll();
@@ -43,16 +43,17 @@ export class Poller {
     void this.pollNow();
   }
 
-  private async runPoll(): Promise<void> {
+  private async runPoll(): Promise<Result | undefined> {
     this.cancelTimer?.();
     if (this.options.signal.aborted) {
-      return;
+      return undefined;
     }
     this.pollAbortController = new AbortController();
     // Unlike `Date.now()`, this does not jump when the phone's clock is set.
     const startedAtMs = performance.now();
-    await this.options.poll(this.pollAbortController.signal);
+    const result = await this.options.poll(this.pollAbortController.signal);
     this.scheduleNextPoll(performance.now() - startedAtMs);
+    return result;
   }
 
   private scheduleNextPoll(elapsedMs: number): void {

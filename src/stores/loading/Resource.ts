@@ -37,7 +37,12 @@ export class Resource<Value> {
     }
   }
 
-  /** Supersedes a load in flight, which may predate the write that returned `value`. */
+  /** Resolves once `value` is the response to a request that was sent after this call. */
+  async requireCurrentValue(): Promise<void> {
+    this.setValue(await this.fetchValue());
+  }
+
+  /** Supersedes a load in flight, which may predate `value`. */
   setValue(value: Value): void {
     this.value = value;
     this.setError(null);

@@ -7,7 +7,7 @@ import type { Controller } from '../../domain/connection/controller';
 import type { Session } from '../../domain/connection/session';
 import type { SessionEndReason } from '../../domain/connection/sessionEnd';
 import { MINUTE_MS } from '../../domain/time';
-import { hasRole, type Role } from '../../domain/users/role';
+import { type Action, isPermitted } from '../../domain/users/permissions';
 import { authenticateUser, revokeToken } from '../app/authentication';
 import type { MonotonicClock } from '../app/MonotonicClock';
 import type { ControllerClock } from './ControllerClock';
@@ -70,8 +70,8 @@ export class AccountStore {
     return this.timeUntilExpiryWarningMs !== null && this.timeUntilExpiryWarningMs <= 0;
   }
 
-  hasRole(requiredRole: Role): boolean {
-    return hasRole(this.session.role, requiredRole);
+  isPermitted(action: Action): boolean {
+    return isPermitted(this.session.role, action);
   }
 
   setIsRenewing(isRenewing: boolean): void {

@@ -3,7 +3,7 @@ import { makeAutoObservable } from 'mobx';
 import { MINUTE_MS, SECOND_MS } from '../../domain/time';
 import type { MonotonicClock } from '../app/MonotonicClock';
 
-const EVENT_REFRESH_INTERVAL_MS = 10 * SECOND_MS;
+const REFRESH_INTERVAL_MS = 10 * SECOND_MS;
 /** A larger deviation from the extrapolated time cannot be a response's latency. */
 const MAX_LATENCY_MS = 10 * SECOND_MS;
 
@@ -33,9 +33,9 @@ export class ControllerClock {
     return new Date(this.timeMs).setHours(0, 0, 0, 0);
   }
 
-  /** A visible screen that shows events fetches new ones when this changes. */
-  get eventRefreshIndex(): number {
-    return Math.floor(this.timeMs / EVENT_REFRESH_INTERVAL_MS);
+  /** A visible screen fetches data that polls do not cover when this changes. */
+  get refreshIndex(): number {
+    return Math.floor(this.timeMs / REFRESH_INTERVAL_MS);
   }
 
   convertMonotonicTime(monotonicTimeMs: number): number {

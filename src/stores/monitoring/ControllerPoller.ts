@@ -6,6 +6,7 @@ import {
   POLLED_ROUTES,
   type PolledRoute,
 } from '../../domain/connection/connection';
+import { ApiError } from '../../domain/errors/ApiError';
 import type { TimerService } from '../../services/TimerService';
 import type { DeviceStore } from '../app/DeviceStore';
 import { Poller } from '../loading/Poller';
@@ -20,9 +21,12 @@ interface ControllerPollerOptions {
   signal: AbortSignal;
 }
 
+/** Undefined for a poll that was aborted. */
+type PollResult = PromiseSettledResult<unknown> | undefined;
+
 /** Polls each route on its own schedule, so that a failure of one does not delay the others. */
 export class ControllerPoller {
-  private readonly pollers: Record<PolledRoute, Poller>;
+  private readonly pollers: Record<PolledRoute, Poller<PollResult>>;
 
   constructor(private readonly options: ControllerPollerOptions) {
     this.pollers = {
@@ -53,24 +57,30 @@ export class ControllerPoller {
       }),
       ({ isLost }, previous) => {
         if (!isLost && (previous.isLost || previous.states.length > 0)) {
-          void this.pollRoute('alarms');
-          void this.pollRoute('status');
+          void this.pollers.alarms.pollNow();
+          void this.pollers.status.pollNow();
         }
       },
       { signal, equals: compareStructural },
     );
   }
 
-  /** Resolves when a poll that started after this call has succeeded or failed. */
-  pollRoute(route: PolledRoute): Promise<void> {
-    return this.pollers[route].pollNow();
+  pollAllRoutes(): void {
+    POLLED_ROUTES.forEach((route) => void this.pollers[route].pollNow());
   }
 
-  async pollAllRoutes(): Promise<void> {
-    await Promise.all(POLLED_ROUTES.map((route) => this.pollRoute(route)));
+  /** Resolves once the stores hold the response to a request that was sent after this call. */
+  async refreshRoute(route: PolledRoute): Promise<void> {
+    const result = await this.pollers[route].pollNow();
+    if (!result) {
+      throw new ApiError('aborted', `The poll of /${route} was aborted`);
+    }
+    if (result.status === 'rejected') {
+      throw result.reason;
+    }
   }
 
-  private createPoller(route: PolledRoute): Poller {
+  private createPoller(route: PolledRoute): Poller<PollResult> {
     const { getStores, deviceStore, timers, signal } = this.options;
     return new Poller({
       poll: (pollSignal) => this.runPoll(route, pollSignal),
@@ -78,20 +88,19 @@ export class ControllerPoller {
         getPollIntervalMs(route, {
           connectionStatus: getStores().connectionStore.pollStates[route].status,
           isForeground: deviceStore.isForeground,
-          hasPendingWrite: getStores().parameterWriteStore.hasPendingWrite,
         }),
       timers,
       signal,
     });
   }
 
-  private async runPoll(route: PolledRoute, signal: AbortSignal): Promise<void> {
+  private async runPoll(route: PolledRoute, signal: AbortSignal): Promise<PollResult> {
     const stores = this.options.getStores();
     const [result] = await Promise.allSettled([
       ROUTE_READERS[route](this.options.client, stores, signal),
     ]);
     if (signal.aborted) {
-      return;
+      return undefined;
     }
     runInAction(() => {
       if (result.status === 'fulfilled') {
@@ -103,5 +112,6 @@ export class ControllerPoller {
       }
       stores.controllerClock.advanceTime();
     });
+    return result;
   }
 }

@@ -1,121 +1,70 @@
-import { makeAutoObservable, observableShallow, runInAction, when } from 'mobx';
-
-import type { ApiClient } from '../../api/ApiClient';
 import { putParameterChange } from '../../api/parametersApi';
-import { isWriteRejected } from '../../domain/errors/ApiError';
+import type { Controller } from '../../domain/connection/controller';
 import type { Parameter, ParameterKey } from '../../domain/parameters/parameter';
 import {
-  isChangeApplied,
+  FIELD_NOUNS,
+  formatChange,
+  getFieldValue,
+  isStoppingChange,
   type ParameterChange,
   type ParameterWrite,
 } from '../../domain/parameters/parameterChange';
-import { SECOND_MS } from '../../domain/time';
-import type { TimerService } from '../../services/TimerService';
-import { waitForDelay } from '../../services/waitForDelay';
+import { isEqualAsFloat32 } from '../../domain/quantity';
+import type { WriteOperation } from '../writes/WriteOperation';
+import type { WriteStore } from '../writes/WriteStore';
 import type { ControllerPoller } from './ControllerPoller';
+import type { ParameterStore } from './ParameterStore';
 
-/** Counts from the controller's 202 or, without one, from Confirm. */
-const ECHO_TIMEOUT_MS = 5 * SECOND_MS;
+interface ParameterWriteDependencies {
+  controller: Controller;
+  poller: ControllerPoller;
+  parameterStore: ParameterStore;
+  writeStore: WriteStore;
+}
 
-/** Parameter changes from Confirm until the controller echoes them; at most one per parameter. */
+/** Changes of a parameter's setpoint, mode, output or dose time. */
 export class ParameterWriteStore {
-  private readonly writesByKey = new Map<ParameterKey, ParameterWrite>();
+  constructor(private readonly dependencies: ParameterWriteDependencies) {}
 
-  constructor(
-    private readonly client: ApiClient,
-    private readonly poller: ControllerPoller,
-    private readonly timers: TimerService,
-    private readonly sessionSignal: AbortSignal,
-  ) {
-    makeAutoObservable<this, 'timers' | 'writesByKey'>(this, {
-      timers: false,
-      writesByKey: observableShallow,
-    });
-  }
-
-  /** Whether any change is pending or unconfirmed. */
-  get hasWrite(): boolean {
-    return this.writesByKey.size > 0;
-  }
-
-  get hasPendingWrite(): boolean {
-    return [...this.writesByKey.values()].some((write) => write.status === 'pending');
-  }
-
-  get sentChanges(): ParameterChange[] {
-    return [...this.writesByKey.values()].map((write) => write.change);
+  /** Returns the changes of `key` that the controller has not reported back, a pending one first. */
+  listWrites(key: ParameterKey): ParameterWrite[] {
+    const { controller, writeStore } = this.dependencies;
+    return writeStore.visibleWrites
+      .flatMap(({ context, operation: { parameterChange }, status }) => {
+        const isOpen = status === 'pending' || status === 'unknown' || status === 'notApplied';
+        return isOpen && context.controller === controller && parameterChange?.key === key
+          ? { change: parameterChange.change, status }
+          : [];
+      })
+      .sort(
+        (first, second) => Number(second.status === 'pending') - Number(first.status === 'pending'),
+      );
   }
 
   findWrite(key: ParameterKey): ParameterWrite | undefined {
-    return this.writesByKey.get(key);
+    return this.listWrites(key)[0];
   }
 
-  /** Rejects only if the change is known not to be applied. Otherwise the echo decides. */
-  async sendChange(key: ParameterKey, change: ParameterChange): Promise<void> {
-    const previousWrite = this.findWrite(key);
-    const write: ParameterWrite = { change, status: 'pending' };
-    this.writesByKey.set(key, write);
-    const sentAtMs = performance.now();
-    try {
-      await putParameterChange(this.client, key, change);
-      void this.expireWrite(key, write, ECHO_TIMEOUT_MS);
-    } catch (error) {
-      if (isWriteRejected(error)) {
-        this.restoreWrite(key, previousWrite);
-        throw error;
-      }
-      void this.expireWrite(
-        key,
-        write,
-        Math.max(0, sentAtMs + ECHO_TIMEOUT_MS - performance.now()),
-      );
-    }
-    void this.poller.pollRoute('parameters');
-  }
-
-  /** Resolves with whether the pending change of `key` was echoed within the echo timeout. */
-  async waitForEcho(key: ParameterKey): Promise<boolean> {
-    await when(() => this.findWrite(key)?.status !== 'pending');
-    return this.findWrite(key) === undefined;
-  }
-
-  /** `earlierChanges` is `sentChanges` at the poll's start; `parameters` may predate any other. */
-  removeEchoedWrites(
-    parameters: readonly Parameter[],
-    earlierChanges: readonly ParameterChange[],
-  ): void {
-    for (const parameter of parameters) {
-      const write = this.findWrite(parameter.key);
-      if (
-        write &&
-        earlierChanges.includes(write.change) &&
-        isChangeApplied(parameter, write.change)
-      ) {
-        this.removeWrite(parameter.key);
-      }
-    }
-  }
-
-  removeWrite(key: ParameterKey): void {
-    this.writesByKey.delete(key);
-  }
-
-  private restoreWrite(key: ParameterKey, previousWrite: ParameterWrite | undefined): void {
-    if (previousWrite) {
-      this.writesByKey.set(key, { ...previousWrite, status: 'unconfirmed' });
-    } else {
-      this.removeWrite(key);
-    }
-  }
-
-  private async expireWrite(
-    key: ParameterKey,
-    write: ParameterWrite,
-    delayMs: number,
-  ): Promise<void> {
-    await waitForDelay(this.timers, delayMs, this.sessionSignal);
-    if (this.findWrite(key) === write) {
-      runInAction(() => this.writesByKey.set(key, { ...write, status: 'unconfirmed' }));
-    }
+  createChangeOperation(parameter: Parameter, change: ParameterChange): WriteOperation {
+    const { poller, parameterStore } = this.dependencies;
+    const { key } = parameter;
+    const getReported = (): Parameter => parameterStore.findParameter(key) ?? parameter;
+    return {
+      action: 'changeParameter',
+      setting: `${parameter.label} ${FIELD_NOUNS[change.field]}`,
+      valueText: formatChange(parameter, change),
+      value: change.value,
+      isStop: isStoppingChange(parameter, change),
+      parameterChange: { key, change },
+      sendRequests: (client) => putParameterChange(client, key, change),
+      refreshState: () => poller.refreshRoute('parameters'),
+      getBasis: () => {
+        const { mode, setpoint, min, max } = getReported();
+        return [getFieldValue(getReported(), change.field), mode, setpoint, min, max];
+      },
+      isApplied: () =>
+        isEqualAsFloat32(change.value, getFieldValue(getReported(), change.field)) &&
+        !getReported().unreadableFields?.some((field) => field === change.field),
+    };
   }
 }

@@ -1,10 +1,10 @@
 import { makeAutoObservable, observableStruct } from 'mobx';
 
-import type { ApiClient } from '../../api/ApiClient';
 import { putRunState } from '../../api/runApi';
 import { formatRunSummary } from '../../domain/run/runFormat';
 import type { ControllerStatus, Run } from '../../domain/run/status';
 import type { Timestamp } from '../../domain/time';
+import type { WriteOperation } from '../writes/WriteOperation';
 import type { ControllerClock } from './ControllerClock';
 import type { ControllerPoller } from './ControllerPoller';
 
@@ -12,9 +12,10 @@ export class RunStore {
   /** Undefined until the controller has reported its status. */
   run: Run | undefined = undefined;
   bootedAt: Timestamp | undefined = undefined;
+  /** Changes when a setting may have changed: with each poll, if the controller has no revision. */
+  settingsVersion: number | Timestamp | undefined = undefined;
 
   constructor(
-    private readonly client: ApiClient,
     private readonly poller: ControllerPoller,
     private readonly controllerClock: ControllerClock,
   ) {
@@ -27,16 +28,27 @@ export class RunStore {
   }
 
   get runSummary(): string {
-    return this.run ? formatRunSummary(this.run, this.controllerClock.timeMs) : 'Connecting…';
+    return this.run ? formatRunSummary(this.run, this.controllerClock.timeMs) : 'Run state unknown';
   }
 
-  setStatus({ run, bootedAt }: ControllerStatus): void {
+  setStatus({ run, bootedAt, settingsRevision, currentTime }: ControllerStatus): void {
     this.run = run;
+    this.settingsVersion = settingsRevision ?? currentTime;
     this.bootedAt = bootedAt;
   }
 
-  async setRunState(state: Run['state']): Promise<void> {
-    await putRunState(this.client, state);
-    await this.poller.pollAllRoutes();
+  createStateOperation(state: Run['state']): WriteOperation {
+    return {
+      action: 'changeRun',
+      setting: 'Run',
+      valueText: state === 'running' ? 'Start' : 'End',
+      value: state,
+      isStop: state === 'idle',
+      sendRequests: (client) => putRunState(client, state),
+      refreshState: () =>
+        Promise.all([this.poller.refreshRoute('status'), this.poller.refreshRoute('parameters')]),
+      getBasis: () => this.run,
+      isApplied: () => this.run?.state === state,
+    };
   }
 }

@@ -3,6 +3,8 @@ import { SessionClient } from '../../api/SessionClient';
 import type { Controller } from '../../domain/connection/controller';
 import type { Session } from '../../domain/connection/session';
 import type { Services } from '../../services/Services';
+import type { Write } from '../writes/Write';
+import type { WriteOperation } from '../writes/WriteOperation';
 import { AccountStore } from './AccountStore';
 import { AlarmStore } from './AlarmStore';
 import { type AlertDependencies, AlertStore } from './alerts/AlertStore';
@@ -27,6 +29,7 @@ export interface MonitoringStores {
   parameterStore: ParameterStore;
   parameterWriteStore: ParameterWriteStore;
   runStore: RunStore;
+  prepareWrite: (operation: WriteOperation) => Write;
 }
 
 export interface MonitoringDependencies extends AlertDependencies {
@@ -47,8 +50,8 @@ export function createMonitoringStores(
   dependencies: MonitoringDependencies,
   { controller, session, httpClient, signal }: MonitoringOptions,
 ): MonitoringStores {
-  const { deviceStore, monotonicClock } = dependencies;
-  const { timers } = dependencies.services;
+  const { deviceStore, monotonicClock, services, writeStore } = dependencies;
+  const { timers } = services;
   const connectionStore = new ConnectionStore({ deviceStore, monotonicClock, timers }, signal);
   const controllerClock = new ControllerClock(monotonicClock);
   const client: SessionClient = new SessionClient({
@@ -73,22 +76,30 @@ export function createMonitoringStores(
     monotonicClock,
     signal,
   });
-  const runStore = new RunStore(client, poller, controllerClock);
+  const runStore = new RunStore(poller, controllerClock);
   const state = {
     controller,
     poller,
     accountStore,
-    alarmStore: new AlarmStore(client, poller, timers, signal),
+    alarmStore: new AlarmStore(poller),
     connectionStore,
     controllerClock,
     parameterStore: new ParameterStore(connectionStore, controllerClock, runStore),
     runStore,
   };
+  const writeContext = {
+    controller,
+    client,
+    isConnectionLost: () => connectionStore.status === 'lost',
+    services,
+    signal,
+  };
   const stores = {
     ...state,
     client,
     alertStore: new AlertStore(state, dependencies),
-    parameterWriteStore: new ParameterWriteStore(client, poller, timers, signal),
+    parameterWriteStore: new ParameterWriteStore({ ...state, writeStore }),
+    prepareWrite: (operation: WriteOperation) => writeStore.prepareWrite(operation, writeContext),
   };
 
   stores.alertStore.startAlerts(signal);

@@ -10,7 +10,6 @@ import type { AlarmStore } from './AlarmStore';
 import type { ConnectionStore } from './ConnectionStore';
 import type { ControllerClock } from './ControllerClock';
 import type { ParameterStore } from './ParameterStore';
-import type { ParameterWriteStore } from './ParameterWriteStore';
 import type { RunStore } from './RunStore';
 
 export interface PolledStores {
@@ -19,7 +18,7 @@ export interface PolledStores {
   connectionStore: ConnectionStore;
   controllerClock: ControllerClock;
   parameterStore: ParameterStore;
-  parameterWriteStore: ParameterWriteStore;
+
   runStore: RunStore;
 }
 
@@ -31,12 +30,7 @@ type RouteReader = (
 ) => Promise<() => void>;
 
 export const ROUTE_READERS: Record<PolledRoute, RouteReader> = {
-  parameters: async (
-    client,
-    { connectionStore, controllerClock, parameterStore, parameterWriteStore },
-    signal,
-  ) => {
-    const earlierChanges = parameterWriteStore.sentChanges;
+  parameters: async (client, { connectionStore, controllerClock, parameterStore }, signal) => {
     const parameters = await fetchParameters(client, signal);
     return () => {
       // Without `/status`, the measurements are the best estimate of the controller's time.
@@ -46,7 +40,6 @@ export const ROUTE_READERS: Record<PolledRoute, RouteReader> = {
         );
       }
       parameterStore.setParameters(parameters);
-      parameterWriteStore.removeEchoedWrites(parameters, earlierChanges);
     };
   },
 

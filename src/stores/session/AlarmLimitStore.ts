@@ -1,8 +1,12 @@
 import { fetchAlarmLimits, putAlarmLimit } from '../../api/alarmLimitsApi';
 import type { ApiClient } from '../../api/ApiClient';
 import type { AlarmLimit } from '../../domain/alarms/alarmLimit';
-import type { ParameterKey } from '../../domain/parameters/parameter';
+import { describeAlarmLimit } from '../../domain/alarms/alarmLimitForm';
+import type { Parameter, ParameterKey } from '../../domain/parameters/parameter';
+import { isEqualAsFloat32 } from '../../domain/quantity';
+import { summarizeChanges } from '../../domain/settings/settingChange';
 import { Resource } from '../loading/Resource';
+import type { WriteOperation } from '../writes/WriteOperation';
 
 export class AlarmLimitStore {
   readonly limits = new Resource(() => fetchAlarmLimits(this.client));
@@ -13,10 +17,23 @@ export class AlarmLimitStore {
     return this.limits.value?.find((limit) => limit.parameterKey === key);
   }
 
-  async saveLimit(limit: AlarmLimit): Promise<void> {
-    const savedLimit = await putAlarmLimit(this.client, limit);
-    const otherLimits =
-      this.limits.value?.filter(({ parameterKey }) => parameterKey !== limit.parameterKey) ?? [];
-    this.limits.setValue([...otherLimits, savedLimit]);
+  createSaveOperation(
+    parameter: Parameter,
+    savedLimit: AlarmLimit,
+    limit: AlarmLimit,
+  ): WriteOperation {
+    return {
+      action: 'changeAlarmLimits',
+      setting: `${parameter.label} alarm limits`,
+      valueText: summarizeChanges(
+        describeAlarmLimit(savedLimit, parameter),
+        describeAlarmLimit(limit, parameter),
+      ),
+      value: limit,
+      sendRequests: (client) => putAlarmLimit(client, limit),
+      refreshState: () => this.limits.requireCurrentValue(),
+      getBasis: () => this.findLimit(parameter.key),
+      isApplied: () => isEqualAsFloat32(limit, this.findLimit(parameter.key)),
+    };
   }
 }

@@ -1,31 +1,70 @@
 import type { ApiClient } from '../../api/ApiClient';
 import { deleteDose, postDose } from '../../api/dosesApi';
 import { fetchFeedProfile, putFeedProfile } from '../../api/feedProfilesApi';
-import type { FeedProfile } from '../../domain/feed/feedProfile';
-import type { PumpKey } from '../../domain/parameters/parameter';
+import { isDoseApplied } from '../../domain/feed/dose';
+import type { FeedStep } from '../../domain/feed/feedProfile';
+import { formatStepCount } from '../../domain/feed/feedProfileFormat';
+import type { Parameter, Pump, PumpKey } from '../../domain/parameters/parameter';
+import { isPumpDosing } from '../../domain/parameters/parameterState';
 import { ResourceMap } from '../loading/ResourceMap';
 import type { ControllerPoller } from '../monitoring/ControllerPoller';
+import type { ParameterStore } from '../monitoring/ParameterStore';
+import { readBackFromResource, type WriteOperation } from '../writes/WriteOperation';
 
-/** The substrate pumps' profiles and doses. A dose's state comes from polls, so its methods await one. */
+/** The substrate pumps' profiles and doses.  */
 export class FeedStore {
   readonly profiles = new ResourceMap((key: PumpKey) => fetchFeedProfile(this.client, key));
 
   constructor(
     private readonly client: ApiClient,
     private readonly poller: ControllerPoller,
+    private readonly parameterStore: ParameterStore,
   ) {}
 
-  async saveProfile(profile: FeedProfile): Promise<void> {
-    this.profiles.getResource(profile.pumpKey).setValue(await putFeedProfile(this.client, profile));
+  createProfileOperation(pump: Pump, steps: FeedStep[]): WriteOperation {
+    const profile = { pumpKey: pump.key, steps };
+    return {
+      action: 'changeFeed',
+      setting: `${pump.label} feed profile`,
+      valueText: formatStepCount(steps.length),
+      value: steps,
+      sendRequests: (client) => putFeedProfile(client, profile),
+      ...readBackFromResource(this.profiles.getResource(pump.key), profile),
+    };
   }
 
-  async startDose(key: PumpKey, durationSec: number): Promise<void> {
-    await postDose(this.client, key, durationSec);
-    await this.poller.pollRoute('parameters');
+  createDoseOperation(pump: Pump, durationSec: number, valueText: string): WriteOperation {
+    return {
+      action: 'changeFeed',
+      setting: `${pump.label} dose`,
+      valueText,
+      value: durationSec,
+      isAddition: true,
+      sendRequests: (client) => postDose(client, pump.key, durationSec),
+      refreshState: () => this.poller.refreshRoute('parameters'),
+      getBasis: () => [
+        this.getReported(pump).lastDose?.startedAt,
+        this.getReported(pump).maxFlowMlPerHour,
+      ],
+      isApplied: () =>
+        isDoseApplied(durationSec, pump.lastDose, this.getReported(pump).lastDose ?? null),
+    };
   }
 
-  async stopDose(key: PumpKey): Promise<void> {
-    await deleteDose(this.client, key);
-    await this.poller.pollRoute('parameters');
+  createStopOperation(pump: Pump): WriteOperation {
+    return {
+      action: 'changeFeed',
+      setting: `${pump.label} pump`,
+      valueText: 'Stop',
+      value: pump.lastDose?.startedAt,
+      isStop: true,
+      sendRequests: (client) => deleteDose(client, pump.key),
+      refreshState: () => this.poller.refreshRoute('parameters'),
+      isApplied: () => !isPumpDosing(this.getReported(pump)),
+    };
+  }
+
+  private getReported(pump: Pump): Parameter {
+    return this.parameterStore.findParameter(pump.key) ?? pump;
   }
 }

@@ -1,18 +1,18 @@
-import { fetchLogger, getLogFilePath, putLoggerChange } from '../../api/loggerApi';
+import { compareStructural } from 'mobx';
+
+import { fetchLogger, putLoggerChange } from '../../api/loggerApi';
 import type { SessionClient } from '../../api/SessionClient';
-import { createExportFileName, LOG_HEADER } from '../../domain/settings/logFile';
-import type { LoggerChange } from '../../domain/settings/logger';
-import { SECOND_MS } from '../../domain/time';
+import { LOG_HEADER } from '../../domain/settings/logFile';
+import { describeLogger, type LoggerConfig } from '../../domain/settings/logger';
+import {
+  listChanges,
+  type SettingsDescription,
+  summarizeChanges,
+} from '../../domain/settings/settingChange';
 import type { DownloadedFile, FileExportService } from '../../services/FileExportService';
 import { Resource } from '../loading/Resource';
-
-/** A download may take any time, as long as data keeps arriving. */
-const IDLE_TIMEOUT_MS = 30 * SECOND_MS;
-
-interface ExportOptions {
-  signal: AbortSignal;
-  onProgress: (receivedBytes: number) => void;
-}
+import type { WriteOperation } from '../writes/WriteOperation';
+import { downloadLogFile, type ExportOptions } from './downloadLogFile';
 
 export class LoggerStore {
   readonly config = new Resource(() => fetchLogger(this.client));
@@ -22,8 +22,26 @@ export class LoggerStore {
     private readonly fileExport: FileExportService,
   ) {}
 
-  async changeLogger(change: LoggerChange): Promise<void> {
-    this.config.setValue(await putLoggerChange(this.client, change));
+  createChangeOperation(savedConfig: LoggerConfig, config: LoggerConfig): WriteOperation {
+    const { intervalSec, running } = config;
+    const getReported = (): SettingsDescription => describeLogger(this.config.value ?? savedConfig);
+    return {
+      action: 'changeLogger',
+      setting: 'Data logger',
+      valueText: summarizeChanges(describeLogger(savedConfig), describeLogger(config)),
+      value: listChanges(describeLogger(savedConfig), describeLogger(config)),
+      sendRequests: async (client) => {
+        if (intervalSec !== savedConfig.intervalSec) {
+          await putLoggerChange(client, { intervalSec });
+        }
+        if (running !== savedConfig.running) {
+          await putLoggerChange(client, { running });
+        }
+      },
+      refreshState: () => this.config.requireCurrentValue(),
+      getBasis: getReported,
+      isApplied: () => compareStructural(getReported(), describeLogger(config)),
+    };
   }
 
   /** Shares the file only if it is complete. Otherwise rejects, and leaves no file. */
@@ -35,7 +53,12 @@ export class LoggerStore {
       throw new Error(`fileName must be in the logger's list, got "${fileName}"`);
     }
 
-    const file = await this.downloadFile(fileName, options);
+    const file = await downloadLogFile({
+      client: this.client,
+      fileExport: this.fileExport,
+      fileName,
+      ...options,
+    });
     try {
       await verifyDownload(file, listedFile.sizeBytes);
 
@@ -43,30 +66,6 @@ export class LoggerStore {
     } catch (error) {
       file.deleteFile();
       throw error;
-    }
-  }
-
-  private async downloadFile(
-    fileName: string,
-    { signal, onProgress }: ExportOptions,
-  ): Promise<DownloadedFile> {
-    const idleAbortController = new AbortController();
-    let idleTimer: ReturnType<typeof setTimeout> | undefined;
-    const reportProgress = (receivedBytes: number): void => {
-      clearTimeout(idleTimer);
-      idleTimer = setTimeout(() => idleAbortController.abort(), IDLE_TIMEOUT_MS);
-      onProgress(receivedBytes);
-    };
-    reportProgress(0);
-    try {
-      return await this.fileExport.downloadFile({
-        ...this.client.createDownloadSource(getLogFilePath(fileName)),
-        fileName: createExportFileName(fileName),
-        signal: AbortSignal.any([signal, idleAbortController.signal]),
-        onProgress: reportProgress,
-      });
-    } finally {
-      clearTimeout(idleTimer);
     }
   }
 }

@@ -1,4 +1,4 @@
-import { makeAutoObservable, runInAction } from 'mobx';
+import { makeAutoObservable, reaction, runInAction } from 'mobx';
 import * as v from 'valibot';
 
 import { PARAMETER_KEYS } from '../../domain/parameters/parameter';
@@ -10,6 +10,7 @@ import {
   type TrendSelection,
   type TrendWindow,
 } from '../../domain/trend/trendSelection';
+import type { SavedControllerStore } from '../app/SavedControllerStore';
 import { TREND_SELECTION_KEY_PREFIX } from '../app/storageKeys';
 import type { StorageStore } from '../app/StorageStore';
 import type { ParameterStore } from '../monitoring/ParameterStore';
@@ -30,10 +31,19 @@ export class TrendSelectionStore {
 
   constructor(
     private readonly controllerId: string,
-    private readonly storageStore: StorageStore,
-    private readonly parameterStore: ParameterStore,
+    private readonly dependencies: {
+      parameterStore: ParameterStore;
+      savedControllerStore: SavedControllerStore;
+      storageStore: StorageStore;
+    },
+    signal: AbortSignal,
   ) {
     makeAutoObservable(this, {}, { deep: false });
+    reaction(
+      () => this.isControllerSaved,
+      () => this.saveSelection(EMPTY_SELECTION),
+      { signal },
+    );
   }
 
   /** Omits parameters that the controller does not report. Null until it is read from storage. */
@@ -41,13 +51,17 @@ export class TrendSelectionStore {
     return (
       this.storedSelection &&
       this.storedSelection.keys
-        .filter((key) => this.parameterStore.isAbsent(key))
+        .filter((key) => this.dependencies.parameterStore.isAbsent(key))
         .reduce(removeKey, this.storedSelection)
     );
   }
 
+  private get isControllerSaved(): boolean {
+    return this.dependencies.savedControllerStore.isSaved(this.controllerId);
+  }
+
   async loadSelection(): Promise<void> {
-    const selection = await this.storageStore.readEntry(
+    const selection = await this.dependencies.storageStore.readEntry(
       TREND_SELECTION_KEY_PREFIX + this.controllerId,
       selectionSchema,
     );
@@ -63,6 +77,11 @@ export class TrendSelectionStore {
 
   saveSelection(selection: TrendSelection): void {
     this.storedSelection = selection;
-    void this.storageStore.writeEntry(TREND_SELECTION_KEY_PREFIX + this.controllerId, selection);
+    if (this.isControllerSaved) {
+      void this.dependencies.storageStore.writeEntry(
+        TREND_SELECTION_KEY_PREFIX + this.controllerId,
+        selection,
+      );
+    }
   }
 }

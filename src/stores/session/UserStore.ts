@@ -1,29 +1,57 @@
 import type { ApiClient } from '../../api/ApiClient';
 import { deleteUser, fetchUsers, postUser, putUserChange } from '../../api/usersApi';
-import type { ControllerUser, NewUser, UserChange } from '../../domain/users/user';
+import { ROLE_LABELS } from '../../domain/users/role';
+import type { ControllerUser, NewUser } from '../../domain/users/user';
+import {
+  describeUserAction,
+  isUserActionApplied,
+  type UserAction,
+} from '../../domain/users/userAction';
 import { Resource } from '../loading/Resource';
+import type { WriteOperation } from '../writes/WriteOperation';
 
 export class UserStore {
   readonly users = new Resource(() => fetchUsers(this.client));
 
   constructor(private readonly client: ApiClient) {}
 
-  private get loadedUsers(): ControllerUser[] {
-    return this.users.value ?? [];
+  createAddOperation(newUser: NewUser): WriteOperation {
+    return {
+      ...this.createOperationBase(newUser.name),
+      setting: `User ${newUser.name}`,
+      valueText: `Add as ${ROLE_LABELS[newUser.role]}`,
+      value: newUser,
+      sendRequests: (client) => postUser(client, newUser),
+      isApplied: () => this.findUser(newUser.name)?.role === newUser.role,
+    };
   }
 
-  async addUser(newUser: NewUser): Promise<void> {
-    const user = await postUser(this.client, newUser);
-    this.users.setValue([...this.loadedUsers, user]);
+  createActionOperation(user: ControllerUser, userAction: UserAction): WriteOperation {
+    const { label, newValue } = describeUserAction(user, userAction);
+    return {
+      ...this.createOperationBase(user.name),
+      setting: `${label} of ${user.name}`,
+      valueText: newValue,
+      value: userAction,
+      sendRequests: (client) =>
+        'isDeletion' in userAction
+          ? deleteUser(client, user.name)
+          : putUserChange(client, user.name, userAction),
+      isApplied: () => isUserActionApplied(this.findUser(user.name), userAction),
+    };
   }
 
-  async changeUser(userName: string, change: UserChange): Promise<void> {
-    await putUserChange(this.client, userName, change);
-    await this.users.loadValue();
+  private findUser(userName: string): ControllerUser | undefined {
+    return this.users.value?.find(({ name }) => name === userName);
   }
 
-  async removeUser(userName: string): Promise<void> {
-    await deleteUser(this.client, userName);
-    this.users.setValue(this.loadedUsers.filter((user) => user.name !== userName));
+  private createOperationBase(
+    userName: string,
+  ): Pick<WriteOperation, 'action' | 'refreshState' | 'getBasis'> {
+    return {
+      action: 'manageUsers',
+      refreshState: () => this.users.requireCurrentValue(),
+      getBasis: () => this.findUser(userName),
+    };
   }
 }

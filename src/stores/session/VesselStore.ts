@@ -1,8 +1,11 @@
 import type { ApiClient } from '../../api/ApiClient';
 import { fetchVesselSelection, putVesselSelection } from '../../api/vesselApi';
+import { formatLabels } from '../../domain/parameters/parameterFormat';
 import { type Vessel, VESSELS } from '../../domain/settings/vessel';
 import { Resource } from '../loading/Resource';
 import type { ControllerPoller } from '../monitoring/ControllerPoller';
+import type { ParameterStore } from '../monitoring/ParameterStore';
+import type { WriteOperation } from '../writes/WriteOperation';
 
 export class VesselStore {
   readonly selection = new Resource(() => fetchVesselSelection(this.client));
@@ -10,6 +13,7 @@ export class VesselStore {
   constructor(
     private readonly client: ApiClient,
     private readonly poller: ControllerPoller,
+    private readonly parameterStore: ParameterStore,
   ) {}
 
   /** Undefined until `selection` has loaded, and for a vessel that the app does not know. */
@@ -17,10 +21,17 @@ export class VesselStore {
     return VESSELS.find(({ id }) => id === this.selection.value?.currentVesselId);
   }
 
-  /** Resolves after a poll, so that setpoints are validated against the new ranges at once. */
-  async selectVessel(vessel: Vessel, { stopLoops }: { stopLoops: boolean }): Promise<void> {
-    const selection = await putVesselSelection(this.client, vessel.id, stopLoops);
-    await this.poller.pollRoute('parameters');
-    this.selection.setValue(selection);
+  createSelectOperation(vessel: Vessel, { stopLoops }: { stopLoops: boolean }): WriteOperation {
+    return {
+      action: 'changeVessel',
+      setting: 'Culture vessel',
+      valueText: vessel.label,
+      value: vessel.id,
+      sendRequests: (client) => putVesselSelection(client, vessel.id, stopLoops),
+      refreshState: () =>
+        Promise.all([this.selection.requireCurrentValue(), this.poller.refreshRoute('parameters')]),
+      getBasis: () => [this.selection.value, formatLabels(this.parameterStore.runningParameters)],
+      isApplied: () => this.currentVessel === vessel,
+    };
   }
 }

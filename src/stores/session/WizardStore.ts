@@ -2,9 +2,10 @@ import { makeAutoObservable, reaction, runInAction } from 'mobx';
 
 import type { ApiClient } from '../../api/ApiClient';
 import { fetchProbeState, putCalibration } from '../../api/calibrationApi';
-import type { CalibrationResult, ProbeKey, ProbeState } from '../../domain/calibration/calibration';
+import type { ProbeKey, ProbeState } from '../../domain/calibration/calibration';
 import { isReadingFresh } from '../../domain/calibration/stability';
 import { getValuePollIntervalMs } from '../../domain/connection/connection';
+import { MINUTE_MS } from '../../domain/time';
 import type { TimerService } from '../../services/TimerService';
 import type { DeviceStore } from '../app/DeviceStore';
 import type { MonotonicClock } from '../app/MonotonicClock';
@@ -13,26 +14,28 @@ import type { Resource } from '../loading/Resource';
 import type { ControllerClock } from '../monitoring/ControllerClock';
 import { ReadingWindow } from './ReadingWindow';
 
-export interface CalibrationDependencies {
+/** The controller ends a calibration 10 min after its last step was sent. */
+const KEEP_ALIVE_INTERVAL_MS = 4 * MINUTE_MS;
+
+export interface WizardDependencies {
   client: ApiClient;
   controllerClock: ControllerClock;
   deviceStore: DeviceStore;
   monotonicClock: MonotonicClock;
   timers: TimerService;
   userName: string;
+  onStart: () => void;
+  /** Called when the wizard is left after a step was sent. */
+  onAbandon: () => void;
 }
 
-interface WizardDependencies extends CalibrationDependencies {
-  cancelCalibration: () => Promise<void>;
-}
-
-/** One attempt to calibrate a probe. The previous calibration stays in force until `saveResult`. */
+/** One attempt to calibrate a probe.  */
 export class WizardStore {
   /** Null until the controller has accepted a step. */
   readings: ReadingWindow | null = null;
   private consecutiveFailureCount = 0;
-  /** Whether the controller may hold a calibration in progress that this wizard began. */
-  private needsCancel = false;
+  /** The last step that was sent, with its monotonic time. */
+  private lastStep: { ref: number; sentAtMs: number } | null = null;
 
   constructor(
     readonly probeKey: ProbeKey,
@@ -81,15 +84,17 @@ export class WizardStore {
     );
     return () => {
       abortController.abort();
-      void this.endAttempt();
+      if (this.lastStep) {
+        this.dependencies.onAbandon();
+      }
     };
   }
 
   /** Begins a new stability window for the reference value `ref`. */
   async startStep(ref: number): Promise<void> {
-    const { client, monotonicClock } = this.dependencies;
-    this.needsCancel = true;
-    const probeState = await putCalibration(client, this.probeKey, { status: 'inProgress', ref });
+    const { monotonicClock, onStart } = this.dependencies;
+    onStart();
+    const probeState = await this.sendStep(ref);
     runInAction(() => {
       this.readings = new ReadingWindow(probeState.reading, monotonicClock);
       this.probe.setValue(probeState);
@@ -107,25 +112,20 @@ export class WizardStore {
       : null;
   }
 
-  async saveResult(result: CalibrationResult): Promise<void> {
-    const probeState = await putCalibration(this.dependencies.client, this.probeKey, {
-      status: 'saved',
-      ...result,
-    });
-    runInAction(() => {
-      this.needsCancel = false;
-      this.probe.setValue(probeState);
-    });
+  private sendStep(ref: number): Promise<ProbeState> {
+    const { client, monotonicClock } = this.dependencies;
+    this.lastStep = { ref, sentAtMs: monotonicClock.getTimeMs() };
+    return putCalibration(client, this.probeKey, { status: 'inProgress', ref });
   }
 
-  private async endAttempt(): Promise<void> {
-    if (!this.needsCancel) {
-      return;
-    }
-    try {
-      await this.dependencies.cancelCalibration();
-    } catch {
-      // The controller cancels it automatically after 10 min, and the list shows it until then.
+  /** A failure is ignored, because the next attempt still precedes the timeout. */
+  private keepCalibrationAlive(): void {
+    const { lastStep } = this;
+    const isDue =
+      lastStep &&
+      this.dependencies.monotonicClock.getTimeMs() - lastStep.sentAtMs >= KEEP_ALIVE_INTERVAL_MS;
+    if (isDue && this.isInProgress && this.probe.error === null) {
+      this.sendStep(lastStep.ref).catch(() => undefined);
     }
   }
 
@@ -137,6 +137,7 @@ export class WizardStore {
       this.consecutiveFailureCount =
         this.probe.error === null ? 0 : this.consecutiveFailureCount + 1;
       this.recordReading();
+      this.keepCalibrationAlive();
     });
   }
 

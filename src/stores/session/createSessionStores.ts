@@ -1,3 +1,4 @@
+import type { SavedControllerStore } from '../app/SavedControllerStore';
 import type { StorageStore } from '../app/StorageStore';
 import type {
   MonitoringDependencies,
@@ -34,39 +35,50 @@ export interface SessionStores extends Omit<MonitoringStores, 'client' | 'poller
 
 /** What a session uses of the app that outlives it. */
 export interface SessionDependencies extends MonitoringDependencies {
+  savedControllerStore: SavedControllerStore;
   storageStore: StorageStore;
 }
 
 /** `signal` aborts when the session ends. */
 export function createSessionStores(
-  { services, deviceStore, monotonicClock, storageStore }: SessionDependencies,
+  {
+    services,
+    deviceStore,
+    monotonicClock,
+    savedControllerStore,
+    storageStore,
+  }: SessionDependencies,
   monitoringStores: MonitoringStores,
   signal: AbortSignal,
 ): SessionStores {
   const { controller, client, poller, accountStore, alarmStore, controllerClock, parameterStore } =
     monitoringStores;
-  const trendSelectionStore = new TrendSelectionStore(controller.id, storageStore, parameterStore);
+  const trendSelectionStore = new TrendSelectionStore(
+    controller.id,
+    { parameterStore, savedControllerStore, storageStore },
+    signal,
+  );
   void trendSelectionStore.loadSelection();
   return {
     ...monitoringStores,
     alarmHistoryStore: new AlarmHistoryStore(client, alarmStore, signal),
     alarmLimitStore: new AlarmLimitStore(client),
     calibrationStore: new CalibrationStore({
-      client,
-      controllerClock,
+      ...monitoringStores,
       deviceStore,
       monotonicClock,
       timers: services.timers,
       userName: accountStore.session.userName,
+      signal,
     }),
     eventLogStore: new EventLogStore(client),
-    feedStore: new FeedStore(client, poller),
+    feedStore: new FeedStore(client, poller, parameterStore),
     loggerStore: new LoggerStore(client, services.fileExport),
     networkStore: new NetworkStore(client),
     pidStore: new PidStore(client),
     trendSelectionStore,
     userStore: new UserStore(client),
-    vesselStore: new VesselStore(client, poller),
+    vesselStore: new VesselStore(client, poller, parameterStore),
     createChartStore: () => new ChartStore(monitoringStores),
   };
 }

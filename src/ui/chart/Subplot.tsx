@@ -1,9 +1,9 @@
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Row } from '../Row';
 import { Text } from '../Text';
-import { createThemedStyles, SPACING, TEXT_STYLES, useSeriesColor } from '../theme';
+import { createThemedStyles, RADII, SPACING, TEXT_STYLES, useSeriesColor } from '../theme';
 import { type SubplotModel, type TimeLayout, VALUE_AXIS_WIDTH } from './chartModel';
 import { GestureLayer } from './GestureLayer';
 import { Plot } from './Plot';
@@ -84,7 +84,7 @@ export function Subplot({ model, layout, height, crosshairMs }: SubplotProps): R
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  subplot: { gap: 2, paddingBottom: SPACING.tiny },
+  subplot: { gap: SPACING.hairline, paddingBottom: SPACING.tiny },
   legend: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -92,7 +92,7 @@ const useStyles = createThemedStyles((colors) => ({
     marginLeft: VALUE_AXIS_WIDTH,
   },
   value: { marginLeft: 'auto' },
-  swatch: { width: 12, height: 4, borderRadius: 2 },
+  swatch: { width: 12, height: 4, borderRadius: RADII.bar },
   tick: { position: 'absolute', left: 0, right: 0, flexDirection: 'row', alignItems: 'center' },
   tickLabel: { minWidth: VALUE_AXIS_WIDTH, paddingRight: SPACING.tiny, textAlign: 'right' },
   gridLine: { flex: 1, height: 1, backgroundColor: colors.border },

@@ -3,15 +3,13 @@ import { observer } from 'mobx-react-lite';
 import type { Alarm } from '../../../domain/alarms/alarm';
 import { formatAlarmTitle, formatUnacknowledgedCount } from '../../../domain/alarms/alarmFormat';
 import { getAlarmSeverity } from '../../../domain/alarms/severity';
-import { formatErrorMessage } from '../../../domain/errors/errorMessage';
 import { Button } from '../../../ui/Button';
 import { ButtonRow } from '../../../ui/ButtonRow';
 import { Card } from '../../../ui/Card';
-import { ErrorBanner } from '../../../ui/ErrorBanner';
 import { RestrictionNote } from '../../../ui/RestrictionNote';
 import { Text } from '../../../ui/Text';
 import { useSessionStores } from '../storeContexts';
-import { useAsyncAction } from '../useAsyncAction';
+import { useWrite } from '../writes/useWrite';
 import { useWriteRestriction } from '../writes/useWriteRestriction';
 import { AlarmSummary } from './AlarmSummary';
 
@@ -24,9 +22,9 @@ interface AlarmCardProps {
 /** An alarm, which also stands for the earlier unacknowledged ones of its parameter and type. */
 export const AlarmCard = observer(function AlarmCard({ alarm, onOpenDetails }: AlarmCardProps) {
   const { alarmStore, parameterStore } = useSessionStores();
-  const restriction = useWriteRestriction('operator');
+  const restriction = useWriteRestriction('acknowledgeAlarm');
   const coveredAlarms = alarmStore.listCoveredAlarms(alarm);
-  const acknowledgement = useAsyncAction(() => alarmStore.acknowledgeAlarm(alarm));
+  const { sendWrite, isSending } = useWrite();
   const isUnacknowledged = coveredAlarms.length > 0;
   const title = formatAlarmTitle(alarm, parameterStore.findDescriptor(alarm.parameterKey));
   return (
@@ -40,9 +38,6 @@ export const AlarmCard = observer(function AlarmCard({ alarm, onOpenDetails }: A
         <Text variant="label">{formatUnacknowledgedCount(coveredAlarms.length)}</Text>
       )}
 
-      {acknowledgement.error !== null && (
-        <ErrorBanner message={formatErrorMessage(acknowledgement.error)} />
-      )}
       <ButtonRow>
         {onOpenDetails && (
           <Button
@@ -56,9 +51,9 @@ export const AlarmCard = observer(function AlarmCard({ alarm, onOpenDetails }: A
           <Button
             label="Acknowledge"
             accessibleHint={title}
-            isDisabled={restriction !== null || alarmStore.isAcknowledgeDebounced}
-            isBusy={acknowledgement.isRunning}
-            onPress={acknowledgement.runAction}
+            isDisabled={restriction !== null}
+            isBusy={isSending}
+            onPress={() => sendWrite(alarmStore.createAcknowledgeOperation(alarm, title))}
           />
         )}
       </ButtonRow>

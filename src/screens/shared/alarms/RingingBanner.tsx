@@ -1,35 +1,39 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { observer } from 'mobx-react-lite';
-import { StyleSheet, View } from 'react-native';
 
 import { ActionRow } from '../../../ui/ActionRow';
 import { Banner } from '../../../ui/Banner';
+import { BannerStack } from '../../../ui/BannerStack';
 import { Button } from '../../../ui/Button';
 import { List } from '../../../ui/List';
-import { SPACING } from '../../../ui/theme';
+import { usePressGuard } from '../../../ui/PressGuard';
 import { useAppStores } from '../storeContexts';
 import { OnCallSwitch } from './OnCallSwitch';
 
 /** What the phone is ringing for, with Silence. It needs no session. */
 export const RingingBanner = observer(function RingingBanner() {
   const alertStore = useAppStores().authenticationStore.monitoringStores?.alertStore;
-  if (alertStore && alertStore.ringingTitles.length > 0) {
+  const isRinging = alertStore !== undefined && alertStore.ringingTitles.length > 0;
+  // The banner moves every control below it.
+  usePressGuard([isRinging, alertStore?.isOnCallOffered].join());
+
+  if (isRinging) {
     return (
-      <View style={styles.container}>
+      <BannerStack>
         <Banner
           severity="critical"
           icon={BellRing}
           title="This phone is ringing"
           detail={alertStore.ringingTitles.join('\n')}
         >
-          <Button label="Silence" onPress={() => alertStore.silenceAlerts()} />
+          <Button label="Silence" isUrgent onPress={() => alertStore.silenceAlerts()} />
         </Banner>
-      </View>
+      </BannerStack>
     );
   }
   return (
     alertStore?.isOnCallOffered && (
-      <View style={styles.container}>
+      <BannerStack>
         <List>
           <ActionRow
             title="Silenced until monitoring resumes"
@@ -44,9 +48,7 @@ export const RingingBanner = observer(function RingingBanner() {
           />
           <OnCallSwitch />
         </List>
-      </View>
+      </BannerStack>
     )
   );
 });
-
-const styles = StyleSheet.create({ container: { paddingVertical: SPACING.tiny } });

@@ -8,8 +8,8 @@ interface LeaveGuardProps {
   isActive: boolean;
   title: string;
   stayLabel: string;
-  /** Says what leaving means. */
-  children: ReactNode;
+  /** Describes what leaving means. A function can offer another way to leave. */
+  children: ReactNode | ((leaveScreen: () => void) => ReactNode);
 }
 
 /** Asks before going back discards the user's work. A screen has at most one. */
@@ -28,7 +28,7 @@ export function LeaveGuard({ isActive, title, stayLabel, children }: LeaveGuardP
   };
   return (
     <Sheet title={title} onClose={closeSheet}>
-      {children}
+      {typeof children === 'function' ? children(leaveScreen) : children}
       <Button label={stayLabel} onPress={closeSheet} />
       <Button variant="destructive" label="Discard" onPress={leaveScreen} />
     </Sheet>

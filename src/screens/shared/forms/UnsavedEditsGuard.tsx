@@ -6,7 +6,7 @@ import { LeaveGuard } from './LeaveGuard';
 export function UnsavedEditsGuard({ hasUnsavedEdits }: { hasUnsavedEdits: boolean }): ReactNode {
   return (
     <LeaveGuard isActive={hasUnsavedEdits} title="Discard your edits?" stayLabel="Keep editing">
-      <Text>What you entered is not saved on the controller.</Text>
+      <Text>This screen will forget what you entered.</Text>
     </LeaveGuard>
   );
 }

@@ -29,12 +29,13 @@ export interface Form<Draft, Value> {
   bindTextField: (name: TextFieldName<Draft>) => TextFieldBinding;
   submitForm: () => void;
   cancelSubmit: () => void;
+  /** Keeps edits made since this render, because a write can be confirmed long after it. */
   resetForm: () => void;
 }
 
 /**
  * Holds only the user's edits. Untouched fields follow `savedDraft`, so a reload neither overwrites
- * the user's input nor lets the form undo a colleague's change to another field.
+ * the user's input nor lets the form undo another user's change to another field.
  */
 export function useForm<Draft extends object, Value>(
   savedDraft: Draft,
@@ -47,6 +48,11 @@ export function useForm<Draft extends object, Value>(
   const value = result.isValid ? result.value : null;
   const draftErrors = result.isValid ? {} : result.errors;
   const errors = phase === 'editing' ? {} : draftErrors;
+
+  // A change on the controller can invalidate a submitted draft, which must then be submitted again.
+  if (phase === 'submitted' && !result.isValid) {
+    setPhase('correcting');
+  }
 
   function cancelSubmit(): void {
     setPhase((previousPhase) => (previousPhase === 'submitted' ? 'correcting' : previousPhase));
@@ -73,7 +79,7 @@ export function useForm<Draft extends object, Value>(
     submitForm: () => setPhase(result.isValid ? 'submitted' : 'correcting'),
     cancelSubmit,
     resetForm: () => {
-      setEdits({});
+      setEdits((latestEdits) => (latestEdits === edits ? {} : latestEdits));
       setPhase('editing');
     },
   };

@@ -4,10 +4,11 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Wifi from 'lucide-react-native/icons/wifi';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { observer } from 'mobx-react-lite';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import type { ConnectionStatus } from '../../../domain/connection/connection';
+import { GuardedPressable } from '../../../ui/GuardedPressable';
 import { IconLabel } from '../../../ui/IconLabel';
 import { Text } from '../../../ui/Text';
 import {
@@ -35,7 +36,7 @@ export const TabHeader = observer(function TabHeader() {
   const { runSummary } = runStore;
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.header}>
-      <Pressable
+      <GuardedPressable
         role="button"
         aria-label={`Run of ${controller.name}: ${runSummary}`}
         onPress={() => navigation.navigate('Run')}
@@ -50,7 +51,7 @@ export const TabHeader = observer(function TabHeader() {
           </Text>
           <ChevronRight size={16} color={colors.accent} />
         </View>
-      </Pressable>
+      </GuardedPressable>
       <IconLabel
         variant="label"
         maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
@@ -70,5 +71,5 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.tiny,
   },
   titles: { flex: 1, minHeight: MIN_TOUCH_SIZE },
-  runSummary: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  runSummary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.hairline },
 });

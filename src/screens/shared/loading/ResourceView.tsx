@@ -7,15 +7,18 @@ import { useReloadWhenLive } from './useReloadWhenLive';
 
 interface ResourceViewProps<Value> {
   resource: Resource<Value>;
+  /** Whether it also changes without a new settings version. */
+  isVolatile?: boolean;
   children: (value: Value) => ReactNode;
 }
 
 /** Keeps a session's `resource` loaded, and shows its progress, its error with Retry, and its value. */
 export const ResourceView = observer(function ResourceView<Value>({
   resource,
+  isVolatile,
   children,
 }: ResourceViewProps<Value>) {
-  useReloadWhenLive(resource);
+  useReloadWhenLive(resource, isVolatile);
   const { value, error } = resource;
 
   return (

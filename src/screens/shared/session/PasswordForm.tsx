@@ -1,9 +1,13 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
+import { isApiError } from '../../../domain/errors/ApiError';
 import { formatErrorMessage } from '../../../domain/errors/errorMessage';
+import { combineFields } from '../../../domain/input/formResult';
+import { acceptInput, rejectInput } from '../../../domain/input/parseResult';
 import { Button } from '../../../ui/Button';
 import { ErrorBanner } from '../../../ui/ErrorBanner';
 import { PasswordField } from '../../../ui/PasswordField';
+import { useForm } from '../forms/useForm';
 import { useAsyncAction } from '../useAsyncAction';
 
 interface PasswordFormProps {
@@ -12,21 +16,28 @@ interface PasswordFormProps {
 }
 
 export function PasswordForm({ submitLabel, onSubmit }: PasswordFormProps): ReactNode {
-  const [password, setPassword] = useState('');
-  const [inputError, setInputError] = useState<string | null>(null);
-  const submission = useAsyncAction(onSubmit);
-
-  function editPassword(text: string): void {
-    setPassword(text);
-    setInputError(null);
-  }
-
   // An empty password is not sent, because it would count toward the lockout.
+  const form = useForm({ password: '' }, ({ password }) =>
+    combineFields({
+      password: password === '' ? rejectInput('Enter your password.') : acceptInput(password),
+    }),
+  );
+  const submission = useAsyncAction(async (password: string) => {
+    try {
+      await onSubmit(password);
+    } catch (error) {
+      // Another tap must not send a wrong password again.
+      if (isApiError(error, 'refused')) {
+        form.resetForm();
+      }
+      throw error;
+    }
+  });
+
   function submitPassword(): void {
-    if (password === '') {
-      setInputError('Enter your password.');
-    } else {
-      submission.runAction(password);
+    form.submitForm();
+    if (form.value) {
+      submission.runAction(form.value.password);
     }
   }
 
@@ -35,9 +46,7 @@ export function PasswordForm({ submitLabel, onSubmit }: PasswordFormProps): Reac
       <PasswordField
         label="Password"
         returnKeyType="go"
-        value={password}
-        error={inputError}
-        onChangeText={editPassword}
+        {...form.bindTextField('password')}
         onSubmitEditing={submitPassword}
       />
       {submission.error !== null && <ErrorBanner message={formatErrorMessage(submission.error)} />}

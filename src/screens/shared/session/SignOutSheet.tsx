@@ -26,7 +26,9 @@ export const SignOutSheet = observer(function SignOutSheet({
       }
       onClose={onClose}
     >
-      <Text>You will be signed out of {controller.name}, which keeps running.</Text>
+      <Text>
+        You will be signed out of {controller.name}, which keeps running. Unsaved edits are lost.
+      </Text>
       {parameterStore.isProcessActive && (
         <Banner severity="warning" title="Alerts on this phone will stop." />
       )}

@@ -1,25 +1,21 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 
-import {
-  CONNECTION_RESTRICTIONS,
-  type WriterRole,
-} from '../../../domain/connection/writeRestriction';
-import { formatWriteErrorMessage } from '../../../domain/errors/errorMessage';
+import { CONNECTION_RESTRICTIONS } from '../../../domain/connection/writeRestriction';
 import type { Resource } from '../../../stores/loading/Resource';
+import type { WriteOperation } from '../../../stores/writes/WriteOperation';
 import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
-import { ErrorBanner } from '../../../ui/ErrorBanner';
 import { RestrictionNote } from '../../../ui/RestrictionNote';
 import { Sheet } from '../../../ui/Sheet';
 import { useSessionStores } from '../storeContexts';
-import { useAsyncAction } from '../useAsyncAction';
 import { SheetResourceStatus } from './SheetResourceStatus';
+import { useConfirmation } from './useConfirmation';
 import { useWriteRestriction } from './useWriteRestriction';
 
 interface ConfirmationSheetProps {
   title: string;
-  requiredRole: WriterRole;
+  operation: WriteOperation;
   /** The source of old values that polls do not update. Confirm needs its reload to succeed. */
   resource?: Resource<unknown>;
   /** The sources of `warnings`. Confirm waits for their reload, but a failure does not block it. */
@@ -28,8 +24,8 @@ interface ConfirmationSheetProps {
   warnings?: readonly (string | null)[];
   /** Why this particular change cannot be sent. */
   restriction?: string | null;
-  /** Sends the write. The sheet closes when it resolves, and shows the error when it rejects. */
-  onConfirm: () => Promise<void>;
+  /** Also called if the controller confirms the change after the sheet has closed. */
+  onApplied?: () => void;
   onClose: () => void;
   /** Describes the change, usually as old and new values. */
   children: ReactNode;
@@ -38,12 +34,12 @@ interface ConfirmationSheetProps {
 /** The one way in which a change to the process or to controller settings is sent. */
 export const ConfirmationSheet = observer(function ConfirmationSheet({
   title,
-  requiredRole,
+  operation,
   resource,
   warningResources = [],
   warnings = [],
   restriction: changeRestriction = null,
-  onConfirm,
+  onApplied,
   onClose,
   children,
 }: ConfirmationSheetProps) {
@@ -52,22 +48,16 @@ export const ConfirmationSheet = observer(function ConfirmationSheet({
   const isOutdated = resources.some(({ isLoading }) => isLoading) || Boolean(resource?.error);
   const areWarningsIncomplete = warningResources.some(({ error }) => error !== null);
   const restriction =
-    useWriteRestriction(requiredRole) ??
+    useWriteRestriction(operation.action) ??
     (isOutdated ? CONNECTION_RESTRICTIONS.connecting : changeRestriction);
-  const write = useAsyncAction(async () => {
-    await onConfirm();
-    onClose();
-  });
-
-  // A request in flight cannot be recalled, so the sheet stays open to show its outcome.
-  function closeUnlessSending(): void {
-    if (!write.isRunning) {
-      onClose();
-    }
-  }
+  const { confirmWrite, cancelWrite, isSending, problem } = useConfirmation(
+    operation,
+    onApplied,
+    onClose,
+  );
 
   return (
-    <Sheet title={title} subtitle={controller.name} onClose={closeUnlessSending}>
+    <Sheet title={title} subtitle={controller.name} onClose={cancelWrite}>
       {children}
       {warnings.map(
         (warning) =>
@@ -79,15 +69,15 @@ export const ConfirmationSheet = observer(function ConfirmationSheet({
       {resources.map((reloadedResource, index) => (
         <SheetResourceStatus key={index} resource={reloadedResource} />
       ))}
-      {write.error !== null && <ErrorBanner message={formatWriteErrorMessage(write.error)} />}
+      {problem && <Banner {...problem} />}
       <RestrictionNote restriction={restriction} />
       <Button
         label="Confirm"
         isDisabled={restriction !== null}
-        isBusy={write.isRunning}
-        onPress={write.runAction}
+        isBusy={isSending}
+        onPress={confirmWrite}
       />
-      <Button variant="secondary" label="Cancel" isDisabled={write.isRunning} onPress={onClose} />
+      <Button variant="secondary" label="Cancel" isDisabled={isSending} onPress={cancelWrite} />
     </Sheet>
   );
 });

@@ -16,20 +16,21 @@ import { useSessionStores } from '../storeContexts';
 import { ConfirmationSheet } from './ConfirmationSheet';
 
 interface ParameterChangeSheetProps {
-  /** From the latest poll, so that the old value shows a colleague's change. */
+  /** From the latest poll, so that the old value shows another user's change. */
   parameter: Parameter;
   change: ParameterChange;
-  onConfirm: () => Promise<void>;
+  onApplied?: () => void;
   onClose: () => void;
 }
 
 export const ParameterChangeSheet = observer(function ParameterChangeSheet({
   parameter,
   change,
-  onConfirm,
+  onApplied,
   onClose,
 }: ParameterChangeSheetProps) {
-  const { alarmLimitStore, feedStore, parameterStore, runStore, vesselStore } = useSessionStores();
+  const { alarmLimitStore, feedStore, parameterStore, parameterWriteStore, runStore, vesselStore } =
+    useSessionStores();
   const profile =
     isPump(parameter) && change.value === 'profile'
       ? feedStore.profiles.getResource(parameter.key)
@@ -53,12 +54,12 @@ export const ParameterChangeSheet = observer(function ParameterChangeSheet({
   return (
     <ConfirmationSheet
       title={`Change ${PARAMETER_TRAITS[parameter.key].noun} ${FIELD_NOUNS[change.field]}?`}
-      requiredRole="operator"
       resource={profile}
       warningResources={warningResources}
       warnings={warnings}
       restriction={profileSteps?.length === 0 ? 'Save a feed profile first.' : null}
-      onConfirm={onConfirm}
+      operation={parameterWriteStore.createChangeOperation(parameter, change)}
+      onApplied={onApplied}
       onClose={onClose}
     >
       <ValueChange

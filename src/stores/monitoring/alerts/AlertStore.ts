@@ -11,6 +11,7 @@ import type { MonotonicClock } from '../../app/MonotonicClock';
 import type { NotificationStore } from '../../app/NotificationStore';
 import type { PreferenceStore } from '../../app/PreferenceStore';
 import type { RingerStore } from '../../app/RingerStore';
+import type { WriteStore } from '../../writes/WriteStore';
 import { AcknowledgedAlarmRule } from './AcknowledgedAlarmRule';
 import type { AlertRule } from './Alert';
 import { AlertPresenter } from './AlertPresenter';
@@ -20,6 +21,7 @@ import type { MonitoredState } from './MonitoredState';
 import { MonitoringLossRule } from './MonitoringLossRule';
 import { TestAlertRule } from './TestAlertRule';
 import { UnacknowledgedAlarmRule } from './UnacknowledgedAlarmRule';
+import { WriteFailureRule } from './WriteFailureRule';
 
 /** Rules also depend on time alone, and the ringer needs repeated calls to resume. */
 const UPDATE_INTERVAL_MS = 4 * SECOND_MS;
@@ -31,6 +33,7 @@ export interface AlertDependencies {
   notificationStore: NotificationStore;
   preferenceStore: PreferenceStore;
   ringerStore: RingerStore;
+  writeStore: WriteStore;
   services: Pick<Services, 'timers'>;
 }
 
@@ -59,6 +62,7 @@ export class AlertStore {
       this.lossRule,
       new FrozenValueRule(state),
       new ExpiryRule(state),
+      new WriteFailureRule(state.controller, dependencies),
       this.testRule,
     ];
     makeAutoObservable(this, { ringingTitles: observableStruct }, { deep: false });
@@ -75,7 +79,8 @@ export class AlertStore {
         notificationStore.hasFailure || backgroundStore.hasFailure || ringerStore.hasFailure,
       canRunInBackground: backgroundStore.isSupported,
       isBatteryRestricted: backgroundStore.isBatteryRestricted,
-      lostRoute: this.state.connectionStore.lostRoute,
+      isConnectionLost: this.state.connectionStore.status === 'lost',
+      areAlarmsLost: this.state.connectionStore.pollStates.alarms.status === 'lost',
       frozenLabels: this.state.parameterStore.frozenLabels,
       alertsEndAtMs: this.state.accountStore.alertsEndAtMs,
     });
@@ -113,7 +118,12 @@ export class AlertStore {
       options,
     );
     reaction(
-      () => [preferenceStore.preferences.isOnCall, this.state.accountStore.token],
+      () => [
+        preferenceStore.preferences.isOnCall,
+        this.state.accountStore.token,
+        deviceStore.isForeground,
+        ...this.dependencies.writeStore.visibleWrites.map(({ status }) => status),
+      ],
       () => this.updateAlerts(),
       options,
     );

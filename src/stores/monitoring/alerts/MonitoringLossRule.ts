@@ -101,7 +101,7 @@ export class MonitoringLossRule implements AlertRule {
     if (timeMs - this.monitoredAtMs >= MONITORING_TIMEOUT_MS) {
       if (this.overdueSinceMs === null) {
         this.overdueSinceMs = timeMs;
-        void this.state.poller.pollAllRoutes();
+        this.state.poller.pollAllRoutes();
       }
       this.hasTimedOut = timeMs - this.overdueSinceMs >= RESUME_GRACE_MS;
     } else if (accountStore.token !== null) {

@@ -45,7 +45,7 @@ export class EventMarkerStore {
     if (view.type !== 'fixed') {
       // The next refresh fetches what a failed one missed.
       reaction(
-        () => controllerClock.eventRefreshIndex,
+        () => controllerClock.refreshIndex,
         () => void loadNewEvents().catch(() => undefined),
         { signal },
       );

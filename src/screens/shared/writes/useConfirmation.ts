@@ -1,0 +1,67 @@
+import { useLayoutEffect, useState } from 'react';
+
+import type { Severity } from '../../../domain/alarms/severity';
+import { CONCURRENT_CHANGE_MESSAGE } from '../../../domain/errors/errorMessage';
+import type { UserMessage } from '../../../domain/userMessage';
+import type { WriteOperation } from '../../../stores/writes/WriteOperation';
+import { usePressGuard } from '../../../ui/PressGuard';
+import { useAppStores } from '../storeContexts';
+import { useWrite } from './useWrite';
+
+interface Confirmation {
+  confirmWrite: () => void;
+  cancelWrite: () => void;
+  isSending: boolean;
+  /** The failure of the write or, before one, a change of what the sheet displays. */
+  problem: (UserMessage & { severity: Severity }) | null;
+}
+
+/** The state of a sheet that confirms `operation`. The calling component must be an observer. */
+export function useConfirmation(
+  operation: WriteOperation,
+  onApplied: (() => void) | undefined,
+  onClose: () => void,
+): Confirmation {
+  const { writeStore } = useAppStores();
+  const { sendWrite, isSending, write } = useWrite();
+  const basis = JSON.stringify(operation.getBasis?.());
+  const [initialBasis] = useState(basis);
+  // A parameter's screen and tile display its write while the echo is pending.
+  const isDone = !isSending && (write?.status === 'applied' || write?.status === 'pending');
+
+  usePressGuard(basis);
+  useLayoutEffect(
+    () => (write ? writeStore.displayInSheet(write) : undefined),
+    [write, writeStore],
+  );
+  useLayoutEffect(() => {
+    if (isDone) {
+      onClose();
+    }
+  }, [isDone, onClose]);
+
+  function cancelWrite(): void {
+    // A request in flight cannot be recalled, so the sheet stays open to show its outcome.
+    if (isSending) {
+      return;
+    }
+    if (write?.status === 'rejected') {
+      writeStore.dismissWrite(write);
+    }
+    onClose();
+  }
+
+  function getProblem(): Confirmation['problem'] {
+    if (write) {
+      return isSending || isDone ? null : { severity: 'critical', ...write.message };
+    }
+    return basis === initialBasis ? null : { severity: 'warning', ...CONCURRENT_CHANGE_MESSAGE };
+  }
+
+  return {
+    confirmWrite: () => sendWrite(operation, onApplied),
+    cancelWrite,
+    isSending,
+    problem: getProblem(),
+  };
+}

@@ -1,0 +1,28 @@
+import { createContext, use, useLayoutEffect } from 'react';
+
+/** Longer than the two taps of a double tap in gloves. */
+const GUARD_DURATION_MS = 500;
+
+/** Blocks presses briefly after the controls under the finger have changed. */
+export class PressGuard {
+  private blockedUntilMs = -Infinity;
+
+  get isBlocking(): boolean {
+    return performance.now() < this.blockedUntilMs;
+  }
+
+  readonly blockPresses = (): void => {
+    this.blockedUntilMs = performance.now() + GUARD_DURATION_MS;
+  };
+}
+
+export const PressGuardContext = createContext(new PressGuard());
+
+/** Blocks presses when the calling component appears or disappears, and when `contentKey` changes. */
+export function usePressGuard(contentKey?: string | number): void {
+  const { blockPresses } = use(PressGuardContext);
+  useLayoutEffect(() => {
+    blockPresses();
+    return blockPresses;
+  }, [blockPresses, contentKey]);
+}
