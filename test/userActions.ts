@@ -87,7 +87,7 @@ export async function openSetting(title: string) {
   await pressButton(new RegExp(`^${title},`));
 }
 
-/** The test renderer has no layout, so the list cannot detect its end by itself. */
+/** The test renderer has no layout, so the list cannot detect its end automatically. */
 export async function scrollToEnd() {
   fireEvent(screen.UNSAFE_getAllByType(FlatList).at(-1)!, 'endReached');
   await flushPromises();

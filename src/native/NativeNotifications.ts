@@ -38,7 +38,7 @@ export class NativeNotifications implements NotificationService {
     return this.queue.enqueueOperation(async () => {
       await this.ensureConfiguration();
       await notifee.displayNotification(convertNotification(notification, options));
-      // Only iOS replaces a scheduled notification with the same ID by itself.
+      // Only iOS replaces a scheduled notification with the same ID automatically.
       if (Platform.OS === 'android') {
         await notifee.cancelTriggerNotification(notification.id);
       }

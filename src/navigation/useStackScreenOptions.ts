@@ -11,7 +11,7 @@ export function useStackScreenOptions(): NativeStackNavigationOptions {
     Platform.OS === 'android' ? Math.max(1, fontScale / MAX_HEADER_FONT_SCALE) : 1;
   return {
     headerBackButtonDisplayMode: 'minimal',
-    // The iOS back menu can remove several screens at once, which bypasses usePreventRemove.
+    // The iOS back menu can remove several screens in one step, which bypasses usePreventRemove.
     headerBackButtonMenuEnabled: false,
     headerShadowVisible: false,
     // On iOS 26 a swipe anywhere would go back, including one that pans a chart.

@@ -6,7 +6,7 @@ export interface LocalNotification {
   /** `title` and `body` are plain text. */
   title: string;
   body: string;
-  /** `status` notifications say whether the phone is still monitoring. */
+  /** `status` notifications report whether the phone is still monitoring. */
   category: 'alarm' | 'status';
   /** Reported with a press on this notification. */
   controllerId?: string;

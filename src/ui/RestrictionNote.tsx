@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { IconLabel } from './IconLabel';
 
-/** Says why the controls beside it are disabled; renders nothing when `restriction` is null. */
+/** Displays why the controls beside it are disabled; renders nothing when `restriction` is null. */
 export function RestrictionNote({ restriction }: { restriction: string | null }): ReactNode {
   return (
     restriction !== null && (

@@ -62,7 +62,7 @@ test('refuses a low limit that is not below the high limit', async () => {
   expect(screen.getByText('The low limit must be below the high limit.')).toBeVisible();
 });
 
-test('shows a colleague’s change as the old value', async () => {
+test('shows another user’s change as the old value', async () => {
   const { controller } = await renderAlarmLimits();
   await fillField('Low limit', '35');
   await sendAsAdmin(controller, 'PUT /alarm-limits/temp', { ...TEMPERATURE_LIMIT, low: 30 });
@@ -72,7 +72,7 @@ test('shows a colleague’s change as the old value', async () => {
   expect(screen.getByLabelText('Low limit: old 30.0 °C, new 35.0 °C')).toBeVisible();
 });
 
-test('keeps a colleague’s change to another field, with all of its decimals', async () => {
+test('keeps another user’s change to another field, with all of its decimals', async () => {
   const { controller } = await renderAlarmLimits();
   await fillField('Low limit', '35');
   await sendAsAdmin(controller, 'PUT /alarm-limits/temp', { ...TEMPERATURE_LIMIT, high: 40.25 });

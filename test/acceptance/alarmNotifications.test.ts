@@ -185,7 +185,7 @@ test('opens ALARM after sign-in for a tap while signed out', async () => {
 
 test('shows alarms in the app when the permission is denied', async () => {
   const environment = createTestEnvironment();
-  environment.notifications.promptAnswer = 'denied';
+  environment.notifications.promptResponse = 'denied';
   await renderLowDoAlarm(environment);
 
   await openTab('ALARM');
@@ -226,7 +226,7 @@ test('retries a notification that the phone refused', async () => {
   expect(environment.notifications.soundedTitles).toEqual([LOW_DO_TITLE]);
 });
 
-test('sounds at once for an alarm that follows an acknowledgement between two polls', async () => {
+test('sounds immediately for an alarm that follows an acknowledgement between two polls', async () => {
   const { controller, notifications } = await raiseLowDoAlarm();
 
   controller.acknowledgeAlarms('admin');

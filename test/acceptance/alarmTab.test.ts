@@ -168,7 +168,7 @@ test('catches up on what was raised, cleared and acknowledged during an outage',
   expect(getActiveTitles()).toEqual(['Stirrer is low']);
 });
 
-test('does not revive a cleared alarm when the response to Acknowledge is late', async () => {
+test('does not reopen a cleared alarm when the response to Acknowledge is late', async () => {
   const { controller, http } = await renderLowDoAlarm();
   http.delayResponses('POST /alarms/4/ack', 4000);
   await pressButton('Acknowledge');
@@ -211,7 +211,7 @@ test('does not let a double tap acknowledge the next alarm', async () => {
   expect(screen.getByLabelText('ALARM')).toHaveTextContent('1ALARM');
 });
 
-test('says which frozen values cannot alert', async () => {
+test('displays which frozen values cannot alert', async () => {
   const { controller } = await renderAlarmTab();
 
   controller.freezeParameter('pH');

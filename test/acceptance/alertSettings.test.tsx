@@ -23,7 +23,7 @@ async function renderAppSettings(environment = createTestEnvironment()) {
 
 async function renderWithDeniedPermission() {
   const environment = createTestEnvironment();
-  environment.notifications.promptAnswer = 'denied';
+  environment.notifications.promptResponse = 'denied';
   return renderAppSettings(environment);
 }
 
@@ -65,7 +65,7 @@ describe('with notifications off', () => {
     expect(notifications.getDisplayedNotifications()).toEqual([]);
   });
 
-  test('says on ALARM that the phone will not alert, also after a restart', async () => {
+  test('displays on ALARM that the phone will not alert, also after a restart', async () => {
     const environment = await renderAppSettings();
     await toggleSwitch('Notifications');
     closeApp();
@@ -103,7 +103,7 @@ describe('with the permission denied', () => {
   });
 });
 
-test('says when the phone refuses a notification', async () => {
+test('displays when the phone refuses a notification', async () => {
   const { notifications } = await renderAppSettings();
   jest.spyOn(notifications, 'scheduleNotification').mockRejectedValue(new Error('Refused'));
 
@@ -120,7 +120,7 @@ test('keeps the screen on when asked', async () => {
   expect(device.isScreenKeptOn).toBe(true);
 });
 
-test('says that alerts need the app on screen where there is no background service', async () => {
+test('displays that alerts need the app on screen where there is no background service', async () => {
   await renderAppSettings({ ...createTestEnvironment(), background: null });
 
   expect(screen.getByText('Only while this app is on screen.')).toBeVisible();

@@ -39,7 +39,7 @@ describe('while the probe’s control loop is on', () => {
   });
 });
 
-test('tells a second user who is calibrating', async () => {
+test('displays to a second user who is calibrating', async () => {
   const { controller } = await renderSignedInApp();
   await sendAsAdmin(controller, 'PUT /calibration/level', { status: 'inProgress', ref: 0 });
 
@@ -49,7 +49,7 @@ test('tells a second user who is calibrating', async () => {
   expect(screen.getByText(/^admin is calibrating/)).toBeVisible();
 });
 
-test('says when the controller has cancelled the calibration', async () => {
+test('displays when the controller has cancelled the calibration', async () => {
   await renderWizard('level');
 
   skipTime({ minutes: 11 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { advanceTime, skipTime } from '../advanceTime';
 import { createResponse } from '../fakes/FakeNetwork';
@@ -25,7 +25,13 @@ describe('acceptance check 10: offline', () => {
     });
   });
 
-  test('greys the tiles', async () => {
+  test('greys a tile’s value', async () => {
+    await renderOfflineApp();
+
+    expect(within(getButton(/^Level/)).getByText('Normal')).toHaveStyle({ color: '#566073' });
+  });
+
+  test('marks every tile as not up to date for the screen reader', async () => {
     await renderOfflineApp();
 
     expect(screen.getAllByRole('button', { name: /not up to date/ })).toHaveLength(9);
@@ -39,7 +45,7 @@ describe('acceptance check 10: offline', () => {
     expect(getButton('Apply')).toBeDisabled();
   });
 
-  test('reconnects by itself', async () => {
+  test('reconnects automatically', async () => {
     const { controller } = await renderOfflineApp();
 
     controller.setConnectionMode('online');
@@ -68,7 +74,7 @@ test('announces a lost connection once to the screen reader', async () => {
   expect(device.announcements).toEqual([BANNER_TITLE]);
 });
 
-describe('when the controller accepts connections and never answers', () => {
+describe('when the controller accepts connections and never responds', () => {
   test('shows the banner within 7 s', async () => {
     const { controller } = await renderSignedInApp();
 
@@ -88,7 +94,7 @@ describe('when the controller accepts connections and never answers', () => {
     expect(http.getRequests('GET /parameters')).toHaveLength(3);
   });
 
-  test('recovers by itself', async () => {
+  test('recovers automatically', async () => {
     const { controller } = await renderSignedInApp();
     controller.setConnectionMode('unresponsive');
     await advanceTime({ seconds: 8 });
@@ -162,7 +168,7 @@ describe('on return after 2 h in the background', () => {
     expect(screen.getAllByRole('button', { name: /not up to date/ })).toHaveLength(9);
   });
 
-  test('disables writes until a poll answers', async () => {
+  test('disables writes until a poll succeeds', async () => {
     await returnToSlowController();
 
     await pressButton(/^Temperature/);
@@ -176,7 +182,7 @@ describe('on return after 2 h in the background', () => {
     expect(screen.queryByText(BANNER_TITLE)).toBeNull();
   });
 
-  test('is live when the poll answers', async () => {
+  test('is live when the poll succeeds', async () => {
     await returnToSlowController();
 
     await advanceTime({ seconds: 3 });

@@ -74,7 +74,7 @@ test('scans again on Retry', async () => {
   expect(getButton(/^Reactor-2/)).toBeVisible();
 });
 
-test('lists a controller that advertised itself before it answered', async () => {
+test('lists a controller that advertised itself before it responded', async () => {
   const environment = createTestEnvironment();
   environment.controller.setConnectionMode('dropped');
   await renderApp(environment);
@@ -167,7 +167,7 @@ describe('when a saved controller has a new address and another has its old one'
     expect(getButton(/Saved/)).toHaveTextContent(/^Reactor-2.*10\.0\.0\.77:8080/);
   });
 
-  test('says so when the user picks the old address', async () => {
+  test('displays an error when the user picks the old address', async () => {
     const environment = await createEnvironmentAfterMove();
     environment.discovery.records = [];
     await renderApp(environment);

@@ -39,7 +39,7 @@ describe('after a restart during the run', () => {
     await renderSignedInApp({ environment });
   }
 
-  test('MAIN says when, and which control loops are off', async () => {
+  test('MAIN displays when, and which control loops are off', async () => {
     await signInAfterRestart();
 
     expect(screen.getByRole('alert')).toHaveTextContent(

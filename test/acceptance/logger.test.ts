@@ -121,7 +121,7 @@ describe.each([
     return fileExport;
   }
 
-  test('says that the export failed', async () => {
+  test('displays that the export failed', async () => {
     await exportInvalidFile();
 
     expect(screen.getByText(FAILURE_TITLE)).toBeVisible();

@@ -88,7 +88,7 @@ describe('when the phone’s clock is 5 h ahead of the controller’s', () => {
   });
 });
 
-test('says when the controller omits a parameter', async () => {
+test('displays when the controller omits a parameter', async () => {
   const { http } = await renderSignedInApp();
 
   http.editResponseBodies('GET /parameters', (parameters) => parameters.slice(1));

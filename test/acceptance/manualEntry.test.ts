@@ -37,7 +37,7 @@ test('reports a malformed port', async () => {
   expect(screen.getByText('The port must be a whole number from 1 to 65535.')).toBeVisible();
 });
 
-test('reports an address that does not answer', async () => {
+test('reports an address that does not respond', async () => {
   await renderApp();
 
   await connectToHost('10.0.0.43');

@@ -152,7 +152,7 @@ test('leaves nothing scheduled after sign-out', async () => {
   expect(notifications.getDisplayedNotifications()).toEqual([]);
 });
 
-test('says on the sign-out sheet that alerts will stop', async () => {
+test('displays on the sign-out sheet that alerts will stop', async () => {
   await renderSignedInApp();
   await openTab('SETTINGS');
 

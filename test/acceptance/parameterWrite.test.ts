@@ -76,7 +76,7 @@ test('sends one request for a double tap on Confirm', async () => {
   expect(http.getRequests('PUT /parameters/temp')).toHaveLength(1);
 });
 
-test('shows a colleague’s change as the old value while the sheet is open', async () => {
+test('shows another user’s change as the old value while the sheet is open', async () => {
   const { controller } = await renderSetpointSheet();
 
   controller.changeParameter('temp', { setpoint: 35 });

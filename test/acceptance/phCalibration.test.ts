@@ -73,7 +73,7 @@ test('lists the saved result with its user and time', async () => {
   ).toBeVisible();
 });
 
-test('says at the end that control is still off', async () => {
+test('displays at the end that control is still off', async () => {
   await renderResultStep();
 
   await saveAndConfirm();

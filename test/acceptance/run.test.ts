@@ -26,7 +26,7 @@ async function renderChecklist() {
   await renderRunScreen(controller);
 }
 
-test('says which control loops ending the run stops', async () => {
+test('displays which control loops ending the run stops', async () => {
   await renderRunScreen();
 
   await pressButton('End run');
@@ -129,7 +129,7 @@ describe('the checklist', () => {
 });
 
 describe('the event log', () => {
-  test('shows a colleague’s change with its values', async () => {
+  test('shows another user’s change with its values', async () => {
     const { controller } = await renderRunScreen();
 
     await sendAsAdmin(controller, 'PUT /parameters/temp', { setpoint: 36.5 });
@@ -140,7 +140,7 @@ describe('the event log', () => {
     ).toBeVisible();
   });
 
-  test('shows a new note at once', async () => {
+  test('shows a new note immediately', async () => {
     await renderRunScreen();
 
     await fillField('Note', 'Sample 4');

@@ -24,7 +24,7 @@ async function renewSession(password: string) {
   await pressButton('Confirm');
 }
 
-test('says until when this phone alerts', async () => {
+test('displays until when this phone alerts', async () => {
   await renderBeforeExpiry(60);
 
   expect(screen.getByText('Alerts until 02:00')).toBeVisible();

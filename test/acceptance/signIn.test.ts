@@ -133,7 +133,7 @@ test('preselects the user whose session ended', async () => {
   expect(screen.getByRole('radio', { name: 'operator' })).toBeChecked();
 });
 
-test('starts no session when the user went back before the controller answered', async () => {
+test('starts no session when the user went back before the controller responded', async () => {
   const { http } = await renderSignInScreen();
   http.delayResponses('POST /login', 3000);
   await signIn('operator', 'operator123');

@@ -20,7 +20,7 @@ test.each([
   expect(getButton(/Saved/)).toHaveTextContent(/^Reactor-2/);
 });
 
-test('says when the controller could not be saved', async () => {
+test('displays when the controller could not be saved', async () => {
   const environment = createTestEnvironment();
   environment.storage.isFull = true;
 

@@ -99,7 +99,7 @@ describe('when 30 min of history are missing', () => {
     expect(countLineSegments('pH')).toBe(2);
   });
 
-  test('says at the crosshair that there is no data', async () => {
+  test('displays at the crosshair that there is no data', async () => {
     await renderTrendWithGap();
 
     await tapChart(0.5);

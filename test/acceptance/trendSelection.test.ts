@@ -15,7 +15,7 @@ describe('acceptance check 6: trend limit', () => {
     await toggleCheckbox('Foam');
   }
 
-  test('disables the seventh pick and says why', async () => {
+  test('disables the seventh pick and displays why', async () => {
     await selectSixParameters();
 
     expect(screen.getByRole('checkbox', { name: 'Level', disabled: true })).toHaveTextContent(
@@ -68,7 +68,7 @@ test('starts empty for another controller', async () => {
   expect(screen.getByText('No parameters selected')).toBeVisible();
 });
 
-test('says in the whole-run window when no run was started', async () => {
+test('displays in the whole-run window when no run was started', async () => {
   await renderTrend(createTestEnvironment(new StandInController({ runHours: 0 })));
 
   await selectRadio('Whole run');

@@ -110,7 +110,7 @@ test('unlocks a locked user', async () => {
   );
 });
 
-test('tells admins who change their own account that they will be signed out', async () => {
+test('warns admins who change their own account that they will be signed out', async () => {
   await renderUsers();
   await pressButton(/^admin/);
 
@@ -121,7 +121,7 @@ test('tells admins who change their own account that they will be signed out', a
   expect(screen.getByText(/^This is your own account\. You will be signed out/)).toBeVisible();
 });
 
-describe('when a colleague has just added the same name', () => {
+describe('when another user has just added the same name', () => {
   async function addDuplicateUser() {
     const { controller } = await renderUsers();
     await enterOperator('Maria');

@@ -37,7 +37,7 @@ test('does not change the vessel until the user agrees to stop the control loops
   expect(getButton('Confirm')).toBeDisabled();
 });
 
-test('asks again when a colleague starts another control loop', async () => {
+test('asks again when another user starts another control loop', async () => {
   const controller = await renderVesselSheet();
   await toggleCheckbox(CONSENT_LABEL);
 
@@ -56,7 +56,7 @@ test('needs no agreement while every control loop is off', async () => {
   expect(getButton('Confirm')).toBeEnabled();
 });
 
-test('validates setpoints against the new ranges at once', async () => {
+test('validates setpoints against the new ranges immediately', async () => {
   await renderVesselSheet();
   await toggleCheckbox(CONSENT_LABEL);
   await pressButton('Confirm');

@@ -8,8 +8,8 @@ import type {
 /** Like the phone, it delivers scheduled notifications by the clock, without the app's timers. */
 export class FakeNotifications implements NotificationService {
   permission: NotificationPermission = 'undetermined';
-  /** How the user answers the system prompt. */
-  promptAnswer: NotificationPermission = 'granted';
+  /** How the user responds to the system prompt. */
+  promptResponse: NotificationPermission = 'granted';
   /** The result of `isSoundEnabled`. */
   hasSound = true;
   /** The title of each notification that `showNotification` sounded. */
@@ -46,7 +46,7 @@ export class FakeNotifications implements NotificationService {
   }
 
   async requestPermission() {
-    this.permission = await Promise.resolve(this.promptAnswer);
+    this.permission = await Promise.resolve(this.promptResponse);
   }
 
   async isSoundEnabled() {

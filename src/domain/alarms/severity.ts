@@ -7,7 +7,7 @@ export const SEVERITY_LABELS: Record<Severity, string> = {
   warning: 'Warning',
 };
 
-/** An unknown `alarmType` is critical, because the app cannot tell that it is harmless. */
+/** An unknown `alarmType` is critical, because the app cannot determine that it is harmless. */
 export function getAlarmSeverity(alarmType: string): Severity {
   return alarmType === 'overshoot' ? 'warning' : 'critical';
 }

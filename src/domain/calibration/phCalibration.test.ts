@@ -63,7 +63,7 @@ describe.each([
       });
     });
 
-    test('give the expected verdict', () => {
+    test('give the expected result', () => {
       expect(evaluation.problem?.title).toBe(problem);
     });
   },

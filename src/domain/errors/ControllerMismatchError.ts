@@ -1,6 +1,6 @@
 import type { Controller, ControllerInfo } from '../connection/controller';
 
-/** A known controller's address is answered by a controller with another `id`. */
+/** A known controller's address is served by a controller with another `id`. */
 export class ControllerMismatchError extends Error {
   override readonly name = 'ControllerMismatchError';
 

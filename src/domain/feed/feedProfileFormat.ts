@@ -24,7 +24,7 @@ export function formatPumpRate(ratePercent: number, { maxFlowMlPerHour }: Pump):
   return `${formatStepRate(ratePercent)} (${formatFlow(calculateFlowMlPerHour(ratePercent, maxFlowMlPerHour))})`;
 }
 
-/** Says what `steps` feed from the profile's current time on. */
+/** Describes what `steps` feed from the profile's current time on. */
 export function formatProfileForecast(steps: readonly FeedStep[], pump: Pump): string {
   const lastStep = steps.at(-1);
   if (!lastStep) {

@@ -5,7 +5,7 @@ import { applyChange, formatField, type ParameterChange } from './parameterChang
 import { getCommandedValue } from './parameterState';
 import { isContactSensor } from './parameterTraits';
 
-/** Says what `change` does, where its old and new value leave that open. */
+/** Describes what `change` does, where its old and new value leave that open. */
 export function describeChangeEffect(
   parameter: Parameter,
   change: ParameterChange,

@@ -8,7 +8,7 @@ const MAX_NOTE_LENGTH = 500;
 export interface ControllerEvent {
   id: string;
   createdAt: Timestamp;
-  /** Null for what the controller did by itself. */
+  /** Null for what the controller did automatically. */
   userName: string | null;
   /** `change`, `note` or `system`; open, so that the app shows the events of newer firmware too. */
   type: string;

@@ -65,8 +65,8 @@ test('keeps only one bucket before the visible range', () => {
   ).toEqual([3000, 4000, 5000]);
 });
 
-test('holds at most 2,000 buckets', () => {
-  expect(appendLongRun().bucketStartsMs.length).toBeLessThanOrEqual(2000);
+test('holds at most 1,600 buckets', () => {
+  expect(appendLongRun().bucketStartsMs.length).toBeLessThanOrEqual(1600);
 });
 
 test('keeps a spike when it reduces the resolution', () => {

@@ -21,7 +21,7 @@ export const VesselSheet = observer(function VesselSheet({
 }) {
   const { parameterStore, vesselStore } = useSessionStores();
   const runningLabels = formatLabels(parameterStore.runningParameters);
-  // The consent covers the named control loops only, so it lapses if a colleague starts another.
+  // The consent covers the named control loops only, so it expires if another user starts another.
   const [consentedLabels, setConsentedLabels] = useState('');
   const hasRunningLoops = runningLabels !== '';
   const stopLoops = hasRunningLoops && consentedLabels === runningLabels;

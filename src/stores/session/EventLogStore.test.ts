@@ -3,7 +3,7 @@ import { StandInController } from '../../../dev/controller/StandInController';
 import { createSignedInStores } from '../../../test/createSignedInStores';
 import { createTestEnvironment } from '../../../test/createTestEnvironment';
 
-test('starts over without a gap after more than a page of new events', async () => {
+test('reloads without a gap after more than a page of new events', async () => {
   const controller = new StandInController({ pastEventCount: 5 });
   const { authenticationStore } = await createSignedInStores(
     createTestEnvironment(controller),

@@ -70,7 +70,7 @@ export class LoggerStore {
   }
 }
 
-/** Android reports a truncated body as a success, and a proxy can answer with its own page. */
+/** Android reports a truncated body as a success, and a proxy can respond with its own page. */
 async function verifyDownload(file: DownloadedFile, minSizeBytes: number): Promise<void> {
   if (file.sizeBytes < minSizeBytes) {
     throw new Error(`sizeBytes must be at least ${minSizeBytes}, got ${file.sizeBytes}`);

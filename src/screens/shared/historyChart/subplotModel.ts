@@ -15,7 +15,7 @@ import { calculateExtent, findBucketAt } from '../../../domain/trend/trendSeries
 import { getCrosshairRange } from '../../../domain/trend/trendView';
 import type { Marker, SubplotModel } from '../../../ui/chart/chartModel';
 
-/** The share of the scale from which a minimum and a maximum look different. */
+/** The fraction of the scale from which a minimum and a maximum look different. */
 const VISIBLE_SPREAD_FRACTION = 0.1;
 
 export interface ChartState {
