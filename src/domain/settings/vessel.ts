@@ -5,6 +5,10 @@ export interface ParameterDefaults {
   min: number;
   max: number;
   setpoint: number;
+  /** `low`, `high` and `overshootBand` are alarm limits; one that is absent is disabled. */
+  low?: number;
+  high?: number;
+  overshootBand?: number;
 }
 
 export interface Vessel {
