@@ -3,20 +3,20 @@ import type { Hono } from 'hono';
 import type { Parameter, ParameterKey } from '../../src/domain/parameters/parameter';
 import type { TimeRange } from '../../src/domain/trend/trend';
 import type { Role } from '../../src/domain/users/role';
-import { recordRestart } from './records/recordEvent';
+import { recordSystemEvent } from './records/recordEvent';
 import { createRouter } from './routes/createRouter';
 import { isStandInRoute } from './routes/standIn';
 import { createInitialState, type ScenarioOptions } from './scenario/initialState';
 import { updateSettingsRevision } from './settingsRevision';
 import { advanceSimulation } from './simulation/advanceSimulation';
 import { applyChange } from './simulation/applyChange';
-import { endCalibration } from './simulation/calibration';
+import { abortCalibration } from './simulation/calibration';
 import type { ParameterChange, ReadingOverride } from './simulation/controlLoop';
 import { isProbeKey, PROBE_KEYS, PUMP_KEYS, type SensorKey } from './simulation/parameterModels';
 import { stopDose } from './simulation/pumps';
 import { readRawSignal } from './simulation/rawSignal';
 import { readParameter } from './simulation/readParameter';
-import { setRunState } from './simulation/run';
+import { endRun } from './simulation/run';
 import { recordReading } from './simulation/sensor';
 import type { ConnectionMode, ControllerState } from './state';
 
@@ -113,7 +113,7 @@ export class StandInController {
   /** Ends the run, as `PUT /run` by the operator would. */
   endRun(): void {
     this.advanceToCurrentTime();
-    setRunState(this.state, 'idle', 'operator');
+    endRun(this.state, 'operator');
   }
 
   setConnectionMode(mode: ConnectionMode): void {
@@ -127,8 +127,8 @@ export class StandInController {
     this.state.sessionsByToken.clear();
     this.state.sessionsByMonitorToken.clear();
     PUMP_KEYS.forEach((key) => stopDose(this.state, key));
-    PROBE_KEYS.forEach((key) => endCalibration(this.state, key));
-    recordRestart(this.state);
+    PROBE_KEYS.forEach((key) => abortCalibration(this.state, key, 'the controller restarted'));
+    recordSystemEvent(this.state, 'Controller restarted');
   }
 
   /** Expires every session token immediately. Monitor tokens stay valid. */

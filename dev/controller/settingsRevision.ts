@@ -11,7 +11,7 @@ export function updateSettingsRevision(state: ControllerState): void {
 }
 
 function createSettingsSnapshot(state: ControllerState): string {
-  const { controlLoops, probes, logger, currentVesselId, network, users } = state;
+  const { controlLoops, probes, logger, currentVesselId, network, users, runs } = state;
   return JSON.stringify([
     Object.values(controlLoops).map((loop) => [
       loop.pidSettings,
@@ -23,5 +23,6 @@ function createSettingsSnapshot(state: ControllerState): string {
     currentVesselId,
     network,
     users.map((user) => [user.name, user.role, isUserLocked(user)]),
+    runs.map((run) => run.sampleEvents.length),
   ]);
 }

@@ -1,11 +1,11 @@
 import type { Calibration, ProbeKey } from '../../src/domain/calibration/calibration';
 import type { ParameterKey } from '../../src/domain/parameters/parameter';
-import type { Run } from '../../src/domain/run/status';
 import type { NetworkConfig } from '../../src/domain/settings/network';
 import type { Timestamp } from '../../src/domain/time';
 import type { AlarmLog } from './records/AlarmLog';
 import type { DataLogger } from './records/DataLogger';
 import type { EventLog } from './records/EventLog';
+import type { RunRecord } from './records/runRecord';
 import type { SampleHistory } from './records/SampleHistory';
 import type { ControlLoops, ParameterChange } from './simulation/controlLoop';
 import type { User } from './users';
@@ -28,14 +28,6 @@ interface PendingWrite {
   change: ParameterChange;
   userName: string;
   dueAtMs: number;
-}
-
-/** The current run, or the last one while `state` is idle. */
-interface RunRecord {
-  state: Run['state'];
-  /** Null before the first run. */
-  startedAtMs: number | null;
-  endedAtMs: number | null;
 }
 
 interface CalibrationInProgress {
@@ -69,7 +61,8 @@ export interface ControllerState {
   /** The time to which the simulation has advanced. */
   currentTimeMs: number;
   bootedAtMs: number;
-  run: RunRecord;
+  /** Oldest first. Only the last can be in progress. */
+  runs: RunRecord[];
   users: User[];
   sessionsByToken: Map<string, Session>;
   sessionsByMonitorToken: Map<string, Session>;

@@ -6,7 +6,13 @@ import { RefusalError } from './RefusalError';
 /** A query parameter that holds a non-negative integer. */
 export const integerTextSchema = v.pipe(v.string(), v.digits(), v.transform(Number));
 
-const timestampSchema = v.pipe(v.string(), v.isoTimestamp(), v.transform(Date.parse), v.finite());
+/** Outputs epoch milliseconds. */
+export const timestampSchema = v.pipe(
+  v.string(),
+  v.isoTimestamp(),
+  v.transform(Date.parse),
+  v.finite(),
+);
 
 export const pageQuerySchema = v.strictObject({
   from: v.optional(timestampSchema),
@@ -14,8 +20,19 @@ export const pageQuerySchema = v.strictObject({
   beforeId: v.optional(integerTextSchema),
 });
 
+/** A query parameter that holds a comma-separated list of `options`. */
+export function createListSchema<Option extends string>(
+  options: readonly Option[],
+): v.GenericSchema<string, Option[]> {
+  return v.pipe(
+    v.string(),
+    v.transform((text) => text.split(',')),
+    v.array(v.picklist(options)),
+  );
+}
+
 export function createRangeSchema(min: number, max = Infinity): v.GenericSchema<number> {
-  return v.pipe(v.number(), v.minValue(min), v.maxValue(max));
+  return v.pipe(v.number(), v.finite(), v.minValue(min), v.maxValue(max));
 }
 
 export function createIntegerSchema(min: number, max = Infinity): v.GenericSchema<number> {

@@ -1,6 +1,10 @@
+import { sum } from 'd3-array';
+
 import type { Alarm, AlarmType } from '../../../src/domain/alarms/alarm';
 import type { ParameterKey } from '../../../src/domain/parameters/parameter';
+import type { TimeRange } from '../../../src/domain/trend/trend';
 import { formatOptionalTimestamp, formatTimestamp } from '../time';
+import { mergeRanges } from './mergeRanges';
 import { matchesPageQuery, type Page, type PageQuery, selectPage } from './paging';
 
 export interface AlarmCause {
@@ -14,7 +18,7 @@ export interface AlarmCause {
 }
 
 export interface AlarmRecord {
-  /** Sequential, starting at 1. */
+  /** The alarm's index in the log. */
   id: number;
   cause: AlarmCause;
   raisedAtMs: number;
@@ -30,7 +34,6 @@ interface HistoryQuery extends PageQuery {
 
 /** Every alarm so far, indexed so that the cost of a poll is independent of their number. */
 export class AlarmLog {
-  /** The alarm with the id n is at index n - 1. */
   private readonly alarms: AlarmRecord[] = [];
   /** The alarm that changed in revision n is at index n - 1. */
   private readonly changedAlarms: AlarmRecord[] = [];
@@ -42,7 +45,7 @@ export class AlarmLog {
 
   raiseAlarm(cause: AlarmCause, timeMs: number): AlarmRecord {
     const alarm: AlarmRecord = {
-      id: this.alarms.length + 1,
+      id: this.alarms.length,
       cause,
       raisedAtMs: timeMs,
       clearedAtMs: null,
@@ -70,7 +73,7 @@ export class AlarmLog {
   }
 
   findAlarm(id: number): AlarmRecord | undefined {
-    return this.alarms[id - 1];
+    return this.alarms[id];
   }
 
   /** Returns the alarms that are not yet both cleared and acknowledged. */
@@ -82,12 +85,27 @@ export class AlarmLog {
   listOccurrencesUpTo(alarm: AlarmRecord): AlarmRecord[] {
     const { parameterKey, type } = alarm.cause;
     return this.alarms
-      .slice(0, alarm.id)
+      .slice(0, alarm.id + 1)
       .filter(({ cause }) => cause.parameterKey === parameterKey && cause.type === type);
   }
 
   listAlarmsChangedSince(revision: number): AlarmRecord[] {
     return [...new Set(this.changedAlarms.slice(revision))];
+  }
+
+  listAlarmsRaisedIn({ fromMs, toMs }: TimeRange): AlarmRecord[] {
+    return this.alarms.filter(({ raisedAtMs }) => raisedAtMs >= fromMs && raisedAtMs <= toMs);
+  }
+
+  /** Returns the time within `range` in which at least one alarm was active. */
+  calculateActiveDurationMs(range: TimeRange): number {
+    const activeRanges = this.alarms
+      .map(({ raisedAtMs, clearedAtMs }) => ({
+        fromMs: Math.max(raisedAtMs, range.fromMs),
+        toMs: Math.min(clearedAtMs ?? Infinity, range.toMs),
+      }))
+      .filter(({ fromMs, toMs }) => fromMs < toMs);
+    return sum(mergeRanges(activeRanges), ({ fromMs, toMs }) => toMs - fromMs);
   }
 
   getHistoryPage({ parameterKey, type, ...pageQuery }: HistoryQuery): Page<AlarmRecord> {

@@ -1,10 +1,35 @@
-import type { ControllerEvent } from '../../../src/domain/run/event';
+import type { ParameterKey } from '../../../src/domain/parameters/parameter';
+import type { Timestamp } from '../../../src/domain/time';
 import type { Role } from '../../../src/domain/users/role';
 import { formatTimestamp } from '../time';
 import { hasMinimumRole } from '../users';
 import { matchesPageQuery, type Page, type PageQuery, selectPage } from './paging';
 
-export interface NewEvent extends Omit<ControllerEvent, 'id' | 'createdAt'> {
+export const EVENT_TYPES = ['change', 'acknowledgement', 'note', 'sample', 'system'] as const;
+
+type EventType = (typeof EVENT_TYPES)[number];
+
+/** What was measured in a sample that was drawn from the vessel. */
+export interface CultureSample {
+  drawnAt: Timestamp;
+  /** As measured, after the dilution. */
+  od600: number | null;
+  dilutionFactor: number;
+  /** In million cells per mL. */
+  cellDensity: number | null;
+  /** In g/L. */
+  glucose: number | null;
+  volumeMl: number | null;
+}
+
+export interface NewEvent {
+  type: EventType;
+  userName: string | null;
+  parameterKey: ParameterKey | null;
+  text: string;
+  /** Only a sample event has `sample` and `replacesId`. A null `sample` is a withdrawal. */
+  sample?: CultureSample | null;
+  replacesId?: string | null;
   /** The lowest role that may read the event; every role if absent. */
   minimumRole?: Role;
 }
@@ -13,6 +38,10 @@ export interface EventRecord extends NewEvent {
   /** Sequential, starting at 1. */
   id: number;
   createdAtMs: number;
+}
+
+interface EventQuery extends PageQuery {
+  types?: readonly EventType[];
 }
 
 /** Every event so far, in ascending order of time. */
@@ -28,18 +57,20 @@ export class EventLog {
     return event;
   }
 
-  /** Returns the newest events that match `query` and that `role` may read. */
-  getPage(query: PageQuery, role: Role): Page<EventRecord> {
+  /** Returns the newest events that match the query and that `role` may read. */
+  getPage({ types = EVENT_TYPES, ...query }: EventQuery, role: Role): Page<EventRecord> {
     return selectPage(
       this.events,
-      ({ id, createdAtMs, minimumRole = 'viewer' }) =>
-        matchesPageQuery(id, createdAtMs, query) && hasMinimumRole(role, minimumRole),
+      ({ id, createdAtMs, type, minimumRole = 'viewer' }) =>
+        matchesPageQuery(id, createdAtMs, query) &&
+        types.includes(type) &&
+        hasMinimumRole(role, minimumRole),
     );
   }
 }
 
-export function serializeEvent(event: EventRecord): ControllerEvent {
-  const { id, createdAtMs, userName, type, parameterKey, text } = event;
+export function serializeEvent(event: EventRecord): object {
+  const { id, createdAtMs, userName, type, parameterKey, text, sample, replacesId } = event;
   const createdAt = formatTimestamp(createdAtMs);
-  return { id: String(id), createdAt, userName, type, parameterKey, text };
+  return { id: String(id), createdAt, userName, type, parameterKey, text, sample, replacesId };
 }

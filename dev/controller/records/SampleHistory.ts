@@ -2,6 +2,7 @@ import { bisector } from 'd3-array';
 
 import type { ParameterKey } from '../../../src/domain/parameters/parameter';
 import type { TimeRange } from '../../../src/domain/trend/trend';
+import { mergeRanges } from './mergeRanges';
 
 export type ValueFunction = (timeMs: number) => number;
 type SampleVisitor = (timeMs: number, value: number) => void;
@@ -104,18 +105,4 @@ function visitSegmentSamples(
 
 function getEndMs(segments: readonly Segment[], index: number): number {
   return segments[index + 1]?.startMs ?? Infinity;
-}
-
-/** Sorts `ranges` and merges those that overlap or are adjacent. */
-function mergeRanges(ranges: readonly TimeRange[]): TimeRange[] {
-  const mergedRanges: TimeRange[] = [];
-  for (const range of ranges.toSorted((first, second) => first.fromMs - second.fromMs)) {
-    const previousRange = mergedRanges.at(-1);
-    if (previousRange && range.fromMs <= previousRange.toMs) {
-      previousRange.toMs = Math.max(previousRange.toMs, range.toMs);
-    } else {
-      mergedRanges.push({ ...range });
-    }
-  }
-  return mergedRanges;
 }

@@ -1,4 +1,4 @@
-const PAGE_SIZE = 100;
+const DEFAULT_PAGE_SIZE = 100;
 
 export interface PageQuery {
   /** `from` and `to` are inclusive bounds of a record's time, in epoch milliseconds. */
@@ -17,15 +17,16 @@ export interface Page<LogRecord> {
 export function selectPage<LogRecord>(
   records: readonly LogRecord[],
   isMatch: (record: LogRecord) => boolean,
+  pageSize = DEFAULT_PAGE_SIZE,
 ): Page<LogRecord> {
   const matches: LogRecord[] = [];
-  for (let index = records.length - 1; index >= 0 && matches.length <= PAGE_SIZE; index -= 1) {
+  for (let index = records.length - 1; index >= 0 && matches.length <= pageSize; index -= 1) {
     const record = records[index] as LogRecord;
     if (isMatch(record)) {
       matches.push(record);
     }
   }
-  return { records: matches.slice(0, PAGE_SIZE), hasMore: matches.length > PAGE_SIZE };
+  return { records: matches.slice(0, pageSize), hasMore: matches.length > pageSize };
 }
 
 export function matchesPageQuery(id: number, timeMs: number, query: PageQuery): boolean {

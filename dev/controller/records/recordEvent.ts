@@ -1,14 +1,10 @@
 import type { ParameterKey } from '../../../src/domain/parameters/parameter';
 import type { Role } from '../../../src/domain/users/role';
-import type { EventLog, EventRecord } from './EventLog';
-
-/** The controller's state, or its log together with a past time. */
-interface EventContext {
-  eventLog: EventLog;
-  currentTimeMs: number;
-}
+import type { ControllerState } from '../state';
+import type { EventRecord } from './EventLog';
 
 interface ChangeOptions {
+  type?: 'change' | 'acknowledgement';
   parameterKey?: ParameterKey | null;
   /** The lowest role that may read the changed setting, whose values `text` contains. */
   minimumRole?: Role;
@@ -16,26 +12,28 @@ interface ChangeOptions {
 
 /** A null `text` denotes a write that changed nothing, which is not recorded. */
 export function recordChange(
-  { eventLog, currentTimeMs }: EventContext,
+  { eventLog, currentTimeMs }: ControllerState,
   userName: string,
   text: string | null,
-  { parameterKey = null, minimumRole }: ChangeOptions = {},
+  { type = 'change', parameterKey = null, minimumRole }: ChangeOptions = {},
 ): void {
   if (text !== null) {
-    const event = { type: 'change', userName, parameterKey, text, minimumRole } as const;
-    eventLog.appendEvent(currentTimeMs, event);
+    eventLog.appendEvent(currentTimeMs, { type, userName, parameterKey, text, minimumRole });
   }
 }
 
 export function recordNote(
-  { eventLog, currentTimeMs }: EventContext,
+  { eventLog, currentTimeMs }: ControllerState,
   userName: string,
   text: string,
 ): EventRecord {
   return eventLog.appendEvent(currentTimeMs, { type: 'note', userName, parameterKey: null, text });
 }
 
-export function recordRestart({ eventLog, currentTimeMs }: EventContext): void {
-  const text = 'Controller restarted';
-  eventLog.appendEvent(currentTimeMs, { type: 'system', userName: null, parameterKey: null, text });
+export function recordSystemEvent(
+  { eventLog, currentTimeMs }: ControllerState,
+  text: string,
+  parameterKey: ParameterKey | null = null,
+): void {
+  eventLog.appendEvent(currentTimeMs, { type: 'system', userName: null, parameterKey, text });
 }

@@ -58,7 +58,8 @@ export function addAlarmRoutes(router: Hono, state: ControllerState): void {
       alarmLog.acknowledgeAlarm(occurrence, userName, state.currentTimeMs);
     }
     const text = describeAcknowledgement(alarm.cause, alarms.length);
-    recordChange(state, userName, text, { parameterKey: alarm.cause.parameterKey });
+    const { parameterKey } = alarm.cause;
+    recordChange(state, userName, text, { type: 'acknowledgement', parameterKey });
     return context.json(serializeAlarm(alarm));
   });
 

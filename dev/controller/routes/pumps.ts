@@ -45,7 +45,7 @@ export function addPumpRoutes(router: Hono, state: ControllerState): void {
       throw new RefusalError('PUMP_RUNNING', `Switch ${getLabel(key)} off before dosing.`);
     }
     startDose(state, key, Math.round(durationSec * SECOND_MS));
-    const text = `${getLabel(key)} dose of ${durationSec.toFixed(1)} s started`;
+    const text = `${describeDose(state, key)} of ${durationSec.toFixed(1)} s started`;
     recordChange(state, context.var.user.name, text, { parameterKey: key });
     return context.json(readParameter(state, key));
   });
@@ -56,7 +56,7 @@ export function addPumpRoutes(router: Hono, state: ControllerState): void {
     if (lastDose?.isRunning) {
       stopDose(state, key);
       const elapsedSec = (state.currentTimeMs - lastDose.startedAtMs) / SECOND_MS;
-      const text = `${getLabel(key)} dose stopped after ${elapsedSec.toFixed(1)} s`;
+      const text = `${describeDose(state, key)} stopped after ${elapsedSec.toFixed(1)} s`;
       recordChange(state, context.var.user.name, text, { parameterKey: key });
     }
     return context.json(readParameter(state, key));
@@ -81,6 +81,10 @@ export function addPumpRoutes(router: Hono, state: ControllerState): void {
     recordChange(state, context.var.user.name, text, { parameterKey: key });
     return context.json({ pumpKey: key, steps });
   });
+}
+
+function describeDose({ probes }: ControllerState, key: PumpKey): string {
+  return `${getLabel(key)} ${probes[key].inProgress ? 'calibration run' : 'dose'}`;
 }
 
 function isStrictlyAscending(steps: FeedStep[]): boolean {

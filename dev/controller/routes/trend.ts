@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import type { SeriesByKey } from '../../../src/domain/trend/trend';
 import { RefusalError } from '../http/RefusalError';
 import { requireRole } from '../http/requireRole';
-import { integerTextSchema, parseInput } from '../http/validation';
+import { createListSchema, integerTextSchema, parseInput } from '../http/validation';
 import { PARAMETER_KEYS } from '../simulation/parameterModels';
 import type { ControllerState } from '../state';
 import { readSeries } from './trendSeries';
@@ -14,11 +14,7 @@ const MAX_BUCKET_COUNT = 2000;
 
 const trendQuerySchema = v.pipe(
   v.strictObject({
-    keys: v.pipe(
-      v.string(),
-      v.transform((text) => text.split(',')),
-      v.array(v.picklist(PARAMETER_KEYS)),
-    ),
+    keys: createListSchema(PARAMETER_KEYS),
     from: integerTextSchema,
     to: integerTextSchema,
     bucketMs: v.optional(v.pipe(integerTextSchema, v.minValue(1))),

@@ -2,22 +2,30 @@ import type { NewUser } from '../../../src/domain/users/user';
 import { AlarmLog } from '../records/AlarmLog';
 import { DataLogger } from '../records/DataLogger';
 import { EventLog } from '../records/EventLog';
+import { createRunRecord } from '../records/runRecord';
 import { SampleHistory } from '../records/SampleHistory';
-import { getValueWithoutRun } from '../simulation/parameterModels';
 import { recordReading } from '../simulation/sensor';
 import { INITIAL_VESSEL_ID } from '../simulation/vessels';
 import type { ControllerState } from '../state';
-import { HOUR_MS } from '../time';
+import { HOUR_MS, MINUTE_MS } from '../time';
 import { ACCOUNTS, createUser, type User } from '../users';
-import { createFedBatchCurve } from './fedBatchCurve';
+import { createCurrentRun } from './currentRun';
+import { addEarlierRunAlarm, createEarlierRun } from './earlierRun';
 import { createIdleControlLoops, createRunningControlLoops } from './initialControlLoops';
 import { createProbes } from './initialProbes';
 import type { LoggerRow } from './parseLoggerCsv';
 import { addPastAlarms } from './pastAlarms';
-import { addPastEvents } from './pastEvents';
-import { addGeneratedSamples, addReplayedSamples, getReplayDurationMs } from './pastSamples';
+import { addNotes, addRunEvents } from './pastEvents';
+import {
+  addIdleSamples,
+  addReplayedSamples,
+  addRunSamples,
+  getReplayDurationMs,
+} from './pastSamples';
 
 const UPTIME_BEFORE_RUN_MS = 2 * HOUR_MS;
+const UPTIME_AFTER_RUN_MS = MINUTE_MS;
+const RUN_START_INTERVAL_MS = 7 * 24 * HOUR_MS;
 const PAST_LOG_FILE_DURATION_MS = HOUR_MS;
 const DEFAULT_WRITE_DELAY_MS = 800;
 
@@ -33,13 +41,13 @@ export interface ScenarioOptions {
   logFileCount?: number;
   /** A recorded run in ascending order of time. Overrides the options below. */
   replayRows?: readonly LoggerRow[];
-  /** How long ago the run started; 0 means that no run was ever started. */
+  /** How long ago the current run started, up to 3,360; 0 means that no run was ever started. */
   runHours?: number;
   /** The number of cleared alarms in that run. */
   pastAlarmCount?: number;
   /** How many of the newest of those alarms are unacknowledged. */
   openAlarmCount?: number;
-  /** If set, this number of notes replaces the events of that run. */
+  /** If set, this number of notes in that run replaces all events, including samples. */
   pastEventCount?: number;
 }
 
@@ -47,25 +55,61 @@ export function createInitialState(
   currentTimeMs: number,
   options: ScenarioOptions,
 ): ControllerState {
-  const { replayRows, runHours = 18, pastAlarmCount = 3, openAlarmCount = 0 } = options;
+  const { replayRows, runHours = 18 } = options;
   const runDurationMs = replayRows ? getReplayDurationMs(replayRows) : runHours * HOUR_MS;
-  const runRange = { fromMs: currentTimeMs - Math.round(runDurationMs), toMs: currentTimeMs };
+  const startedAtMs = currentTimeMs - Math.round(runDurationMs);
   const hasRun = replayRows !== undefined || runHours > 0;
-  const state = createStateWithoutHistory(currentTimeMs, hasRun ? runRange.fromMs : null, options);
+  const state = createStateWithoutHistory(currentTimeMs, hasRun ? startedAtMs : null, options);
 
   if (replayRows) {
+    state.runs.push(createRunRecord({ ...state, currentTimeMs: startedAtMs }, 'operator'));
     addReplayedSamples(state, replayRows);
   } else if (hasRun) {
-    addPastAlarms(state.alarmLog, runRange, pastAlarmCount, openAlarmCount);
-    addPastEvents(state.eventLog, runRange, options.pastEventCount);
-    addGeneratedSamples(state, (key) => createFedBatchCurve(key, runRange, state.alarmLog));
+    addEarlierRun(state, startedAtMs - RUN_START_INTERVAL_MS, options);
+    addCurrentRun(state, startedAtMs, options);
   } else {
-    addGeneratedSamples(state, (key) => () => getValueWithoutRun(key));
+    addIdleSamples(state);
   }
   for (const controlLoop of Object.values(state.controlLoops)) {
     recordReading(state, controlLoop);
   }
   return state;
+}
+
+/** The controller was switched off between this run and the current one. */
+function addEarlierRun(
+  state: ControllerState,
+  startedAtMs: number,
+  options: ScenarioOptions,
+): void {
+  const run = createEarlierRun(state, startedAtMs);
+  state.runs.push(run.record);
+  addEarlierRunAlarm(state.alarmLog, run.range);
+  addRunSamples(state, run, startedAtMs);
+  state.history.removeRange({
+    fromMs: run.range.toMs + UPTIME_AFTER_RUN_MS,
+    toMs: state.bootedAtMs,
+  });
+  if (options.pastEventCount === undefined) {
+    addRunEvents(state.eventLog, run);
+  }
+}
+
+function addCurrentRun(
+  state: ControllerState,
+  startedAtMs: number,
+  options: ScenarioOptions,
+): void {
+  const { pastAlarmCount = 3, openAlarmCount = 0, pastEventCount } = options;
+  const run = createCurrentRun(state, startedAtMs);
+  state.runs.push(run.record);
+  addPastAlarms(state.alarmLog, run.range, pastAlarmCount, openAlarmCount);
+  addRunSamples(state, run, state.bootedAtMs);
+  if (pastEventCount === undefined) {
+    addRunEvents(state.eventLog, run);
+  } else {
+    addNotes(state.eventLog, run.range, pastEventCount);
+  }
 }
 
 /** `startedAtMs` is the start of the run in progress; null if there is none. */
@@ -84,7 +128,7 @@ function createStateWithoutHistory(
     createdAtMs: currentTimeMs,
     currentTimeMs,
     bootedAtMs,
-    run: { state: startedAtMs === null ? 'idle' : 'running', startedAtMs, endedAtMs: null },
+    runs: [],
     users: createUsers(options.userCount ?? ACCOUNTS.length, bootedAtMs),
     sessionsByToken: new Map(),
     sessionsByMonitorToken: new Map(),

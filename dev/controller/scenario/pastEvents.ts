@@ -1,47 +1,33 @@
 import type { TimeRange } from '../../../src/domain/trend/trend';
-import type { EventLog, NewEvent } from '../records/EventLog';
-import { HOUR_MS } from '../time';
-import { FEED_START_PROGRESS } from './fedBatchCurve';
+import type { EventLog } from '../records/EventLog';
+import { createSampleEvent } from '../records/sampleEvents';
+import { formatTimestamp } from '../time';
+import { convertProgressToTimeMs, OPERATOR_NOTE, type PastEvent, type PastRun } from './pastRun';
 
-const SAMPLE_NOTE_AGE_MS = 2 * HOUR_MS;
-const NOTE = { type: 'note', userName: 'operator', parameterKey: null } as const;
-const CHANGE = { ...NOTE, type: 'change' } as const;
+const SAMPLE_VOLUME_ML = 5;
 
-interface PastEvent extends NewEvent {
-  timeMs: number;
+export function addRunEvents(eventLog: EventLog, run: PastRun): void {
+  // In a short run, an event with a fixed age can lie before the start.
+  const events = [...run.events, ...listSampleEvents(run)]
+    .filter(({ timeMs }) => timeMs >= run.range.fromMs)
+    .sort((first, second) => first.timeMs - second.timeMs)
+    .map(({ timeMs, ...event }) => eventLog.appendEvent(timeMs, event));
+  run.record.sampleEvents = events.filter(({ type }) => type === 'sample');
 }
 
-/** Adds the events of a fed-batch run, or `noteCount` evenly spaced notes if that is given. */
-export function addPastEvents(eventLog: EventLog, runRange: TimeRange, noteCount?: number): void {
-  const events =
-    noteCount === undefined ? listFedBatchEvents(runRange) : listNotes(runRange, noteCount);
-  for (const { timeMs, ...event } of events) {
-    eventLog.appendEvent(timeMs, event);
+/** Adds `noteCount` evenly spaced notes. */
+export function addNotes(eventLog: EventLog, range: TimeRange, noteCount: number): void {
+  for (let noteNumber = 1; noteNumber <= noteCount; noteNumber += 1) {
+    const timeMs = convertProgressToTimeMs(range, noteNumber / (noteCount + 1));
+    eventLog.appendEvent(timeMs, { ...OPERATOR_NOTE, text: `Sample ${noteNumber}` });
   }
 }
 
-function listFedBatchEvents({ fromMs, toMs }: TimeRange): PastEvent[] {
-  const events: PastEvent[] = [
-    { ...CHANGE, timeMs: fromMs, text: 'Run started' },
-    {
-      ...CHANGE,
-      timeMs: fromMs + Math.round(FEED_START_PROGRESS * (toMs - fromMs)),
-      parameterKey: 'substrateA',
-      text: 'Substrate A mode changed from Off to Auto',
-    },
-    { ...NOTE, timeMs: toMs - SAMPLE_NOTE_AGE_MS, text: 'Sample 3, OD600 4.2' },
-  ];
-  // In a short run, the note's time is before the feed start, or even before `fromMs`.
-  return events
-    .filter(({ timeMs }) => timeMs >= fromMs)
-    .sort((first, second) => first.timeMs - second.timeMs);
-}
-
-function listNotes({ fromMs, toMs }: TimeRange, noteCount: number): PastEvent[] {
-  const intervalMs = (toMs - fromMs) / (noteCount + 1);
-  return Array.from({ length: noteCount }, (_, index) => ({
-    ...NOTE,
-    timeMs: fromMs + Math.round((index + 1) * intervalMs),
-    text: `Sample ${index + 1}`,
-  }));
+function listSampleEvents({ record, range, cultureSamples }: PastRun): PastEvent[] {
+  return cultureSamples.map(({ progress, ...values }) => {
+    const timeMs = convertProgressToTimeMs(range, progress);
+    const drawnAt = formatTimestamp(timeMs);
+    const sample = { drawnAt, ...values, cellDensity: null, volumeMl: SAMPLE_VOLUME_ML };
+    return { timeMs, ...createSampleEvent(record, 'operator', { sample }) };
+  });
 }

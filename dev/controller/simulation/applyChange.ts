@@ -1,5 +1,6 @@
 import type { ParameterKey } from '../../../src/domain/parameters/parameter';
 import { describeChanges } from '../records/describeChanges';
+import { isRunInProgress } from '../records/runRecord';
 import type { ControllerState } from '../state';
 import type { ControlLoop, ParameterChange } from './controlLoop';
 import { PARAMETER_MODELS } from './parameterModels';
@@ -19,7 +20,7 @@ export function applyChange(
   } else if ('doseTimeSec' in change) {
     controlLoop.doseTimeSec = change.doseTimeSec;
   } else {
-    if (state.run.state === 'idle' && controlLoop.mode === 'off' && change.mode !== 'off') {
+    if (!isRunInProgress(state) && controlLoop.mode === 'off' && change.mode !== 'off') {
       beginStartupSuppression(controlLoop, state.currentTimeMs);
     }
     // Bumpless transfer: manual mode starts from the output of the previous mode.

@@ -1,8 +1,10 @@
 import type { CalibrationResult, ProbeKey } from '../../../src/domain/calibration/calibration';
 import type { ParameterKey } from '../../../src/domain/parameters/parameter';
+import { recordSystemEvent } from '../records/recordEvent';
+import { findRunInProgress } from '../records/runRecord';
 import type { ControllerState } from '../state';
 import { formatTimestamp, MINUTE_MS } from '../time';
-import { isProbeKey, isPumpKey, PROBE_KEYS } from './parameterModels';
+import { getLabel, isProbeKey, isPumpKey, PROBE_KEYS } from './parameterModels';
 import { stopDose } from './pumps';
 import { convertPhToPotential, convertPotentialToPh, readRawSignal } from './rawSignal';
 import { recordReading } from './sensor';
@@ -56,6 +58,7 @@ export function saveCalibration(
   const potentialMv = convertPhToPotential(state, state.controlLoops.pH.processValue);
   const performedAt = formatTimestamp(state.currentTimeMs);
   probe.saved = { ...result, probeKey: key, status: 'saved', performedBy: userName, performedAt };
+  findRunInProgress(state)?.calibrations.push(probe.saved);
   if (result.type !== 'pH1pt') {
     probe.calibratedAt = performedAt;
   }
@@ -75,10 +78,18 @@ export function endCalibration(state: ControllerState, key: ProbeKey): void {
   probe.inProgress = null;
 }
 
+/** Ends the calibration in progress, if any, without a user's request, and records `reason`. */
+export function abortCalibration(state: ControllerState, key: ProbeKey, reason: string): void {
+  if (state.probes[key].inProgress) {
+    endCalibration(state, key);
+    recordSystemEvent(state, `${getLabel(key)} calibration cancelled: ${reason}`, key);
+  }
+}
+
 export function endUserCalibrations(state: ControllerState, userName: string): void {
   for (const key of PROBE_KEYS) {
     if (getCalibratingUserName(state, key) === userName) {
-      endCalibration(state, key);
+      abortCalibration(state, key, `${userName} was signed out`);
     }
   }
 }
@@ -86,7 +97,7 @@ export function endUserCalibrations(state: ControllerState, userName: string): v
 export function endExpiredCalibrations(state: ControllerState): void {
   for (const key of PROBE_KEYS) {
     if (state.currentTimeMs >= getCalibrationExpiryMs(state, key)) {
-      endCalibration(state, key);
+      abortCalibration(state, key, `no activity for ${INACTIVITY_TIMEOUT_MS / MINUTE_MS} min`);
     }
   }
 }

@@ -1,3 +1,4 @@
+import { isRunInProgress } from '../records/runRecord';
 import type { ControllerState } from '../state';
 import { SECOND_MS } from '../time';
 import type { ControlLoop } from './controlLoop';
@@ -32,10 +33,10 @@ export function isInSteadyState(state: ControllerState): boolean {
   );
 }
 
-function calculateTargetValue({ run }: ControllerState, controlLoop: ControlLoop): number {
+function calculateTargetValue(state: ControllerState, controlLoop: ControlLoop): number {
   const { key, mode, setpoint, max, calibrationOffset } = controlLoop;
   const { idleValue, valueWithoutCulture } = PARAMETER_MODELS[key];
-  if (run.state === 'idle' && mode === 'off' && valueWithoutCulture !== undefined) {
+  if (!isRunInProgress(state) && mode === 'off' && valueWithoutCulture !== undefined) {
     return valueWithoutCulture;
   }
   if (mode === 'auto' && readSensorWithoutNoise(controlLoop) !== null) {

@@ -1,25 +1,15 @@
-import type { Run } from '../../../src/domain/run/status';
 import { recordChange } from '../records/recordEvent';
+import {
+  createRunRecord,
+  findRunInProgress,
+  isRunInProgress,
+  readFeed,
+  type RunOptions,
+} from '../records/runRecord';
 import type { ControllerState } from '../state';
 import { applyChange } from './applyChange';
 import { PARAMETER_KEYS, PUMP_KEYS } from './parameterModels';
 import { stopDose } from './pumps';
-
-/** Has no effect if `runState` is the current state. */
-export function setRunState(
-  state: ControllerState,
-  runState: Run['state'],
-  userName: string,
-): void {
-  if (runState === state.run.state) {
-    return;
-  }
-  if (runState === 'running') {
-    startRun(state, userName);
-  } else {
-    endRun(state, userName);
-  }
-}
 
 /** Also stops the doses, and discards the pending writes, which could restart a control loop. */
 export function stopControlLoops(state: ControllerState): void {
@@ -28,8 +18,12 @@ export function stopControlLoops(state: ControllerState): void {
   PARAMETER_KEYS.forEach((key) => applyChange(state, key, { mode: 'off' }));
 }
 
-function startRun(state: ControllerState, userName: string): void {
-  state.run = { state: 'running', startedAtMs: state.currentTimeMs, endedAtMs: null };
+/** Has no effect during a run. */
+export function startRun(state: ControllerState, userName: string, options: RunOptions): void {
+  if (isRunInProgress(state)) {
+    return;
+  }
+  state.runs.push(createRunRecord(state, userName, options));
   for (const key of PUMP_KEYS) {
     const { pump } = state.controlLoops[key];
     pump.totalVolumeMl = 0;
@@ -39,8 +33,14 @@ function startRun(state: ControllerState, userName: string): void {
   recordChange(state, userName, 'Run started');
 }
 
-function endRun(state: ControllerState, userName: string): void {
-  state.run = { ...state.run, state: 'idle', endedAtMs: state.currentTimeMs };
+/** Has no effect unless a run is in progress. */
+export function endRun(state: ControllerState, userName: string): void {
+  const run = findRunInProgress(state);
+  if (!run) {
+    return;
+  }
+  run.endedAtMs = state.currentTimeMs;
+  run.finalFeed = readFeed(state.controlLoops);
   stopControlLoops(state);
   state.logger.stopLogging(state.currentTimeMs);
   recordChange(state, userName, 'Run ended');

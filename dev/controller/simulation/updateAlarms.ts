@@ -1,3 +1,4 @@
+import { isRunInProgress } from '../records/runRecord';
 import type { ControllerState } from '../state';
 import { MINUTE_MS } from '../time';
 import { getAlarmCause, getAlarmDelayMs, isAlarmConditionMet, isAlarmEnabled } from './alarmRules';
@@ -10,7 +11,7 @@ const SUPPRESSION_TIMEOUT_MS = 30 * MINUTE_MS;
 /** Raises and clears alarms at `state.currentTimeMs`. */
 export function updateAlarms(state: ControllerState): void {
   for (const controlLoop of Object.values(state.controlLoops)) {
-    const isInUse = state.run.state === 'running' || controlLoop.mode !== 'off';
+    const isInUse = isRunInProgress(state) || controlLoop.mode !== 'off';
     const isMonitored = isInUse && getCalibratingUserName(state, controlLoop.key) === null;
     for (const monitor of controlLoop.alarmMonitors) {
       updateStartupSuppression(state, controlLoop, monitor);
@@ -45,7 +46,7 @@ export function beginStartupSuppression(controlLoop: ControlLoop, timeMs: number
 
 /** Ends the suppression if the value is inside the limit, on timeout, or if a run is in progress. */
 function updateStartupSuppression(
-  { run, currentTimeMs }: ControllerState,
+  state: ControllerState,
   controlLoop: ControlLoop,
   monitor: AlarmMonitor,
 ): void {
@@ -54,7 +55,7 @@ function updateStartupSuppression(
   }
   const isInsideLimit =
     readSensorWithoutNoise(controlLoop) !== null && !isAlarmConditionMet(controlLoop, monitor);
-  if (isInsideLimit || currentTimeMs >= monitor.suppressedUntilMs || run.state === 'running') {
+  if (isInsideLimit || state.currentTimeMs >= monitor.suppressedUntilMs || isRunInProgress(state)) {
     monitor.suppressedUntilMs = null;
   }
 }

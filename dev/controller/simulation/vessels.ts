@@ -1,6 +1,8 @@
 import type { Vessel } from '../../../src/domain/settings/vessel';
 import vessels from '../../../src/domain/vessels.json';
 
+const ML_PER_LITRE = 1000;
+
 export const INITIAL_VESSEL_ID = 'microbial-2l';
 export const VESSEL_IDS: readonly string[] = vessels.map(({ id }) => id);
 
@@ -10,4 +12,8 @@ export function getVessel(vesselId: string): Vessel {
     throw new Error(`vesselId must be an id in vessels.json, got "${vesselId}"`);
   }
   return vessel;
+}
+
+export function getVesselVolumeMl(vesselId: string): number {
+  return getVessel(vesselId).volumeL * ML_PER_LITRE;
 }
