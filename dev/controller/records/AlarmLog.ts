@@ -13,8 +13,9 @@ export interface AlarmCause {
   /** `value` and `limit` are null for a sensor fault. */
   value: number | null;
   limit: number | null;
-  /** Only for an overshoot. */
+  /** `setpoint` and `isApproaching` are only for an overshoot. */
   setpoint?: number;
+  isApproaching?: boolean;
 }
 
 export interface AlarmRecord {

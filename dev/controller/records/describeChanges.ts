@@ -9,7 +9,7 @@ const VALUE_LABELS: Partial<Record<string, string>> = {
   static: 'Static',
 };
 
-type FieldValue = string | number | boolean | undefined;
+type FieldValue = string | number | boolean | null | undefined;
 
 /** How one field appears in an event's text. */
 export interface FieldFormat {
@@ -37,7 +37,11 @@ export function describeChanges<Key extends string>(
     const oldText = formatFieldValue(oldValues[key], format);
     const newText = formatFieldValue(newValues[key], format);
     if (key in newValues && newText !== oldText) {
-      clauses.push(`${label} changed from ${oldText} to ${newText} ${unit}`.trimEnd());
+      const values =
+        newValues[key] === null
+          ? `${oldText} ${unit} to ${newText}`
+          : `${oldText} to ${newText} ${unit}`;
+      clauses.push(`${label} changed from ${values}`.trimEnd());
     }
   }
   return clauses.length === 0 ? null : `${subject} ${clauses.join('; ')}`;

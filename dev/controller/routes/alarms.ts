@@ -69,18 +69,23 @@ export function addAlarmRoutes(router: Hono, state: ControllerState): void {
 
   router.put('/alarm-limits/:key', requireRole(state, 'operator'), async (context) => {
     const key = parsePathKey(context.req, PARAMETER_KEYS);
-    const alarmLimit = await parseBody(context.req, createAlarmLimitSchema(key));
-    const text = describeLimitChange(controlLoops[key].alarmLimit, alarmLimit);
-    controlLoops[key].alarmLimit = alarmLimit;
-    recordChange(state, context.var.user.name, text, { parameterKey: key });
+    const alarmLimit = await parseBody(context.req, createAlarmLimitSchema([key]));
+    writeAlarmLimit(state, context.var.user.name, alarmLimit);
     return context.json(alarmLimit);
   });
 }
 
-function createAlarmLimitSchema(key: ParameterKey): v.GenericSchema<AlarmLimit> {
+export function writeAlarmLimit(state: ControllerState, userName: string, limit: AlarmLimit): void {
+  const controlLoop = state.controlLoops[limit.parameterKey];
+  const text = describeLimitChange(controlLoop.alarmLimit, limit);
+  controlLoop.alarmLimit = limit;
+  recordChange(state, userName, text, { parameterKey: limit.parameterKey });
+}
+
+export function createAlarmLimitSchema(keys: readonly ParameterKey[]): v.GenericSchema<AlarmLimit> {
   return v.pipe(
     v.strictObject({
-      parameterKey: v.literal(key),
+      parameterKey: v.picklist(keys),
       low: v.number(),
       high: v.number(),
       lowEnabled: v.boolean(),

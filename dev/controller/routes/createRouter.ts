@@ -13,6 +13,7 @@ import { addParameterRoutes } from './parameters';
 import { addPumpRoutes } from './pumps';
 import { addRunRoutes } from './run';
 import { addSessionRoutes } from './sessions';
+import { addSetupRoutes } from './setup';
 import { addStandInRoutes, type TestControls } from './standIn';
 import { addTrendRoutes } from './trend';
 import { addUserRoutes } from './users';
@@ -34,6 +35,7 @@ export function createRouter(state: ControllerState, testControls: TestControls)
   addRunRoutes(router, state);
   addParameterRoutes(router, state);
   addPumpRoutes(router, state);
+  addSetupRoutes(router, state);
   addCalibrationRoutes(router, state);
   addTrendRoutes(router, state);
   addAlarmRoutes(router, state);

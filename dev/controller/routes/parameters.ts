@@ -1,7 +1,7 @@
 import type { Hono } from 'hono';
 import * as v from 'valibot';
 
-import type { ControlMode, ParameterKey } from '../../../src/domain/parameters/parameter';
+import type { ParameterKey } from '../../../src/domain/parameters/parameter';
 import type { PidSettings } from '../../../src/domain/parameters/pid';
 import { assertNotCalibrating, assertNotDosing } from '../http/interlocks';
 import { RefusalError } from '../http/RefusalError';
@@ -32,10 +32,7 @@ export function addParameterRoutes(router: Hono, state: ControllerState): void {
   router.put('/parameters/:key', requireRole(state, 'operator'), async (context) => {
     const key = parsePathKey(context.req, PARAMETER_KEYS);
     const change = await parseBody(context.req, createChangeSchema(state.controlLoops[key]));
-    assertFieldWritable(state.controlLoops[key], change);
-    if ('mode' in change) {
-      assertModeAllowed(state, key, change.mode);
-    }
+    assertChangeAllowed(state, key, change);
     const dueAtMs = state.currentTimeMs + state.writeDelayMs;
     state.pendingWrites.push({ key, change, userName: context.var.user.name, dueAtMs });
     return context.body(null, 202);
@@ -55,7 +52,31 @@ export function addParameterRoutes(router: Hono, state: ControllerState): void {
   });
 }
 
-function createChangeSchema({ key, min, max }: ControlLoop): v.GenericSchema<ParameterChange> {
+/** `feedSteps` are those that the pump will have when `change` is applied. */
+export function assertChangeAllowed(
+  state: ControllerState,
+  key: ParameterKey,
+  change: ParameterChange,
+  feedSteps = state.controlLoops[key].pump?.feedSteps,
+): void {
+  assertFieldWritable(state.controlLoops[key], change);
+  if (!('mode' in change)) {
+    return;
+  }
+  if (change.mode !== 'off') {
+    assertNotCalibrating(state, key);
+  }
+  assertNotDosing(state, key);
+  if (change.mode === 'profile' && feedSteps?.length === 0) {
+    throw new RefusalError('INVALID_REQUEST', `${getLabel(key)} has no feed profile.`);
+  }
+}
+
+export function createChangeSchema({
+  key,
+  min,
+  max,
+}: ControlLoop): v.GenericSchema<ParameterChange> {
   return v.union(
     [
       v.strictObject({ setpoint: createRangeSchema(min, max) }),
@@ -87,16 +108,6 @@ function assertFieldWritable({ key, mode }: ControlLoop, change: ParameterChange
   }
   if ('output' in change && mode !== 'manual') {
     throw new RefusalError('INVALID_REQUEST', `${label} is not in manual mode.`);
-  }
-}
-
-function assertModeAllowed(state: ControllerState, key: ParameterKey, mode: ControlMode): void {
-  if (mode !== 'off') {
-    assertNotCalibrating(state, key);
-  }
-  assertNotDosing(state, key);
-  if (mode === 'profile' && state.controlLoops[key].pump?.feedSteps.length === 0) {
-    throw new RefusalError('INVALID_REQUEST', `${getLabel(key)} has no feed profile.`);
   }
 }
 

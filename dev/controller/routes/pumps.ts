@@ -1,8 +1,8 @@
 import type { Hono } from 'hono';
 import * as v from 'valibot';
 
-import type { FeedStep } from '../../../src/domain/feed/feedProfile';
-import type { PumpKey } from '../../../src/domain/parameters/parameter';
+import type { FeedProfile, FeedStep } from '../../../src/domain/feed/feedProfile';
+import type { ControlMode, PumpKey } from '../../../src/domain/parameters/parameter';
 import {
   assertNoOtherUserCalibrating,
   assertNotDosing,
@@ -69,18 +69,34 @@ export function addPumpRoutes(router: Hono, state: ControllerState): void {
 
   router.put('/feed-profiles/:key', requireRole(state, 'operator'), async (context) => {
     const key = parsePathKey(context.req, PUMP_KEYS);
-    const feedProfileSchema = v.strictObject({ pumpKey: v.literal(key), steps: feedStepsSchema });
-    const { steps } = await parseBody(context.req, feedProfileSchema);
-    if (steps.length === 0 && listCurrentAndPendingModes(state, key).includes('profile')) {
-      const message = `${getLabel(key)} is in profile mode and needs at least one step.`;
-      throw new RefusalError('INVALID_REQUEST', message);
-    }
-    const { pump } = state.controlLoops[key];
-    const text = describeFeedProfileChange(key, pump.feedSteps, steps);
-    pump.feedSteps = steps;
-    recordChange(state, context.var.user.name, text, { parameterKey: key });
-    return context.json({ pumpKey: key, steps });
+    const profile = await parseBody(context.req, createFeedProfileSchema([key]));
+    assertProfileAllowed(profile, listCurrentAndPendingModes(state, key));
+    writeFeedProfile(state, context.var.user.name, profile);
+    return context.json(profile);
   });
+}
+
+export function createFeedProfileSchema(keys: readonly PumpKey[]): v.GenericSchema<FeedProfile> {
+  return v.strictObject({ pumpKey: v.picklist(keys), steps: feedStepsSchema });
+}
+
+/** `modes` are those that the pump has or will have with this profile. */
+export function assertProfileAllowed({ pumpKey, steps }: FeedProfile, modes: ControlMode[]): void {
+  if (steps.length === 0 && modes.includes('profile')) {
+    const message = `${getLabel(pumpKey)} is in profile mode and needs at least one step.`;
+    throw new RefusalError('INVALID_REQUEST', message);
+  }
+}
+
+export function writeFeedProfile(
+  state: ControllerState,
+  userName: string,
+  { pumpKey, steps }: FeedProfile,
+): void {
+  const { pump } = state.controlLoops[pumpKey];
+  const text = describeFeedProfileChange(pumpKey, pump.feedSteps, steps);
+  pump.feedSteps = steps;
+  recordChange(state, userName, text, { parameterKey: pumpKey });
 }
 
 function describeDose({ probes }: ControllerState, key: PumpKey): string {

@@ -1,5 +1,9 @@
+import { sort } from 'd3-array';
+
+import type { AlarmType } from '../../../src/domain/alarms/alarm';
 import type { ParameterKey } from '../../../src/domain/parameters/parameter';
 import type { TimeRange, TrendSeries } from '../../../src/domain/trend/trend';
+import type { AlarmRecord } from '../records/AlarmLog';
 import type { SampleHistory } from '../records/SampleHistory';
 import type { ControllerState } from '../state';
 
@@ -8,6 +12,8 @@ const { max, min, round } = Math;
 
 /** Three decimals, one more than the finest displayed digit. */
 const ROUNDING_FACTOR = 1000;
+
+type AlarmStarts = Partial<Record<AlarmType, number[]>>;
 
 interface Bucket {
   startMs: number;
@@ -18,13 +24,16 @@ interface Bucket {
 
 /** Returns the parameter's history within `range` in the wire format. */
 export function readSeries(
-  { history, currentTimeMs }: ControllerState,
+  { history, alarmLog, currentTimeMs }: ControllerState,
   key: ParameterKey,
   { fromMs, toMs }: TimeRange,
   bucketMs: number,
-): TrendSeries {
+): TrendSeries & { alarmStartsMs: AlarmStarts } {
   const range = { fromMs, toMs: min(toMs, currentTimeMs) };
   const buckets = readBuckets(history, key, range, bucketMs);
+  const alarms = alarmLog
+    .listAlarmsRaisedIn(range)
+    .filter(({ cause }) => cause.parameterKey === key);
   return {
     bucketStartsMs: buckets.map(({ startMs }) => startMs),
     minValues: buckets.map(({ minValue }) => roundValue(minValue)),
@@ -34,7 +43,21 @@ export function readSeries(
       .listGaps(key)
       .map((gap) => ({ ...gap, toMs: min(gap.toMs, currentTimeMs) }))
       .filter((gap) => gap.fromMs <= range.toMs && gap.toMs >= range.fromMs),
+    alarmStartsMs: listAlarmStarts(alarms, bucketMs),
   };
+}
+
+function listAlarmStarts(alarms: AlarmRecord[], bucketMs: number): AlarmStarts {
+  const startsByType: AlarmStarts = {};
+  // The log is not in order of time if the system clock was set back.
+  for (const { cause, raisedAtMs } of sort(alarms, (alarm) => alarm.raisedAtMs)) {
+    const startsMs = (startsByType[cause.type] ??= []);
+    const startMs = raisedAtMs - (raisedAtMs % bucketMs);
+    if (startsMs.at(-1) !== startMs) {
+      startsMs.push(startMs);
+    }
+  }
+  return startsByType;
 }
 
 function readBuckets(

@@ -1,21 +1,17 @@
 import type { Hono } from 'hono';
 import * as v from 'valibot';
 
-import type { ParameterKey } from '../../../src/domain/parameters/parameter';
 import type { Vessel } from '../../../src/domain/settings/vessel';
 import { isControlLoopOff } from '../http/interlocks';
 import { RefusalError } from '../http/RefusalError';
 import { requireRole } from '../http/requireRole';
 import { parseBody } from '../http/validation';
 import { recordChange } from '../records/recordEvent';
-import type { ControlLoop } from '../simulation/controlLoop';
+import { applyChange } from '../simulation/applyChange';
 import { getLabel, PARAMETER_KEYS } from '../simulation/parameterModels';
 import { stopControlLoops } from '../simulation/run';
-import { getVessel, VESSEL_IDS } from '../simulation/vessels';
+import { createDefaultAlarmLimit, getVessel, VESSEL_IDS } from '../simulation/vessels';
 import type { ControllerState } from '../state';
-
-/** The parameters whose values differ by orders of magnitude between vessels. */
-const VESSEL_SCALED_KEYS: readonly ParameterKey[] = ['stirrer', 'gasFlow'];
 
 const vesselChangeSchema = v.strictObject({
   currentVesselId: v.picklist(VESSEL_IDS),
@@ -50,26 +46,17 @@ function assertAllControlLoopsOff(state: ControllerState): void {
   }
 }
 
-/** Applies the vessel's ranges and default setpoints. Every control loop must be off. */
+/** Applies the vessel's ranges, setpoints and alarm limits. Every control loop must be off. */
 function changeVessel(state: ControllerState, vessel: Vessel): void {
   state.currentVesselId = vessel.id;
   // A pending write could restart a control loop, or set a setpoint outside the new range.
   state.pendingWrites = [];
   for (const controlLoop of Object.values(state.controlLoops)) {
-    Object.assign(controlLoop, vessel.defaults[controlLoop.key]);
-  }
-  for (const key of VESSEL_SCALED_KEYS) {
-    adaptAlarmLimit(state.controlLoops[key]);
-  }
-}
-
-/** Resets `low` and `high`, unless they enclose the setpoint and `high` is within the range. */
-function adaptAlarmLimit({ alarmLimit, setpoint, max }: ControlLoop): void {
-  const { low, high } = alarmLimit;
-  const isPlausible = low < setpoint && setpoint < high && high <= max;
-  if (!isPlausible) {
-    alarmLimit.low = setpoint / 2;
-    alarmLimit.high = max;
+    const { min, max, setpoint } = vessel.defaults[controlLoop.key];
+    controlLoop.min = min;
+    controlLoop.max = max;
+    controlLoop.alarmLimit = createDefaultAlarmLimit(vessel, controlLoop.key);
+    applyChange(state, controlLoop.key, { setpoint });
   }
 }
 

@@ -1,27 +1,12 @@
-import type { AlarmLimit } from '../../../src/domain/alarms/alarmLimit';
 import type { ControlMode, ParameterKey } from '../../../src/domain/parameters/parameter';
 import { ALARM_TYPES } from '../simulation/alarmRules';
 import type { ControlLoop, ControlLoops, PumpState } from '../simulation/controlLoop';
 import { getValueWithoutRun, type PidKey } from '../simulation/parameterModels';
-import { getVessel, INITIAL_VESSEL_ID } from '../simulation/vessels';
+import { createDefaultAlarmLimit, getVessel, INITIAL_VESSEL_ID } from '../simulation/vessels';
 
 const DEFAULT_PID_TERMS = { p: 25, i: 600, d: 0, deadband: 0 };
 const DEFAULT_DOSE_TIME_SEC = 5;
 const NOMINAL_MAX_FLOW_ML_PER_HOUR = 100;
-const ALL_DISABLED = { lowEnabled: false, highEnabled: false, overshootBand: 0 };
-
-/** The usual limits for an E. coli culture in the 2 L microbial vessel. */
-const INITIAL_ALARM_LIMITS: Record<ParameterKey, Omit<AlarmLimit, 'parameterKey'>> = {
-  temp: { low: 36, high: 38, lowEnabled: true, highEnabled: true, overshootBand: 0.5 },
-  stirrer: { ...ALL_DISABLED, low: 200, high: 1200, lowEnabled: true },
-  pH: { low: 6, high: 8, lowEnabled: true, highEnabled: true, overshootBand: 0.2 },
-  DO: { ...ALL_DISABLED, low: 15, high: 100, lowEnabled: true },
-  gasFlow: { ...ALL_DISABLED, low: 1, high: 4, lowEnabled: true },
-  foam: { ...ALL_DISABLED, low: 0, high: 1, highEnabled: true },
-  substrateA: { ...ALL_DISABLED, low: 0, high: 100 },
-  substrateB: { ...ALL_DISABLED, low: 0, high: 100 },
-  level: { ...ALL_DISABLED, low: 0, high: 1, highEnabled: true },
-};
 
 /** Returns the control loops of a fed-batch run in steady state. */
 export function createRunningControlLoops(): ControlLoops {
@@ -57,19 +42,21 @@ function createPidControlLoop(key: PidKey, setpoint: number): ControlLoops[PidKe
 }
 
 function createControlLoop(key: ParameterKey, mode: ControlMode, setpoint: number): ControlLoop {
-  const { min, max } = getVessel(INITIAL_VESSEL_ID).defaults[key];
+  const vessel = getVessel(INITIAL_VESSEL_ID);
+  const { min, max } = vessel.defaults[key];
   const inactiveMonitor = { dueAtMs: null, suppressedUntilMs: null, activeAlarm: null };
   return {
     key,
     mode,
     setpoint,
+    isApproaching: true,
     min,
     max,
     manualOutput: 0,
     processValue: setpoint,
     calibrationOffset: 0,
     readingOverride: null,
-    alarmLimit: { parameterKey: key, ...INITIAL_ALARM_LIMITS[key] },
+    alarmLimit: createDefaultAlarmLimit(vessel, key),
     alarmMonitors: ALARM_TYPES.map((type) => ({ type, ...inactiveMonitor })),
   };
 }
@@ -77,6 +64,7 @@ function createControlLoop(key: ParameterKey, mode: ControlMode, setpoint: numbe
 function createPumpState(totalVolumeMl: number): PumpState {
   return {
     totalVolumeMl,
+    bottleVolumeMl: null,
     maxFlowMlPerHour: NOMINAL_MAX_FLOW_ML_PER_HOUR,
     feedSteps: [],
     profileElapsedMs: 0,

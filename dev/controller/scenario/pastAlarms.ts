@@ -11,7 +11,14 @@ interface AlarmTemplate {
 /** Newest first. A longer history repeats them. */
 const ALARM_TEMPLATES: readonly AlarmTemplate[] = [
   {
-    cause: { parameterKey: 'temp', type: 'overshoot', value: 37.7, limit: 37.5, setpoint: 37 },
+    cause: {
+      parameterKey: 'temp',
+      type: 'overshoot',
+      value: 37.7,
+      limit: 37.5,
+      setpoint: 37,
+      isApproaching: false,
+    },
     durationMs: 12 * MINUTE_MS,
     acknowledgedBy: 'operator',
   },

@@ -1,7 +1,6 @@
-import { recordChange } from '../records/recordEvent';
 import type { ControllerState } from '../state';
 import { SECOND_MS } from '../time';
-import { applyChange, describeParameterChange } from './applyChange';
+import { writeParameter } from './applyChange';
 import { endExpiredCalibrations, getCalibrationExpiryMs } from './calibration';
 import { PROBE_KEYS, PUMP_KEYS } from './parameterModels';
 import { advanceControlLoop, isInSteadyState } from './processResponse';
@@ -21,9 +20,7 @@ export function advanceSimulation(state: ControllerState, timeMs: number): void 
 
   for (const { key, change, userName, dueAtMs } of dueWrites) {
     advanceProcess(state, dueAtMs);
-    const eventText = describeParameterChange(state.controlLoops[key], change);
-    applyChange(state, key, change);
-    recordChange(state, userName, eventText, { parameterKey: key });
+    writeParameter(state, userName, key, change);
   }
   advanceProcess(state, timeMs);
 }

@@ -41,8 +41,7 @@ export function isAlarmConditionMet(controlLoop: ControlLoop, monitor: AlarmMoni
     return monitor.type === 'sensorFault' || isActive;
   }
 
-  const { setpoint } = controlLoop;
-  const { low, high, overshootBand } = controlLoop.alarmLimit;
+  const { low, high } = controlLoop.alarmLimit;
   const deadband = isActive ? getDeadband(controlLoop) : 0;
   switch (monitor.type) {
     case 'sensorFault':
@@ -52,8 +51,13 @@ export function isAlarmConditionMet(controlLoop: ControlLoop, monitor: AlarmMoni
     case 'high':
       return hasContactSensor(controlLoop) ? value === CONTACT_VALUE : value > high - deadband;
     case 'overshoot':
-      return value < setpoint - overshootBand || value > setpoint + overshootBand;
+      return !isInsideBand(controlLoop, value);
   }
+}
+
+export function isInsideBand({ setpoint, alarmLimit }: ControlLoop, value: number | null): boolean {
+  const { overshootBand } = alarmLimit;
+  return value !== null && value >= setpoint - overshootBand && value <= setpoint + overshootBand;
 }
 
 /** Returns how long the condition must persist before the alarm is raised. */
@@ -65,8 +69,9 @@ export function getAlarmDelayMs(controlLoop: ControlLoop, type: AlarmType): numb
 export function getAlarmCause(controlLoop: ControlLoop, type: AlarmType): AlarmCause {
   const value = readSensorWithoutNoise(controlLoop);
   const limit = value === null ? null : getCrossedLimit(controlLoop, type, value);
-  const setpoint = type === 'overshoot' ? controlLoop.setpoint : undefined;
-  return { parameterKey: controlLoop.key, type, value, limit, setpoint };
+  const { key, setpoint, isApproaching } = controlLoop;
+  const cause = { parameterKey: key, type, value, limit };
+  return type === 'overshoot' ? { ...cause, setpoint, isApproaching } : cause;
 }
 
 function getCrossedLimit(controlLoop: ControlLoop, type: AlarmType, value: number): number {

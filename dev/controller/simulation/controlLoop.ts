@@ -7,7 +7,13 @@ import type { AlarmRecord } from '../records/AlarmLog';
 import type { PidKey } from './parameterModels';
 
 export type ParameterChange =
-  { setpoint: number } | { mode: ControlMode } | { output: number } | { doseTimeSec: number };
+  | { setpoint: number }
+  | { mode: ControlMode }
+  | { output: number }
+  | { doseTimeSec: number }
+  | PumpChange;
+
+export type PumpChange = { profileElapsedSec: number } | { bottleVolumeMl: number | null };
 
 /** Replaces the sensor's reading. The simulated process continues to advance. */
 export interface ReadingOverride {
@@ -39,6 +45,8 @@ export interface DoseRecord {
 /** The state that a substrate pump has in addition to its control loop. */
 export interface PumpState {
   totalVolumeMl: number;
+  /** Null unless a user has entered it. */
+  bottleVolumeMl: number | null;
   maxFlowMlPerHour: number;
   feedSteps: FeedStep[];
   profileElapsedMs: number;
@@ -49,6 +57,8 @@ export interface ControlLoop {
   key: ParameterKey;
   mode: ControlMode;
   setpoint: number;
+  /** True from a change of `setpoint` until the value is first inside the overshoot band. */
+  isApproaching: boolean;
   min: number;
   max: number;
   /** 0 to 100 %; in effect in manual mode only. */

@@ -51,8 +51,12 @@ export function advancePump(
   elapsedMs: number,
 ): void {
   const { lastDose, maxFlowMlPerHour } = pump;
-  const fullFlowMlPerHour = lastDose?.isRunning ? lastDose.flowMlPerHour : maxFlowMlPerHour;
-  pump.totalVolumeMl += (outputPercent / 100) * fullFlowMlPerHour * (elapsedMs / HOUR_MS);
+  const fullFlowHours = (outputPercent / 100) * (elapsedMs / HOUR_MS);
+  const vesselFlowMlPerHour = lastDose?.isRunning ? lastDose.flowMlPerHour : maxFlowMlPerHour;
+  pump.totalVolumeMl += vesselFlowMlPerHour * fullFlowHours;
+  if (pump.bottleVolumeMl !== null) {
+    pump.bottleVolumeMl = Math.max(pump.bottleVolumeMl - maxFlowMlPerHour * fullFlowHours, 0);
+  }
   if (mode === 'profile') {
     pump.profileElapsedMs += elapsedMs;
   }

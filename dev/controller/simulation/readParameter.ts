@@ -3,19 +3,25 @@ import type {
   Dose,
   Parameter,
   ParameterKey,
+  PumpKey,
 } from '../../../src/domain/parameters/parameter';
 import type { ControllerState } from '../state';
 import { formatTimestamp, HOUR_MS, SECOND_MS } from '../time';
 import { getCalibratingUserName } from './calibration';
-import type { ControlLoop, DoseRecord, PumpState } from './controlLoop';
+import type { ControlLoop, DoseRecord } from './controlLoop';
 import { calculateOutput } from './output';
-import { isProbeKey, PARAMETER_MODELS } from './parameterModels';
+import { isProbeKey, isPumpKey, PARAMETER_MODELS } from './parameterModels';
 import { readSensor } from './sensor';
+
+interface PumpFields extends Partial<Parameter> {
+  bottleVolumeMl: number | null;
+  isCalibrated: boolean;
+}
 
 /** Returns the control loop in the wire format. */
 export function readParameter(state: ControllerState, key: ParameterKey): Parameter {
   const controlLoop: ControlLoop = state.controlLoops[key];
-  const { setpoint, min, max, mode, readingOverride, doseTimeSec, pump } = controlLoop;
+  const { setpoint, min, max, mode, readingOverride, doseTimeSec } = controlLoop;
   const { label, unit } = PARAMETER_MODELS[key];
   const value = readSensor(state, controlLoop);
   const output = calculateOutput(controlLoop, value);
@@ -36,7 +42,7 @@ export function readParameter(state: ControllerState, key: ParameterKey): Parame
     doseTimeSec,
     ...(mode === 'manual' && { manualOutput: controlLoop.manualOutput }),
     ...(isProbeKey(key) && { calibratingUserName: getCalibratingUserName(state, key) }),
-    ...(pump && readPumpFields(pump)),
+    ...(isPumpKey(key) && readPumpFields(state, key)),
   };
 }
 
@@ -44,11 +50,14 @@ function getMostSevereAlarmState({ alarmMonitors }: ControlLoop): AlarmState {
   return alarmMonitors.find(({ activeAlarm }) => activeAlarm !== null)?.type ?? 'none';
 }
 
-function readPumpFields(pump: PumpState): Partial<Parameter> {
-  const { totalVolumeMl, maxFlowMlPerHour, profileElapsedMs, lastDose } = pump;
+function readPumpFields({ controlLoops, probes }: ControllerState, key: PumpKey): PumpFields {
+  const { totalVolumeMl, bottleVolumeMl, maxFlowMlPerHour, profileElapsedMs, lastDose } =
+    controlLoops[key].pump;
   return {
     totalVolumeMl,
+    bottleVolumeMl,
     maxFlowMlPerHour,
+    isCalibrated: probes[key].saved !== null,
     profileElapsedSec: profileElapsedMs / SECOND_MS,
     lastDose: lastDose && serializeDose(lastDose),
   };

@@ -1,7 +1,13 @@
 import { isRunInProgress } from '../records/runRecord';
 import type { ControllerState } from '../state';
 import { MINUTE_MS } from '../time';
-import { getAlarmCause, getAlarmDelayMs, isAlarmConditionMet, isAlarmEnabled } from './alarmRules';
+import {
+  getAlarmCause,
+  getAlarmDelayMs,
+  isAlarmConditionMet,
+  isAlarmEnabled,
+  isInsideBand,
+} from './alarmRules';
 import { getCalibratingUserName } from './calibration';
 import type { AlarmMonitor, ControlLoop } from './controlLoop';
 import { readSensorWithoutNoise } from './sensor';
@@ -11,6 +17,9 @@ const SUPPRESSION_TIMEOUT_MS = 30 * MINUTE_MS;
 /** Raises and clears alarms at `state.currentTimeMs`. */
 export function updateAlarms(state: ControllerState): void {
   for (const controlLoop of Object.values(state.controlLoops)) {
+    if (isInsideBand(controlLoop, readSensorWithoutNoise(controlLoop))) {
+      controlLoop.isApproaching = false;
+    }
     const isInUse = isRunInProgress(state) || controlLoop.mode !== 'off';
     const isMonitored = isInUse && getCalibratingUserName(state, controlLoop.key) === null;
     for (const monitor of controlLoop.alarmMonitors) {

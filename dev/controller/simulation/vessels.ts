@@ -1,3 +1,5 @@
+import type { AlarmLimit } from '../../../src/domain/alarms/alarmLimit';
+import type { ParameterKey } from '../../../src/domain/parameters/parameter';
 import type { Vessel } from '../../../src/domain/settings/vessel';
 import vessels from '../../../src/domain/vessels.json';
 
@@ -16,4 +18,16 @@ export function getVessel(vesselId: string): Vessel {
 
 export function getVesselVolumeMl(vesselId: string): number {
   return getVessel(vesselId).volumeL * ML_PER_LITRE;
+}
+
+export function createDefaultAlarmLimit(vessel: Vessel, key: ParameterKey): AlarmLimit {
+  const { min, max, low, high, overshootBand = 0 } = vessel.defaults[key];
+  return {
+    parameterKey: key,
+    low: low ?? min,
+    high: high ?? max,
+    lowEnabled: low !== undefined,
+    highEnabled: high !== undefined,
+    overshootBand,
+  };
 }
