@@ -19,7 +19,7 @@ function acknowledgeAlarm(id: string, role: Role = 'operator', body?: object) {
   return sendRequestAs(controller, role, 'POST', `/alarms/${id}/ack`, body);
 }
 
-describe('with three past alarms and an active one', () => {
+describe('with four past alarms and an active one', () => {
   beforeEach(() => controller.holdValue('DO', 10));
 
   test('GET /alarms lists an alarm that is only cleared', async () => {
@@ -77,7 +77,7 @@ describe('with three past alarms and an active one', () => {
   });
 
   test.each([
-    ['beforeId=4', ['3', '2', '1']],
+    ['beforeId=4', ['3', '2', '1', '0']],
     ['parameterKey=DO', ['4', '2']],
     ['type=overshoot', ['3']],
     ['from=2027-01-07T03:00:00Z&to=2027-01-07T07:30:00Z', ['3', '2']],
@@ -89,8 +89,9 @@ describe('with three past alarms and an active one', () => {
 test.each([
   [100, false],
   [101, true],
-])('a history of %d alarms reports hasMore as %p', async (pastAlarmCount, hasMore) => {
-  controller = new StandInController({ pastAlarmCount });
+])('a history of %d alarms reports hasMore as %p', async (alarmCount, hasMore) => {
+  // The earlier run has one alarm.
+  controller = new StandInController({ pastAlarmCount: alarmCount - 1 });
 
   expect(await fetchBody(controller, '/alarms/history')).toMatchObject({ hasMore });
 });
