@@ -8,6 +8,8 @@ const OPERATOR_ROLES: Role[] = ['operator', 'admin'];
 const ROUTES: [method: string, path: string, permittedRoles: readonly Role[]][] = [
   ['POST', '/logout', ROLES],
   ['GET', '/status', ROLES],
+  ['GET', '/runs', ROLES],
+  ['GET', '/runs/1', ROLES],
   ['GET', '/parameters', ROLES],
   ['GET', '/feed-profiles/substrateB', ROLES],
   ['GET', '/calibration/pH', ROLES],
@@ -20,6 +22,7 @@ const ROUTES: [method: string, path: string, permittedRoles: readonly Role[]][] 
   ['GET', '/logger/files/unknown.csv', ROLES],
   ['GET', '/vessel', ROLES],
   ['PUT', '/run', OPERATOR_ROLES],
+  ['PUT', '/setup', OPERATOR_ROLES],
   ['PUT', '/parameters/temp', OPERATOR_ROLES],
   ['GET', '/pid/pH', OPERATOR_ROLES],
   ['POST', '/parameters/substrateB/dose', OPERATOR_ROLES],

@@ -101,3 +101,54 @@ test.each([
 
   expect(response.status).toBe(expectedStatus);
 });
+
+test('types selects the events of those types', async () => {
+  await sendRequestAs(controller, 'admin', 'POST', '/events', { text: 'Induced' });
+  controller.endRun();
+  controller.reboot();
+
+  const { body } = await sendRequestAs(controller, 'viewer', 'GET', '/events?types=note,system');
+
+  expect(body).toMatchObject({ events: [{ type: 'system' }, { type: 'note' }] });
+});
+
+test('an acknowledgement has its own type', async () => {
+  controller.holdValue('DO', 10);
+
+  await sendRequestAs(controller, 'admin', 'POST', '/alarms/4/ack');
+
+  expect(await fetchEvents()).toMatchObject([{ type: 'acknowledgement', parameterKey: 'DO' }]);
+});
+
+describe("during a pump's calibration", () => {
+  beforeEach(() => writeAsAdmin('/calibration/substrateB', { status: 'inProgress', ref: 0 }));
+
+  test('a dose is described as a calibration run', async () => {
+    const path = '/parameters/substrateB/dose';
+
+    await sendRequestAs(controller, 'admin', 'POST', path, { durationSec: 60 });
+    await sendRequestAs(controller, 'admin', 'DELETE', path);
+
+    expect(await fetchEvents()).toMatchObject([
+      { text: 'Substrate B calibration run stopped after 0.0 s' },
+      { text: 'Substrate B calibration run of 60.0 s started' },
+      { text: 'Substrate B calibration started' },
+    ]);
+  });
+
+  test.each([
+    ['no activity for 10 min', () => jest.advanceTimersByTime(600 * SECOND_MS)],
+    ['admin was signed out', () => sendRequestAs(controller, 'admin', 'POST', '/logout')],
+    ['the controller restarted', () => controller.reboot()],
+  ])('a system event records the cancellation: %s', async (reason, causeCancellation) => {
+    await causeCancellation();
+
+    expect(await fetchEvents()).toContainEqual(
+      expect.objectContaining({
+        type: 'system',
+        parameterKey: 'substrateB',
+        text: `Substrate B calibration cancelled: ${reason}`,
+      }),
+    );
+  });
+});

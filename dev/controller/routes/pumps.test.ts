@@ -123,3 +123,10 @@ describe('a running feed profile', () => {
     expect(await writeSteps(steps)).toMatchObject({ status: 400 });
   });
 });
+
+test.each([
+  ['substrateA', true],
+  ['substrateB', false],
+] as const)('%s reports isCalibrated as %p', async (key, isCalibrated) => {
+  expect(await fetchParameter(controller, key)).toMatchObject({ isCalibrated });
+});

@@ -79,7 +79,10 @@ function assertCurrentVessel({ currentVesselId }: ControllerState, { vesselId }:
 
 function assertParametersAllowed(state: ControllerState, setup: Setup): void {
   for (const { key, field, change } of listFieldWrites(setup)) {
-    if (field in controlLoopEntries) {
+    // A run's setup includes the constant setpoint of a contact sensor, which cannot be changed.
+    const isCurrentSetpoint =
+      'setpoint' in change && change.setpoint === state.controlLoops[key].setpoint;
+    if (field in controlLoopEntries && !isCurrentSetpoint) {
       parseInput(change, createChangeSchema(state.controlLoops[key]));
       const newProfile = setup.feedProfiles.find(({ pumpKey }) => pumpKey === key);
       assertChangeAllowed(state, key, change, newProfile?.steps);

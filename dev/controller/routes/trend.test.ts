@@ -93,3 +93,15 @@ test.each([
 
   expect(response.status).toBe(expectedStatus);
 });
+
+test('alarmStartsMs has each bucket in which an alarm of the parameter was raised once', async () => {
+  controller.holdValue('DO', null);
+  holdPhValues([5, 7, 5, 7, 9, 7, 5, 7], 10 * SECOND_MS);
+
+  const series = await fetchPhSeries(START_MS, Date.now(), MINUTE_MS);
+
+  expect(series).toHaveProperty('alarmStartsMs', {
+    low: [START_MS, START_MS + MINUTE_MS],
+    high: [START_MS],
+  });
+});

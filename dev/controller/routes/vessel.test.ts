@@ -31,9 +31,14 @@ describe('a change with stopLoops', () => {
     expect(await fetchParameter(controller, 'gasFlow')).toMatchObject({ max: 7.5, setpoint: 5 });
   });
 
-  test('resets alarm limits that do not fit the vessel', async () => {
-    expect(await fetchBody(controller, '/alarm-limits')).toContainEqual(
-      expect.objectContaining({ parameterKey: 'gasFlow', low: 2.5, high: 7.5 }),
-    );
+  test("applies the vessel's alarm limits, and disables those that it lacks", async () => {
+    expect(await fetchBody(controller, '/alarm-limits')).toContainEqual({
+      parameterKey: 'gasFlow',
+      low: 2.5,
+      high: 7.5,
+      lowEnabled: true,
+      highEnabled: false,
+      overshootBand: 0,
+    });
   });
 });

@@ -121,3 +121,21 @@ describe('the suppression after a control loop is switched on outside a run', ()
     expect(await fetchParameter(controller, 'DO')).toMatchObject({ alarmState: 'low' });
   });
 });
+
+test('an overshoot after a setpoint change is approaching', async () => {
+  controller.changeParameter('pH', { setpoint: 7.9 });
+
+  jest.advanceTimersByTime(60 * SECOND_MS);
+
+  expect(await fetchActiveAlarms()).toMatchObject([{ type: 'overshoot', isApproaching: true }]);
+});
+
+test('an overshoot after the value has reached the band is not approaching', async () => {
+  controller.changeParameter('pH', { setpoint: 7.9 });
+  jest.advanceTimersByTime(HOUR_MS);
+
+  controller.holdValue('pH', 7.5);
+  jest.advanceTimersByTime(60 * SECOND_MS);
+
+  expect(await fetchActiveAlarms()).toMatchObject([{ type: 'overshoot', isApproaching: false }]);
+});
