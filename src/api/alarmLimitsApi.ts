@@ -6,7 +6,7 @@ import { finiteNumberSchema } from '../domain/schemas';
 import type { ApiClient } from './ApiClient';
 import { createPerParameterSchema } from './perParameterSchema';
 
-const alarmLimitSchema: v.GenericSchema<AlarmLimit> = v.object({
+export const alarmLimitSchema: v.GenericSchema<AlarmLimit> = v.object({
   parameterKey: v.picklist(PARAMETER_KEYS),
   low: finiteNumberSchema,
   high: finiteNumberSchema,

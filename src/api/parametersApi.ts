@@ -57,7 +57,7 @@ const pumpSchema = v.object({
 });
 
 /** A parameter stays controllable without its value, its output, its mode or its alarm state. */
-const parameterSchema = v.pipe(
+export const parameterSchema = v.pipe(
   v.variant('key', [pidLoopSchema, contactSensorSchema, pumpSchema]),
   v.transform((entry): Parameter => ({
     ...entry,
