@@ -20,5 +20,6 @@ export const previewDevice: DeviceService = {
     return () => undefined;
   },
   announceToScreenReader: (text) => console.info(`Screen reader announcement: ${text}`),
+  getDecimalSeparator: () => (1.5).toLocaleString().charAt(1),
   createUuid: () => crypto.randomUUID(),
 };

@@ -1,4 +1,4 @@
-import type { FileExportService } from '../../src/services/FileExportService';
+import type { ExportedFile, FileExportService } from '../../src/services/FileExportService';
 
 function saveDownload(blob: Blob, fileName: string): void {
   const link = document.createElement('a');
@@ -21,6 +21,17 @@ function createProgressStream(
   });
 }
 
+function createExportedFile(parts: BlobPart[], fileName: string): ExportedFile {
+  return {
+    shareFile: () => {
+      saveDownload(new Blob(parts), fileName);
+      return Promise.resolve();
+    },
+    // The garbage collector frees the parts.
+    deleteFile: () => undefined,
+  };
+}
+
 /** A Blob replaces the cached file, and a browser download replaces the share sheet. */
 export const previewFileExport: FileExportService = {
   downloadFile: async ({ url, headers, fileName, signal, onProgress }) => {
@@ -31,14 +42,16 @@ export const previewFileExport: FileExportService = {
     const body = response.body?.pipeThrough(createProgressStream(onProgress));
     const blob = await new Response(body).blob();
     return {
+      ...createExportedFile([blob], fileName),
       sizeBytes: blob.size,
       readPrefix: (byteCount) => blob.slice(0, byteCount).text(),
-      shareFile: () => {
-        saveDownload(blob, fileName);
-        return Promise.resolve();
-      },
-      // The garbage collector frees the Blob.
-      deleteFile: () => undefined,
     };
   },
+  createCsvFile: ({ fileName }) => {
+    const parts: string[] = [];
+    return { ...createExportedFile(parts, fileName), appendText: (text) => parts.push(text) };
+  },
+  // A page cannot write a PDF file, so this saves the HTML, which the browser can print.
+  createPdfFile: ({ fileName }, html) =>
+    Promise.resolve(createExportedFile([html], `${fileName}.html`)),
 };

@@ -23,3 +23,8 @@ export interface ApiClient {
 export function formatRoute<Result>({ method, path }: ApiRequest<Result>): string {
   return `${method} ${path}`;
 }
+
+/** Returns a client whose requests `signal` aborts. */
+export function bindSignal(client: ApiClient, signal: AbortSignal): ApiClient {
+  return { sendRequest: (request) => client.sendRequest({ ...request, signal }) };
+}

@@ -15,7 +15,7 @@ export const alarmLimitSchema: v.GenericSchema<AlarmLimit> = v.object({
   overshootBand: finiteNumberSchema,
 });
 
-const alarmLimitListSchema = createPerParameterSchema(alarmLimitSchema);
+export const alarmLimitListSchema = createPerParameterSchema(alarmLimitSchema);
 
 export function fetchAlarmLimits(client: ApiClient): Promise<AlarmLimit[]> {
   return client.sendRequest({

@@ -10,7 +10,7 @@ import {
 import { finiteNumberSchema, nonEmptyStringSchema, timestampSchema } from '../domain/schemas';
 import type { ApiClient } from './ApiClient';
 
-const calibrationSchema = v.object({
+export const calibrationSchema = v.object({
   probeKey: v.picklist(PROBE_KEYS),
   type: v.picklist(CALIBRATION_TYPES),
   points: v.array(v.object({ ref: finiteNumberSchema, raw: finiteNumberSchema })),

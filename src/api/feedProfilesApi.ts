@@ -5,7 +5,7 @@ import { PUMP_KEYS, type PumpKey } from '../domain/parameters/parameter';
 import { finiteNumberSchema } from '../domain/schemas';
 import type { ApiClient } from './ApiClient';
 
-const feedProfileSchema: v.GenericSchema<FeedProfile> = v.object({
+export const feedProfileSchema: v.GenericSchema<FeedProfile> = v.object({
   pumpKey: v.picklist(PUMP_KEYS),
   steps: v.array(v.object({ atMinute: finiteNumberSchema, ratePercent: finiteNumberSchema })),
 });

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { type ControllerStatus, RUN_STATES } from '../domain/run/status';
-import { finiteNumberSchema, timestampSchema } from '../domain/schemas';
+import { finiteNumberSchema, nonEmptyStringSchema, timestampSchema } from '../domain/schemas';
 import type { ApiClient } from './ApiClient';
 
 const statusSchema: v.GenericSchema<ControllerStatus> = v.object({
@@ -12,6 +12,10 @@ const statusSchema: v.GenericSchema<ControllerStatus> = v.object({
     state: v.picklist(RUN_STATES),
     startedAt: v.nullable(timestampSchema),
     endedAt: v.nullable(timestampSchema),
+    id: v.optional(nonEmptyStringSchema),
+    name: v.optional(v.string()),
+    startVolumeMl: v.optional(finiteNumberSchema),
+    sampledVolumeMl: v.optional(finiteNumberSchema),
   }),
 });
 

@@ -42,7 +42,7 @@ export async function fetchTrend(
   client: ApiClient,
   keys: readonly ParameterKey[],
   { fromMs, toMs, bucketMs }: TrendQuery,
-  signal: AbortSignal,
+  signal?: AbortSignal,
 ): Promise<SeriesByKey> {
   const { series } = await client.sendRequest({
     method: 'GET',

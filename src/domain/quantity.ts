@@ -63,3 +63,8 @@ export function isEqualAsFloat32(first: unknown, second: unknown): boolean {
     )
   );
 }
+
+/** Formats as "Temperature (°C)". */
+export function formatColumnTitle({ label, unit }: { label: string; unit: string }): string {
+  return unit === '' ? label : `${label} (${unit})`;
+}

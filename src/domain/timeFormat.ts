@@ -51,8 +51,37 @@ export function formatDateTime(timeMs: number, currentTimeMs: number): string {
   if (date.toDateString() === yesterday.toDateString()) {
     return `Yesterday ${clockTime}`;
   }
-  const yearSuffix = date.getFullYear() === today.getFullYear() ? '' : ` ${date.getFullYear()}`;
-  return `${formatDay(timeMs)}${yearSuffix} ${clockTime}`;
+  return date.getFullYear() === today.getFullYear()
+    ? `${formatDay(timeMs)} ${clockTime}`
+    : formatFullDateTime(timeMs);
+}
+
+/** Formats as "2027-01-07" in the phone's time zone. */
+export function formatIsoDate(timeMs: number): string {
+  const date = new Date(timeMs);
+  return [date.getFullYear(), date.getMonth() + 1, date.getDate()].map(padToTwoDigits).join('-');
+}
+
+/** Formats the phone's time zone at `timeMs` as "+01:00". */
+export function formatUtcOffset(timeMs: number): string {
+  const offsetMinutes = -new Date(timeMs).getTimezoneOffset();
+  const minutes = Math.abs(offsetMinutes);
+  return `${offsetMinutes < 0 ? '-' : '+'}${padToTwoDigits(Math.floor(minutes / 60))}:${padToTwoDigits(minutes % 60)}`;
+}
+
+/** Formats as "2027-01-07 18:00:05+01:00". */
+export function formatLocalTimestamp(timeMs: number): string {
+  return `${formatIsoDate(timeMs)} ${formatPreciseClockTime(timeMs)}${formatUtcOffset(timeMs)}`;
+}
+
+/** Formats as "03:02:45" in the phone's time zone. */
+export function formatPreciseClockTime(timeMs: number): string {
+  return `${formatClockTime(timeMs)}:${padToTwoDigits(new Date(timeMs).getSeconds())}`;
+}
+
+/** Formats as "7 Jan 2027 18:00" in the phone's time zone. */
+export function formatFullDateTime(timeMs: number): string {
+  return `${formatDay(timeMs)} ${new Date(timeMs).getFullYear()} ${formatClockTime(timeMs)}`;
 }
 
 function padToTwoDigits(value: number): string {

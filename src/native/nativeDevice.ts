@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
 import {
   AccessibilityInfo,
   AppState as NativeAppState,
@@ -25,5 +26,6 @@ export const nativeDevice: DeviceService = {
   openAppSettings: () => Linking.openSettings(),
   keepScreenOn,
   announceToScreenReader: (text) => AccessibilityInfo.announceForAccessibility(text),
+  getDecimalSeparator: () => getLocales()[0].decimalSeparator,
   createUuid: randomUUID,
 };

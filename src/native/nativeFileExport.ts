@@ -1,8 +1,17 @@
 import { File, FileMode } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
 
-import type { DownloadRequest, FileExportService } from '../services/FileExportService';
+import type {
+  DownloadRequest,
+  ExportedFile,
+  ExportRequest,
+  FileExportService,
+} from '../services/FileExportService';
 import { createExportDirectory, deleteExpiredExports, deleteExportDirectory } from './exportCache';
-import { shareCsvFile } from './shareCsvFile';
+import { shareFile } from './shareFile';
+
+/** In points. Android takes the margins from the document's `@page` rule instead. */
+const A4_PAGE = { width: 595, height: 842, margins: { top: 51, right: 51, bottom: 51, left: 51 } };
 
 /** Settles only once the native writer has closed `file`, even after an abort. */
 async function streamToFile(request: DownloadRequest, file: File): Promise<void> {
@@ -28,23 +37,48 @@ function readFilePrefix(file: File, byteCount: number): string {
   }
 }
 
+function prepareExport(
+  { fileName, signal }: ExportRequest,
+  mimeType: string,
+): ExportedFile & { file: File } {
+  deleteExpiredExports();
+  const directory = createExportDirectory();
+  const file = new File(directory, fileName);
+  return {
+    file,
+    shareFile: () => shareFile(file.uri, mimeType, signal),
+    deleteFile: () => deleteExportDirectory(directory),
+  };
+}
+
 export const nativeFileExport: FileExportService = {
   downloadFile: async (request) => {
-    deleteExpiredExports();
-    const directory = createExportDirectory();
-    const file = new File(directory, request.fileName);
+    const { file, ...exportedFile } = prepareExport(request, 'text/csv');
     try {
       await streamToFile(request, file);
     } catch (error) {
       // Android writes directly to `file`, so a failure leaves a partial file.
-      deleteExportDirectory(directory);
+      exportedFile.deleteFile();
       throw error;
     }
     return {
+      ...exportedFile,
       sizeBytes: file.size,
       readPrefix: (byteCount) => new Promise((resolve) => resolve(readFilePrefix(file, byteCount))),
-      shareFile: () => shareCsvFile(file.uri, request.signal),
-      deleteFile: () => deleteExportDirectory(directory),
     };
+  },
+
+  createCsvFile: (request) => {
+    const { file, ...exportedFile } = prepareExport(request, 'text/csv');
+    file.create();
+    return { ...exportedFile, appendText: (text) => file.write(text, { append: true }) };
+  },
+
+  createPdfFile: async (request, html) => {
+    const { uri } = await printToFileAsync({ html, ...A4_PAGE });
+    const { file, ...exportedFile } = prepareExport(request, 'application/pdf');
+    // The library names its file with a UUID, which the receiving app would display.
+    await new File(uri).move(file);
+    return exportedFile;
   },
 };

@@ -5,6 +5,7 @@ import { use } from 'react';
 
 import type { ParameterKey } from '../domain/parameters/parameter';
 import { AboutParameterScreen } from '../screens/aboutParameter/AboutParameterScreen';
+import { AbsenceScreen } from '../screens/absence/AbsenceScreen';
 import { AlarmScreen } from '../screens/alarm/AlarmScreen';
 import { AlarmDetailScreen } from '../screens/alarmDetail/AlarmDetailScreen';
 import { AlarmLimitsScreen } from '../screens/alarmLimits/AlarmLimitsScreen';
@@ -20,6 +21,9 @@ import { ParameterDetailScreen } from '../screens/parameterDetail/ParameterDetai
 import { PidScreen } from '../screens/pid/PidScreen';
 import type { SessionRoutes } from '../screens/routes';
 import { RunScreen } from '../screens/run/RunScreen';
+import { RunRecordScreen } from '../screens/runRecord/RunRecordScreen';
+import { RunsScreen } from '../screens/runRecord/RunsScreen';
+import { SampleScreen } from '../screens/sample/SampleScreen';
 import { RenewSheet } from '../screens/shared/session/RenewSheet';
 import { useAppStores, useSessionStores } from '../screens/shared/storeContexts';
 import { useKeepScreenOn } from '../screens/shared/useKeepScreenOn';
@@ -81,6 +85,24 @@ export const SessionNavigator = observer(function SessionNavigator() {
           options={({ route }) => ({ title: `About ${getLabel(route.params)}` })}
         />
         <Stack.Screen name="Run" component={RunScreen} />
+        <Stack.Screen name="Runs" component={RunsScreen} options={{ title: 'All runs' }} />
+        <Stack.Screen
+          name="RunRecord"
+          component={RunRecordScreen}
+          options={{ title: 'Run record' }}
+        />
+        <Stack.Screen
+          name="Sample"
+          component={SampleScreen}
+          options={({ route }) => ({
+            title: route.params.eventId === undefined ? 'Add sample' : 'Correct sample',
+          })}
+        />
+        <Stack.Screen
+          name="Absence"
+          component={AbsenceScreen}
+          options={{ title: 'While you were away' }}
+        />
         <Stack.Screen name="Calibration" component={CalibrationScreen} />
         <Stack.Screen
           name="CalibrationWizard"

@@ -22,6 +22,8 @@ export type TabRoutes = {
   ALARM: undefined;
 };
 
+export type RunSection = 'summary' | 'samples' | 'chart' | 'timeline';
+
 export type SessionRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   ParameterDetail: { parameterKey: ParameterKey };
@@ -31,6 +33,11 @@ export type SessionRoutes = {
   FeedProfile: { parameterKey: PumpKey };
   AboutParameter: { parameterKey: ParameterKey };
   Run: undefined;
+  Runs: undefined;
+  RunRecord: { runId: string; section: RunSection };
+  /** Corrects or withdraws the sample of `eventId`; without it, adds one. */
+  Sample: { runId: string; eventId?: string };
+  Absence: { fromMs: number };
   Calibration: undefined;
   CalibrationWizard: { parameterKey: ProbeKey };
   PhCorrection: undefined;

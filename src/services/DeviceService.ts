@@ -10,5 +10,7 @@ export interface DeviceService {
   /** Keeps the screen on until the returned function is called. Calls can overlap. */
   keepScreenOn: () => () => void;
   announceToScreenReader: (text: string) => void;
+  /** The decimal sign of the phone's region. */
+  getDecimalSeparator: () => string | null;
   createUuid: () => string;
 }

@@ -70,7 +70,7 @@ export function TextField({
             placeholderTextColor={colors.secondaryText}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
-            style={styles.input}
+            style={[styles.input, inputProps.multiline && styles.multiline]}
             {...inputProps}
           />
           {unit !== '' && (
@@ -119,5 +119,6 @@ const useStyles = createThemedStyles((colors) => ({
     ...INPUT_TEXT_STYLE,
     color: colors.text,
   },
+  multiline: { minHeight: 1.5 * MIN_TOUCH_SIZE, textAlignVertical: 'top' },
   unit: { flexShrink: 0, paddingRight: SPACING.medium },
 }));

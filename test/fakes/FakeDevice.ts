@@ -3,6 +3,7 @@ import type { AppState, DeviceService } from '../../src/services/DeviceService';
 export class FakeDevice implements DeviceService {
   readonly announcements: string[] = [];
   areAppSettingsOpen = false;
+  decimalSeparator = '.';
   private keepScreenOnCount = 0;
   private appState: AppState = 'active';
   private readonly listeners = new Set<(appState: AppState) => void>();
@@ -38,6 +39,10 @@ export class FakeDevice implements DeviceService {
 
   announceToScreenReader(text: string) {
     this.announcements.push(text);
+  }
+
+  getDecimalSeparator() {
+    return this.decimalSeparator;
   }
 
   createUuid() {

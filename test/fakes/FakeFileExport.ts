@@ -1,4 +1,8 @@
-import type { DownloadRequest, FileExportService } from '../../src/services/FileExportService';
+import type {
+  DownloadRequest,
+  ExportRequest,
+  FileExportService,
+} from '../../src/services/FileExportService';
 import type { HttpService } from '../../src/services/HttpService';
 
 interface FakeFile {
@@ -29,11 +33,24 @@ export class FakeFileExport implements FileExportService {
     if (response.status !== 200) {
       throw new Error(`${url} returned HTTP ${response.status}`);
     }
-    const file = { name: fileName, text: await response.text() };
+    return this.createFile(fileName, await response.text());
+  }
+
+  createCsvFile({ fileName }: ExportRequest) {
+    return this.createFile(fileName, '');
+  }
+
+  async createPdfFile({ fileName }: ExportRequest, html: string) {
+    return this.createFile(fileName, html);
+  }
+
+  private createFile(name: string, initialText: string) {
+    const file = { name, text: initialText };
     this.cachedFiles.add(file);
     return {
       sizeBytes: file.text.length,
       readPrefix: async (byteCount: number) => file.text.slice(0, byteCount),
+      appendText: (text: string) => void (file.text += text),
       shareFile: async () => void this.sharedFiles.push(file),
       deleteFile: () => void this.cachedFiles.delete(file),
     };

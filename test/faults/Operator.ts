@@ -47,7 +47,6 @@ export class Operator {
 
   /** Advances the time until the request that revokes the token has ended. */
   async signOut() {
-    this.createLastOperation = null;
     await runTimersUntilSettled(this.authenticationStore.signOut(this.controller));
   }
 
@@ -89,8 +88,8 @@ export class Operator {
   addNote() {
     this.noteCount += 1;
     const text = `Note ${this.noteCount}`;
-    this.confirmOperation(({ eventLogStore }) =>
-      eventLogStore.createNoteOperation(text, CREDENTIALS.userName),
+    this.confirmOperation(({ runRecordStore }) =>
+      runRecordStore.createNoteOperation(text, CREDENTIALS.userName),
     );
   }
 

@@ -1,6 +1,6 @@
 import { combineFields, type FormResult, rejectField } from '../input/formResult';
 import { parseEditedQuantity } from '../input/numberInput';
-import type { Parameter } from '../parameters/parameter';
+import type { ParameterDescriptor } from '../parameters/parameter';
 import { getValueFormat, isContactSensor, PARAMETER_TRAITS } from '../parameters/parameterTraits';
 import { formatExactNumber, formatExactQuantity } from '../quantity';
 import type { SettingsDescription } from '../settings/settingChange';
@@ -14,7 +14,10 @@ export interface AlarmLimitDraft {
   overshootBand: string;
 }
 
-export function createAlarmLimitDraft(limit: AlarmLimit, parameter: Parameter): AlarmLimitDraft {
+export function createAlarmLimitDraft(
+  limit: AlarmLimit,
+  parameter: ParameterDescriptor,
+): AlarmLimitDraft {
   const { decimalCount } = getValueFormat(parameter);
   return {
     low: formatExactNumber(limit.low, decimalCount),
@@ -28,7 +31,7 @@ export function createAlarmLimitDraft(limit: AlarmLimit, parameter: Parameter): 
 export function parseAlarmLimitDraft(
   draft: AlarmLimitDraft,
   savedLimit: AlarmLimit,
-  parameter: Parameter,
+  parameter: ParameterDescriptor,
 ): FormResult<AlarmLimit> {
   const range = {
     ...getValueFormat(parameter),
@@ -51,7 +54,10 @@ export function parseAlarmLimitDraft(
   return { isValid: true, value: { parameterKey: parameter.key, ...draft, ...numbers.value } };
 }
 
-export function describeAlarmLimit(limit: AlarmLimit, parameter: Parameter): SettingsDescription {
+export function describeAlarmLimit(
+  limit: AlarmLimit,
+  parameter: ParameterDescriptor,
+): SettingsDescription {
   const format = getValueFormat(parameter);
   return {
     'Low alarm': limit.lowEnabled ? 'On' : 'Off',
@@ -66,7 +72,7 @@ export function describeAlarmLimit(limit: AlarmLimit, parameter: Parameter): Set
 /** Formats the enabled limits as "36.0 to 38.0 °C", "Below 15.0 %" or "Off". */
 export function summarizeAlarmLimit(
   { low, high, lowEnabled, highEnabled }: AlarmLimit,
-  parameter: Parameter,
+  parameter: ParameterDescriptor,
 ): string {
   const format = getValueFormat(parameter);
   if (isContactSensor(parameter.key)) {

@@ -2,6 +2,7 @@ import { sort } from 'd3-array';
 
 import type { Page } from '../page';
 import type { ParameterKey } from '../parameters/parameter';
+import type { Timestamp } from '../time';
 import type { Alarm, AlarmType } from './alarm';
 
 const MAX_MARKED_ALARM_COUNT = 100;
@@ -9,6 +10,9 @@ const MAX_MARKED_ALARM_COUNT = 100;
 export interface AlarmFilter {
   parameterKey?: ParameterKey;
   type?: AlarmType;
+  /** `from` and `to` bound `raisedAt`. */
+  from?: Timestamp;
+  to?: Timestamp;
 }
 
 export function sortNewestFirst(alarms: Iterable<Alarm>): Alarm[] {
@@ -20,10 +24,15 @@ export function upsertAlarms(alarms: readonly Alarm[], changedAlarms: readonly A
   return [...new Map([...alarms, ...changedAlarms].map((alarm) => [alarm.id, alarm])).values()];
 }
 
-export function matchesAlarmFilter(alarm: Alarm, { parameterKey, type }: AlarmFilter): boolean {
+export function matchesAlarmFilter(
+  alarm: Alarm,
+  { parameterKey, type, from, to }: AlarmFilter,
+): boolean {
   return (
     (parameterKey === undefined || alarm.parameterKey === parameterKey) &&
-    (type === undefined || alarm.type === type)
+    (type === undefined || alarm.type === type) &&
+    (from === undefined || Date.parse(alarm.raisedAt) >= Date.parse(from)) &&
+    (to === undefined || Date.parse(alarm.raisedAt) <= Date.parse(to))
   );
 }
 

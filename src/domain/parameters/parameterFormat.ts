@@ -70,8 +70,10 @@ export function formatOutput(parameter: Parameter): string {
   return `${parameter.outputLabel} ${outputText}`.trim();
 }
 
-export function formatVolume(volumeMl: number): string {
-  return formatQuantity(volumeMl, { decimalCount: volumeMl < 100 ? 1 : 0, unit: 'mL' });
+/** A volume from a pump that was never calibrated is an estimate. */
+export function formatVolume(volumeMl: number, { isEstimate = false } = {}): string {
+  const text = formatQuantity(volumeMl, { decimalCount: volumeMl < 100 ? 1 : 0, unit: 'mL' });
+  return isEstimate && volumeMl > 0 ? `about ${text}` : text;
 }
 
 export function formatFlow(flowMlPerHour: number): string {

@@ -1,3 +1,5 @@
+import { median } from 'd3-array';
+
 import { findRunningDose } from '../feed/dose';
 import { SECOND_MS } from '../time';
 import { isPump, type Parameter } from './parameter';
@@ -30,4 +32,9 @@ export function getCommandedValue({ mode, setpoint, output }: Parameter): number
     return 0;
   }
   return mode === 'auto' ? setpoint : output;
+}
+
+/** Uses the median, which neither a frozen nor a misdated parameter moves. */
+export function estimateControllerTimeMs(parameters: readonly Parameter[]): number {
+  return Math.round(median(parameters, ({ updatedAt }) => Date.parse(updatedAt)) ?? 0);
 }

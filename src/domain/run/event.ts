@@ -1,6 +1,7 @@
 import { string } from 'yup';
 
 import { type ParseResult, validateInput } from '../input/parseResult';
+import type { CultureSample } from '../samples/cultureSample';
 import type { Timestamp } from '../time';
 
 const MAX_NOTE_LENGTH = 500;
@@ -10,10 +11,13 @@ export interface ControllerEvent {
   createdAt: Timestamp;
   /** Null for what the controller did automatically. */
   userName: string | null;
-  /** `change`, `note` or `system`; open, so that the app shows the events of newer firmware too. */
+  /** Not limited to the known types, so that the app shows the events of newer firmware too. */
   type: string;
   parameterKey: string | null;
   text: string;
+  /** Only for the type `sample`; null withdraws the sample of the event `replacesId`. */
+  sample?: CultureSample | null;
+  replacesId?: string | null;
 }
 
 const noteSchema = string()
@@ -31,4 +35,9 @@ export function prependEvents(
 ): ControllerEvent[] {
   const newIds = new Set(newEvents.map(({ id }) => id));
   return [...newEvents, ...knownEvents.filter(({ id }) => !newIds.has(id))];
+}
+
+/** A sample counts from when it was drawn, not from when it was entered. */
+export function getEventTimeMs({ sample, createdAt }: ControllerEvent): number {
+  return Date.parse(sample?.drawnAt ?? createdAt);
 }

@@ -1,7 +1,8 @@
 import type { Parameter } from '../parameters/parameter';
 import { formatLabels } from '../parameters/parameterFormat';
-import { formatDateTime, formatDuration } from '../timeFormat';
+import { formatDateTime, formatDuration, formatFullDateTime } from '../timeFormat';
 import type { UserMessage } from '../userMessage';
+import type { RunRecord } from './runRecord';
 import type { ControllerStatus, Run } from './status';
 
 /** Formats the run state and the elapsed time, on the controller's clock. */
@@ -40,4 +41,14 @@ export function describeRestart(
         ? 'Every control loop is on.'
         : `Control loops that are off now: ${offLabels}. Check that they should be.`,
   };
+}
+
+/** Formats as "5 Jan 2027 08:00 · 26 h 00 min · operator". */
+export function summarizeRun({ startedAt, endedAt, userName }: RunRecord): string {
+  const startedAtMs = Date.parse(startedAt);
+  return [
+    formatFullDateTime(startedAtMs),
+    endedAt === null ? 'Running' : formatDuration(Date.parse(endedAt) - startedAtMs),
+    userName,
+  ].join(' · ');
 }

@@ -6,6 +6,11 @@ export interface Run {
   state: (typeof RUN_STATES)[number];
   startedAt: Timestamp | null;
   endedAt: Timestamp | null;
+  /** These four are absent before the first run. */
+  id?: string;
+  name?: string;
+  startVolumeMl?: number;
+  sampledVolumeMl?: number;
 }
 
 export interface ControllerStatus {

@@ -15,6 +15,7 @@ export interface Vessel {
   id: string;
   volumeL: number;
   label: string;
+  isCellCulture: boolean;
   defaults: Record<ParameterKey, ParameterDefaults>;
 }
 
@@ -23,3 +24,7 @@ export interface VesselSelection {
 }
 
 export const VESSELS: readonly Vessel[] = vessels;
+
+export function findVessel(vesselId: string | undefined): Vessel | undefined {
+  return VESSELS.find(({ id }) => id === vesselId);
+}

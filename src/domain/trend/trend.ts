@@ -1,4 +1,5 @@
 import type { ParameterKey } from '../parameters/parameter';
+import { type Timestamp, toTimestamp } from '../time';
 
 /** Epoch milliseconds on the controller's clock. */
 export interface TimeRange {
@@ -23,6 +24,15 @@ export interface TrendSeries {
 
 export type SeriesByKey = Partial<Record<ParameterKey, TrendSeries>>;
 
+export interface Extent {
+  min: number;
+  max: number;
+}
+
+export type ExtentsByKey = Partial<Record<ParameterKey, Extent | null>>;
+
+export const ALL_TIME: TimeRange = { fromMs: -Infinity, toMs: Infinity };
+
 export const EMPTY_SERIES: TrendSeries = {
   bucketStartsMs: [],
   minValues: [],
@@ -33,4 +43,11 @@ export const EMPTY_SERIES: TrendSeries = {
 
 export function isInRange(timeMs: number, { fromMs, toMs }: TimeRange): boolean {
   return fromMs <= timeMs && timeMs <= toMs;
+}
+
+export function convertToTimestamps({ fromMs, toMs }: TimeRange): {
+  from: Timestamp;
+  to: Timestamp;
+} {
+  return { from: toTimestamp(fromMs), to: toTimestamp(toMs) };
 }

@@ -1,5 +1,5 @@
 import { PARAMETER_KEYS, type ParameterKey } from '../parameters/parameter';
-import type { Run } from '../run/status';
+import type { RunTimes } from '../run/runRecord';
 import { HOUR_MS, MINUTE_MS } from '../time';
 import { MIN_VIEW_DURATION_MS, type TrendView } from './trendView';
 
@@ -52,7 +52,10 @@ export function removeKey(selection: TrendSelection, key: ParameterKey): TrendSe
 }
 
 /** Returns null for the whole-run window when no run was ever started. */
-export function getWindowView(trendWindow: TrendWindow, run: Run | undefined): TrendView | null {
+export function getWindowView(
+  trendWindow: TrendWindow,
+  run: RunTimes | undefined,
+): TrendView | null {
   if (trendWindow !== 'run') {
     return { type: 'trailing', durationMs: WINDOW_DURATIONS_MS[trendWindow] };
   }
@@ -60,7 +63,7 @@ export function getWindowView(trendWindow: TrendWindow, run: Run | undefined): T
     return null;
   }
   const fromMs = Date.parse(run.startedAt);
-  if (run.state === 'running' || run.endedAt === null) {
+  if (run.endedAt === null) {
     return { type: 'growing', fromMs };
   }
   const toMs = Date.parse(run.endedAt);

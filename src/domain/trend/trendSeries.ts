@@ -1,7 +1,16 @@
 import { bisectLeft, bisectRight } from 'd3-array';
 
 import { SECOND_MS } from '../time';
-import { isInRange, type Sample, type TimeRange, type TrendSeries } from './trend';
+import {
+  ALL_TIME,
+  type Extent,
+  type ExtentsByKey,
+  isInRange,
+  type Sample,
+  type SeriesByKey,
+  type TimeRange,
+  type TrendSeries,
+} from './trend';
 
 /** How long after the last bucket its value still counts as the value at that time. */
 const MAX_EXTRAPOLATION_MS = 10 * SECOND_MS;
@@ -62,7 +71,7 @@ export function calculateExtent(
   series: TrendSeries,
   bucketMs: number,
   range: TimeRange,
-): { min: number; max: number } | null {
+): Extent | null {
   const { minValues, maxValues } = sliceSeries(series, bucketMs, range, 0);
   return minValues.length === 0
     ? null
@@ -164,4 +173,13 @@ export function findBucketAt(
   return isAfterData || isInGap
     ? undefined
     : getBucket(series, bisectRight(series.bucketStartsMs, timeMs) - 1);
+}
+
+export function calculateExtents(seriesByKey: SeriesByKey): ExtentsByKey {
+  return Object.fromEntries(
+    Object.entries<TrendSeries>(seriesByKey).map(([key, series]) => [
+      key,
+      calculateExtent(series, 1, ALL_TIME),
+    ]),
+  );
 }

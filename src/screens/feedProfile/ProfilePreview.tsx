@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { calculateHourTicks } from '../../domain/chart/timeTicks';
 import {
   calculateFlowMlPerHour,
   type FeedStep,
@@ -12,7 +13,6 @@ import type { TrendSeries } from '../../domain/trend/trend';
 import { createSeries } from '../../domain/trend/trendSeries';
 import { Card } from '../../ui/Card';
 import { Chart } from '../../ui/chart/Chart';
-import { calculateHourTicks } from '../../ui/chart/timeTicks';
 import { Text } from '../../ui/Text';
 
 const MIN_CHART_MINUTES = 60;

@@ -1,7 +1,6 @@
 import { observer } from 'mobx-react-lite';
 
 import { CONNECTION_RESTRICTIONS } from '../../domain/connection/writeRestriction';
-import { formatResponseFailure } from '../../domain/errors/errorMessage';
 import { formatFileSize } from '../../domain/settings/logFile';
 import type { LogFile } from '../../domain/settings/logger';
 import { formatDateTime } from '../../domain/timeFormat';
@@ -13,22 +12,17 @@ import { ProgressBar } from '../../ui/ProgressBar';
 import { RestrictionNote } from '../../ui/RestrictionNote';
 import { Text } from '../../ui/Text';
 import { useSessionStores } from '../shared/storeContexts';
-import type { LogExport } from './useLogExport';
-
-const FAILURE_MESSAGE = {
-  title: 'The export failed, and nothing was shared',
-  detail: 'Check the connection and this phone’s free storage, then try again.',
-};
+import type { Export } from '../shared/useExport';
 
 export const LogFileRow = observer(function LogFileRow({
   file,
   logExport,
 }: {
   file: LogFile;
-  logExport: LogExport;
+  logExport: Export<string>;
 }) {
   const { connectionStore, controllerClock } = useSessionStores();
-  const isSelected = logExport.fileName === file.name;
+  const isSelected = logExport.subject === file.name;
   const restriction = logExport.isRunning
     ? 'Available after the current export.'
     : CONNECTION_RESTRICTIONS[connectionStore.status];
@@ -41,21 +35,14 @@ export const LogFileRow = observer(function LogFileRow({
           {formatDateTime(Date.parse(file.startedAt), controllerClock.startOfTodayMs)}
         </Text>
       </Column>
-      {isSelected && logExport.error !== null && (
-        <ErrorBanner
-          message={{
-            ...FAILURE_MESSAGE,
-            detail: formatResponseFailure(logExport.error) ?? FAILURE_MESSAGE.detail,
-          }}
-        />
-      )}
+      {isSelected && logExport.failure && <ErrorBanner message={logExport.failure} />}
       {isSelected && logExport.isRunning ? (
         <>
           <ProgressBar
-            percent={(100 * logExport.receivedBytes) / Math.max(1, file.sizeBytes)}
+            percent={(100 * logExport.progress) / Math.max(1, file.sizeBytes)}
             color="accent"
           />
-          <Text variant="detail">{formatFileSize(logExport.receivedBytes)} downloaded</Text>
+          <Text variant="detail">{formatFileSize(logExport.progress)} downloaded</Text>
           <Button variant="secondary" label="Cancel" onPress={logExport.cancelExport} />
         </>
       ) : (

@@ -18,7 +18,7 @@ import { RestrictionNote } from '../../ui/RestrictionNote';
 import { Row } from '../../ui/Row';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Text } from '../../ui/Text';
-import { LeaveGuard } from '../shared/forms/LeaveGuard';
+import { ExportGuard } from '../shared/ExportGuard';
 import { UnsavedEditsGuard } from '../shared/forms/UnsavedEditsGuard';
 import { useForm } from '../shared/forms/useForm';
 import { useSessionStores } from '../shared/storeContexts';
@@ -78,16 +78,14 @@ export const LoggerControls = observer(function LoggerControls({
         <RestrictionNote restriction={restriction} />
       </Card>
       <SectionTitle title="Files" />
+      <Text variant="caption" color="secondaryText">
+        Times in these files are in UTC. For local time, units, samples and notes, export a run’s
+        table from the Run screen.
+      </Text>
       {config.files.length === 0 && (
         <Text color="secondaryText">No files yet. Starting the logger or a run creates one.</Text>
       )}
-      {isExporting ? (
-        <LeaveGuard isActive title="Cancel the export?" stayLabel="Continue exporting">
-          <Text>The download stops when you leave this screen.</Text>
-        </LeaveGuard>
-      ) : (
-        <UnsavedEditsGuard hasUnsavedEdits={form.hasEdits} />
-      )}
+      {isExporting ? <ExportGuard /> : <UnsavedEditsGuard hasUnsavedEdits={form.hasEdits} />}
       {newConfig && (
         <ConfirmationSheet
           title="Change the data logger?"

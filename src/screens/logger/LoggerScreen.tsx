@@ -3,13 +3,16 @@ import { observer } from 'mobx-react-lite';
 import { ListScreen } from '../shared/layout/ListScreen';
 import { ResourceView } from '../shared/loading/ResourceView';
 import { useSessionStores } from '../shared/storeContexts';
+import { useExport } from '../shared/useExport';
 import { LogFileRow } from './LogFileRow';
 import { LoggerControls } from './LoggerControls';
-import { useLogExport } from './useLogExport';
 
 export const LoggerScreen = observer(function LoggerScreen() {
-  const { config } = useSessionStores().loggerStore;
-  const logExport = useLogExport();
+  const { loggerStore } = useSessionStores();
+  const { config } = loggerStore;
+  const logExport = useExport<string>((fileName, options) =>
+    loggerStore.exportFile(fileName, options),
+  );
   return (
     <ListScreen
       header={

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { SessionScreen } from '../shared/layout/SessionScreen';
 import { ClockNotice } from '../shared/session/ClockNotice';
+import { AbsenceNotice } from './AbsenceNotice';
 import { RestartNotice } from './RestartNotice';
 import { StorageNotice } from './StorageNotice';
 import { TileGrid } from './TileGrid';
@@ -12,6 +13,7 @@ export function MainScreen(): ReactNode {
       <RestartNotice />
       <ClockNotice />
       <StorageNotice />
+      <AbsenceNotice />
       <TileGrid />
     </SessionScreen>
   );

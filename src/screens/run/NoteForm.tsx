@@ -12,8 +12,8 @@ import { useSessionStores } from '../shared/storeContexts';
 import { useWrite } from '../shared/writes/useWrite';
 import { useIsReadOnly, useWriteRestriction } from '../shared/writes/useWriteRestriction';
 
-export const NoteForm = observer(function NoteForm() {
-  const { accountStore, eventLogStore } = useSessionStores();
+export const NoteForm = observer(function NoteForm({ onAdded }: { onAdded: () => void }) {
+  const { accountStore, runRecordStore } = useSessionStores();
   const restriction = useWriteRestriction('addEvent');
   const form = useForm({ note: '' }, ({ note }) => combineFields({ note: parseNote(note) }));
   const isReadOnly = useIsReadOnly('addEvent');
@@ -23,8 +23,11 @@ export const NoteForm = observer(function NoteForm() {
     form.submitForm();
     if (form.value) {
       sendWrite(
-        eventLogStore.createNoteOperation(form.value.note, accountStore.session.userName),
-        form.resetForm,
+        runRecordStore.createNoteOperation(form.value.note, accountStore.session.userName),
+        () => {
+          form.resetForm();
+          onAdded();
+        },
       );
     }
   }
@@ -32,7 +35,8 @@ export const NoteForm = observer(function NoteForm() {
     <Card>
       <TextField
         label="Note"
-        hint="For example: Sample 3, OD600 4.2"
+        hint="For example: Induced with 0.5 mM IPTG"
+        multiline
         autoCapitalize="sentences"
         isDisabled={isReadOnly || isSending}
         accessory={

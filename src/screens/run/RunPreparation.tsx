@@ -1,12 +1,16 @@
 import { observer } from 'mobx-react-lite';
-import { useState } from 'react';
 
+import { createRunStartDraft, parseRunStartDraft } from '../../domain/run/runForm';
 import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
 import { List } from '../../ui/List';
+import { NumberField } from '../../ui/NumberField';
 import { RestrictionNote } from '../../ui/RestrictionNote';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
 import { ValueChange } from '../../ui/ValueChange';
+import { useForm } from '../shared/forms/useForm';
 import { SessionLoadStatus } from '../shared/loading/SessionLoadStatus';
 import { useSessionStores } from '../shared/storeContexts';
 import { ConfirmationSheet } from '../shared/writes/ConfirmationSheet';
@@ -15,10 +19,14 @@ import { ChecklistRow } from './ChecklistRow';
 import { useChecklist } from './useChecklist';
 
 export const RunPreparation = observer(function RunPreparation() {
-  const { runStore } = useSessionStores();
+  const { controllerClock, runStore, vesselStore } = useSessionStores();
   const restriction = useWriteRestriction('changeRun');
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
   const { items, resources } = useChecklist();
+  const vessel = vesselStore.currentVessel;
+  const form = useForm(createRunStartDraft(vessel, null, controllerClock.timeMs), (draft) =>
+    parseRunStartDraft(draft, vessel),
+  );
   const openItemLines =
     items?.flatMap(({ title, problem }) => (problem === null ? [] : `• ${title}? ${problem}.`)) ??
     [];
@@ -38,14 +46,23 @@ export const RunPreparation = observer(function RunPreparation() {
           ))}
         </List>
       )}
+      <Card>
+        <TextField label="Run name" autoCapitalize="sentences" {...form.bindTextField('name')} />
+        <NumberField
+          label="Start volume"
+          unit="mL"
+          hint="Medium plus inoculum"
+          {...form.bindTextField('startVolumeMl')}
+        />
+      </Card>
       <Button
         variant={isReady ? 'primary' : 'secondary'}
         label={isReady ? 'Start run' : 'Start anyway'}
         isDisabled={restriction !== null}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={form.submitForm}
       />
       <RestrictionNote restriction={restriction} />
-      {isSheetOpen && (
+      {form.submittedValue && (
         <ConfirmationSheet
           title="Start a run?"
           warningResources={resources}
@@ -54,8 +71,8 @@ export const RunPreparation = observer(function RunPreparation() {
               ? []
               : [['Open on the checklist:', ...openItemLines].join('\n')]
           }
-          operation={runStore.createStateOperation('running')}
-          onClose={() => setIsSheetOpen(false)}
+          operation={runStore.createChangeOperation({ state: 'running', ...form.submittedValue })}
+          onClose={form.cancelSubmit}
         >
           <ValueChange oldValue="No run" newValue="Running" />
           <Text>The logger starts. Dosed volumes and feed profiles start from zero.</Text>

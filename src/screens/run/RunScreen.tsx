@@ -1,44 +1,46 @@
 import { observer } from 'mobx-react-lite';
-import { useEffect } from 'react';
+import { useState } from 'react';
 
-import { SectionTitle } from '../../ui/SectionTitle';
+import { Column } from '../../ui/Column';
 import { Text } from '../../ui/Text';
-import { PagedListScreen } from '../shared/layout/PagedListScreen';
-import { useIsScreenLive } from '../shared/loading/useIsScreenLive';
+import { useReloadWhenLive } from '../shared/loading/useReloadWhenLive';
+import { AddSampleButton } from '../shared/runs/AddSampleButton';
+import { TimelineScreen } from '../shared/runs/TimelineScreen';
 import { useSessionStores } from '../shared/storeContexts';
-import { ActiveRunCard } from './ActiveRunCard';
-import { EventRow } from './EventRow';
 import { NoteForm } from './NoteForm';
+import { RunLinks } from './RunLinks';
 import { RunPreparation } from './RunPreparation';
 
 export const RunScreen = observer(function RunScreen() {
-  const { controllerClock, eventLogStore, runStore } = useSessionStores();
-  const isScreenLive = useIsScreenLive();
-  const { refreshIndex } = controllerClock;
-  const { isRunInProgress } = runStore;
-  useEffect(() => {
-    if (isScreenLive) {
-      void eventLogStore.loadNewEvents();
-    }
-  }, [eventLogStore, refreshIndex, isRunInProgress, isScreenLive]);
+  const { runRecordStore, runStore } = useSessionStores();
+  const [addedNoteCount, setAddedNoteCount] = useState(0);
+  const { run, isRunInProgress } = runStore;
+  // Loaded here, so that the sample form also opens during an outage.
+  useReloadWhenLive(run?.id === undefined ? null : runRecordStore.details.getResource(run.id));
 
-  const { events, pages } = eventLogStore;
   return (
-    <PagedListScreen
-      pages={pages}
+    <TimelineScreen
+      run={run}
+      refreshKey={addedNoteCount}
       header={
         <>
-          {runStore.run && (isRunInProgress ? <ActiveRunCard /> : <RunPreparation />)}
-          <SectionTitle title="Event log" />
-          <NoteForm />
-          {events.length === 0 && !pages.hasMore && (
-            <Text color="secondaryText">Every change and note will be listed here.</Text>
+          {isRunInProgress ? (
+            <Column>
+              {run?.name !== undefined && (
+                <Text role="heading" variant="title">
+                  {run.name}
+                </Text>
+              )}
+              <Text color="secondaryText">{runStore.runSummary}</Text>
+            </Column>
+          ) : (
+            <RunPreparation />
           )}
+          {isRunInProgress && run?.id !== undefined && <AddSampleButton runId={run.id} />}
+          <NoteForm onAdded={() => setAddedNoteCount((count) => count + 1)} />
+          {run && <RunLinks run={run} />}
         </>
       }
-      rows={events.map((event) => (
-        <EventRow key={event.id} event={event} />
-      ))}
     />
   );
 });

@@ -2,12 +2,7 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 
-import {
-  addKey,
-  SUGGESTED_KEYS,
-  TREND_WINDOWS,
-  type TrendWindow,
-} from '../../domain/trend/trendSelection';
+import { TREND_WINDOWS, type TrendWindow } from '../../domain/trend/trendSelection';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { SegmentedControl } from '../../ui/SegmentedControl';
@@ -43,9 +38,7 @@ export const TrendScreen = observer(function TrendScreen() {
         >
           <Button
             label="Show temperature, stirrer, pH and DO"
-            onPress={() =>
-              trendSelectionStore.saveSelection(SUGGESTED_KEYS.reduce(addKey, selection))
-            }
+            onPress={() => trendSelectionStore.saveSelection(trendSelectionStore.nonEmptySelection)}
           />
         </EmptyState>
       ) : (

@@ -1,5 +1,4 @@
 import { observer } from 'mobx-react-lite';
-import { useEffect, useState } from 'react';
 
 import { ROLE_LABELS } from '../../domain/users/role';
 import type { NewUser } from '../../domain/users/user';
@@ -10,6 +9,7 @@ import { TextField } from '../../ui/TextField';
 import type { SessionScreenProps } from '../routes';
 import { SaveButton } from '../shared/forms/SaveButton';
 import { useForm } from '../shared/forms/useForm';
+import { useLeaveAfterRender } from '../shared/forms/useLeaveAfterRender';
 import { SessionScreen } from '../shared/layout/SessionScreen';
 import { useSessionStores } from '../shared/storeContexts';
 import { ConfirmationSheet } from '../shared/writes/ConfirmationSheet';
@@ -32,17 +32,11 @@ export const AddUserScreen = observer(function AddUserScreen({
   const form = useForm(EMPTY_USER, (draft) => parseNewUser(draft, userStore.users.value ?? []));
   const newUser = form.submittedValue;
 
-  // Leaves after the render in which the emptied form has released its guard.
-  const [isAdded, setIsAdded] = useState(false);
-  useEffect(() => {
-    if (isAdded) {
-      navigation.goBack();
-    }
-  }, [isAdded, navigation]);
+  const leaveScreen = useLeaveAfterRender(() => navigation.goBack());
 
   function finishAdding(): void {
     form.resetForm();
-    setIsAdded(true);
+    leaveScreen();
   }
 
   return (

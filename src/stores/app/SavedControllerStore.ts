@@ -7,7 +7,11 @@ import { ADDRESS_SOURCES, type Controller } from '../../domain/connection/contro
 import { getEntryKey } from '../../domain/connection/controllerList';
 import { nonEmptyStringSchema, timestampSchema } from '../../domain/schemas';
 import { MINUTE_MS, toTimestamp } from '../../domain/time';
-import { CONTROLLER_KEY_PREFIXES, TREND_SELECTION_KEY_PREFIX } from './storageKeys';
+import {
+  CONTROLLER_KEY_PREFIXES,
+  LAST_VIEW_KEY_PREFIX,
+  TREND_SELECTION_KEY_PREFIX,
+} from './storageKeys';
 import type { StorageStore } from './StorageStore';
 
 const controllerSchema: v.GenericSchema<Omit<Controller, 'addressSource'>> = v.object({
@@ -69,7 +73,7 @@ export class SavedControllerStore {
     void this.storageStore.writeEntry(getStorageKey(controller), entry);
   }
 
-  /** Removes `controller`'s address and, with its last address, its trend selection. */
+  /** Removes `controller`'s address and, with its last address, everything stored for it. */
   removeController(controller: Controller): void {
     for (const [key, savedController] of this.controllersByKey) {
       if (getEntryKey(savedController) === getEntryKey(controller)) {
@@ -78,7 +82,9 @@ export class SavedControllerStore {
       }
     }
     if (!this.isSaved(controller.id)) {
-      void this.storageStore.removeEntry(TREND_SELECTION_KEY_PREFIX + controller.id);
+      for (const keyPrefix of [TREND_SELECTION_KEY_PREFIX, LAST_VIEW_KEY_PREFIX]) {
+        void this.storageStore.removeEntry(keyPrefix + controller.id);
+      }
     }
   }
 

@@ -5,3 +5,4 @@ export const CONTROLLER_KEY_PREFIXES = {
   discovered: 'discoveredController/',
 };
 export const TREND_SELECTION_KEY_PREFIX = 'trendSelection/';
+export const LAST_VIEW_KEY_PREFIX = 'lastView/';

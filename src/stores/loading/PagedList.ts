@@ -1,6 +1,12 @@
 import type { Page } from '../../domain/page';
 import { Resource } from './Resource';
 
+/** What a list screen needs to load more as the user scrolls. */
+export type PageLoader = Pick<
+  PagedList<{ id: string }>,
+  'hasMore' | 'error' | 'loadNextPage' | 'resumeLoading'
+>;
+
 /** The pages loaded so far of a list that is too long to fetch whole. */
 export class PagedList<Item extends { id: string }> {
   private readonly resource: Resource<Page<Item>>;

@@ -1,6 +1,6 @@
 import { makeAutoObservable } from 'mobx';
 
-import type { ApiClient } from '../../api/ApiClient';
+import { type ApiClient, bindSignal } from '../../api/ApiClient';
 import type { HttpClient } from '../../api/HttpClient';
 import { fetchStatus } from '../../api/statusApi';
 import type { Controller } from '../../domain/connection/controller';
@@ -93,11 +93,10 @@ export class AccountStore {
 
   async renewSession(password: string): Promise<void> {
     const { controller, httpClient, client, signal } = this.dependencies;
-    const { session } = await authenticateUser(
-      { sendRequest: (request) => httpClient.sendRequest(request, { signal }) },
-      controller,
-      { userName: this.session.userName, password },
-    );
+    const { session } = await authenticateUser(bindSignal(httpClient, signal), controller, {
+      userName: this.session.userName,
+      password,
+    });
     // Uses the old token once more, so that the new one cannot hide a reboot since the last poll.
     await fetchStatus(client);
     if (this.endReason === null) {

@@ -39,7 +39,7 @@ export class ControllerClock {
   }
 
   convertMonotonicTime(monotonicTimeMs: number): number {
-    return Math.round(monotonicTimeMs + this.monotonicOffsetMs);
+    return monotonicTimeMs + this.monotonicOffsetMs;
   }
 
   /** Ignores a repeated time, so that the values of a stalled controller or a cache grow old. */

@@ -32,6 +32,10 @@ export class ParameterStore {
     return this.parameters.map(({ key, label, unit, max }) => ({ key, label, unit, max }));
   }
 
+  get keys(): ParameterKey[] {
+    return this.descriptors.map(({ key }) => key);
+  }
+
   get runningParameters(): Parameter[] {
     return this.parameters.filter(isParameterRunning);
   }

@@ -1,6 +1,6 @@
 import { makeAutoObservable, observableStruct } from 'mobx';
 
-import { putRunState } from '../../api/runApi';
+import { putRunChange, type RunChange } from '../../api/runApi';
 import { formatRunSummary } from '../../domain/run/runFormat';
 import type { ControllerStatus, Run } from '../../domain/run/status';
 import type { Timestamp } from '../../domain/time';
@@ -37,14 +37,15 @@ export class RunStore {
     this.bootedAt = bootedAt;
   }
 
-  createStateOperation(state: Run['state']): WriteOperation {
+  createChangeOperation(change: RunChange): WriteOperation {
+    const { state } = change;
     return {
       action: 'changeRun',
       setting: 'Run',
       valueText: state === 'running' ? 'Start' : 'End',
-      value: state,
+      value: change,
       isStop: state === 'idle',
-      sendRequests: (client) => putRunState(client, state),
+      sendRequests: (client) => putRunChange(client, change),
       refreshState: () =>
         Promise.all([this.poller.refreshRoute('status'), this.poller.refreshRoute('parameters')]),
       getBasis: () => this.run,

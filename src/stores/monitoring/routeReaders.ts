@@ -1,10 +1,9 @@
-import { median } from 'd3-array';
-
 import { fetchAlarmChanges } from '../../api/alarmsApi';
 import type { ApiClient } from '../../api/ApiClient';
 import { fetchParameters } from '../../api/parametersApi';
 import { fetchStatus } from '../../api/statusApi';
 import type { PolledRoute } from '../../domain/connection/connection';
+import { estimateControllerTimeMs } from '../../domain/parameters/parameterState';
 import type { AccountStore } from './AccountStore';
 import type { AlarmStore } from './AlarmStore';
 import type { ConnectionStore } from './ConnectionStore';
@@ -35,9 +34,7 @@ export const ROUTE_READERS: Record<PolledRoute, RouteReader> = {
     return () => {
       // Without `/status`, the measurements are the best estimate of the controller's time.
       if (!controllerClock.isSynchronized || connectionStore.pollStates.status.status === 'lost') {
-        controllerClock.synchronizeTime(
-          median(parameters, ({ updatedAt }) => Date.parse(updatedAt)) ?? 0,
-        );
+        controllerClock.synchronizeTime(estimateControllerTimeMs(parameters));
       }
       parameterStore.setParameters(parameters);
     };

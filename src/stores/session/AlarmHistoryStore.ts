@@ -17,18 +17,22 @@ const MAX_POLLED_ALARM_COUNT = 500;
 
 /** The filtered alarm history: pages from the controller, kept current by polls. */
 export class AlarmHistoryStore {
-  filter: AlarmFilter = {};
   pages: PagedList<Alarm>;
   /** These override the pages, so a page that arrives late cannot undo a poll. */
   private polledAlarms: readonly Alarm[] = [];
 
   constructor(
     private readonly client: ApiClient,
-    alarmStore: AlarmStore,
-    signal: AbortSignal,
+    private readonly alarmStore: AlarmStore,
+    public filter: AlarmFilter = {},
   ) {
     this.pages = this.createPages(this.filter);
     makeAutoObservable(this, {}, { deep: false });
+  }
+
+  /** Applies each poll until `signal` aborts. */
+  startUpdates(signal: AbortSignal): void {
+    const { alarmStore } = this;
     reaction(
       () => alarmStore.resetCount,
       () => this.reloadPages(),

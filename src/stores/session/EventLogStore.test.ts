@@ -2,6 +2,7 @@ import { recordNote } from '../../../dev/controller/records/recordEvent';
 import { StandInController } from '../../../dev/controller/StandInController';
 import { createSignedInStores } from '../../../test/createSignedInStores';
 import { createTestEnvironment } from '../../../test/createTestEnvironment';
+import { EventLogStore } from './EventLogStore';
 
 test('reloads without a gap after more than a page of new events', async () => {
   const controller = new StandInController({ pastEventCount: 5 });
@@ -9,7 +10,7 @@ test('reloads without a gap after more than a page of new events', async () => {
     createTestEnvironment(controller),
     'viewer',
   );
-  const { eventLogStore } = authenticationStore.sessionStores!;
+  const eventLogStore = new EventLogStore(authenticationStore.monitoringStores!.client, {});
   await eventLogStore.pages.loadNextPage();
   for (let index = 0; index < 150; index += 1) {
     recordNote(controller.state, 'admin', 'Sample taken');

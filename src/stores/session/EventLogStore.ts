@@ -1,17 +1,19 @@
 import { makeAutoObservable, runInAction } from 'mobx';
 
 import type { ApiClient } from '../../api/ApiClient';
-import { fetchEvents, postNote } from '../../api/eventsApi';
+import { type EventQuery, fetchEvents } from '../../api/eventsApi';
 import { type ControllerEvent, prependEvents } from '../../domain/run/event';
 import { PagedList } from '../loading/PagedList';
-import type { WriteOperation } from '../writes/WriteOperation';
 
-/** The event log: pages from the controller, and the events recorded since the first page. */
+/** The events that match a query: pages from the controller, and those recorded since the first page. */
 export class EventLogStore {
   pages = this.createPages();
   private newEvents: readonly ControllerEvent[] = [];
 
-  constructor(private readonly client: ApiClient) {
+  constructor(
+    private readonly client: ApiClient,
+    private readonly query: EventQuery,
+  ) {
     makeAutoObservable(this, {}, { deep: false });
   }
 
@@ -26,26 +28,12 @@ export class EventLogStore {
     }
   }
 
-  createNoteOperation(text: string, userName: string): WriteOperation {
-    const knownIds = new Set(this.events.map(({ id }) => id));
-    return {
-      action: 'addEvent',
-      setting: 'Note',
-      valueText: `“${text}”`,
-      value: text,
-      isAddition: true,
-      sendRequests: (client) => postNote(client, text),
-      refreshState: () => this.fetchNewEvents(),
-      isApplied: () =>
-        this.newEvents.some(
-          (event) => event.text === text && event.userName === userName && !knownIds.has(event.id),
-        ),
-    };
-  }
-
   private async fetchNewEvents(): Promise<void> {
     const { pages } = this;
-    const page = await fetchEvents(this.client, { from: this.events[0]?.createdAt });
+    const page = await fetchEvents(this.client, {
+      ...this.query,
+      from: this.events[0]?.createdAt ?? this.query.from,
+    });
     runInAction(() => {
       // More than a page of new events would leave a gap, so the log is reloaded.
       if (page.hasMore && pages === this.pages) {
@@ -57,6 +45,6 @@ export class EventLogStore {
   }
 
   private createPages(): PagedList<ControllerEvent> {
-    return new PagedList((beforeId) => fetchEvents(this.client, { beforeId }));
+    return new PagedList((beforeId) => fetchEvents(this.client, { ...this.query, beforeId }));
   }
 }

@@ -12,7 +12,8 @@ import {
 import type { DownloadedFile, FileExportService } from '../../services/FileExportService';
 import { Resource } from '../loading/Resource';
 import type { WriteOperation } from '../writes/WriteOperation';
-import { downloadLogFile, type ExportOptions } from './downloadLogFile';
+import { downloadLogFile } from './downloadLogFile';
+import { type ExportOptions, shareOrDeleteFile } from './exportFile';
 
 export class LoggerStore {
   readonly config = new Resource(() => fetchLogger(this.client));
@@ -59,14 +60,7 @@ export class LoggerStore {
       fileName,
       ...options,
     });
-    try {
-      await verifyDownload(file, listedFile.sizeBytes);
-
-      await file.shareFile();
-    } catch (error) {
-      file.deleteFile();
-      throw error;
-    }
+    await shareOrDeleteFile(file, () => verifyDownload(file, listedFile.sizeBytes));
   }
 }
 

@@ -3,9 +3,11 @@ import * as v from 'valibot';
 
 import { PARAMETER_KEYS } from '../../domain/parameters/parameter';
 import {
+  addKey,
   EMPTY_SELECTION,
   MAX_SERIES_COUNT,
   removeKey,
+  SUGGESTED_KEYS,
   TREND_WINDOWS,
   type TrendSelection,
   type TrendWindow,
@@ -54,6 +56,17 @@ export class TrendSelectionStore {
         .filter((key) => this.dependencies.parameterStore.isAbsent(key))
         .reduce(removeKey, this.storedSelection)
     );
+  }
+
+  /** `selection` or, while that is empty, the suggested parameters. */
+  get nonEmptySelection(): TrendSelection {
+    const selection = this.selection ?? EMPTY_SELECTION;
+    return selection.keys.length > 0
+      ? selection
+      : SUGGESTED_KEYS.filter((key) => !this.dependencies.parameterStore.isAbsent(key)).reduce(
+          addKey,
+          selection,
+        );
   }
 
   private get isControllerSaved(): boolean {

@@ -1,7 +1,7 @@
 import type { ApiClient } from '../../api/ApiClient';
 import { fetchVesselSelection, putVesselSelection } from '../../api/vesselApi';
 import { formatLabels } from '../../domain/parameters/parameterFormat';
-import { type Vessel, VESSELS } from '../../domain/settings/vessel';
+import { findVessel, type Vessel } from '../../domain/settings/vessel';
 import { Resource } from '../loading/Resource';
 import type { ControllerPoller } from '../monitoring/ControllerPoller';
 import type { ParameterStore } from '../monitoring/ParameterStore';
@@ -18,7 +18,7 @@ export class VesselStore {
 
   /** Undefined until `selection` has loaded, and for a vessel that the app does not know. */
   get currentVessel(): Vessel | undefined {
-    return VESSELS.find(({ id }) => id === this.selection.value?.currentVesselId);
+    return findVessel(this.selection.value?.currentVesselId);
   }
 
   createSelectOperation(vessel: Vessel, { stopLoops }: { stopLoops: boolean }): WriteOperation {

@@ -8,29 +8,36 @@ import { AlarmHistoryStore } from './AlarmHistoryStore';
 import { AlarmLimitStore } from './AlarmLimitStore';
 import { CalibrationStore } from './CalibrationStore';
 import { ChartStore } from './chart/ChartStore';
-import { EventLogStore } from './EventLogStore';
 import { FeedStore } from './FeedStore';
 import { LoggerStore } from './LoggerStore';
 import { NetworkStore } from './NetworkStore';
 import { PidStore } from './PidStore';
+import { AbsenceStore } from './runs/AbsenceStore';
+import { RunExportStore } from './runs/RunExportStore';
+import { RunRecordStore } from './runs/RunRecordStore';
+import { type TimelineQuery, TimelineStore } from './runs/TimelineStore';
 import { TrendSelectionStore } from './TrendSelectionStore';
 import { UserStore } from './UserStore';
 import { VesselStore } from './VesselStore';
 
 /** Created by each sign-in, so that what one user loaded never reaches the next. */
 export interface SessionStores extends Omit<MonitoringStores, 'client' | 'poller'> {
+  absenceStore: AbsenceStore;
   alarmHistoryStore: AlarmHistoryStore;
   alarmLimitStore: AlarmLimitStore;
   calibrationStore: CalibrationStore;
-  eventLogStore: EventLogStore;
+
   feedStore: FeedStore;
   loggerStore: LoggerStore;
   networkStore: NetworkStore;
   pidStore: PidStore;
+  runExportStore: RunExportStore;
+  runRecordStore: RunRecordStore;
   trendSelectionStore: TrendSelectionStore;
   userStore: UserStore;
   vesselStore: VesselStore;
   createChartStore: () => ChartStore;
+  createTimelineStore: (query: TimelineQuery) => TimelineStore;
 }
 
 /** What a session uses of the app that outlives it. */
@@ -58,10 +65,19 @@ export function createSessionStores(
     { parameterStore, savedControllerStore, storageStore },
     signal,
   );
+  const absenceStore = new AbsenceStore({
+    ...monitoringStores,
+    savedControllerStore,
+    storageStore,
+  });
+  const alarmHistoryStore = new AlarmHistoryStore(client, alarmStore);
+  void absenceStore.startUpdates(signal);
+  alarmHistoryStore.startUpdates(signal);
   void trendSelectionStore.loadSelection();
   return {
     ...monitoringStores,
-    alarmHistoryStore: new AlarmHistoryStore(client, alarmStore, signal),
+    absenceStore,
+    alarmHistoryStore,
     alarmLimitStore: new AlarmLimitStore(client),
     calibrationStore: new CalibrationStore({
       ...monitoringStores,
@@ -71,14 +87,23 @@ export function createSessionStores(
       userName: accountStore.session.userName,
       signal,
     }),
-    eventLogStore: new EventLogStore(client),
+
     feedStore: new FeedStore(client, poller, parameterStore),
     loggerStore: new LoggerStore(client, services.fileExport),
     networkStore: new NetworkStore(client),
     pidStore: new PidStore(client),
+    runExportStore: new RunExportStore({ ...monitoringStores, services }),
+    runRecordStore: new RunRecordStore(
+      client,
+      poller,
+      parameterStore,
+      monitoringStores.runStore,
+      signal,
+    ),
     trendSelectionStore,
     userStore: new UserStore(client),
     vesselStore: new VesselStore(client, poller, parameterStore),
     createChartStore: () => new ChartStore(monitoringStores),
+    createTimelineStore: (query) => new TimelineStore(monitoringStores, query),
   };
 }

@@ -2,20 +2,16 @@ import type { ApiClient } from '../../api/ApiClient';
 import { getLogFilePath } from '../../api/loggerApi';
 import type { SessionClient } from '../../api/SessionClient';
 import { isApiError } from '../../domain/errors/ApiError';
+import { createExportFileName } from '../../domain/export/exportFileName';
 import { ignoredBodySchema } from '../../domain/schemas';
-import { createExportFileName } from '../../domain/settings/logFile';
 import { SECOND_MS } from '../../domain/time';
 import type { DownloadedFile, FileExportService } from '../../services/FileExportService';
+import type { ExportOptions } from './exportFile';
 
 /** A download may take any time, as long as data keeps arriving. */
 const IDLE_TIMEOUT_MS = 30 * SECOND_MS;
 const MAX_ATTEMPT_COUNT = 3;
 const MAX_REFUSAL_BYTES = 10_000;
-
-export interface ExportOptions {
-  signal: AbortSignal;
-  onProgress: (receivedBytes: number) => void;
-}
 
 interface DownloadOptions extends ExportOptions {
   client: SessionClient;
@@ -45,7 +41,7 @@ export async function downloadLogFile({
     try {
       return await fileExport.downloadFile({
         ...client.createDownloadSource(path),
-        fileName: createExportFileName(fileName),
+        fileName: createExportFileName(fileName, 'csv'),
         signal,
         onProgress: reportProgress,
       });

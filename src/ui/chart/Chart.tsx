@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import { calculateTimeTicks } from '../../domain/chart/timeTicks';
 import type { TimeRange } from '../../domain/trend/trend';
 import { Text } from '../Text';
 import { SPACING, TEXT_STYLES } from '../theme';
@@ -10,7 +11,6 @@ import { EventStrip } from './EventStrip';
 import { ReferenceLegend } from './ReferenceLegend';
 import { Subplot } from './Subplot';
 import { TimeAnchor } from './TimeAnchor';
-import { calculateTimeTicks } from './timeTicks';
 import { type ChartInteraction, useChartGestures } from './useChartGestures';
 
 /** A screen's and a card's padding on a phone, so that the first frame already has the right width. */

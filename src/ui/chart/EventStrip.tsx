@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { getTimeX } from '../../domain/chart/subplotGeometry';
 import { useColors } from '../theme';
 import { type TimeLayout, VALUE_AXIS_WIDTH } from './chartModel';
 import { GestureLayer } from './GestureLayer';
-import { getTimeX } from './subplotGeometry';
 
 const STRIP_HEIGHT = 10;
 

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { getTimeX } from '../../domain/chart/subplotGeometry';
 import type { TimeLayout } from './chartModel';
-import { getTimeX } from './subplotGeometry';
 
 interface GestureLayerProps {
   layout: TimeLayout;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import Svg, { Line, Path } from 'react-native-svg';
 
+import { getTimeX, LINE_WIDTH, type SubplotGeometry } from '../../domain/chart/subplotGeometry';
 import { useColors } from '../theme';
 import type { Marker, ReferenceLine, TimeLayout } from './chartModel';
-import { getTimeX, LINE_WIDTH, type SubplotGeometry } from './subplotGeometry';
 
 interface PlotProps {
   geometry: SubplotGeometry;

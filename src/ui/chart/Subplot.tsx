@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { calculateSubplotGeometry } from '../../domain/chart/subplotGeometry';
 import { Row } from '../Row';
 import { Text } from '../Text';
 import { createThemedStyles, RADII, SPACING, TEXT_STYLES, useSeriesColor } from '../theme';
 import { type SubplotModel, type TimeLayout, VALUE_AXIS_WIDTH } from './chartModel';
 import { GestureLayer } from './GestureLayer';
 import { Plot } from './Plot';
-import { calculateSubplotGeometry } from './subplotGeometry';
 import { TimeAnchor } from './TimeAnchor';
 
 interface SubplotProps {

@@ -3,10 +3,10 @@ import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { getTimeAtX } from '../../domain/chart/subplotGeometry';
 import type { TimeRange } from '../../domain/trend/trend';
 import { panRange, zoomRange } from '../../domain/trend/trendView';
 import { VALUE_AXIS_WIDTH } from './chartModel';
-import { getTimeAtX } from './subplotGeometry';
 
 /** The movement in points that distinguishes a pan from a tap, and from scrolling the screen. */
 const TOUCH_SLOP = 10;

@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ParameterKey } from '../../../domain/parameters/parameter';
+import type { RunTimes } from '../../../domain/run/runRecord';
 import { isInRange, type TimeRange } from '../../../domain/trend/trend';
 import type { TrendSelection } from '../../../domain/trend/trendSelection';
 import {
@@ -40,6 +41,8 @@ interface HistoryChartProps {
   colors?: TrendSelection['colors'];
   referenceLines?: readonly ReferenceLine[];
   includesEvents?: boolean;
+  /** The latest run by default. */
+  run?: RunTimes;
 }
 
 /** The recorded values of parameters. It does no work while its screen is hidden. */
@@ -50,6 +53,7 @@ export const HistoryChart = observer(function HistoryChart({
   colors,
   referenceLines,
   includesEvents = false,
+  run,
 }: HistoryChartProps) {
   const { controllerClock, parameterStore, runStore } = useSessionStores();
   const [viewOverride, setViewOverride] = useState<ViewOverride | null>(null);
@@ -103,7 +107,7 @@ export const HistoryChart = observer(function HistoryChart({
         <Text variant="caption" color="secondaryText" style={styles.caption}>
           {crosshairMs === null
             ? formatRangeCaption(range, isFollowingLive, currentTimeMs)
-            : formatCrosshairCaption(crosshairMs, runStore.run, currentTimeMs)}
+            : formatCrosshairCaption(crosshairMs, run ?? runStore.run, currentTimeMs)}
           {!isLoaded && ' · not loaded yet'}
         </Text>
         <Chart

@@ -1,4 +1,5 @@
-import type { Run } from '../../../domain/run/status';
+import { getRunHours, type RunTimes } from '../../../domain/run/runRecord';
+import { HOUR_MS } from '../../../domain/time';
 import { formatDateTime, formatDuration } from '../../../domain/timeFormat';
 import type { TimeRange } from '../../../domain/trend/trend';
 
@@ -12,14 +13,12 @@ export function formatRangeCaption(
 
 export function formatCrosshairCaption(
   timeMs: number,
-  run: Run | undefined,
+  run: RunTimes | undefined,
   currentTimeMs: number,
 ): string {
   const timeText = formatDateTime(timeMs, currentTimeMs);
-  if (!run?.startedAt) {
-    return timeText;
-  }
-  const elapsedMs = timeMs - Date.parse(run.startedAt);
-  const isDuringRun = elapsedMs >= 0 && (run.endedAt === null || timeMs <= Date.parse(run.endedAt));
-  return isDuringRun ? `${timeText} · ${formatDuration(elapsedMs)} into the run` : timeText;
+  const runHours = getRunHours(timeMs, run);
+  return runHours === null
+    ? timeText
+    : `${timeText} · ${formatDuration(Math.round(runHours * HOUR_MS))} into the run`;
 }

@@ -1,13 +1,13 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect } from 'react';
 
-import type { PagedList } from '../../../stores/loading/PagedList';
+import type { PageLoader } from '../../../stores/loading/PagedList';
 import { SessionLoadStatus } from '../loading/SessionLoadStatus';
 import { useIsScreenLive } from '../loading/useIsScreenLive';
 import { ListScreen, type ListScreenProps } from './ListScreen';
 
 interface PagedListScreenProps extends Pick<ListScreenProps, 'header' | 'rows'> {
-  pages: PagedList<{ id: string }>;
+  pages: PageLoader;
 }
 
 /** Loads the next of `pages` as the end of the list comes into view. */

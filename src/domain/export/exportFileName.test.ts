@@ -1,4 +1,4 @@
-import { createExportFileName } from './logFile';
+import { createExportFileName } from './exportFileName';
 
 test.each([
   ['log-2027-01-07.csv', 'log-2027-01-07.csv'],
@@ -7,5 +7,5 @@ test.each([
   ['..', 'log.csv'],
   ['a'.repeat(300), `${'a'.repeat(100)}.csv`],
 ])('turns "%s" into a safe file name', (name, expectedName) => {
-  expect(createExportFileName(name)).toBe(expectedName);
+  expect(createExportFileName(name, 'csv')).toBe(expectedName);
 });

@@ -1,6 +1,6 @@
 import { bisectRight, pairs } from 'd3-array';
 
-import type { TimeRange, TrendSeries } from '../../domain/trend/trend';
+import type { TimeRange, TrendSeries } from '../trend/trend';
 
 /** Maps times and values to device pixels, with y growing downward. */
 export interface PixelMapping {

@@ -1,8 +1,8 @@
 import { scaleLinear, scaleTime } from 'd3-scale';
 
-import { HOUR_MS, MINUTE_MS } from '../../domain/time';
-import { formatClockTime, formatDay } from '../../domain/timeFormat';
-import type { TimeRange } from '../../domain/trend/trend';
+import { HOUR_MS, MINUTE_MS } from '../time';
+import { formatClockTime, formatDay } from '../timeFormat';
+import type { TimeRange } from '../trend/trend';
 
 const PREFERRED_TICK_SPACING = 90;
 const MIN_TICK_SPACING = 42;
@@ -30,10 +30,14 @@ export function calculateTimeTicks({ fromMs, toMs }: TimeRange, width: number): 
   return ticks;
 }
 
-/** Returns ticks for an axis of elapsed time. */
-export function calculateHourTicks({ fromMs, toMs }: TimeRange, width: number): TimeTick[] {
+/** Returns ticks for an axis of the hours since `originMs`. */
+export function calculateHourTicks(
+  { fromMs, toMs }: TimeRange,
+  width: number,
+  originMs = 0,
+): TimeTick[] {
   const tickHours = scaleLinear()
-    .domain([fromMs / HOUR_MS, toMs / HOUR_MS])
+    .domain([(fromMs - originMs) / HOUR_MS, (toMs - originMs) / HOUR_MS])
     .ticks(width / PREFERRED_TICK_SPACING);
-  return tickHours.map((hours) => ({ timeMs: hours * HOUR_MS, label: `${hours} h` }));
+  return tickHours.map((hours) => ({ timeMs: originMs + hours * HOUR_MS, label: `${hours} h` }));
 }

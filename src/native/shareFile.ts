@@ -15,7 +15,11 @@ function waitUntilAppIsActive(): Promise<void> {
   });
 }
 
-export async function shareCsvFile(fileUri: string, signal: AbortSignal): Promise<void> {
+export async function shareFile(
+  fileUri: string,
+  mimeType: string,
+  signal: AbortSignal,
+): Promise<void> {
   // A download can finish after the user swiped the Android app away. If `shareAsync` then runs
   // without an activity, it rejects every later call until the process restarts.
   await waitUntilAppIsActive();
@@ -23,5 +27,5 @@ export async function shareCsvFile(fileUri: string, signal: AbortSignal): Promis
     throw new Error(`Sharing ${fileUri} was aborted`);
   }
   // iOS derives the type from the file extension. On iPad, `anchor` defaults to the bottom centre.
-  await shareAsync(fileUri, { mimeType: 'text/csv' });
+  await shareAsync(fileUri, { mimeType });
 }

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { EMPTY_SERIES, type TimeRange } from '../../domain/trend/trend';
+import { EMPTY_SERIES, type TimeRange } from '../trend/trend';
 import { calculateSubplotGeometry, getTimeX, LINE_WIDTH } from './subplotGeometry';
 
 const INPUT = {

@@ -1,7 +1,7 @@
 import { scaleLinear } from 'd3-scale';
 
-import type { TimeRange, TrendSeries } from '../../domain/trend/trend';
-import { calculateExtent, sliceSeries } from '../../domain/trend/trendSeries';
+import { ALL_TIME, type TimeRange, type TrendSeries } from '../trend/trend';
+import { calculateExtent, sliceSeries } from '../trend/trendSeries';
 import { buildLinePath } from './linePath';
 
 export const LINE_WIDTH = 1.5;
@@ -9,7 +9,6 @@ export const LINE_WIDTH = 1.5;
 /** Keeps a line on the edge, and a bucket that starts just before the range, from being clipped. */
 const PLOT_PADDING = 4;
 const MIN_TICK_SPACING = 36;
-const ALL_TIME = { fromMs: -Infinity, toMs: Infinity };
 
 export interface SubplotInput {
   series: TrendSeries;
