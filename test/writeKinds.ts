@@ -150,11 +150,9 @@ export async function prepareWriteKind({ steps }: Pick<WriteKind, 'steps'>) {
   const environment = createTestEnvironment(new StandInController({ openAlarmCount: 1 }));
   environment.controller.setWriteDelayMs(0);
   await renderSignedInApp({ role: 'admin', environment });
-  for (const step of steps) {
-    await (Array.isArray(step) ? fillField(...step) : pressControl(step));
-  }
-  return environment;
-}
+  await followSteps(steps); return environment; }
+
+export async function followSteps(steps: WriteKind['steps']) { for (const step of steps) { await (Array.isArray(step) ? fillField(...step) : pressControl(step)); } }
 
 export function getWriteKind(name: string) {
   return WRITE_KINDS.find((kind) => kind.name === name)!;

@@ -1,12 +1,6 @@
 import * as v from 'valibot';
 
-import {
-  CALIBRATION_TYPES,
-  type CalibrationWrite,
-  PROBE_KEYS,
-  type ProbeKey,
-  type ProbeState,
-} from '../domain/calibration/calibration';
+import { CALIBRATION_TYPES, type CalibrationWrite, PROBE_KEYS, type ProbeKey, type ProbeState } from '../domain/calibration/calibration';
 import { finiteNumberSchema, nonEmptyStringSchema, timestampSchema } from '../domain/schemas';
 import type { ApiClient } from './ApiClient';
 
@@ -57,7 +51,7 @@ export function putCalibration(
   return client.sendRequest({
     method: 'PUT',
     path: `/calibration/${probeKey}`,
-    body: write,
+    body: write, isAlwaysSafe: write.status === 'cancelled',
     responseSchema: probeStateSchema,
   });
 }

@@ -208,3 +208,21 @@ test('displays another user’s alarm limit in Parameter Detail within 10 s', as
 
   expect(screen.getByText('36.0 to 39.0 °C')).toBeVisible();
 });
+
+test('doses once when the dose is confirmed again after a sign-out', async () => {
+const kind = getWriteKind('a dose'); const environment = await prepareWriteKind(kind);
+dropConnectionAfter(environment, kind.route); await pressButton('Confirm'); await advanceTime({ seconds: 6 });
+await pressButton('Cancel'); await goBack(); await pressButton('Discard'); await goBack(); await signOut();
+environment.controller.setConnectionMode('online'); await advanceTime({ seconds: 10 }); await signIn('admin', 'admin123');
+
+await followSteps([...kind.steps, 'Confirm']); await advanceTime({ seconds: 6 });
+
+expect(environment.controller.getParameter('substrateB').totalVolumeMl).toBeCloseTo(0.1); });
+
+test('keeps the failure of a lost Stop after the dose has run to its end', async () => {
+const { http } = await prepareWriteKind({ steps: [...getWriteKind('a dose').steps, 'Confirm', 'Stop the pump'] });
+http.loseRequests('DELETE /parameters/substrateB/dose');
+
+await pressButton('Confirm'); await advanceTime({ seconds: 10 });
+
+expect(screen.getByText(NOT_APPLIED_TITLE)).toBeVisible(); });

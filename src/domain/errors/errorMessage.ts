@@ -43,10 +43,10 @@ export function formatErrorMessage(error: unknown): UserMessage {
         title: 'The controller’s answer is too large',
         detail: 'Ask an administrator to check the controller.',
       };
-    case 'notSent':
+    case 'aborted': case 'notSent':
       return {
         title: 'Nothing was sent',
-        detail: 'Wait until the connection is back, then try again.',
+        detail: 'The app was offline or not on screen. Try again.',
       };
     default:
       return {

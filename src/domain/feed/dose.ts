@@ -4,6 +4,8 @@ import { type QuantityRange, roundNumber } from '../quantity';
 import { SECOND_MS, SECONDS_PER_HOUR } from '../time';
 import { formatDateTime } from '../timeFormat';
 
+const DURATION_TOLERANCE_MS = 50;
+
 /** The controller times a dose from one second to one hour. */
 export function getDoseRange({ maxFlowMlPerHour }: Pump): QuantityRange {
   return {
@@ -37,7 +39,7 @@ export function isDoseApplied(
   if (!lastDose || lastDose.startedAt === previousDose?.startedAt) {
     return false;
   }
-  return Math.abs(getDoseDurationMs(lastDose) - durationSec * SECOND_MS) < SECOND_MS ? true : null;
+  return Math.abs(getDoseDurationMs(lastDose) - durationSec * SECOND_MS) <= DURATION_TOLERANCE_MS ? true : null;
 }
 
 export function findRunningDose({ lastDose }: Pump, controllerTimeMs: number): Dose | null {

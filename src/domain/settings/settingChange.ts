@@ -16,12 +16,5 @@ export function listChanges(
     .filter(({ oldValue, newValue }) => oldValue !== newValue);
 }
 
-/** Formats as "Low limit 35.0 °C, High alarm Off". */
-export function summarizeChanges(
-  oldSettings: SettingsDescription,
-  newSettings: SettingsDescription,
-): string {
-  return listChanges(oldSettings, newSettings)
-    .map(({ label, newValue }) => `${label} ${newValue}`)
-    .join(', ');
-}
+/** Formats `valueText` as "Low limit 35.0 °C, High alarm Off". */
+export function summarizeChanges(oldSettings: SettingsDescription, newSettings: SettingsDescription): { valueText: string; fieldLabels: string[] } { const changes = listChanges(oldSettings, newSettings); return { valueText: changes.map(({ label, newValue }) => `${label} ${newValue}`).join(', '), fieldLabels: changes.map(({ label }) => label) }; }

@@ -90,7 +90,7 @@ export function createMonitoringStores(
   const writeContext = {
     controller,
     client,
-    isConnectionLost: () => connectionStore.status === 'lost',
+    getUserName: () => accountStore.session.userName, isConnectionLost: () => connectionStore.status === 'lost',
     services,
     signal,
   };

@@ -25,7 +25,7 @@ export class AlarmLimitStore {
     return {
       action: 'changeAlarmLimits',
       setting: `${parameter.label} alarm limits`,
-      valueText: summarizeChanges(
+      ...summarizeChanges(
         describeAlarmLimit(savedLimit, parameter),
         describeAlarmLimit(limit, parameter),
       ),

@@ -101,7 +101,7 @@ export class CalibrationStore {
     this.abandonedKeys.add(probeKey);
     while (this.abandonedKeys.has(probeKey) && !signal.aborted) {
       const isCancelled =
-        connectionStore.isLive &&
+        connectionStore.status !== 'lost' &&
         (await this.cancelOwnCalibration(probeKey).then(
           () => true,
           () => false,

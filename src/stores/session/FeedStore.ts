@@ -11,7 +11,7 @@ import type { ControllerPoller } from '../monitoring/ControllerPoller';
 import type { ParameterStore } from '../monitoring/ParameterStore';
 import { readBackFromResource, type WriteOperation } from '../writes/WriteOperation';
 
-/** The substrate pumps' profiles and doses.  */
+/** The substrate pumps' profiles and doses. */
 export class FeedStore {
   readonly profiles = new ResourceMap((key: PumpKey) => fetchFeedProfile(this.client, key));
 
@@ -51,16 +51,17 @@ export class FeedStore {
     };
   }
 
-  createStopOperation(pump: Pump): WriteOperation {
+  createStopOperation(pump: Pump): WriteOperation { let isAccepted = false;
     return {
       action: 'changeFeed',
       setting: `${pump.label} pump`,
       valueText: 'Stop',
       value: pump.lastDose?.startedAt,
       isStop: true,
-      sendRequests: (client) => deleteDose(client, pump.key),
+      sendRequests: async (client) => { await deleteDose(client, pump.key); isAccepted = true; },
       refreshState: () => this.poller.refreshRoute('parameters'),
-      isApplied: () => !isPumpDosing(this.getReported(pump)),
+      // A dose that ran to its planned end was not stopped by a lost request.
+isApplied: () => !isPumpDosing(this.getReported(pump)) && (isAccepted || this.getReported(pump).lastDose?.endsAt !== pump.lastDose?.endsAt),
     };
   }
 

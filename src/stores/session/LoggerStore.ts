@@ -4,11 +4,7 @@ import { fetchLogger, putLoggerChange } from '../../api/loggerApi';
 import type { SessionClient } from '../../api/SessionClient';
 import { LOG_HEADER } from '../../domain/settings/logFile';
 import { describeLogger, type LoggerConfig } from '../../domain/settings/logger';
-import {
-  listChanges,
-  type SettingsDescription,
-  summarizeChanges,
-} from '../../domain/settings/settingChange';
+import { listChanges, type SettingsDescription, summarizeChanges } from '../../domain/settings/settingChange';
 import type { DownloadedFile, FileExportService } from '../../services/FileExportService';
 import { Resource } from '../loading/Resource';
 import type { WriteOperation } from '../writes/WriteOperation';
@@ -29,7 +25,7 @@ export class LoggerStore {
     return {
       action: 'changeLogger',
       setting: 'Data logger',
-      valueText: summarizeChanges(describeLogger(savedConfig), describeLogger(config)),
+      ...summarizeChanges(describeLogger(savedConfig), describeLogger(config)),
       value: listChanges(describeLogger(savedConfig), describeLogger(config)),
       sendRequests: async (client) => {
         if (intervalSec !== savedConfig.intervalSec) {

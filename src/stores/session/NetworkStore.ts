@@ -19,7 +19,7 @@ export class NetworkStore {
     return {
       action: 'changeNetwork',
       setting: NETWORK_SETTING,
-      valueText: summarizeChanges(describeNetwork(savedConfig), describeNetwork(config)),
+      ...summarizeChanges(describeNetwork(savedConfig), describeNetwork(config)),
       value: config,
       sendRequests: (client) => putNetwork(client, config),
       ...readBackFromResource(this.config, config),

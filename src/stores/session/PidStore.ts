@@ -22,7 +22,7 @@ export class PidStore {
     return {
       action: 'changePid',
       setting: `${parameter.label} PID`,
-      valueText: summarizeChanges(
+      ...summarizeChanges(
         describePid(savedSettings, ranges),
         describePid(settings, ranges),
       ),

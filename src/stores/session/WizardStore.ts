@@ -29,7 +29,7 @@ export interface WizardDependencies {
   onAbandon: () => void;
 }
 
-/** One attempt to calibrate a probe.  */
+/** One attempt to calibrate a probe. */
 export class WizardStore {
   /** Null until the controller has accepted a step. */
   readings: ReadingWindow | null = null;

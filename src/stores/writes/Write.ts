@@ -19,10 +19,14 @@ import type { WriteOperation } from './WriteOperation';
 /** Counts from the controller's 202 or, without one, from sending. */
 const ECHO_TIMEOUT_MS = 5 * SECOND_MS;
 
+/** A matching state after this is more likely the result of another write. */
+const LATE_ECHO_TIMEOUT_MS = MINUTE_MS;
+
 /** The connection to the controller that a write belongs to. */
 export interface WriteContext {
   controller: Controller;
   client: ApiClient;
+  getUserName: () => string;
   isConnectionLost: () => boolean;
   services: Pick<Services, 'device' | 'timers'>;
   /** Aborts at sign-out. */
@@ -37,14 +41,16 @@ export class Write {
   /** Whether it ever had an outcome other than `applied`, so that success must be reported too. */
   hasFailed = false;
   /** Whether a request may have reached the controller, but no response has reached the app. */
-  isUnanswered = false;
-  private readonly idempotencyKeys: string[] = [];
+  isResponseMissing = false;
+  readonly userName: string;
+  private idempotencyKeys: string[] = [];
   private checkAbortController = new AbortController();
 
   constructor(
     readonly operation: WriteOperation,
     readonly context: WriteContext,
   ) {
+    this.userName = context.getUserName();
     makeAutoObservable(this, {}, { deep: false });
   }
 
@@ -60,7 +66,7 @@ export class Write {
 
   /** `operation` is the same change, as displayed now. Resolves before an echo, and never rejects. */
   async sendOperation(operation: WriteOperation): Promise<void> {
-    const isRepetition = this.isUnanswered;
+    const isRepetition = this.isResponseMissing;
     this.stopChecks();
     this.setStatus('pending');
     const basisError = await captureError(requireUnchangedBasis(operation));
@@ -70,10 +76,10 @@ export class Write {
     const wasSent = basisError === null && !isApiError(error, 'notSent');
     runInAction(() => {
       this.error = error;
-      this.isUnanswered = wasSent ? error !== null && !isWriteRejected(error) : isRepetition;
+      this.isResponseMissing = wasSent ? error !== null && !isWriteRejected(error) : isRepetition;
     });
 
-    if (error !== null && !this.isUnanswered) {
+    if (error !== null && !this.isResponseMissing) {
       this.setStatus('rejected');
     } else if (operation.parameterChange) {
       void this.startChecks((error === null ? performance.now() : sentAtMs) + ECHO_TIMEOUT_MS);
@@ -82,6 +88,12 @@ export class Write {
     } else {
       await this.startChecks(null);
     }
+  }
+
+  /** Makes this the repetition of `write`, which was sent before the last sign-out. */
+  continueWrite(write: Write): void {
+    this.idempotencyKeys = write.idempotencyKeys;
+    this.isResponseMissing = true;
   }
 
   stopChecks(): void {
@@ -107,10 +119,13 @@ export class Write {
     const error = await captureError(operation.refreshState());
     const isContradicted =
       error === null && operation.isApplied() === false && !this.operation.isApplied();
-    if (isContradicted) {
-      this.setStatus(isRepetition ? 'appliedEarlier' : 'notApplied');
-    } else {
+    if (!isContradicted) {
       this.setStatus('applied');
+    } else if (operation.isAddition) {
+      // Reporting an accepted dose as not applied would invite a second one.
+      this.setStatus(isRepetition ? 'appliedEarlier' : 'applied');
+    } else {
+      await this.startChecks(null);
     }
   }
 
@@ -122,7 +137,7 @@ export class Write {
     const signal = AbortSignal.any([this.context.signal, checkSignal]);
     const startedAtMs = performance.now();
     const poller = new Poller({
-      poll: () => this.checkOutcome(performance.now() >= (echoDeadlineMs ?? startedAtMs), signal),
+      poll: () => this.checkOutcome(performance.now() - (echoDeadlineMs ?? startedAtMs), signal),
       getIntervalMs: () => getCheckIntervalMs(this.status, performance.now() - startedAtMs),
       timers,
       signal,
@@ -138,7 +153,7 @@ export class Write {
     }
   }
 
-  private async checkOutcome(isChangeDue: boolean, signal: AbortSignal): Promise<void> {
+  private async checkOutcome(overdueMs: number, signal: AbortSignal): Promise<void> {
     if (this.context.isConnectionLost()) {
       return;
     }
@@ -147,11 +162,15 @@ export class Write {
       return;
     }
     const isApplied = this.operation.isApplied();
-    if (isApplied !== false) {
-      this.setStatus(isApplied ? 'applied' : 'unknown');
-      this.stopChecks();
-    } else if (isChangeDue) {
+    if (isApplied === true) {
+      this.setStatus('applied');
+    } else if (isApplied === false && overdueMs >= 0) {
       this.setStatus('notApplied');
+    } else if (isApplied === null && this.status === 'pending') {
+      this.setStatus('unknown');
+    }
+    if (isApplied !== false || overdueMs >= LATE_ECHO_TIMEOUT_MS) {
+      this.stopChecks();
     }
   }
 

@@ -11,6 +11,8 @@ export interface WriteOperation {
   /** Text for the user, such as "Temperature setpoint". It also identifies the setting. */
   setting: string;
   valueText: string;
+/** The changed fields of a setting that has several. Only a change of them all supersedes this. */
+fieldLabels?: string[];
   /** Two operations on one setting with structurally equal values are the same change. */
   value: unknown;
   /** It adds a dose or a record, so a later write does not make its outcome irrelevant. */

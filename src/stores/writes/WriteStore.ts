@@ -25,23 +25,21 @@ export class WriteStore {
     );
   }
 
-  /** Returns the unanswered write of the same change, or a new one. */
+  /** A repetition of a change whose request may still count gets the same idempotency keys. */
   prepareWrite(operation: WriteOperation, context: WriteContext): Write {
     const sameChanges = this.listWrites(operation, context).filter((write) =>
       compareStructural(write.operation.value, operation.value),
     );
-    const unansweredWrite = sameChanges.find(
-      (write) => write.isUnanswered && write.status !== 'applied' && write.context === context,
-    );
-    if (unansweredWrite) {
-      this.dismissedWrites.delete(unansweredWrite);
-      return unansweredWrite;
+    const earlierWrite = sameChanges.find((write) => write.isResponseMissing && write.userName === context.getUserName() && (write.status === 'unknown' || (write.status === 'notApplied' && operation.isAddition === true)));
+if (earlierWrite?.context === context) {
+      this.dismissedWrites.delete(earlierWrite);
+      return earlierWrite;
     }
     sameChanges
-      .filter(({ status }) => status !== 'unknown' && status !== 'pending')
+      .filter(({ status }) => status !== 'pending')
       .forEach((write) => this.removeWrite(write));
     const write = new Write(operation, context);
-    this.writes = [...this.writes, write];
+    if (earlierWrite) { write.continueWrite(earlierWrite); } this.writes = [...this.writes, write];
     when(
       () => write.status === 'applied',
       () => this.completeWrite(write),
@@ -67,11 +65,8 @@ export class WriteStore {
 
   private completeWrite(write: Write): void {
     const writes = this.listWrites(write.operation, write.context);
-    if (!write.operation.isAddition) {
-      writes
-        .slice(0, Math.max(0, writes.indexOf(write)))
-        .forEach((earlier) => this.removeWrite(earlier));
-    }
+    const { isAddition, fieldLabels = [] } = write.operation;
+writes.slice(0, Math.max(0, writes.indexOf(write))).filter(({ operation }) => !isAddition && (operation.fieldLabels ?? []).every((label) => fieldLabels.includes(label))).forEach((earlier) => this.removeWrite(earlier));
     this.dismissedWrites.delete(write);
     if (!write.hasFailed) {
       this.removeWrite(write);

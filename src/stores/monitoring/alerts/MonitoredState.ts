@@ -7,7 +7,7 @@ import type { ControllerPoller } from '../ControllerPoller';
 import type { ParameterStore } from '../ParameterStore';
 import type { RunStore } from '../RunStore';
 
-/** The state  from which alerts are derived. */
+/** The state from which alerts are derived. */
 export interface MonitoredState {
   controller: Controller;
   poller: ControllerPoller;

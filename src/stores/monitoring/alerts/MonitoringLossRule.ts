@@ -6,6 +6,8 @@ import type { MonitoredState } from './MonitoredState';
 export const MONITORING_TIMEOUT_MS = 3 * MINUTE_MS;
 /** After a suspension the data is old although nothing has failed, so the polls get this long. */
 const RESUME_GRACE_MS = 8 * SECOND_MS;
+/** How long iOS lets an app run for a press on its notification. */
+const BRIEF_WAKE_MS = 30 * SECOND_MS;
 const WATCHDOG_RESCHEDULE_INTERVAL_MS = 30 * SECOND_MS;
 /** Late enough that an app that still runs reports the loss first. */
 const WATCHDOG_DELAY_MS = MONITORING_TIMEOUT_MS + WATCHDOG_RESCHEDULE_INTERVAL_MS + 20 * SECOND_MS;
@@ -21,7 +23,7 @@ export class MonitoringLossRule implements AlertRule {
   private hasTimedOut = false;
   /** A restart after a silenced outage rings again, because it can leave control loops off. */
   private silencedCause: 'timeout' | 'restart' | null = null;
-  private watchdog = { count: 0, monitoredAtMs: -Infinity, phoneTimeMs: -Infinity };
+  private earliestResumeMs = -Infinity; private watchdog = { count: 0, monitoredAtMs: -Infinity, phoneTimeMs: -Infinity };
 
   constructor(private readonly state: MonitoredState) {}
 
@@ -80,11 +82,11 @@ export class MonitoringLossRule implements AlertRule {
     ];
   }
 
-  silenceAlerts(): void {
-    if (this.isUrgent) {
-      this.silencedCause = this.cause;
-    }
-  }
+  silenceAlerts(timeMs: number): void {
+if (this.isUrgent) { this.silencedCause = this.cause; }
+else if (timeMs - this.monitoredAtMs >= MONITORING_TIMEOUT_MS) {
+// The press is on the watchdog, and wakes a suspended app for a poll that resumes nothing.
+this.silencedCause = this.cause; this.earliestResumeMs = timeMs + BRIEF_WAKE_MS; } }
 
   private updateTimeout(timeMs: number): void {
     const { accountStore, connectionStore, parameterStore } = this.state;
@@ -107,7 +109,7 @@ export class MonitoringLossRule implements AlertRule {
     } else if (accountStore.token !== null) {
       this.overdueSinceMs = null;
       this.hasTimedOut = false;
-      this.silencedCause = null;
+      this.silencedCause = this.monitoredAtMs < this.earliestResumeMs ? this.silencedCause : null;
     }
   }
 
