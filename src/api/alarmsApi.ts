@@ -24,6 +24,7 @@ const alarmSchema: v.GenericSchema<unknown, Alarm> = v.object({
   value: alarmNumberSchema,
   limit: alarmNumberSchema,
   setpoint: v.optional(alarmNumberSchema),
+  isApproaching: v.optional(v.boolean()),
   raisedAt: timestampSchema,
   clearedAt: v.nullable(timestampSchema),
   acknowledgedBy: v.nullable(v.string()),

@@ -51,6 +51,8 @@ const pumpSchema = v.object({
   totalVolumeMl: finiteNumberSchema,
   maxFlowMlPerHour: v.pipe(finiteNumberSchema, v.gtValue(0)),
   profileElapsedSec: finiteNumberSchema,
+  bottleVolumeMl: v.nullish(finiteNumberSchema),
+  isCalibrated: v.optional(v.boolean()),
   lastDose: v.nullable(
     v.object({ startedAt: timestampSchema, endsAt: timestampSchema, volumeMl: finiteNumberSchema }),
   ),

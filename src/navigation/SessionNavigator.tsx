@@ -11,6 +11,7 @@ import { AlarmDetailScreen } from '../screens/alarmDetail/AlarmDetailScreen';
 import { AlarmLimitsScreen } from '../screens/alarmLimits/AlarmLimitsScreen';
 import { AppSettingsScreen } from '../screens/appSettings/AppSettingsScreen';
 import { CalibrationScreen } from '../screens/calibration/CalibrationScreen';
+import { CalibrationStepsScreen } from '../screens/calibrationWizard/CalibrationStepsScreen';
 import { CalibrationWizardScreen } from '../screens/calibrationWizard/CalibrationWizardScreen';
 import { PhCorrectionScreen } from '../screens/calibrationWizard/PhCorrectionScreen';
 import { DoseScreen } from '../screens/dose/DoseScreen';
@@ -19,6 +20,7 @@ import { LoggerScreen } from '../screens/logger/LoggerScreen';
 import { NetworkScreen } from '../screens/network/NetworkScreen';
 import { ParameterDetailScreen } from '../screens/parameterDetail/ParameterDetailScreen';
 import { PidScreen } from '../screens/pid/PidScreen';
+import { PrepareRunScreen } from '../screens/prepareRun/PrepareRunScreen';
 import type { SessionRoutes } from '../screens/routes';
 import { RunScreen } from '../screens/run/RunScreen';
 import { RunRecordScreen } from '../screens/runRecord/RunRecordScreen';
@@ -85,6 +87,11 @@ export const SessionNavigator = observer(function SessionNavigator() {
           options={({ route }) => ({ title: `About ${getLabel(route.params)}` })}
         />
         <Stack.Screen name="Run" component={RunScreen} />
+        <Stack.Screen
+          name="PrepareRun"
+          component={PrepareRunScreen}
+          options={{ title: 'Prepare a run' }}
+        />
         <Stack.Screen name="Runs" component={RunsScreen} options={{ title: 'All runs' }} />
         <Stack.Screen
           name="RunRecord"
@@ -108,6 +115,11 @@ export const SessionNavigator = observer(function SessionNavigator() {
           name="CalibrationWizard"
           component={CalibrationWizardScreen}
           options={({ route }) => ({ title: `Calibrate ${getLabel(route.params)}` })}
+        />
+        <Stack.Screen
+          name="CalibrationSteps"
+          component={CalibrationStepsScreen}
+          options={({ route }) => ({ title: `${getLabel(route.params)} calibration` })}
         />
         <Stack.Screen
           name="PhCorrection"

@@ -33,6 +33,7 @@ export type SessionRoutes = {
   FeedProfile: { parameterKey: PumpKey };
   AboutParameter: { parameterKey: ParameterKey };
   Run: undefined;
+  PrepareRun: undefined;
   Runs: undefined;
   RunRecord: { runId: string; section: RunSection };
   /** Corrects or withdraws the sample of `eventId`; without it, adds one. */
@@ -40,6 +41,7 @@ export type SessionRoutes = {
   Absence: { fromMs: number };
   Calibration: undefined;
   CalibrationWizard: { parameterKey: ProbeKey };
+  CalibrationSteps: { parameterKey: ProbeKey };
   PhCorrection: undefined;
   /** The ALARM tab's content above another screen, whose edits are kept. */
   Alarms: undefined;

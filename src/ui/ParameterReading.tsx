@@ -8,9 +8,12 @@ import { IconLabel } from './IconLabel';
 import { ReadingText, type ValueVariant } from './ReadingText';
 import { Row } from './Row';
 import { SEVERITY_ICONS } from './severityIcons';
+import { Text } from './Text';
 
 interface ParameterReadingProps extends Reading {
   variant: ValueVariant;
+  /** Shown beside the value. */
+  note?: string;
   alarmState: AlarmState;
   unreadableText: string | null;
   isFrozen: boolean;
@@ -22,6 +25,7 @@ export function ParameterReading({
   variant,
   text,
   unit,
+  note,
   alarmState,
   unreadableText,
   isFrozen,
@@ -38,6 +42,11 @@ export function ParameterReading({
           variant={variant}
           color={isLive && !isFrozen ? 'text' : 'secondaryText'}
         />
+      )}
+      {note !== undefined && (
+        <Text variant="caption" color="secondaryText">
+          {note}
+        </Text>
       )}
       {alarmState !== 'none' && (
         <IconLabel

@@ -17,6 +17,8 @@ export interface Alarm {
   limit: number | null;
   /** For an overshoot, the setpoint when it was raised. A controller need not report it. */
   setpoint?: number | null;
+  /** For an overshoot, whether the value had not yet reached a new setpoint. */
+  isApproaching?: boolean;
   raisedAt: Timestamp;
   clearedAt: Timestamp | null;
   acknowledgedBy: string | null;

@@ -28,7 +28,7 @@ export function formatAlarmTitle(alarm: Alarm, parameter: ParameterDescriptor | 
 }
 
 export function formatAlarmCause(
-  { type, value, limit, setpoint = null }: Alarm,
+  { type, value, limit, setpoint = null, isApproaching, clearedAt }: Alarm,
   parameter: ParameterDescriptor | undefined,
 ): string {
   if (type === 'sensorFault') {
@@ -47,9 +47,13 @@ export function formatAlarmCause(
   const valueText = formatQuantity(value, format);
   if (type === 'overshoot') {
     const side = DIRECTION_WORDS[value < limit ? 'low' : 'high'];
-    return setpoint === null
-      ? `${valueText} was too far ${side} the setpoint.`
-      : `${valueText} was more than ${formatQuantity(Math.abs(limit - setpoint), format)} ${side} the setpoint of ${formatQuantity(setpoint, format)}.`;
+    const cause =
+      setpoint === null
+        ? `${valueText} was too far ${side} the setpoint.`
+        : `${valueText} was more than ${formatQuantity(Math.abs(limit - setpoint), format)} ${side} the setpoint of ${formatQuantity(setpoint, format)}.`;
+    return isApproaching
+      ? `${cause} The value ${clearedAt === null ? 'is' : 'was'} on its way to a new setpoint.`
+      : cause;
   }
   const limitText = formatExactQuantity(limit, format);
   return valueText === limitText

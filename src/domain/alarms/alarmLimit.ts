@@ -1,4 +1,5 @@
-import type { ParameterKey } from '../parameters/parameter';
+import type { Parameter, ParameterKey } from '../parameters/parameter';
+import { getMinChartSpan } from '../parameters/parameterTraits';
 
 /** Foam and level use `highEnabled` only. */
 export interface AlarmLimit {
@@ -20,4 +21,18 @@ export function findViolatedLimit(
     return { type: 'low', value: limit.low };
   }
   return limit.highEnabled && value > limit.high ? { type: 'high', value: limit.high } : null;
+}
+
+export function findAlarmLimit(
+  limits: readonly AlarmLimit[],
+  key: ParameterKey,
+): AlarmLimit | undefined {
+  return limits.find(({ parameterKey }) => parameterKey === key);
+}
+
+/** Returns whether the value is within the overshoot band or, without one, the smallest chart range. */
+export function isAtSetpoint(parameter: Parameter, limit: AlarmLimit | undefined): boolean {
+  const tolerance =
+    limit && limit.overshootBand > 0 ? limit.overshootBand : getMinChartSpan(parameter);
+  return parameter.value !== null && Math.abs(parameter.value - parameter.setpoint) <= tolerance;
 }

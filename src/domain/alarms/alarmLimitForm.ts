@@ -64,8 +64,7 @@ export function describeAlarmLimit(
     'Low limit': formatExactQuantity(limit.low, format),
     'High alarm': limit.highEnabled ? 'On' : 'Off',
     'High limit': formatExactQuantity(limit.high, format),
-    'Overshoot band':
-      limit.overshootBand === 0 ? 'Off' : formatExactQuantity(limit.overshootBand, format),
+    'Overshoot band': formatOvershootBand(limit, parameter),
   };
 }
 
@@ -85,4 +84,13 @@ export function summarizeAlarmLimit(
     return `Below ${formatExactQuantity(low, format)}`;
   }
   return highEnabled ? `Above ${formatExactQuantity(high, format)}` : 'Off';
+}
+
+export function formatOvershootBand(
+  { overshootBand }: AlarmLimit,
+  parameter: ParameterDescriptor,
+): string {
+  return overshootBand === 0
+    ? 'Off'
+    : formatExactQuantity(overshootBand, getValueFormat(parameter));
 }

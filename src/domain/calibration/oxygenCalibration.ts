@@ -2,10 +2,12 @@ import type {
   CalibrationCoefficients,
   CalibrationEvaluation,
   CalibrationPoint,
+  CalibrationResult,
 } from './calibration';
 import { evaluateResult } from './calibrationLimits';
 
 const MAX_DRIFT_FRACTION = 0.005;
+const MAX_USUAL_ZERO_FRACTION = 0.02;
 
 /** The default for a probe that was never calibrated. */
 export const TYPICAL_OXYGEN_PROBE: CalibrationCoefficients = { slope: 60, zero: 0 };
@@ -32,4 +34,10 @@ export function evaluateOxygenCalibration(
     slope: airPoint.raw - zeroPoint.raw,
     zero: zeroPoint.raw,
   });
+}
+
+export function getOxygenZeroWarning({ type, slope, zero }: CalibrationResult): string | null {
+  return type === 'DO2pt' && zero > MAX_USUAL_ZERO_FRACTION * (slope + zero)
+    ? 'The zero is over 2 % of the reading in air. Sparge with nitrogen for longer, or DO will read too low.'
+    : null;
 }

@@ -14,6 +14,7 @@ const ZERO_CELSIUS_IN_KELVIN = 273.15;
 const NEUTRAL_PH = 7;
 const MIN_BUFFER_DISTANCE = 2;
 const MAX_DRIFT_PH = 0.02;
+const MAX_ROUTINE_CORRECTION_PH = 0.3;
 
 export const PH_RANGE: QuantityRange = { min: 0, max: 14, decimalCount: 2, unit: '' };
 
@@ -102,4 +103,20 @@ export function evaluatePhCorrection(
   const zero =
     sample.raw + calculateProbeSlope(slope, processTemperatureCelsius) * (sample.ref - NEUTRAL_PH);
   return evaluateResult({ type: 'pH1pt', points: [sample], slope, zero });
+}
+
+export function getPhCorrectionWarning(
+  probePh: number,
+  samplePh: number,
+  isControlOn: boolean,
+): string | null {
+  const step = roundNumber(Math.abs(samplePh - probePh), PH_RANGE.decimalCount);
+  if (step <= MAX_ROUTINE_CORRECTION_PH) {
+    return null;
+  }
+  const stepText = formatQuantity(step, PH_RANGE);
+  const effect = isControlOn
+    ? `The controller will dose ${samplePh > probePh ? 'acid' : 'base'} to move the culture by ${stepText} pH.`
+    : `This is a large correction of ${stepText} pH.`;
+  return `${effect} Check for a typing mistake.`;
 }

@@ -1,7 +1,9 @@
 import escapeHtml from 'escape-html';
 
+import { findAlarmLimit } from '../alarms/alarmLimit';
 import { summarizeAlarmLimit } from '../alarms/alarmLimitForm';
 import type { Controller } from '../connection/controller';
+import { getProfileSteps } from '../feed/feedProfile';
 import { formatStepRate } from '../feed/feedProfileFormat';
 import type { ParameterDescriptor } from '../parameters/parameter';
 import { MODE_LABELS } from '../parameters/parameterFormat';
@@ -59,7 +61,7 @@ function renderSetup({ run: { setup }, parameters, trend }: ReportContent): stri
   const extentsByLabel = describeExtents(calculateExtents(trend.seriesByKey), parameters);
   const rows = parameters.map((parameter) => {
     const start = setup.parameters.find(({ key }) => key === parameter.key);
-    const limit = setup.alarmLimits.find(({ parameterKey }) => parameterKey === parameter.key);
+    const limit = findAlarmLimit(setup.alarmLimits, parameter.key);
     return [
       parameter.label,
       start ? MODE_LABELS[start.mode] : '',
@@ -80,7 +82,7 @@ function renderFeedProfiles({ run, parameters }: ReportContent): string {
   return renderTable(
     [],
     parameters.flatMap(({ key, label }) => {
-      const steps = run.setup.feedProfiles.find(({ pumpKey }) => pumpKey === key)?.steps ?? [];
+      const steps = getProfileSteps(run.setup.feedProfiles, key);
       const stepTexts = steps.map(
         ({ atMinute, ratePercent }) =>
           `${formatStepRate(ratePercent)} from ${appendUnit(atMinute, 'min')}`,

@@ -70,3 +70,18 @@ function calculateFlow(curve: FeedCurve, minute: number): number {
       : curve.startMlPerHour + curve.slopeMlPerHourSquared * hours;
   return Math.min(flow, curve.maxMlPerHour);
 }
+
+/** Returns the flow in mL/h at which a culture grows at `growthRate` per hour. */
+export function calculateStartRate(culture: {
+  growthRate: number;
+  od600: number;
+  volumeMl: number;
+  biomassPerOd: number;
+  biomassYield: number;
+  feedConcentration: number;
+}): number {
+  const biomassGrams = (culture.biomassPerOd * culture.od600 * culture.volumeMl) / 1000;
+  return (
+    (1000 * culture.growthRate * biomassGrams) / (culture.biomassYield * culture.feedConcentration)
+  );
+}

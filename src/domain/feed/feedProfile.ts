@@ -1,5 +1,5 @@
-import type { Pump, PumpKey } from '../parameters/parameter';
-import type { QuantityRange } from '../quantity';
+import type { ParameterKey, Pump, PumpKey } from '../parameters/parameter';
+import { type QuantityRange, roundNumber } from '../quantity';
 
 export const MAX_STEP_COUNT = 50;
 export const STEP_RATE_RANGE: QuantityRange = { min: 0, max: 100, decimalCount: 2, unit: '%' };
@@ -48,12 +48,6 @@ export function getProfileMinute({ profileElapsedSec }: Pump): number {
   return profileElapsedSec / 60;
 }
 
-/** Returns what `steps` feed in the 24 h from the profile's current minute. */
-export function calculateDailyVolumeMl(steps: readonly FeedStep[], pump: Pump): number {
-  const minute = getProfileMinute(pump);
-  return calculateFeedVolumeMl(steps, pump.maxFlowMlPerHour, minute, minute + 24 * 60);
-}
-
 /** Applies the differences between `baseSteps` and `editedSteps` to `savedSteps`, minute by minute. */
 export function mergeSteps(
   baseSteps: readonly FeedStep[],
@@ -69,4 +63,33 @@ export function mergeSteps(
 
 export function findStep(steps: readonly FeedStep[], minute: number): FeedStep | undefined {
   return steps.find(({ atMinute }) => atMinute === minute);
+}
+
+export function getProfileSteps(profiles: readonly FeedProfile[], key: ParameterKey): FeedStep[] {
+  return profiles.find(({ pumpKey }) => pumpKey === key)?.steps ?? [];
+}
+
+/** Multiplies the rate of the step at `minute` and of all later ones, up to 100 %. */
+export function scaleRemainingSteps(
+  steps: readonly FeedStep[],
+  minute: number,
+  factor: number,
+): FeedStep[] {
+  const currentIndex = findStepIndex(steps, minute);
+  return steps.map((step, index) =>
+    index < currentIndex
+      ? step
+      : {
+          ...step,
+          ratePercent: Math.min(
+            100,
+            roundNumber(factor * step.ratePercent, STEP_RATE_RANGE.decimalCount),
+          ),
+        },
+  );
+}
+
+/** A profile that is not running is edited and previewed from its beginning. */
+export function rewindIdleProfile(pump: Pump): Pump {
+  return pump.mode === 'profile' ? pump : { ...pump, profileElapsedSec: 0 };
 }

@@ -1,7 +1,9 @@
 import { createFormResult, type FormResult } from '../input/formResult';
-import { parseEditedQuantity, parseQuantity } from '../input/numberInput';
-import { formatExactNumber, type QuantityRange } from '../quantity';
-import { type FeedStep, STEP_RATE_RANGE } from './feedProfile';
+import { parseQuantity } from '../input/numberInput';
+import { acceptInput, type ParseResult } from '../input/parseResult';
+import type { QuantityRange } from '../quantity';
+import type { FeedStep } from './feedProfile';
+import { formatRateInput, parseRate, type RateScale } from './rateInput';
 
 const STEP_MINUTE_RANGE: QuantityRange = { min: 0, max: 999_999, decimalCount: 0, unit: 'min' };
 
@@ -12,11 +14,11 @@ export interface StepDraft {
   rate: string;
 }
 
-export function createStepDrafts(steps: readonly FeedStep[]): StepDraft[] {
+export function createStepDrafts(steps: readonly FeedStep[], scale: RateScale): StepDraft[] {
   return steps.map(({ atMinute, ratePercent }, id) => ({
     id,
     minute: String(atMinute),
-    rate: formatExactNumber(ratePercent, 0),
+    rate: formatRateInput(ratePercent, scale),
   }));
 }
 
@@ -32,17 +34,14 @@ export function getStepFieldName({ id }: StepDraft, field: 'minute' | 'rate'): s
 export function parseStepDrafts(
   drafts: readonly StepDraft[],
   savedSteps: readonly FeedStep[],
+  scale: RateScale,
 ): FormResult<FeedStep[]> {
   const steps: FeedStep[] = [];
   const errors: Record<string, string> = {};
   const usedMinutes = new Set<number>();
   for (const draft of drafts) {
     const minute = parseQuantity(draft.minute, STEP_MINUTE_RANGE);
-    const rate = parseEditedQuantity(
-      draft.rate,
-      savedSteps[draft.id]?.ratePercent ?? 0,
-      STEP_RATE_RANGE,
-    );
+    const rate = parseStepRate(draft, savedSteps, scale);
     if (!rate.isValid) {
       errors[getStepFieldName(draft, 'rate')] = rate.message;
     }
@@ -60,4 +59,29 @@ export function parseStepDrafts(
   }
   steps.sort((first, second) => first.atMinute - second.atMinute);
   return createFormResult(steps, errors);
+}
+
+/** Empties an invalid rate, whose text would otherwise change its meaning. */
+export function convertStepDrafts(
+  drafts: readonly StepDraft[],
+  savedSteps: readonly FeedStep[],
+  oldScale: RateScale,
+  newScale: RateScale,
+): StepDraft[] {
+  return drafts.map((draft) => {
+    const rate = parseStepRate(draft, savedSteps, oldScale);
+    return { ...draft, rate: rate.isValid ? formatRateInput(rate.value, newScale) : '' };
+  });
+}
+
+/** Unchanged text keeps the saved rate, even if it could not be typed. */
+function parseStepRate(
+  { id, rate }: StepDraft,
+  savedSteps: readonly FeedStep[],
+  scale: RateScale,
+): ParseResult<number> {
+  const savedRate = savedSteps[id]?.ratePercent;
+  return savedRate !== undefined && rate === formatRateInput(savedRate, scale)
+    ? acceptInput(savedRate)
+    : parseRate(rate, scale);
 }

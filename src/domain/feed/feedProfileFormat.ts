@@ -1,5 +1,5 @@
 import type { Pump } from '../parameters/parameter';
-import { formatFlow, formatVolume } from '../parameters/parameterFormat';
+import { formatFlow, formatPumpedVolume, formatVolume } from '../parameters/parameterFormat';
 import { formatExactQuantity } from '../quantity';
 import {
   listChanges,
@@ -9,7 +9,6 @@ import {
 import { MINUTE_MS } from '../time';
 import { formatDuration } from '../timeFormat';
 import {
-  calculateDailyVolumeMl,
   calculateFeedVolumeMl,
   calculateFlowMlPerHour,
   type FeedStep,
@@ -39,7 +38,7 @@ export function formatProfileForecast(steps: readonly FeedStep[], pump: Pump): s
     return `The profile is at its last step, which ${ending}.`;
   }
   const volumeMl = calculateFeedVolumeMl(steps, pump.maxFlowMlPerHour, minute, lastStep.atMinute);
-  return `Feeds ${formatVolume(volumeMl)} in the next ${formatDuration((lastStep.atMinute - minute) * MINUTE_MS)}, then ${ending}.`;
+  return `Feeds ${formatPumpedVolume(volumeMl, pump)} in the next ${formatDuration((lastStep.atMinute - minute) * MINUTE_MS)}, then ${ending}.`;
 }
 
 export function compareProfiles(
@@ -47,6 +46,7 @@ export function compareProfiles(
   newSteps: readonly FeedStep[],
   pump: Pump,
 ): SettingChange[] {
+  const minute = getProfileMinute(pump);
   const compareMetric = (
     label: string,
     formatMetric: (steps: readonly FeedStep[]) => string,
@@ -58,10 +58,10 @@ export function compareProfiles(
   return [
     compareMetric('Steps', (steps) => String(steps.length)),
     compareMetric('Rate at the current minute', (steps) =>
-      formatStepRate(getRatePercentAt(steps, getProfileMinute(pump))),
+      formatStepRate(getRatePercentAt(steps, minute)),
     ),
     compareMetric('Volume in the next 24 h', (steps) =>
-      formatVolume(calculateDailyVolumeMl(steps, pump)),
+      formatVolume(calculateFeedVolumeMl(steps, pump.maxFlowMlPerHour, minute, minute + 24 * 60)),
     ),
   ];
 }
@@ -104,4 +104,14 @@ function formatStepAt(steps: readonly FeedStep[], minute: number): string {
 
 export function formatStepCount(stepCount: number): string {
   return stepCount === 1 ? '1 step' : `${stepCount || 'No'} steps`;
+}
+
+/** Formats as "50 steps: 118 mL in 10 h 00 min, then 22.9 %". */
+export function summarizeProfile(steps: readonly FeedStep[], pump: Pump): string {
+  const lastStep = steps.at(-1);
+  if (!lastStep) {
+    return formatStepCount(0);
+  }
+  const volumeMl = calculateFeedVolumeMl(steps, pump.maxFlowMlPerHour, 0, lastStep.atMinute);
+  return `${formatStepCount(steps.length)}: ${formatPumpedVolume(volumeMl, pump)} in ${formatDuration(lastStep.atMinute * MINUTE_MS)}, then ${formatStepRate(lastStep.ratePercent)}`;
 }

@@ -1,10 +1,14 @@
 import { type AlarmLimit, findViolatedLimit } from '../alarms/alarmLimit';
-import { calculateDailyVolumeMl, type FeedStep } from '../feed/feedProfile';
-import { appendUnit, formatExactQuantity, formatQuantity, roundNumber } from '../quantity';
-import type { Vessel } from '../settings/vessel';
+import { getFactorWarning } from '../input/plausibility';
+import { formatExactQuantity, formatQuantity, roundNumber } from '../quantity';
 import { isPump, type Parameter, type ParameterKey } from './parameter';
-import { applyChange, formatField, type ParameterChange } from './parameterChange';
-import { formatVolume } from './parameterFormat';
+import {
+  applyChange,
+  formatField,
+  getFieldRange,
+  getFieldValue,
+  type ParameterChange,
+} from './parameterChange';
 import { getCommandedValue } from './parameterState';
 import { getValueFormat, isContactSensor, PARAMETER_TRAITS } from './parameterTraits';
 
@@ -16,8 +20,6 @@ export interface ChangeContext {
   isRunInProgress: boolean;
   oxygenMode: Parameter['mode'] | undefined;
   alarmLimit: AlarmLimit | undefined;
-  vessel: Vessel | undefined;
-  profileSteps: readonly FeedStep[];
 }
 
 export function listChangeWarnings(context: ChangeContext): string[] {
@@ -26,7 +28,7 @@ export function listChangeWarnings(context: ChangeContext): string[] {
     getAlarmLimitWarning,
     getLeavingAutoWarning,
     getOxygenLossWarning,
-    getPumpRateWarning,
+    getSensorFaultWarning,
   ];
   return rules.flatMap((rule) => rule(context) ?? []);
 }
@@ -35,42 +37,28 @@ export function activatesSetpoint({ key }: Parameter, change: ParameterChange): 
   return change.field === 'setpoint' || (change.value === 'auto' && !isContactSensor(key));
 }
 
-export function getFeedVolumeWarning(
-  dailyVolumeMl: number,
-  vessel: Vessel | undefined,
-): string | null {
-  if (!vessel || dailyVolumeMl <= (1000 * vessel.volumeL) / 2) {
+function getLargeStepWarning({ parameter, change, isRunInProgress }: ChangeContext): string | null {
+  if (change.field === 'mode') {
     return null;
   }
-  return `This adds ${formatVolume(dailyVolumeMl)} within 24 h, more than half of the ${appendUnit(vessel.volumeL, 'L')} vessel.`;
-}
-
-export function getDisabledAlarmsWarning(
-  oldLimit: AlarmLimit,
-  newLimit: AlarmLimit,
-  isRunInProgress: boolean,
-): string | null {
-  const disabledAlarms = [
-    oldLimit.lowEnabled && !newLimit.lowEnabled && 'low',
-    oldLimit.highEnabled && !newLimit.highEnabled && 'high',
-    oldLimit.overshootBand > 0 && newLimit.overshootBand === 0 && 'overshoot',
-  ].filter((alarmType) => alarmType !== false);
-  if (!isRunInProgress || disabledAlarms.length === 0) {
-    return null;
+  const oldValue = getFieldValue(parameter, change.field) ?? 0;
+  if (change.field === 'doseTimeSec') {
+    return getFactorWarning('dose time', oldValue, change.value, 4);
   }
-  return `A run is in progress. Nobody will get ${disabledAlarms.join(' or ')} alarms for ${PARAMETER_TRAITS[newLimit.parameterKey].noun}.`;
-}
-
-function getLargeStepWarning({ parameter, change }: ChangeContext): string | null {
-  if (change.field !== 'setpoint') {
-    return null;
-  }
-  const format = getValueFormat(parameter);
-  const step = roundNumber(Math.abs(change.value - parameter.setpoint), format.decimalCount);
-  if (step <= getMaxRoutineStep(parameter.key, parameter.setpoint)) {
+  const format = getFieldRange(parameter, change.field);
+  const step = roundNumber(Math.abs(change.value - oldValue), format.decimalCount);
+  const isRelative = change.field === 'output' || (isPump(parameter) && isRunInProgress);
+  if (
+    step <=
+    (isRelative ? getMaxRoutinePercentStep(oldValue) : getMaxRoutineStep(parameter.key, oldValue))
+  ) {
     return null;
   }
   return `This is a large step of ${formatQuantity(step, format)}. Check for a typing mistake.`;
+}
+
+function getMaxRoutinePercentStep(oldPercent: number): number {
+  return oldPercent === 0 ? 20 : oldPercent / 2;
 }
 
 function getMaxRoutineStep(key: ParameterKey, oldSetpoint: number): number {
@@ -130,21 +118,10 @@ function getOxygenLossWarning({ parameter, change, oxygenMode }: ChangeContext):
   return `DO control depends on the ${PARAMETER_TRAITS[parameter.key].noun}. Without it the culture runs out of oxygen within minutes.`;
 }
 
-function getPumpRateWarning({
-  parameter,
-  change,
-  vessel,
-  profileSteps,
-}: ChangeContext): string | null {
-  const pump = applyChange(parameter, change);
-  if (!isPump(pump)) {
-    return null;
-  }
-  const steps =
-    pump.mode === 'profile'
-      ? profileSteps
-      : [{ atMinute: 0, ratePercent: getCommandedValue(pump) }];
-  return getFeedVolumeWarning(calculateDailyVolumeMl(steps, pump), vessel);
+function getSensorFaultWarning({ parameter, change }: ChangeContext): string | null {
+  return parameter.value === null && applyChange(parameter, change).mode !== 'off'
+    ? 'The sensor has a fault. The control loop will not act until it gives a reading.'
+    : null;
 }
 
 /** An unknown mode counts, so that leaving it gets the warning. */

@@ -42,6 +42,9 @@ interface PumpFields {
   /** Advances only in `profile` mode. */
   profileElapsedSec: number;
   lastDose: Dose | null;
+  /** What is left in the feed bottle; null until a user enters it. */
+  bottleVolumeMl?: number | null;
+  isCalibrated?: boolean;
 }
 
 export interface Parameter extends Partial<PumpFields> {

@@ -1,4 +1,4 @@
-import { formatQuantity, type QuantityRange } from '../quantity';
+import { formatExactQuantity, formatQuantity, type QuantityRange } from '../quantity';
 import { type ControlMode, isPump, type Parameter } from './parameter';
 import { MODE_LABELS } from './parameterFormat';
 import { getCommandedValue } from './parameterState';
@@ -29,6 +29,9 @@ export function getEditableFields({ key, mode }: Parameter): NumericField[] {
   if (isContactSensor(key)) {
     return ['doseTimeSec'];
   }
+  if (mode === 'profile') {
+    return [];
+  }
   return mode === 'manual' ? ['output', 'setpoint'] : ['setpoint'];
 }
 
@@ -53,7 +56,9 @@ export function formatField(parameter: Parameter, field: ParameterChange['field'
     return MODE_LABELS[parameter.mode];
   }
   const value = getFieldValue(parameter, field);
-  return value === undefined ? 'None' : formatQuantity(value, getFieldRange(parameter, field));
+  // A pump's rate that was typed in mL/h can have a further decimal.
+  const formatValue = isPump(parameter) ? formatExactQuantity : formatQuantity;
+  return value === undefined ? 'None' : formatValue(value, getFieldRange(parameter, field));
 }
 
 export function formatChange(parameter: Parameter, change: ParameterChange): string {

@@ -87,3 +87,7 @@ export function formatLabels(parameters: readonly Parameter[]): string {
 function hasSensorFault({ value, unreadableFields = [] }: Measurement): boolean {
   return value === null && !unreadableFields.includes('value');
 }
+
+export function formatPumpedVolume(volumeMl: number, { isCalibrated }: Parameter): string {
+  return formatVolume(volumeMl, { isEstimate: isCalibrated === false });
+}

@@ -1,6 +1,7 @@
 import { combineFields, type FormResult } from '../input/formResult';
 import { parseEditedQuantity } from '../input/numberInput';
 import { acceptInput } from '../input/parseResult';
+import { getFactorWarning } from '../input/plausibility';
 import {
   appendUnit,
   formatExactNumber,
@@ -8,7 +9,8 @@ import {
   type QuantityRange,
 } from '../quantity';
 import type { SettingsDescription } from '../settings/settingChange';
-import type { ParameterDescriptor } from './parameter';
+import type { Parameter, ParameterDescriptor } from './parameter';
+import { getMinChartSpan, getValueFormat } from './parameterTraits';
 import type { PidSettings } from './pid';
 
 export const PID_TERMS = ['p', 'i', 'd', 'deadband'] as const;
@@ -59,6 +61,23 @@ export function describePid(settings: PidSettings, ranges: PidRanges): SettingsD
       formatExactQuantity(settings[term], { ...ranges[term], decimalCount: 0 }),
     ]),
   );
+}
+
+export function listPidWarnings(
+  parameter: Parameter,
+  saved: PidSettings,
+  settings: PidSettings,
+): (string | null)[] {
+  const isDeadbandWide =
+    settings.deadband !== saved.deadband && settings.deadband > getMinChartSpan(parameter);
+  return [
+    ...(['p', 'i', 'd'] as const).map((term) =>
+      getFactorWarning(PID_LABELS[term], saved[term], settings[term], 5),
+    ),
+    isDeadbandWide
+      ? `The control loop will not act until the value is ${formatExactQuantity(settings.deadband, getValueFormat(parameter))} from the setpoint.`
+      : null,
+  ];
 }
 
 export function summarizePid({ p, i, d }: PidSettings): string {

@@ -1,99 +1,148 @@
-import { type AlarmLimit, findViolatedLimit } from '../alarms/alarmLimit';
+import { findAlarmLimit, findViolatedLimit, isAtSetpoint } from '../alarms/alarmLimit';
+import type { AlertStatus } from '../alarms/alertStatus';
 import type { ProbeState } from '../calibration/calibration';
-import { NEVER_CALIBRATED_LABEL } from '../calibration/calibrationFormat';
-import { isPump, type Parameter, type ParameterKey } from '../parameters/parameter';
-import { formatLabels, formatReadingWithUnit, MODE_LABELS } from '../parameters/parameterFormat';
+import {
+  formatCalibrationInProgress,
+  NEVER_CALIBRATED_LABEL,
+} from '../calibration/calibrationFormat';
+import { getProfileSteps } from '../feed/feedProfile';
+import { isPump, isPumpKey, type Parameter, type ParameterKey } from '../parameters/parameter';
+import { formatField } from '../parameters/parameterChange';
+import { formatReadingWithUnit, MODE_LABELS } from '../parameters/parameterFormat';
 import { isParameterRunning } from '../parameters/parameterState';
+import { isContactSensor } from '../parameters/parameterTraits';
+import { isEqualAsFloat32 } from '../quantity';
 import type { Vessel } from '../settings/vessel';
+import type { SetupState } from '../setup/setupChange';
 import type { Timestamp } from '../time';
+import { formatFullDateTime } from '../timeFormat';
+import type { RunSetup } from './runRecord';
 
-const LIMIT_CHECKED_KEYS = ['temp', 'stirrer', 'gasFlow', 'pH'] as const;
+const SETTLING_KEYS = ['temp', 'stirrer', 'gasFlow', 'pH'] as const;
 
 /** Where the user fixes an item. */
 export type ChecklistTarget =
-  { type: 'vessel' } | { type: 'calibration' } | { type: 'parameter'; parameterKey: ParameterKey };
+  { type: 'vessel' | 'calibration' | 'alerts' } | { type: 'parameter'; parameterKey: ParameterKey };
 
 export interface ChecklistItem {
+  /** Names the subject only, so that it is true in every state. */
   title: string;
+  /** The numbers or facts that the item rests on. */
+  detail?: string;
   /** Why the item is open; null when it is done. */
   problem: string | null;
-  /** Null if there is nothing to open. */
-  target: ChecklistTarget | null;
+  target: ChecklistTarget;
 }
 
-export interface ChecklistState {
+export interface ChecklistState extends SetupState {
   vessel: Vessel | undefined;
-  /** Null for a probe that the controller does not have. */
-  probes: Record<'pH' | 'DO', ProbeState | null>;
+  probes: Partial<Record<ParameterKey, ProbeState | null>>;
   lastRunEndedAt: Timestamp | null;
-  parameters: readonly Parameter[];
-  alarmLimits: readonly AlarmLimit[];
+  lastSetup: RunSetup | undefined;
+  alertStatus: AlertStatus;
 }
 
 /** Returns the checks before a run, in the order in which they are done at the bench. */
 export function createChecklist(state: ChecklistState): ChecklistItem[] {
-  const { vessel, parameters, alarmLimits, lastRunEndedAt } = state;
+  const { vessel, parameters, alertStatus } = state;
   const selectParameters = (keys: readonly ParameterKey[]): Parameter[] =>
     keys.flatMap((key) => parameters.find((parameter) => parameter.key === key) ?? []);
+  const pumps = parameters.filter(isPump);
+
   return [
     {
-      title: `Vessel: ${vessel?.label ?? 'unknown'}`,
+      title: 'Vessel',
+      detail: vessel?.label,
       problem: vessel ? null : 'Choose the vessel',
       target: { type: 'vessel' },
     },
-    ...Object.entries(state.probes).flatMap(([label, probe]) =>
-      probe ? createCalibrationItem(label, probe.calibratedAt, lastRunEndedAt) : [],
+    ...parameters
+      .filter((parameter) => needsCalibrationItem(parameter, state))
+      .map((parameter) => createCalibrationItem(parameter, state)),
+    ...selectParameters(SETTLING_KEYS).map((parameter) =>
+      createParameterItem(
+        parameter,
+        state,
+        findModeProblem(parameter) ?? findValueProblem(parameter, state),
+      ),
     ),
-    createParameterListItem(
-      'No sensor fault',
-      'No reading',
-      parameters.filter(({ value }) => value === null),
+    // DO is near 100 % until the culture grows.
+    ...selectParameters(['DO', 'foam']).map((parameter) =>
+      createParameterItem(parameter, state, findModeProblem(parameter)),
     ),
-    ...selectParameters(LIMIT_CHECKED_KEYS).map((parameter) => ({
-      title: `${parameter.label} in Auto and within its limits`,
-      problem: findModeProblem(parameter) ?? findValueProblem(parameter, alarmLimits),
-      target: createParameterTarget(parameter),
-    })),
-    ...selectParameters(['DO']).map((parameter) => ({
-      title: 'DO in Auto',
-      problem: findModeProblem(parameter),
-      target: createParameterTarget(parameter),
-    })),
-    createParameterListItem(
-      'Substrate pumps off',
-      'On',
-      parameters.filter(isPump).filter(isParameterRunning),
+    ...selectParameters(['level'])
+      .filter(({ value }) => value === null)
+      .map((parameter) => createParameterItem(parameter, state, null)),
+    ...pumps.map((pump) =>
+      createParameterItem(pump, state, isParameterRunning(pump) ? 'The pump is on' : null),
     ),
+    {
+      title: 'Alerts on this phone',
+      detail: alertStatus.detail,
+      problem: alertStatus.problem && alertStatus.title,
+      target: { type: 'alerts' },
+    },
   ];
 }
 
+function needsCalibrationItem(
+  parameter: Parameter,
+  { probes, feedProfiles }: ChecklistState,
+): boolean {
+  const { key, setpoint } = parameter;
+  const isPumpInUse =
+    isPump(parameter) && (setpoint > 0 || getProfileSteps(feedProfiles, key).length > 0);
+  return key === 'pH' || key === 'DO' || isPumpInUse || Boolean(probes[key]?.calibratingUserName);
+}
+
 function createCalibrationItem(
-  label: string,
-  calibratedAt: Timestamp | null,
-  lastRunEndedAt: Timestamp | null,
+  { key, label }: Parameter,
+  { probes, lastRunEndedAt }: ChecklistState,
 ): ChecklistItem {
-  const item = { title: `${label} calibrated`, target: { type: 'calibration' } } as const;
+  const { calibratedAt = null, calibratingUserName = null } = probes[key] ?? {};
+  const item = { title: `${label} calibration`, target: { type: 'calibration' } } as const;
+  if (calibratingUserName !== null) {
+    return { ...item, problem: formatCalibrationInProgress(calibratingUserName) };
+  }
   if (calibratedAt === null) {
     return { ...item, problem: NEVER_CALIBRATED_LABEL };
   }
+  // A pump's calibration lasts as long as its tubing.
   const isOutdated =
-    lastRunEndedAt !== null && Date.parse(calibratedAt) < Date.parse(lastRunEndedAt);
-  return { ...item, problem: isOutdated ? 'Not since the last run' : null };
+    !isPumpKey(key) &&
+    lastRunEndedAt !== null &&
+    Date.parse(calibratedAt) < Date.parse(lastRunEndedAt);
+  return {
+    ...item,
+    detail: formatFullDateTime(Date.parse(calibratedAt)),
+    problem: isOutdated ? 'Not since the last run' : null,
+  };
 }
 
-function createParameterListItem(
-  title: string,
-  problemPrefix: string,
-  failingParameters: readonly Parameter[],
+function createParameterItem(
+  parameter: Parameter,
+  { lastSetup }: ChecklistState,
+  problem: string | null,
 ): ChecklistItem {
-  const [firstParameter] = failingParameters;
-  if (!firstParameter) {
-    return { title, problem: null, target: null };
+  const { key, label, value, setpoint } = parameter;
+  const lastSetpoint =
+    lastSetup?.parameters.find((entry) => entry.key === key)?.setpoint ?? setpoint;
+  const details = isContactSensor(key)
+    ? [MODE_LABELS[parameter.mode]]
+    : [
+        isPump(parameter) ? MODE_LABELS[parameter.mode] : formatReadingWithUnit(parameter),
+        `Set ${formatField(parameter, 'setpoint')}`,
+      ];
+  if (!isEqualAsFloat32(lastSetpoint, setpoint)) {
+    details.push(
+      `Differs from the previous run’s ${formatField({ ...parameter, setpoint: lastSetpoint }, 'setpoint')}`,
+    );
   }
   return {
-    title,
-    problem: `${problemPrefix}: ${formatLabels(failingParameters)}`,
-    target: createParameterTarget(firstParameter),
+    title: label,
+    detail: details.join(' · '),
+    problem: value === null ? 'No reading' : problem,
+    target: { type: 'parameter', parameterKey: key },
   };
 }
 
@@ -101,15 +150,12 @@ function findModeProblem({ mode }: Parameter): string | null {
   return mode === 'auto' ? null : `The mode is ${MODE_LABELS[mode]}`;
 }
 
-function findValueProblem(parameter: Parameter, alarmLimits: readonly AlarmLimit[]): string | null {
-  if (parameter.value === null) {
-    return 'No reading';
+function findValueProblem(parameter: Parameter, { alarmLimits }: ChecklistState): string | null {
+  const limit = findAlarmLimit(alarmLimits, parameter.key);
+  if (!isAtSetpoint(parameter, limit)) {
+    return 'Not at its setpoint yet';
   }
-  const alarmLimit = alarmLimits.find(({ parameterKey }) => parameterKey === parameter.key);
-  const violatedLimit = alarmLimit && findViolatedLimit(parameter.value, alarmLimit);
-  return violatedLimit ? `${formatReadingWithUnit(parameter)} is too ${violatedLimit.type}` : null;
-}
-
-function createParameterTarget({ key }: Parameter): ChecklistTarget {
-  return { type: 'parameter', parameterKey: key };
+  const violatedLimit =
+    limit && parameter.value !== null && findViolatedLimit(parameter.value, limit);
+  return violatedLimit ? `Beyond its ${violatedLimit.type} alarm limit` : null;
 }

@@ -3,6 +3,7 @@ import { string } from 'yup';
 import { combineFields, type FormResult } from '../input/formResult';
 import { parseQuantity } from '../input/numberInput';
 import { validateInput } from '../input/parseResult';
+import { formatVolume } from '../parameters/parameterFormat';
 import type { Vessel } from '../settings/vessel';
 import { formatClockTime, formatDay } from '../timeFormat';
 import type { RunRecord } from './runRecord';
@@ -22,12 +23,25 @@ const nameSchema = string()
   .required('Enter a name.')
   .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`);
 
+export function getDefaultStartVolumeMl({ volumeL }: Vessel): number {
+  return 1000 * volumeL * DEFAULT_FILL_FRACTION;
+}
+
+export function getStartVolumeWarning(
+  startVolumeMl: number,
+  vessel: Vessel | undefined,
+): string | null {
+  return vessel && startVolumeMl < (1000 * vessel.volumeL) / 5
+    ? `${formatVolume(startVolumeMl)} is under a fifth of this vessel. Check for a typing mistake.`
+    : null;
+}
+
 export function createRunStartDraft(
   vessel: Vessel | undefined,
-  lastRun: RunRecord | null,
+  lastRun: RunRecord | undefined,
   timeMs: number,
 ): RunStartDraft {
-  const defaultVolumeMl = vessel && 1000 * vessel.volumeL * DEFAULT_FILL_FRACTION;
+  const defaultVolumeMl = vessel && getDefaultStartVolumeMl(vessel);
   const volumeMl =
     lastRun && lastRun.vesselId === vessel?.id ? lastRun.startVolumeMl : defaultVolumeMl;
   return {

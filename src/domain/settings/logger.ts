@@ -26,3 +26,13 @@ export function describeLogger({ running, intervalSec }: LoggerConfig): Settings
     Interval: formatQuantity(intervalSec, LOG_INTERVAL_RANGE),
   };
 }
+
+/** Returns what `config` does to the log of a run in progress, or null. */
+export function getLoggerWarning(saved: LoggerConfig, config: LoggerConfig): string | null {
+  if (saved.running && !config.running) {
+    return 'A run is in progress. It will no longer be logged.';
+  }
+  return saved.running && saved.intervalSec !== config.intervalSec
+    ? 'A run is in progress. Its log will be split across two files.'
+    : null;
+}

@@ -5,10 +5,12 @@ import {
   NEVER_CALIBRATED_LABEL,
   summarizeCalibration,
 } from '../../domain/calibration/calibrationFormat';
+import { PARAMETER_TRAITS } from '../../domain/parameters/parameterTraits';
 import { formatDateTime } from '../../domain/timeFormat';
 import { ActionRow } from '../../ui/ActionRow';
 import { Button } from '../../ui/Button';
 import { List } from '../../ui/List';
+import { ListRow } from '../../ui/ListRow';
 import { useSessionNavigation } from '../routes';
 import { CalibrationInProgressRow } from '../shared/CalibrationInProgressRow';
 import { useSessionStores } from '../shared/storeContexts';
@@ -65,6 +67,10 @@ export const ProbeCard = observer(function ProbeCard({
           }
         />
       )}
+      <ListRow
+        title={`Read the ${PARAMETER_TRAITS[probeKey].noun} steps`}
+        onPress={() => navigation.navigate('CalibrationSteps', { parameterKey: probeKey })}
+      />
     </List>
   );
 });

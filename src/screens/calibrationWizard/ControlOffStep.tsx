@@ -11,6 +11,7 @@ import { List } from '../../ui/List';
 import { useSessionStores } from '../shared/storeContexts';
 import { ParameterChangeSheet } from '../shared/writes/ParameterChangeSheet';
 import { useWriteRestriction } from '../shared/writes/useWriteRestriction';
+import { STEP_TEXTS } from './stepTexts';
 import type { Wizard } from './useWizard';
 import { WizardStep } from './WizardStep';
 
@@ -41,7 +42,7 @@ export const ControlOffStep = observer(function ControlOffStep({
           ? `${parameter.label} control is off`
           : `Switch ${PARAMETER_TRAITS[parameter.key].noun} control off`
       }
-      instruction="Control must stay off while you calibrate, or the controller would act on the culture. This parameter raises no alarms until you finish."
+      instruction={STEP_TEXTS.controlOff.instruction}
       restriction={isOff ? null : 'Available once control is off.'}
       onNext={() => wizard.store.startStep(initialReferenceValue).then(wizard.goToNextStep)}
     >

@@ -10,6 +10,7 @@ import { Text } from '../../ui/Text';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import type { ProbeProcedure } from './probeProcedures';
 import { SampleChart } from './SampleChart';
+import { MEASURE_INSTRUCTION } from './stepTexts';
 import type { Wizard } from './useWizard';
 import { WizardStep } from './WizardStep';
 
@@ -45,7 +46,7 @@ export const MeasureStep = observer(function MeasureStep({
     <WizardStep
       wizard={wizard}
       title={title}
-      instruction="Wait until the reading is stable."
+      instruction={MEASURE_INSTRUCTION}
       restriction={isStable ? null : 'Available once the reading is stable.'}
       onNext={acceptReading}
       canGoBack

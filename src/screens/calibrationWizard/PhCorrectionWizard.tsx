@@ -4,6 +4,7 @@ import { useState } from 'react';
 import {
   calculatePh,
   evaluatePhCorrection,
+  getPhCorrectionWarning,
   IDEAL_PH_PROBE,
   PH_RANGE,
 } from '../../domain/calibration/phCalibration';
@@ -14,6 +15,7 @@ import { useSessionStores } from '../shared/storeContexts';
 import { NumberStep } from './NumberStep';
 import { requireStepValue } from './requireStepValue';
 import { ResultStep } from './ResultStep';
+import { STEP_TEXTS } from './stepTexts';
 import { useWizard } from './useWizard';
 import { WizardStep } from './WizardStep';
 
@@ -58,8 +60,7 @@ export const PhCorrectionWizard = observer(function PhCorrectionWizard() {
       return (
         <WizardStep
           wizard={wizard}
-          title="Take a sample"
-          instruction="Draw a sample and tap Sample taken at once. pH control and alarms stay on."
+          {...STEP_TEXTS.takeSample}
           nextLabel="Sample taken"
           restriction={
             wizard.store.isInProgress
@@ -75,8 +76,7 @@ export const PhCorrectionWizard = observer(function PhCorrectionWizard() {
       return (
         <NumberStep
           wizard={wizard}
-          title="Measure the sample"
-          instruction="Measure it on a calibrated bench meter right away, before its pH changes."
+          {...STEP_TEXTS.measureSample}
           label="Sample pH"
           initialValue={enteredPh}
           canGoBack
@@ -87,7 +87,7 @@ export const PhCorrectionWizard = observer(function PhCorrectionWizard() {
     default: {
       const { potentialMv, celsius } = requireStepValue(sampleReadings, 'sampleReadings');
       const samplePh = requireStepValue(enteredPh, 'enteredPh');
-      const probePhText = formatQuantity(calculatePh(potentialMv, coefficients, celsius), PH_RANGE);
+      const probePh = calculatePh(potentialMv, coefficients, celsius);
       return (
         <ResultStep
           wizard={wizard}
@@ -99,10 +99,15 @@ export const PhCorrectionWizard = observer(function PhCorrectionWizard() {
           changes={[
             {
               label: 'pH when the sample was taken',
-              oldValue: probePhText,
+              oldValue: formatQuantity(probePh, PH_RANGE),
               newValue: formatQuantity(samplePh, PH_RANGE),
             },
           ]}
+          warning={getPhCorrectionWarning(
+            probePh,
+            samplePh,
+            parameterStore.findParameter('pH')?.mode !== 'off',
+          )}
           note="In Auto, pH control reacts to the corrected value at once."
         />
       );

@@ -6,6 +6,7 @@ import {
 } from '../../domain/calibration/pumpCalibration';
 import { getDoseDurationMs } from '../../domain/feed/dose';
 import { parseQuantity } from '../../domain/input/numberInput';
+import { getFactorWarning } from '../../domain/input/plausibility';
 import type { Dose, Pump } from '../../domain/parameters/parameter';
 import { formatFlow, formatVolume } from '../../domain/parameters/parameterFormat';
 import { SECOND_MS } from '../../domain/time';
@@ -15,6 +16,7 @@ import { NumberStep } from './NumberStep';
 import { PumpRunStep } from './PumpRunStep';
 import { requireStepValue } from './requireStepValue';
 import { ResultStep } from './ResultStep';
+import { STEP_TEXTS } from './stepTexts';
 import { useWizard } from './useWizard';
 
 const STEPS = ['controlOff', 'fillTubing', 'timedRun', 'volume', 'result'] as const;
@@ -33,8 +35,7 @@ export function PumpWizard({ pump }: { pump: Pump }): ReactNode {
           key={step}
           wizard={wizard}
           pump={pump}
-          title="Fill the tubing"
-          instruction="Lead the tubing into a waste beaker, not the vessel, and run the pump until no air is left."
+          {...STEP_TEXTS.fillTubing}
           initialDurationSec={30}
         />
       );
@@ -44,8 +45,7 @@ export function PumpWizard({ pump }: { pump: Pump }): ReactNode {
           key={step}
           wizard={wizard}
           pump={pump}
-          title="Pump into a cylinder"
-          instruction="Lead the tubing into an empty measuring cylinder and run the pump once."
+          {...STEP_TEXTS.timedRun}
           initialDurationSec={120}
           measurement={{
             dose: measuredDose,
@@ -60,8 +60,7 @@ export function PumpWizard({ pump }: { pump: Pump }): ReactNode {
       return (
         <NumberStep
           wizard={wizard}
-          title="Read the cylinder"
-          instruction="Enter the volume that the pump delivered."
+          {...STEP_TEXTS.readCylinder}
           label="Measured volume"
           initialValue={enteredVolumeMl}
           canGoBack
@@ -74,10 +73,15 @@ export function PumpWizard({ pump }: { pump: Pump }): ReactNode {
       const durationSec =
         getDoseDurationMs(requireStepValue(measuredDose, 'measuredDose')) / SECOND_MS;
       const volumeMl = requireStepValue(enteredVolumeMl, 'enteredVolumeMl');
+      const evaluation = evaluatePumpCalibration(volumeMl, durationSec);
       return (
         <ResultStep
           wizard={wizard}
-          evaluation={evaluatePumpCalibration(volumeMl, durationSec)}
+          evaluation={evaluation}
+          warning={
+            evaluation.result &&
+            getFactorWarning('flow', pump.maxFlowMlPerHour, evaluation.result.slope, 2)
+          }
           note={`From ${formatVolume(volumeMl)} in ${formatExactDuration(durationSec * SECOND_MS)}. The controller now assumes ${formatFlow(pump.maxFlowMlPerHour)}.`}
         />
       );

@@ -17,6 +17,7 @@ import { useSessionNavigation } from '../routes';
 import { useSessionStores } from '../shared/storeContexts';
 import { ConfirmationSheet } from '../shared/writes/ConfirmationSheet';
 import { ControlOffNotice } from './ControlOffNotice';
+import { STEP_TEXTS } from './stepTexts';
 import type { Wizard } from './useWizard';
 import { WizardStep } from './WizardStep';
 
@@ -27,6 +28,7 @@ interface ResultStepProps {
   changes?: SettingChange[];
   /** Helps the user to judge the result. */
   note?: string;
+  warning?: string | null;
   /** Replaces the way back to the previous step. */
   onRestart?: () => void;
 }
@@ -36,6 +38,7 @@ export const ResultStep = observer(function ResultStep({
   evaluation: { result, problem },
   changes,
   note,
+  warning = null,
   onRestart,
 }: ResultStepProps) {
   const navigation = useSessionNavigation();
@@ -66,8 +69,7 @@ export const ResultStep = observer(function ResultStep({
   return (
     <WizardStep
       wizard={wizard}
-      title="Result"
-      instruction="Check the result, then save it."
+      {...STEP_TEXTS.result}
       nextLabel="Save"
       restriction={problem && 'This result cannot be saved.'}
       onNext={() => setIsSheetOpen(true)}
@@ -81,6 +83,7 @@ export const ResultStep = observer(function ResultStep({
         <ConfirmationSheet
           title={`Save ${PARAMETER_TRAITS[store.probeKey].noun} ${isCorrection ? 'correction' : 'calibration'}?`}
           restriction={store.restriction}
+          warnings={[warning]}
           operation={calibrationStore.createSaveOperation(store.probeKey, result)}
           onApplied={() => setIsSaved(true)}
           onClose={() => setIsSheetOpen(false)}

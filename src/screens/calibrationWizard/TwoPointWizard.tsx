@@ -2,15 +2,21 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 
 import type { CalibrationPoint } from '../../domain/calibration/calibration';
+import { getOxygenZeroWarning } from '../../domain/calibration/oxygenCalibration';
 import { parseQuantity } from '../../domain/input/numberInput';
 import type { Parameter } from '../../domain/parameters/parameter';
 import { ControlOffStep } from './ControlOffStep';
 import { MeasureStep } from './MeasureStep';
 import { NumberStep } from './NumberStep';
-import { createProbeProcedure, type TwoPointProbeKey } from './probeProcedures';
+import {
+  createProbeProcedure,
+  DEFAULT_BUFFER_CELSIUS,
+  type TwoPointProbeKey,
+} from './probeProcedures';
 import { ReferenceStep } from './ReferenceStep';
 import { requireStepValue } from './requireStepValue';
 import { ResultStep } from './ResultStep';
+import { STEP_TEXTS } from './stepTexts';
 import { useWizard } from './useWizard';
 
 const PH_STEPS = [
@@ -24,7 +30,6 @@ const PH_STEPS = [
 ] as const;
 const STEPS_WITHOUT_BUFFERS = PH_STEPS.filter((step) => step !== 'bufferTemperature');
 
-const DEFAULT_BUFFER_CELSIUS = 25;
 const BUFFER_TEMPERATURE_RANGE = { min: 0, max: 60, decimalCount: 1, unit: '°C' };
 
 /** A `CalibrationPoint` whose fields are null until their steps are complete. */
@@ -69,8 +74,7 @@ export const TwoPointWizard = observer(function TwoPointWizard({
       return (
         <NumberStep
           wizard={wizard}
-          title="Prepare two buffers"
-          instruction="Pour two fresh buffers, such as pH 7.00 and 4.01, and enter their temperature."
+          {...STEP_TEXTS.prepareBuffers}
           label="Buffer temperature"
           unit={BUFFER_TEMPERATURE_RANGE.unit}
           initialValue={bufferCelsius}
@@ -115,14 +119,20 @@ export const TwoPointWizard = observer(function TwoPointWizard({
           onMeasure={(raw) => setSecondPoint({ ...secondPoint, raw })}
         />
       );
-    default:
+    default: {
+      const evaluation = procedure.evaluatePoints(
+        requirePoint(firstPoint),
+        requirePoint(secondPoint),
+      );
       return (
         <ResultStep
           wizard={wizard}
-          evaluation={procedure.evaluatePoints(requirePoint(firstPoint), requirePoint(secondPoint))}
+          evaluation={evaluation}
+          warning={evaluation.result && getOxygenZeroWarning(evaluation.result)}
           onRestart={() => goToStep(probeKey === 'pH' ? 'bufferTemperature' : 'firstReference')}
         />
       );
+    }
   }
 });
 

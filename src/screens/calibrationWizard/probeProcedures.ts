@@ -19,6 +19,8 @@ import {
 import type { Reading } from '../../domain/parameters/parameterFormat';
 import { appendUnit, formatNumber } from '../../domain/quantity';
 
+export const DEFAULT_BUFFER_CELSIUS = 25;
+
 export type TwoPointProbeKey = 'pH' | 'DO' | 'level';
 
 export interface PointInstructions {

@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 
 import { formatLastDose, getDoseRange, getDoseRestriction, planDose } from '../../domain/feed/dose';
+import { getDoseWarning } from '../../domain/feed/feedWarnings';
 import { combineFields } from '../../domain/input/formResult';
 import { parseQuantity } from '../../domain/input/numberInput';
 import type { Pump } from '../../domain/parameters/parameter';
@@ -21,7 +22,8 @@ import { ConfirmationSheet } from '../shared/writes/ConfirmationSheet';
 import { useIsReadOnly, useWriteRestriction } from '../shared/writes/useWriteRestriction';
 
 export const DoseForm = observer(function DoseForm({ pump }: { pump: Pump }) {
-  const { calibrationStore, controllerClock, feedStore } = useSessionStores();
+  const { calibrationStore, controllerClock, feedStore, forecastStore, vesselStore } =
+    useSessionStores();
   const controllerTimeMs = controllerClock.timeMs;
   const isReadOnly = useIsReadOnly('changeFeed');
   const restriction =
@@ -53,6 +55,11 @@ export const DoseForm = observer(function DoseForm({ pump }: { pump: Pump }) {
         <ConfirmationSheet
           title={`Dose ${formatQuantity(dose.volumeMl, range)} of ${PARAMETER_TRAITS[pump.key].noun}?`}
           resource={probe}
+          warningResources={[vesselStore.selection]}
+          warnings={[
+            forecastStore.getOverfillWarning({ pump, steps: [] }, dose.volumeMl) ??
+              getDoseWarning(dose.volumeMl, vesselStore.currentVessel),
+          ]}
           // The controller would count the dose as a calibration run.
           restriction={
             probe.value?.calibratingUserName
@@ -78,6 +85,8 @@ export const DoseForm = observer(function DoseForm({ pump }: { pump: Pump }) {
           />
           <Text>
             The pump runs at full speed for {formatExactDuration(dose.durationSec * SECOND_MS)}.
+            {pump.isCalibrated === false &&
+              ' It was never calibrated, so the volume is an estimate.'}
           </Text>
           <Text color="secondaryText">{lastDoseText}</Text>
         </ConfirmationSheet>

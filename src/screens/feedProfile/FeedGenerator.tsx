@@ -16,6 +16,7 @@ import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { useForm } from '../shared/forms/useForm';
+import { StartRateCalculator } from './StartRateCalculator';
 
 const SHAPE_LABELS = { exponential: 'Exponential', linear: 'Linear' };
 
@@ -65,13 +66,40 @@ export function FeedGenerator({ pump, isDisabled, onGenerate }: FeedGeneratorPro
             selectedValue={form.draft.shape}
             onSelect={(shape) => form.editDraft({ shape })}
           />
-          <NumberField label="Start rate" unit="mL/h" {...form.bindTextField('startRate')} />
+
           {form.draft.shape === 'exponential' ? (
-            <NumberField label="Growth rate µ" unit="per h" {...form.bindTextField('growthRate')} />
+            <NumberField
+              label="Growth rate µ"
+              unit="per h"
+              hint="Typically 0.1 to 0.2 for E. coli"
+              {...form.bindTextField('growthRate')}
+            />
           ) : (
-            <NumberField label="Slope" unit="mL/h per h" {...form.bindTextField('slope')} />
+            <NumberField
+              label="Slope"
+              unit="mL/h per h"
+              hint="Typically 0.5 to 2"
+              {...form.bindTextField('slope')}
+            />
           )}
-          <NumberField label="Duration" unit="h" {...form.bindTextField('duration')} />
+          <NumberField
+            label="Start rate"
+            unit="mL/h"
+            hint="Typically 2 to 10 per litre of culture"
+            {...form.bindTextField('startRate')}
+          />
+          {form.draft.shape === 'exponential' && (
+            <StartRateCalculator
+              growthRateText={form.draft.growthRate}
+              onCalculate={(startRate) => form.editDraft({ startRate })}
+            />
+          )}
+          <NumberField
+            label="Duration"
+            unit="h"
+            hint="Typically 8 to 24"
+            {...form.bindTextField('duration')}
+          />
           <NumberField
             label="Maximum rate"
             unit="mL/h"

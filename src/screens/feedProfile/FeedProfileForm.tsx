@@ -1,16 +1,27 @@
 import { compareStructural } from 'mobx';
 import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
 
-import { type FeedStep, mergeSteps } from '../../domain/feed/feedProfile';
-import { createStepDrafts, parseStepDrafts } from '../../domain/feed/feedProfileForm';
+import { type FeedStep, mergeSteps, rewindIdleProfile } from '../../domain/feed/feedProfile';
+import {
+  convertStepDrafts,
+  createStepDrafts,
+  parseStepDrafts,
+} from '../../domain/feed/feedProfileForm';
+import { summarizeProfile } from '../../domain/feed/feedProfileFormat';
+import type { RateUnit } from '../../domain/feed/rateInput';
 import type { Pump } from '../../domain/parameters/parameter';
+import { ActionRow } from '../../ui/ActionRow';
 import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { List } from '../../ui/List';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { SaveButton } from '../shared/forms/SaveButton';
 import { useForm } from '../shared/forms/useForm';
+import { RateUnitPicker } from '../shared/RateUnitPicker';
+import { FeedProfileSheet } from '../shared/writes/FeedProfileSheet';
 import { useIsReadOnly, useWriteRestriction } from '../shared/writes/useWriteRestriction';
 import { FeedGenerator } from './FeedGenerator';
-import { FeedProfileSheet } from './FeedProfileSheet';
 import { ProfilePreview } from './ProfilePreview';
 import { StepTable } from './StepTable';
 
@@ -25,30 +36,50 @@ export const FeedProfileForm = observer(function FeedProfileForm({
 }: FeedProfileFormProps) {
   const isReadOnly = useIsReadOnly('changeFeed');
   const restriction = useWriteRestriction('changeFeed');
+  const [unit, setUnit] = useState<RateUnit>('%');
+  const [areStepsCollapsed, setAreStepsCollapsed] = useState(false);
+  const [submitCount, setSubmitCount] = useState(0);
+  const scale = { unit, maxFlowMlPerHour: pump.maxFlowMlPerHour };
   // `baseSteps` follows `savedSteps` until the first edit.
   const form = useForm(
-    { steps: createStepDrafts(savedSteps), baseSteps: savedSteps },
-    ({ steps, baseSteps }) => {
-      const result = parseStepDrafts(steps, baseSteps);
+    { steps: createStepDrafts(savedSteps, scale), baseSteps: savedSteps },
+    (draft) => {
+      const result = parseStepDrafts(draft.steps, draft.baseSteps, scale);
       return result.isValid
-        ? { ...result, value: mergeSteps(baseSteps, result.value, savedSteps) }
+        ? { ...result, value: mergeSteps(draft.baseSteps, result.value, savedSteps) }
         : result;
     },
   );
-  const { baseSteps } = form.draft;
+  const { steps: drafts, baseSteps } = form.draft;
+  const plannedPump = rewindIdleProfile(pump);
+
+  function selectUnit(newUnit: RateUnit): void {
+    if (form.hasEdits && newUnit !== unit) {
+      form.editDraft({
+        steps: convertStepDrafts(drafts, baseSteps, scale, { ...scale, unit: newUnit }),
+      });
+    } else if (!form.hasEdits) {
+      form.resetForm();
+    }
+    setUnit(newUnit);
+  }
+
+  function replaceSteps(steps: FeedStep[]): void {
+    form.editDraft({ steps: createStepDrafts(steps, scale), baseSteps: savedSteps });
+    setAreStepsCollapsed(true);
+  }
+
+  function submitForm(): void {
+    form.submitForm();
+    setSubmitCount(submitCount + 1);
+  }
 
   return (
     <>
-      <ProfilePreview pump={pump} steps={form.value} savedSteps={savedSteps} />
-      <FeedGenerator
-        pump={pump}
-        isDisabled={isReadOnly}
-        onGenerate={(steps) =>
-          form.editDraft({ steps: createStepDrafts(steps), baseSteps: savedSteps })
-        }
-      />
+      <ProfilePreview pump={plannedPump} steps={form.value} savedSteps={savedSteps} />
+      <FeedGenerator pump={plannedPump} isDisabled={isReadOnly} onGenerate={replaceSteps} />
       {/* Above the steps, because up to 50 rows follow. */}
-      <SaveButton form={form} restriction={restriction} />
+      <SaveButton form={{ ...form, submitForm }} restriction={restriction} />
       <SectionTitle title="Steps" />
       {!compareStructural(baseSteps, savedSteps) && (
         <Banner
@@ -57,13 +88,33 @@ export const FeedProfileForm = observer(function FeedProfileForm({
           detail="The chart includes their changes. Save keeps them, except in steps that you changed too."
         />
       )}
-      <StepTable
-        drafts={form.draft.steps}
-        errors={form.draftErrors}
-        isSubmitted={Object.keys(form.errors).length > 0}
-        isDisabled={isReadOnly}
-        onChange={(steps) => form.editDraft({ steps, baseSteps })}
-      />
+      {areStepsCollapsed && form.value ? (
+        <List>
+          <ActionRow
+            title={summarizeProfile(form.value, pump)}
+            button={
+              <Button
+                variant="secondary"
+                label="Edit steps"
+                onPress={() => setAreStepsCollapsed(false)}
+              />
+            }
+          />
+        </List>
+      ) : (
+        <>
+          <RateUnitPicker unit={unit} onSelect={selectUnit} />
+          <StepTable
+            drafts={drafts}
+            scale={scale}
+            errors={form.draftErrors}
+            isSubmitted={Object.keys(form.errors).length > 0}
+            submitCount={submitCount}
+            isDisabled={isReadOnly}
+            onChange={(steps) => form.editDraft({ steps, baseSteps })}
+          />
+        </>
+      )}
       {form.submittedValue && (
         <FeedProfileSheet
           pump={pump}

@@ -30,7 +30,8 @@ export function ProfilePreview({ pump, steps, savedSteps }: ProfilePreviewProps)
   const minute = getProfileMinute(pump);
   const endMinute =
     CHART_EXTENSION_FACTOR * Math.max(MIN_CHART_MINUTES, minute, steps?.at(-1)?.atMinute ?? 0);
-  const valueText = `${pump.mode === 'profile' ? 'Running' : 'Not running'}, at minute ${Math.floor(minute)}`;
+  const valueText =
+    pump.mode === 'profile' ? `Running, at minute ${Math.floor(minute)}` : 'Not running';
   const subplot = {
     label: 'mL/h',
     valueText,

@@ -1,8 +1,9 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { memo, useRef } from 'react';
+import { memo, type Ref, useImperativeHandle, useRef } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
 import type { StepDraft } from '../../domain/feed/feedProfileForm';
+import type { RateUnit } from '../../domain/feed/rateInput';
 import { IconButton } from '../../ui/IconButton';
 import { NumberField } from '../../ui/NumberField';
 import { Text } from '../../ui/Text';
@@ -14,6 +15,10 @@ const MIN_INLINE_WIDTH = 350;
 
 interface StepRowProps extends StepDraft {
   stepNumber: number;
+  rateUnit: RateUnit;
+  rateHint: string | undefined;
+  /** Receives the first input that has an error. */
+  invalidInputRef: Ref<Pick<TextInput, 'focus'>> | undefined;
   minuteError: string | undefined;
   rateError: string | undefined;
   isDisabled: boolean;
@@ -26,6 +31,9 @@ export const StepRow = memo(function StepRow({
   minute,
   rate,
   stepNumber,
+  rateUnit,
+  rateHint,
+  invalidInputRef,
   minuteError,
   rateError,
   isDisabled,
@@ -33,6 +41,10 @@ export const StepRow = memo(function StepRow({
   onDelete,
 }: StepRowProps) {
   const rateInput = useRef<TextInput>(null);
+  const minuteInput = useRef<TextInput>(null);
+  useImperativeHandle(invalidInputRef, () => ({
+    focus: () => (minuteError === undefined ? rateInput : minuteInput).current?.focus(),
+  }));
   const isInline = useScaledWidth() >= MIN_INLINE_WIDTH;
   return (
     <View style={styles.row}>
@@ -42,6 +54,7 @@ export const StepRow = memo(function StepRow({
       <View style={[styles.fields, isInline && styles.inlineFields]}>
         <View style={isInline && styles.inlineField}>
           <NumberField
+            ref={minuteInput}
             label={`Minute of step ${stepNumber}`}
             isLabelHidden
             unit="min"
@@ -61,7 +74,8 @@ export const StepRow = memo(function StepRow({
             ref={rateInput}
             label={`Rate of step ${stepNumber}`}
             isLabelHidden
-            unit="%"
+            unit={rateUnit}
+            hint={rateHint}
             value={rate}
             error={rateError}
             isDisabled={isDisabled}

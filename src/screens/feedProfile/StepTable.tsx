@@ -1,4 +1,5 @@
-import { type ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
+import type { TextInput } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import { MAX_STEP_COUNT } from '../../domain/feed/feedProfile';
@@ -7,6 +8,7 @@ import {
   getStepFieldName,
   type StepDraft,
 } from '../../domain/feed/feedProfileForm';
+import { formatOtherUnit, type RateScale } from '../../domain/feed/rateInput';
 import type { FieldErrors } from '../../domain/input/formResult';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -16,17 +18,22 @@ import { StepRow } from './StepRow';
 
 interface StepTableProps {
   drafts: readonly StepDraft[];
+  scale: RateScale;
   errors: FieldErrors;
   /** Until then, a field that is still empty shows no error. */
   isSubmitted: boolean;
+  /** A change moves the focus to the first invalid step, which scrolls it into view. */
+  submitCount: number;
   isDisabled: boolean;
   onChange: (drafts: StepDraft[]) => void;
 }
 
 export function StepTable({
   drafts,
+  scale,
   errors,
   isSubmitted,
+  submitCount,
   isDisabled,
   onChange,
 }: StepTableProps): ReactNode {
@@ -39,6 +46,13 @@ export function StepTable({
   );
   const getError = (draft: StepDraft, field: 'minute' | 'rate'): string | undefined =>
     isSubmitted || draft[field] !== '' ? errors[getStepFieldName(draft, field)] : undefined;
+  const firstInvalidDraft = drafts.find(
+    (draft) => getError(draft, 'minute') ?? getError(draft, 'rate'),
+  );
+  const invalidInput = useRef<Pick<TextInput, 'focus'>>(null);
+  useEffect(() => {
+    invalidInput.current?.focus();
+  }, [submitCount]);
   const isFull = drafts.length >= MAX_STEP_COUNT;
   return (
     <Card>
@@ -50,6 +64,9 @@ export function StepTable({
           key={draft.id}
           {...draft}
           stepNumber={index + 1}
+          rateUnit={scale.unit}
+          rateHint={formatOtherUnit(draft.rate, scale)}
+          invalidInputRef={draft === firstInvalidDraft ? invalidInput : undefined}
           minuteError={getError(draft, 'minute')}
           rateError={getError(draft, 'rate')}
           isDisabled={isDisabled}

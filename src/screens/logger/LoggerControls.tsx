@@ -6,6 +6,7 @@ import { parseQuantity } from '../../domain/input/numberInput';
 import { formatRange } from '../../domain/quantity';
 import {
   describeLogger,
+  getLoggerWarning,
   LOG_INTERVAL_RANGE,
   type LoggerConfig,
 } from '../../domain/settings/logger';
@@ -32,7 +33,7 @@ export const LoggerControls = observer(function LoggerControls({
   config: LoggerConfig;
   isExporting: boolean;
 }) {
-  const { loggerStore } = useSessionStores();
+  const { loggerStore, runStore } = useSessionStores();
   const isReadOnly = useIsReadOnly('changeLogger');
   const restriction = useWriteRestriction('changeLogger');
   const isDisabled = restriction !== null;
@@ -90,6 +91,7 @@ export const LoggerControls = observer(function LoggerControls({
         <ConfirmationSheet
           title="Change the data logger?"
           resource={loggerStore.config}
+          warnings={[runStore.isRunInProgress ? getLoggerWarning(config, newConfig) : null]}
           operation={loggerStore.createChangeOperation(config, newConfig)}
           onApplied={form.resetForm}
           onClose={form.cancelSubmit}

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { SessionScreen } from '../shared/layout/SessionScreen';
+import { LimitMoveOffer } from '../shared/LimitMoveOffer';
 import { ClockNotice } from '../shared/session/ClockNotice';
 import { AbsenceNotice } from './AbsenceNotice';
+import { ForecastNotice } from './ForecastNotice';
 import { RestartNotice } from './RestartNotice';
 import { StorageNotice } from './StorageNotice';
 import { TileGrid } from './TileGrid';
@@ -13,6 +15,8 @@ export function MainScreen(): ReactNode {
       <RestartNotice />
       <ClockNotice />
       <StorageNotice />
+      <ForecastNotice />
+      <LimitMoveOffer />
       <AbsenceNotice />
       <TileGrid />
     </SessionScreen>

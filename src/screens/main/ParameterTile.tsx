@@ -55,6 +55,7 @@ export const ParameterTile = memo(function ParameterTile({
         variant={valueVariant}
         text={content.valueText}
         unit={content.unit}
+        note={content.volumeText}
         alarmState={alarmState}
         unreadableText={content.unreadableText}
         isFrozen={isFrozen}

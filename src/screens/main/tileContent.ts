@@ -1,17 +1,22 @@
 import { formatCalibrationInProgress } from '../../domain/calibration/calibrationFormat';
-import type { AlarmState, Parameter, ParameterKey } from '../../domain/parameters/parameter';
+import {
+  type AlarmState,
+  isPump,
+  type Parameter,
+  type ParameterKey,
+} from '../../domain/parameters/parameter';
 import { formatChange, type ParameterWrite } from '../../domain/parameters/parameterChange';
 import {
   ALARM_LABELS,
   formatOutput,
+  formatPumpedVolume,
   formatReading,
   formatUnreadableFields,
-  formatVolume,
   getDisplayedAlarmState,
   MODE_LABELS,
 } from '../../domain/parameters/parameterFormat';
 import { getValueFormat, isContactSensor } from '../../domain/parameters/parameterTraits';
-import { appendUnit, formatNumber } from '../../domain/quantity';
+import { appendUnit, formatExactNumber, formatNumber } from '../../domain/quantity';
 
 const WRITE_FAILURE_LABELS = {
   pending: null,
@@ -28,6 +33,8 @@ export interface TileContent {
   unit: string;
   /** The setpoint, the pending change, or the pump of a contact sensor. */
   targetText: string;
+  /** What a pump has fed in this run. */
+  volumeText: string | undefined;
   outputText: string;
   outputPercent: number;
   alarmState: AlarmState;
@@ -60,6 +67,9 @@ export function getTileContent(
     outputText: formatOutput(
       isContactSensor(parameter.key) ? { ...parameter, outputLabel: '' } : parameter,
     ),
+    volumeText: isPump(parameter)
+      ? `Fed ${formatPumpedVolume(parameter.totalVolumeMl, parameter)}`
+      : undefined,
     outputPercent: Math.round(parameter.output),
     alarmState: getDisplayedAlarmState(parameter),
     unreadableText: formatUnreadableFields(parameter),
@@ -83,6 +93,7 @@ export function getTileAccessibleName(content: TileContent): string {
     content.unreadableText,
     MODE_LABELS[content.mode],
     content.targetText,
+    content.volumeText,
     content.calibrationText,
     content.writeFailureText,
     `output ${content.outputText}`,
@@ -92,19 +103,17 @@ export function getTileAccessibleName(content: TileContent): string {
 }
 
 function formatTarget(parameter: Parameter, write: ParameterWrite | undefined): string {
-  const { decimalCount } = getValueFormat(parameter);
+  const formatSetpoint = (value: number): string =>
+    (isPump(parameter) ? formatExactNumber : formatNumber)(
+      value,
+      getValueFormat(parameter).decimalCount,
+    );
   if (write?.status === 'pending') {
     const { change } = write;
-    return `${change.field === 'setpoint' ? formatNumber(change.value, decimalCount) : formatChange(parameter, change)} pending`;
+    return `${change.field === 'setpoint' ? formatSetpoint(change.value) : formatChange(parameter, change)} pending`;
   }
   if (isContactSensor(parameter.key)) {
     return parameter.outputLabel;
   }
-  const setpointText =
-    parameter.mode === 'profile'
-      ? 'Profile'
-      : `Set ${formatNumber(parameter.setpoint, decimalCount)}`;
-  return parameter.totalVolumeMl === undefined
-    ? setpointText
-    : `${setpointText} · ${formatVolume(parameter.totalVolumeMl)}`;
+  return parameter.mode === 'profile' ? 'Profile' : `Set ${formatSetpoint(parameter.setpoint)}`;
 }

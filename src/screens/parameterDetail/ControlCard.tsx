@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 
+import { parseRate, type RateScale, type RateUnit } from '../../domain/feed/rateInput';
 import { combineFields } from '../../domain/input/formResult';
 import { parseQuantity } from '../../domain/input/numberInput';
 import { type ControlMode, isPump, type Parameter } from '../../domain/parameters/parameter';
@@ -18,18 +19,24 @@ import { RestrictionNote } from '../../ui/RestrictionNote';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { UnsavedEditsGuard } from '../shared/forms/UnsavedEditsGuard';
 import { useForm } from '../shared/forms/useForm';
+import { RateUnitPicker } from '../shared/RateUnitPicker';
 import { useSessionStores } from '../shared/storeContexts';
-import { ParameterChangeSheet } from '../shared/writes/ParameterChangeSheet';
 import { StopDoseSheet } from '../shared/writes/StopDoseSheet';
 import { useWriteRestriction } from '../shared/writes/useWriteRestriction';
+import { ModeSheet } from './ModeSheet';
 import { NumericFieldEditor, type NumericFieldForm } from './NumericFieldEditor';
+import { ProfileScaleEditor } from './ProfileScaleEditor';
 
 export const ControlCard = observer(function ControlCard({ parameter }: { parameter: Parameter }) {
   const writes = useSessionStores().parameterWriteStore.listWrites(parameter.key);
+  const [rateUnit, setRateUnit] = useState<RateUnit>('%');
+  const rateScale = isPump(parameter)
+    ? { unit: rateUnit, maxFlowMlPerHour: parameter.maxFlowMlPerHour }
+    : null;
   const forms = {
-    setpoint: useFieldForm(parameter, 'setpoint'),
-    output: useFieldForm(parameter, 'output'),
-    doseTimeSec: useFieldForm(parameter, 'doseTimeSec'),
+    setpoint: useFieldForm(parameter, 'setpoint', rateScale),
+    output: useFieldForm(parameter, 'output', rateScale),
+    doseTimeSec: useFieldForm(parameter, 'doseTimeSec', null),
   };
   const [proposal, setProposal] = useState<ControlMode | 'stopDose' | null>(null);
   const closeSheet = (): void => setProposal(null);
@@ -59,12 +66,19 @@ export const ControlCard = observer(function ControlCard({ parameter }: { parame
         isDisabled={restriction !== null}
         onSelect={selectMode}
       />
+      {isPump(parameter) &&
+        (parameter.mode === 'profile' ? (
+          <ProfileScaleEditor pump={parameter} canApply={restriction === null} />
+        ) : (
+          <RateUnitPicker unit={rateUnit} onSelect={setRateUnit} />
+        ))}
       {getEditableFields(parameter).map((field) => (
         <NumericFieldEditor
           key={field}
           parameter={parameter}
           field={field}
           form={forms[field]}
+          rateScale={rateScale}
           canApply={restriction === null}
         />
       ))}
@@ -73,11 +87,7 @@ export const ControlCard = observer(function ControlCard({ parameter }: { parame
         <StopDoseSheet pump={parameter} onClose={closeSheet} />
       )}
       {proposal !== null && proposal !== 'stopDose' && (
-        <ParameterChangeSheet
-          parameter={parameter}
-          change={{ field: 'mode', value: proposal }}
-          onClose={closeSheet}
-        />
+        <ModeSheet parameter={parameter} mode={proposal} onClose={closeSheet} />
       )}
       <UnsavedEditsGuard
         hasUnsavedEdits={getEditableFields(parameter).some(
@@ -89,8 +99,16 @@ export const ControlCard = observer(function ControlCard({ parameter }: { parame
 });
 
 /** The field never holds the reported value, so a poll cannot overwrite what the user types. */
-function useFieldForm(parameter: Parameter, field: NumericField): NumericFieldForm {
+function useFieldForm(
+  parameter: Parameter,
+  field: NumericField,
+  rateScale: RateScale | null,
+): NumericFieldForm {
   return useForm({ number: '' }, ({ number }) =>
-    combineFields({ number: parseQuantity(number, getFieldRange(parameter, field)) }),
+    combineFields({
+      number: rateScale
+        ? parseRate(number, rateScale)
+        : parseQuantity(number, getFieldRange(parameter, field)),
+    }),
   );
 }

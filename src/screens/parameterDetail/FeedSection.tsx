@@ -4,7 +4,7 @@ import { formatLastDose } from '../../domain/feed/dose';
 import { calculateFlowMlPerHour } from '../../domain/feed/feedProfile';
 import { formatProfileProgress, formatStepCount } from '../../domain/feed/feedProfileFormat';
 import type { Pump } from '../../domain/parameters/parameter';
-import { formatFlow, formatVolume } from '../../domain/parameters/parameterFormat';
+import { formatFlow, formatPumpedVolume } from '../../domain/parameters/parameterFormat';
 import { List } from '../../ui/List';
 import { ListRow } from '../../ui/ListRow';
 import { SectionTitle } from '../../ui/SectionTitle';
@@ -12,6 +12,7 @@ import { useSessionNavigation } from '../routes';
 import { DoseProgress } from '../shared/DoseProgress';
 import { useReloadWhenLive } from '../shared/loading/useReloadWhenLive';
 import { useSessionStores } from '../shared/storeContexts';
+import { BottleCard } from './BottleCard';
 
 export const FeedSection = observer(function FeedSection({ pump }: { pump: Pump }) {
   const navigation = useSessionNavigation();
@@ -29,7 +30,15 @@ export const FeedSection = observer(function FeedSection({ pump }: { pump: Pump 
           title="Flow"
           value={formatFlow(calculateFlowMlPerHour(pump.output, pump.maxFlowMlPerHour))}
         />
-        <ListRow title="Total volume dosed" value={formatVolume(pump.totalVolumeMl)} />
+        <ListRow
+          title="Total volume dosed"
+          value={formatPumpedVolume(pump.totalVolumeMl, pump)}
+          detail={
+            pump.isCalibrated === false
+              ? 'This pump was never calibrated, so volumes are estimates.'
+              : undefined
+          }
+        />
         <ListRow
           title="Dose"
           detail={formatLastDose(pump, controllerClock.timeMs)}
@@ -42,6 +51,7 @@ export const FeedSection = observer(function FeedSection({ pump }: { pump: Pump 
           onPress={() => navigation.navigate('FeedProfile', routeParams)}
         />
       </List>
+      <BottleCard pump={pump} />
     </>
   );
 });

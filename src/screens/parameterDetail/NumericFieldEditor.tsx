@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react-lite';
 
+import { formatOtherUnit, getRateRange, type RateScale } from '../../domain/feed/rateInput';
 import type { Parameter } from '../../domain/parameters/parameter';
 import { getFieldRange, type NumericField } from '../../domain/parameters/parameterChange';
 import { formatRange } from '../../domain/quantity';
@@ -8,6 +9,7 @@ import { NumberField } from '../../ui/NumberField';
 import type { Form } from '../shared/forms/useForm';
 import { ParameterChangeSheet } from '../shared/writes/ParameterChangeSheet';
 import { useIsReadOnly } from '../shared/writes/useWriteRestriction';
+import { SetpointSheet } from './SetpointSheet';
 
 const FIELD_TEXT: Record<NumericField, { label: string; buttonName: string; rangeNote: string }> = {
   setpoint: { label: 'Setpoint', buttonName: 'Apply', rangeNote: 'for this vessel' },
@@ -29,6 +31,8 @@ interface NumericFieldEditorProps {
   parameter: Parameter;
   field: NumericField;
   form: NumericFieldForm;
+  /** Null unless `parameter` is a pump. */
+  rateScale: RateScale | null;
   canApply: boolean;
 }
 
@@ -36,10 +40,12 @@ export const NumericFieldEditor = observer(function NumericFieldEditor({
   parameter,
   field,
   form,
+  rateScale,
   canApply,
 }: NumericFieldEditorProps) {
   const isReadOnly = useIsReadOnly('changeParameter');
-  const range = getFieldRange(parameter, field);
+  const otherUnitText = rateScale && formatOtherUnit(form.draft.number, rateScale);
+  const range = rateScale ? getRateRange(rateScale) : getFieldRange(parameter, field);
   const { label, buttonName, rangeNote } = FIELD_TEXT[field];
 
   return (
@@ -47,7 +53,10 @@ export const NumericFieldEditor = observer(function NumericFieldEditor({
       <NumberField
         label={label}
         unit={range.unit}
-        hint={`${formatRange(range)} ${rangeNote}`}
+        hint={
+          otherUnitText ??
+          `${formatRange(rateScale ? { ...range, decimalCount: 1 } : range)} ${rangeNote}`
+        }
         placeholder="New value"
         isDisabled={isReadOnly}
         accessory={
@@ -60,7 +69,15 @@ export const NumericFieldEditor = observer(function NumericFieldEditor({
         }
         {...form.bindTextField('number')}
       />
-      {form.submittedValue && (
+      {form.submittedValue && field === 'setpoint' && (
+        <SetpointSheet
+          parameter={parameter}
+          setpoint={form.submittedValue.number}
+          onApplied={form.resetForm}
+          onClose={form.cancelSubmit}
+        />
+      )}
+      {form.submittedValue && field !== 'setpoint' && (
         <ParameterChangeSheet
           parameter={parameter}
           change={{ field, value: form.submittedValue.number }}

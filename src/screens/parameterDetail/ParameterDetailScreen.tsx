@@ -9,6 +9,7 @@ import { SectionTitle } from '../../ui/SectionTitle';
 import type { SessionScreenProps } from '../routes';
 import { CalibrationInProgressRow } from '../shared/CalibrationInProgressRow';
 import { ParameterScreen } from '../shared/layout/ParameterScreen';
+import { LimitMoveOffer } from '../shared/LimitMoveOffer';
 import { useSessionStores } from '../shared/storeContexts';
 import { AlarmLimitsRow } from './AlarmLimitsRow';
 import { ControlCard } from './ControlCard';
@@ -34,6 +35,7 @@ export function ParameterDetailScreen({
               />
             </List>
           )}
+          <LimitMoveOffer />
           <SectionTitle title="Control" />
 
           <ControlCard parameter={parameter} />

@@ -7,6 +7,7 @@ import {
   createPidDraft,
   describePid,
   getPidRanges,
+  listPidWarnings,
   parsePidDraft,
   PID_LABELS,
   PID_TERMS,
@@ -62,6 +63,7 @@ export const PidForm = observer(function PidForm({ parameter, savedSettings }: P
         <ConfirmationSheet
           title={`Change ${PARAMETER_TRAITS[parameter.key].noun} PID?`}
           resource={pidStore.settings.getResource(parameter.key)}
+          warnings={listPidWarnings(parameter, savedSettings, newSettings)}
           operation={pidStore.createSaveOperation(parameter, savedSettings, newSettings)}
           onApplied={form.resetForm}
           onClose={form.cancelSubmit}

@@ -1,35 +1,39 @@
 import type { ReactNode } from 'react';
 
-import type { ChecklistItem, ChecklistTarget } from '../../domain/run/runChecklist';
+import type { ChecklistItem } from '../../domain/run/runChecklist';
 import { ListRow } from '../../ui/ListRow';
 import { useSessionNavigation } from '../routes';
 
 export function ChecklistRow({
-  item: { title, problem, target },
+  item: { title, detail, problem, target },
 }: {
   item: ChecklistItem;
 }): ReactNode {
   const navigation = useSessionNavigation();
 
-  function openTarget(openedTarget: ChecklistTarget): void {
-    switch (openedTarget.type) {
+  function openTarget(): void {
+    switch (target.type) {
       case 'vessel':
         navigation.navigate('Vessel');
         break;
       case 'calibration':
         navigation.navigate('Calibration');
         break;
+      case 'alerts':
+        navigation.navigate('AppSettings');
+        break;
       case 'parameter':
-        navigation.navigate('ParameterDetail', { parameterKey: openedTarget.parameterKey });
+        navigation.navigate('ParameterDetail', { parameterKey: target.parameterKey });
     }
   }
 
   return (
     <ListRow
       title={title}
-      value={problem === null ? 'OK' : undefined}
+      value={problem === null ? 'Ready' : undefined}
+      detail={detail}
       warning={problem ?? undefined}
-      onPress={target ? () => openTarget(target) : undefined}
+      onPress={openTarget}
     />
   );
 }

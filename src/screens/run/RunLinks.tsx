@@ -7,12 +7,15 @@ import { Button } from '../../ui/Button';
 import { List } from '../../ui/List';
 import { ListRow } from '../../ui/ListRow';
 import { type RunSection, useSessionNavigation } from '../routes';
+import { VesselVolumeRow } from '../shared/runs/VesselVolumeRow';
+import { useSessionStores } from '../shared/storeContexts';
 import { useWriteRestriction } from '../shared/writes/useWriteRestriction';
 import { EndRunSheet } from './EndRunSheet';
 
 /** The latest run's record, the other runs, and End run. */
 export const RunLinks = observer(function RunLinks({ run }: { run: Run }) {
   const navigation = useSessionNavigation();
+  const { fillPlan } = useSessionStores().forecastStore;
   const restriction = useWriteRestriction('changeRun');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isRunning = run.state === 'running';
@@ -26,6 +29,7 @@ export const RunLinks = observer(function RunLinks({ run }: { run: Run }) {
   return (
     <>
       <List>
+        {fillPlan && <VesselVolumeRow fillPlan={fillPlan} />}
         {run.id !== undefined && isRunning && (
           <ListRow title="Samples and growth" onPress={() => openRecord('samples')} />
         )}

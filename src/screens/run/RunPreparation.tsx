@@ -1,44 +1,30 @@
 import { observer } from 'mobx-react-lite';
 
-import { createRunStartDraft, parseRunStartDraft } from '../../domain/run/runForm';
-import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
 import { List } from '../../ui/List';
-import { NumberField } from '../../ui/NumberField';
-import { RestrictionNote } from '../../ui/RestrictionNote';
+import { ListRow } from '../../ui/ListRow';
 import { SectionTitle } from '../../ui/SectionTitle';
-import { Text } from '../../ui/Text';
-import { TextField } from '../../ui/TextField';
-import { ValueChange } from '../../ui/ValueChange';
-import { useForm } from '../shared/forms/useForm';
-import { SessionLoadStatus } from '../shared/loading/SessionLoadStatus';
-import { useSessionStores } from '../shared/storeContexts';
-import { ConfirmationSheet } from '../shared/writes/ConfirmationSheet';
-import { useWriteRestriction } from '../shared/writes/useWriteRestriction';
+import { useSessionNavigation } from '../routes';
+import { ResourceGroupStatus } from '../shared/loading/ResourceGroupStatus';
 import { ChecklistRow } from './ChecklistRow';
+import { StartLoopsButton } from './StartLoopsButton';
+import { StartRunForm } from './StartRunForm';
 import { useChecklist } from './useChecklist';
 
 export const RunPreparation = observer(function RunPreparation() {
-  const { controllerClock, runStore, vesselStore } = useSessionStores();
-  const restriction = useWriteRestriction('changeRun');
-
+  const navigation = useSessionNavigation();
   const { items, resources } = useChecklist();
-  const vessel = vesselStore.currentVessel;
-  const form = useForm(createRunStartDraft(vessel, null, controllerClock.timeMs), (draft) =>
-    parseRunStartDraft(draft, vessel),
-  );
-  const openItemLines =
-    items?.flatMap(({ title, problem }) => (problem === null ? [] : `• ${title}? ${problem}.`)) ??
-    [];
-  const isReady = items !== null && openItemLines.length === 0;
+
   return (
     <>
+      <List>
+        <ListRow
+          title="Prepare a run"
+          detail="Repeat an earlier run, or start from the defaults"
+          onPress={() => navigation.navigate('PrepareRun')}
+        />
+      </List>
       <SectionTitle title="Before you start" />
-      <SessionLoadStatus
-        isIncomplete={items === null}
-        error={resources.find(({ error }) => error !== null)?.error ?? null}
-        onRetry={() => resources.forEach((resource) => void resource.loadValue())}
-      />
+      <ResourceGroupStatus resources={resources} />
       {items && (
         <List>
           {items.map((item) => (
@@ -46,38 +32,8 @@ export const RunPreparation = observer(function RunPreparation() {
           ))}
         </List>
       )}
-      <Card>
-        <TextField label="Run name" autoCapitalize="sentences" {...form.bindTextField('name')} />
-        <NumberField
-          label="Start volume"
-          unit="mL"
-          hint="Medium plus inoculum"
-          {...form.bindTextField('startVolumeMl')}
-        />
-      </Card>
-      <Button
-        variant={isReady ? 'primary' : 'secondary'}
-        label={isReady ? 'Start run' : 'Start anyway'}
-        isDisabled={restriction !== null}
-        onPress={form.submitForm}
-      />
-      <RestrictionNote restriction={restriction} />
-      {form.submittedValue && (
-        <ConfirmationSheet
-          title="Start a run?"
-          warningResources={resources}
-          warnings={
-            openItemLines.length === 0
-              ? []
-              : [['Open on the checklist:', ...openItemLines].join('\n')]
-          }
-          operation={runStore.createChangeOperation({ state: 'running', ...form.submittedValue })}
-          onClose={form.cancelSubmit}
-        >
-          <ValueChange oldValue="No run" newValue="Running" />
-          <Text>The logger starts. Dosed volumes and feed profiles start from zero.</Text>
-        </ConfirmationSheet>
-      )}
+      {items && <StartLoopsButton />}
+      <StartRunForm items={items} resources={resources} />
     </>
   );
 });

@@ -16,7 +16,7 @@ export const RunScreen = observer(function RunScreen() {
   const [addedNoteCount, setAddedNoteCount] = useState(0);
   const { run, isRunInProgress } = runStore;
   // Loaded here, so that the sample form also opens during an outage.
-  useReloadWhenLive(run?.id === undefined ? null : runRecordStore.details.getResource(run.id));
+  useReloadWhenLive(runRecordStore.latestRun);
 
   return (
     <TimelineScreen

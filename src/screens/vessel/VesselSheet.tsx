@@ -4,11 +4,11 @@ import { useState } from 'react';
 import { formatLabels } from '../../domain/parameters/parameterFormat';
 import type { Vessel } from '../../domain/settings/vessel';
 import { listVesselChanges } from '../../domain/settings/vesselChange';
+import { createDefaultSetup, listSetupChanges } from '../../domain/setup/runSetup';
 import { Banner } from '../../ui/Banner';
 import { ChangeList } from '../../ui/ChangeList';
 import { CheckboxRow } from '../../ui/CheckboxRow';
 import { List } from '../../ui/List';
-import { Text } from '../../ui/Text';
 import { useSessionStores } from '../shared/storeContexts';
 import { ConfirmationSheet } from '../shared/writes/ConfirmationSheet';
 
@@ -19,7 +19,7 @@ export const VesselSheet = observer(function VesselSheet({
   vessel: Vessel;
   onClose: () => void;
 }) {
-  const { parameterStore, vesselStore } = useSessionStores();
+  const { alarmLimitStore, parameterStore, runStore, setupStore, vesselStore } = useSessionStores();
   const runningLabels = formatLabels(parameterStore.runningParameters);
   // The consent covers the named control loops only, so it expires if another user starts another.
   const [consentedLabels, setConsentedLabels] = useState('');
@@ -34,6 +34,12 @@ export const VesselSheet = observer(function VesselSheet({
     <ConfirmationSheet
       title="Change the culture vessel?"
       resource={vesselStore.selection}
+      warningResources={[alarmLimitStore.limits]}
+      warnings={[
+        runStore.isRunInProgress
+          ? 'A run is in progress. It goes on without control until you switch each control loop on again.'
+          : null,
+      ]}
       restriction={
         hasRunningLoops && !stopLoops ? 'Available once you agree to stop the control loops.' : null
       }
@@ -41,12 +47,16 @@ export const VesselSheet = observer(function VesselSheet({
       onClose={onClose}
     >
       <ChangeList
-        changes={[vesselChange, ...listVesselChanges(parameterStore.parameters, vessel)]}
+        changes={[
+          vesselChange,
+          ...listVesselChanges(parameterStore.parameters, vessel),
+          ...listSetupChanges(
+            { alarmLimits: createDefaultSetup(vessel).alarmLimits },
+            setupStore.state,
+          ),
+        ]}
       />
-      <Text>
-        The controller resets stirrer and gas flow alarm limits that no longer fit. Check all alarm
-        limits afterwards.
-      </Text>
+
       {hasRunningLoops && (
         <Banner severity="warning" title="Control loops are running.">
           <List>

@@ -12,9 +12,12 @@ import { announceNewAlarms } from './alerts/announceNewAlarms';
 import { ConnectionStore } from './ConnectionStore';
 import { ControllerClock } from './ControllerClock';
 import { ControllerPoller } from './ControllerPoller';
+import { FeedStore } from './FeedStore';
+import { ForecastStore } from './ForecastStore';
 import { ParameterStore } from './ParameterStore';
 import { ParameterWriteStore } from './ParameterWriteStore';
 import { RunStore } from './RunStore';
+import { VesselStore } from './VesselStore';
 
 /** The polls and alerts of one controller. They outlast a session, and end at sign-out. */
 export interface MonitoringStores {
@@ -26,9 +29,12 @@ export interface MonitoringStores {
   alertStore: AlertStore;
   connectionStore: ConnectionStore;
   controllerClock: ControllerClock;
+  feedStore: FeedStore;
+  forecastStore: ForecastStore;
   parameterStore: ParameterStore;
   parameterWriteStore: ParameterWriteStore;
   runStore: RunStore;
+  vesselStore: VesselStore;
   prepareWrite: (operation: WriteOperation) => Write;
 }
 
@@ -77,20 +83,28 @@ export function createMonitoringStores(
     signal,
   });
   const runStore = new RunStore(poller, controllerClock);
-  const state = {
-    controller,
-    poller,
+  const parameterStore = new ParameterStore(connectionStore, controllerClock, runStore);
+  const processStores = {
     accountStore,
     alarmStore: new AlarmStore(poller),
     connectionStore,
     controllerClock,
-    parameterStore: new ParameterStore(connectionStore, controllerClock, runStore),
+    feedStore: new FeedStore(client, poller, parameterStore),
+    parameterStore,
     runStore,
+    vesselStore: new VesselStore(client, poller, parameterStore),
+  };
+  const state = {
+    ...processStores,
+    controller,
+    poller,
+    forecastStore: new ForecastStore(processStores),
   };
   const writeContext = {
     controller,
     client,
-    getUserName: () => accountStore.session.userName, isConnectionLost: () => connectionStore.status === 'lost',
+    getUserName: () => accountStore.session.userName,
+    isConnectionLost: () => connectionStore.status === 'lost',
     services,
     signal,
   };
@@ -102,6 +116,7 @@ export function createMonitoringStores(
     prepareWrite: (operation: WriteOperation) => writeStore.prepareWrite(operation, writeContext),
   };
 
+  stores.forecastStore.startUpdates(signal);
   stores.alertStore.startAlerts(signal);
   announceNewAlarms(state, deviceStore, signal);
   poller.startPolling();

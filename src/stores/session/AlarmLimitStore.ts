@@ -1,6 +1,6 @@
 import { fetchAlarmLimits, putAlarmLimit } from '../../api/alarmLimitsApi';
 import type { ApiClient } from '../../api/ApiClient';
-import type { AlarmLimit } from '../../domain/alarms/alarmLimit';
+import { type AlarmLimit, findAlarmLimit } from '../../domain/alarms/alarmLimit';
 import { describeAlarmLimit } from '../../domain/alarms/alarmLimitForm';
 import type { Parameter, ParameterKey } from '../../domain/parameters/parameter';
 import { isEqualAsFloat32 } from '../../domain/quantity';
@@ -14,7 +14,7 @@ export class AlarmLimitStore {
   constructor(private readonly client: ApiClient) {}
 
   findLimit(key: ParameterKey): AlarmLimit | undefined {
-    return this.limits.value?.find((limit) => limit.parameterKey === key);
+    return findAlarmLimit(this.limits.value ?? [], key);
   }
 
   createSaveOperation(

@@ -8,7 +8,6 @@ import { AlarmHistoryStore } from './AlarmHistoryStore';
 import { AlarmLimitStore } from './AlarmLimitStore';
 import { CalibrationStore } from './CalibrationStore';
 import { ChartStore } from './chart/ChartStore';
-import { FeedStore } from './FeedStore';
 import { LoggerStore } from './LoggerStore';
 import { NetworkStore } from './NetworkStore';
 import { PidStore } from './PidStore';
@@ -16,9 +15,9 @@ import { AbsenceStore } from './runs/AbsenceStore';
 import { RunExportStore } from './runs/RunExportStore';
 import { RunRecordStore } from './runs/RunRecordStore';
 import { type TimelineQuery, TimelineStore } from './runs/TimelineStore';
+import { SetupStore } from './SetupStore';
 import { TrendSelectionStore } from './TrendSelectionStore';
 import { UserStore } from './UserStore';
-import { VesselStore } from './VesselStore';
 
 /** Created by each sign-in, so that what one user loaded never reaches the next. */
 export interface SessionStores extends Omit<MonitoringStores, 'client' | 'poller'> {
@@ -27,15 +26,15 @@ export interface SessionStores extends Omit<MonitoringStores, 'client' | 'poller
   alarmLimitStore: AlarmLimitStore;
   calibrationStore: CalibrationStore;
 
-  feedStore: FeedStore;
   loggerStore: LoggerStore;
   networkStore: NetworkStore;
   pidStore: PidStore;
   runExportStore: RunExportStore;
   runRecordStore: RunRecordStore;
+  setupStore: SetupStore;
   trendSelectionStore: TrendSelectionStore;
   userStore: UserStore;
-  vesselStore: VesselStore;
+
   createChartStore: () => ChartStore;
   createTimelineStore: (query: TimelineQuery) => TimelineStore;
 }
@@ -65,6 +64,7 @@ export function createSessionStores(
     { parameterStore, savedControllerStore, storageStore },
     signal,
   );
+  const alarmLimitStore = new AlarmLimitStore(client);
   const absenceStore = new AbsenceStore({
     ...monitoringStores,
     savedControllerStore,
@@ -78,7 +78,7 @@ export function createSessionStores(
     ...monitoringStores,
     absenceStore,
     alarmHistoryStore,
-    alarmLimitStore: new AlarmLimitStore(client),
+    alarmLimitStore,
     calibrationStore: new CalibrationStore({
       ...monitoringStores,
       deviceStore,
@@ -88,7 +88,6 @@ export function createSessionStores(
       signal,
     }),
 
-    feedStore: new FeedStore(client, poller, parameterStore),
     loggerStore: new LoggerStore(client, services.fileExport),
     networkStore: new NetworkStore(client),
     pidStore: new PidStore(client),
@@ -100,9 +99,10 @@ export function createSessionStores(
       monitoringStores.runStore,
       signal,
     ),
+    setupStore: new SetupStore({ ...monitoringStores, alarmLimitStore, monotonicClock }),
     trendSelectionStore,
     userStore: new UserStore(client),
-    vesselStore: new VesselStore(client, poller, parameterStore),
+
     createChartStore: () => new ChartStore(monitoringStores),
     createTimelineStore: (query) => new TimelineStore(monitoringStores, query),
   };

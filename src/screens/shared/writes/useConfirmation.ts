@@ -24,7 +24,9 @@ export function useConfirmation(
 ): Confirmation {
   const { writeStore } = useAppStores();
   const { sendWrite, isSending, write } = useWrite();
-  const basis = JSON.stringify(operation.getBasis?.());
+  // The first operation's, because an option on the sheet can replace it by one with a wider basis.
+  const [{ getBasis }] = useState(operation);
+  const basis = JSON.stringify(getBasis?.());
   const [initialBasis] = useState(basis);
   // A parameter's screen and tile display its write while the echo is pending.
   const isDone = !isSending && (write?.status === 'applied' || write?.status === 'pending');

@@ -16,6 +16,7 @@ import { AcknowledgedAlarmRule } from './AcknowledgedAlarmRule';
 import type { AlertRule } from './Alert';
 import { AlertPresenter } from './AlertPresenter';
 import { ExpiryRule } from './ExpiryRule';
+import { ForecastRule } from './ForecastRule';
 import { FrozenValueRule } from './FrozenValueRule';
 import type { MonitoredState } from './MonitoredState';
 import { MonitoringLossRule } from './MonitoringLossRule';
@@ -62,6 +63,7 @@ export class AlertStore {
       this.lossRule,
       new FrozenValueRule(state),
       new ExpiryRule(state),
+      new ForecastRule(state),
       new WriteFailureRule(state.controller, dependencies),
       this.testRule,
     ];

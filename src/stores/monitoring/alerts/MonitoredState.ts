@@ -4,6 +4,7 @@ import type { AlarmStore } from '../AlarmStore';
 import type { ConnectionStore } from '../ConnectionStore';
 import type { ControllerClock } from '../ControllerClock';
 import type { ControllerPoller } from '../ControllerPoller';
+import type { ForecastStore } from '../ForecastStore';
 import type { ParameterStore } from '../ParameterStore';
 import type { RunStore } from '../RunStore';
 
@@ -15,6 +16,7 @@ export interface MonitoredState {
   alarmStore: AlarmStore;
   connectionStore: ConnectionStore;
   controllerClock: ControllerClock;
+  forecastStore: ForecastStore;
   parameterStore: ParameterStore;
   runStore: RunStore;
 }

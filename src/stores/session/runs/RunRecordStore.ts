@@ -31,7 +31,7 @@ export class RunRecordStore {
     private readonly client: ApiClient,
     private readonly poller: ControllerPoller,
     private readonly parameterStore: ParameterStore,
-    runStore: RunStore,
+    private readonly runStore: RunStore,
     signal: AbortSignal,
   ) {
     makeAutoObservable(this, {}, { deep: false });
@@ -40,6 +40,12 @@ export class RunRecordStore {
       () => (this.runs = this.createRunList()),
       { signal, equals: compareShallow },
     );
+  }
+
+  /** Null before the first run. */
+  get latestRun(): Resource<RunDetail> | null {
+    const runId = this.runStore.run?.id;
+    return runId === undefined ? null : this.details.getResource(runId);
   }
 
   /** Requests one bucket, so the cost does not depend on the length of the range. */

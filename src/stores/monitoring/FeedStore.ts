@@ -7,9 +7,9 @@ import { formatStepCount } from '../../domain/feed/feedProfileFormat';
 import type { Parameter, Pump, PumpKey } from '../../domain/parameters/parameter';
 import { isPumpDosing } from '../../domain/parameters/parameterState';
 import { ResourceMap } from '../loading/ResourceMap';
-import type { ControllerPoller } from '../monitoring/ControllerPoller';
-import type { ParameterStore } from '../monitoring/ParameterStore';
 import { readBackFromResource, type WriteOperation } from '../writes/WriteOperation';
+import type { ControllerPoller } from './ControllerPoller';
+import type { ParameterStore } from './ParameterStore';
 
 /** The substrate pumps' profiles and doses. */
 export class FeedStore {
@@ -51,17 +51,23 @@ export class FeedStore {
     };
   }
 
-  createStopOperation(pump: Pump): WriteOperation { let isAccepted = false;
+  createStopOperation(pump: Pump): WriteOperation {
+    let isAccepted = false;
     return {
       action: 'changeFeed',
       setting: `${pump.label} pump`,
       valueText: 'Stop',
       value: pump.lastDose?.startedAt,
       isStop: true,
-      sendRequests: async (client) => { await deleteDose(client, pump.key); isAccepted = true; },
+      sendRequests: async (client) => {
+        await deleteDose(client, pump.key);
+        isAccepted = true;
+      },
       refreshState: () => this.poller.refreshRoute('parameters'),
       // A dose that ran to its planned end was not stopped by a lost request.
-isApplied: () => !isPumpDosing(this.getReported(pump)) && (isAccepted || this.getReported(pump).lastDose?.endsAt !== pump.lastDose?.endsAt),
+      isApplied: () =>
+        !isPumpDosing(this.getReported(pump)) &&
+        (isAccepted || this.getReported(pump).lastDose?.endsAt !== pump.lastDose?.endsAt),
     };
   }
 

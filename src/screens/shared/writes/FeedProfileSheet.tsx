@@ -1,18 +1,18 @@
 import { observer } from 'mobx-react-lite';
 
-import { calculateDailyVolumeMl, type FeedStep } from '../../domain/feed/feedProfile';
+import { type FeedStep, rewindIdleProfile } from '../../../domain/feed/feedProfile';
 import {
   compareProfiles,
   formatProfileForecast,
   listStepChanges,
-} from '../../domain/feed/feedProfileFormat';
-import { getFeedVolumeWarning } from '../../domain/parameters/changeWarnings';
-import type { Pump } from '../../domain/parameters/parameter';
-import { PARAMETER_TRAITS } from '../../domain/parameters/parameterTraits';
-import { ChangeList } from '../../ui/ChangeList';
-import { Text } from '../../ui/Text';
-import { useSessionStores } from '../shared/storeContexts';
-import { ConfirmationSheet } from '../shared/writes/ConfirmationSheet';
+} from '../../../domain/feed/feedProfileFormat';
+import { listProfileWarnings } from '../../../domain/feed/feedWarnings';
+import type { Pump } from '../../../domain/parameters/parameter';
+import { PARAMETER_TRAITS } from '../../../domain/parameters/parameterTraits';
+import { ChangeList } from '../../../ui/ChangeList';
+import { Text } from '../../../ui/Text';
+import { useSessionStores } from '../storeContexts';
+import { ConfirmationSheet } from './ConfirmationSheet';
 
 /** More changed steps than this are summarised instead of listed. */
 const MAX_LISTED_STEP_COUNT = 4;
@@ -32,7 +32,8 @@ export const FeedProfileSheet = observer(function FeedProfileSheet({
   onSaved,
   onClose,
 }: FeedProfileSheetProps) {
-  const { feedStore, vesselStore } = useSessionStores();
+  const { feedStore, forecastStore, vesselStore } = useSessionStores();
+  const plannedPump = rewindIdleProfile(pump);
   const stepChanges = listStepChanges(oldSteps, newSteps);
   return (
     <ConfirmationSheet
@@ -40,7 +41,11 @@ export const FeedProfileSheet = observer(function FeedProfileSheet({
       resource={feedStore.profiles.getResource(pump.key)}
       warningResources={[vesselStore.selection]}
       warnings={[
-        getFeedVolumeWarning(calculateDailyVolumeMl(newSteps, pump), vesselStore.currentVessel),
+        forecastStore.getOverfillWarning({
+          pump: { ...plannedPump, mode: 'profile' },
+          steps: newSteps,
+        }),
+        ...listProfileWarnings(pump, oldSteps, newSteps),
       ]}
       operation={feedStore.createProfileOperation(pump, newSteps)}
       onApplied={onSaved}
@@ -50,10 +55,10 @@ export const FeedProfileSheet = observer(function FeedProfileSheet({
         changes={
           stepChanges.length <= MAX_LISTED_STEP_COUNT
             ? stepChanges
-            : compareProfiles(oldSteps, newSteps, pump)
+            : compareProfiles(oldSteps, newSteps, plannedPump)
         }
       />
-      <Text>{formatProfileForecast(newSteps, pump)}</Text>
+      <Text>{formatProfileForecast(newSteps, plannedPump)}</Text>
       <Text color="secondaryText">
         {pump.mode === 'profile'
           ? 'The pump follows the new steps at once.'

@@ -3,9 +3,9 @@ import { fetchVesselSelection, putVesselSelection } from '../../api/vesselApi';
 import { formatLabels } from '../../domain/parameters/parameterFormat';
 import { findVessel, type Vessel } from '../../domain/settings/vessel';
 import { Resource } from '../loading/Resource';
-import type { ControllerPoller } from '../monitoring/ControllerPoller';
-import type { ParameterStore } from '../monitoring/ParameterStore';
 import type { WriteOperation } from '../writes/WriteOperation';
+import type { ControllerPoller } from './ControllerPoller';
+import type { ParameterStore } from './ParameterStore';
 
 export class VesselStore {
   readonly selection = new Resource(() => fetchVesselSelection(this.client));

@@ -1,25 +1,42 @@
-import Crosshair from 'lucide-react-native/icons/crosshair';
+import type { LucideIcon } from 'lucide-react-native';
 import { memo } from 'react';
 
 import { GuardedPressable } from '../../ui/GuardedPressable';
 import { Text } from '../../ui/Text';
-import { createThemedStyles, PRESSED_STYLE, RADII, SPACING, useColors } from '../../ui/theme';
+import {
+  createThemedStyles,
+  MIN_TOUCH_SIZE,
+  PRESSED_STYLE,
+  RADII,
+  SPACING,
+  useColors,
+} from '../../ui/theme';
 import { useSessionNavigation } from '../routes';
 
-export const CalibrateTile = memo(function CalibrateTile() {
+interface ActionTileProps {
+  icon: LucideIcon;
+  label: string;
+  routeName: 'Calibration' | 'PrepareRun';
+}
+
+export const ActionTile = memo(function ActionTile({
+  icon: Icon,
+  label,
+  routeName,
+}: ActionTileProps) {
   const navigation = useSessionNavigation();
   const colors = useColors();
   const styles = useStyles();
   return (
     <GuardedPressable
       role="button"
-      aria-label="Calibrate"
-      onPress={() => navigation.navigate('Calibration')}
+      aria-label={label}
+      onPress={() => navigation.navigate(routeName)}
       style={({ pressed }) => [styles.tile, pressed && PRESSED_STYLE]}
     >
-      <Crosshair color={colors.accent} />
+      <Icon color={colors.accent} />
       <Text variant="heading" color="accent">
-        Calibrate
+        {label}
       </Text>
     </GuardedPressable>
   );
@@ -28,10 +45,12 @@ export const CalibrateTile = memo(function CalibrateTile() {
 const useStyles = createThemedStyles((colors) => ({
   tile: {
     flexGrow: 1,
+    flexDirection: 'row',
     alignItems: 'center',
+    minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
-    gap: SPACING.tiny,
-    padding: SPACING.medium,
+    gap: SPACING.small,
+    padding: SPACING.small,
     borderRadius: RADII.card,
     borderWidth: 1,
     borderColor: colors.accent,

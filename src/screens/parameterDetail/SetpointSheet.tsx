@@ -1,0 +1,75 @@
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+
+import { findViolatedLimit } from '../../domain/alarms/alarmLimit';
+import type { Parameter } from '../../domain/parameters/parameter';
+import { getValueFormat } from '../../domain/parameters/parameterTraits';
+import { formatExactNumber, formatQuantity } from '../../domain/quantity';
+import { applyLimitMove, planLimitMove } from '../../domain/setup/limitMove';
+import { CheckboxRow } from '../../ui/CheckboxRow';
+import { List } from '../../ui/List';
+import { Text } from '../../ui/Text';
+import { useSessionStores } from '../shared/storeContexts';
+import { ParameterChangeSheet } from '../shared/writes/ParameterChangeSheet';
+
+interface SetpointSheetProps {
+  parameter: Parameter;
+  setpoint: number;
+  onApplied: () => void;
+  onClose: () => void;
+}
+
+/** Offers to move an alarm limit that `setpoint` lies beyond. The user has to choose that. */
+export const SetpointSheet = observer(function SetpointSheet({
+  parameter,
+  setpoint,
+  onApplied,
+  onClose,
+}: SetpointSheetProps) {
+  const { alarmLimitStore, setupStore } = useSessionStores();
+  const [movesLimit, setMovesLimit] = useState(false);
+  const limit = alarmLimitStore.findLimit(parameter.key);
+  const side = limit && findViolatedLimit(setpoint, limit)?.type;
+  const move = limit && side && planLimitMove(parameter, limit, side, setpoint);
+  const format = getValueFormat(parameter);
+
+  function finishChange(): void {
+    const otherSide = side === 'low' ? 'high' : 'low';
+    setupStore.setLimitMove(
+      parameter.key,
+      move && movesLimit ? planLimitMove(parameter, limit, otherSide, setpoint) : null,
+    );
+    onApplied();
+  }
+
+  const option = move && {
+    addition: movesLimit ? { alarmLimit: applyLimitMove(limit, move) } : null,
+    element: (
+      <>
+        <List>
+          <CheckboxRow
+            title={`Also move the ${side} alarm limit from ${formatExactNumber(move.oldLimit, format.decimalCount)} to ${formatQuantity(move.newLimit, format)}`}
+            isChecked={movesLimit}
+            restriction={null}
+            onToggle={() => setMovesLimit(!movesLimit)}
+          />
+        </List>
+        {limit.overshootBand > 0 && (
+          <Text color="secondaryText">
+            Expect an overshoot warning if the value takes over a minute to arrive.
+          </Text>
+        )}
+      </>
+    ),
+  };
+
+  return (
+    <ParameterChangeSheet
+      parameter={parameter}
+      change={{ field: 'setpoint', value: setpoint }}
+      option={option ?? undefined}
+      onApplied={finishChange}
+      onClose={onClose}
+    />
+  );
+});

@@ -1,0 +1,59 @@
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+
+import { formatField } from '../../domain/parameters/parameterChange';
+import { getValueFormat } from '../../domain/parameters/parameterTraits';
+import { formatExactQuantity, formatQuantity } from '../../domain/quantity';
+import { applyLimitMove, type LimitMove } from '../../domain/setup/limitMove';
+import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
+import { Card } from '../../ui/Card';
+import { usePressGuard } from '../../ui/PressGuard';
+import { Text } from '../../ui/Text';
+import { useSessionStores } from './storeContexts';
+import { AlarmLimitSheet } from './writes/AlarmLimitSheet';
+import { useWriteRestriction } from './writes/useWriteRestriction';
+
+/** Offers to move the other alarm limit once a value has reached its new setpoint. */
+export const LimitMoveOffer = observer(function LimitMoveOffer() {
+  const { alarmLimitStore, parameterStore, setupStore } = useSessionStores();
+  const restriction = useWriteRestriction('changeAlarmLimits');
+  const [confirmedMove, setConfirmedMove] = useState<LimitMove | null>(null);
+  const move = setupStore.dueLimitMove;
+  const parameter = move && parameterStore.findParameter(move.key);
+  const limit = move && alarmLimitStore.findLimit(move.key);
+  usePressGuard(move?.key);
+  if (!parameter || !limit) {
+    return null;
+  }
+  const format = getValueFormat(parameter);
+
+  return (
+    <Card>
+      <Text>
+        {parameter.label} has reached {formatField(parameter, 'setpoint')}. Its {move.side} alarm
+        limit is still {formatExactQuantity(move.oldLimit, format)}.
+      </Text>
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label="Keep it"
+          onPress={() => setupStore.setLimitMove(move.key, null)}
+        />
+        <Button
+          label={`Move it to ${formatQuantity(move.newLimit, format)}`}
+          isDisabled={restriction !== null}
+          onPress={() => setConfirmedMove(move)}
+        />
+      </ButtonRow>
+      {confirmedMove === move && (
+        <AlarmLimitSheet
+          parameter={parameter}
+          savedLimit={limit}
+          newLimit={applyLimitMove(limit, move)}
+          onClose={() => setConfirmedMove(null)}
+        />
+      )}
+    </Card>
+  );
+});
