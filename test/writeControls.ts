@@ -27,6 +27,11 @@ export const OPERATOR_WRITES = [
     path: ['Calibrate'],
     controls: ['Calibrate pH', 'Correct pH', 'Calibrate Substrate A'],
   },
+  {
+    write: 'a bottle’s volume',
+    path: [/^Substrate B/],
+    controls: ['In the bottle now', 'Set the bottle’s volume'],
+  },
   { write: 'the run state', path: [/^Run of/], controls: ['End run'] },
   { write: 'a note', path: [/^Run of/], controls: ['Note', 'Add note'] },
   { write: 'an acknowledgement', path: ['ALARM'], controls: ['Acknowledge'] },

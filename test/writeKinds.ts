@@ -138,6 +138,23 @@ export const WRITE_KINDS: WriteKind[] = [
     buttonName: 'Add note',
   },
   {
+    name: 'a sample',
+    route: 'POST /events',
+    steps: [/^Run of/, 'Add sample', ['OD600', '50']],
+    buttonName: 'Save',
+  },
+  {
+    name: 'a bottle’s volume',
+    route: 'PUT /setup',
+    steps: [/^Substrate A/, ['In the bottle now', '500'], 'Set the bottle’s volume'],
+  },
+  {
+    name: 'a setpoint with its alarm limit',
+    route: 'PUT /setup',
+    steps: [/^Temperature/, ['Setpoint', '30'], 'Apply', /^Also move/],
+    concurrentWrite: ['PUT /alarm-limits/temp', TEMPERATURE_LIMIT],
+  },
+  {
     name: 'an acknowledgement',
     route: 'POST /alarms/3/ack',
     steps: ['ALARM'],
@@ -150,9 +167,15 @@ export async function prepareWriteKind({ steps }: Pick<WriteKind, 'steps'>) {
   const environment = createTestEnvironment(new StandInController({ openAlarmCount: 1 }));
   environment.controller.setWriteDelayMs(0);
   await renderSignedInApp({ role: 'admin', environment });
-  await followSteps(steps); return environment; }
+  await followSteps(steps);
+  return environment;
+}
 
-export async function followSteps(steps: WriteKind['steps']) { for (const step of steps) { await (Array.isArray(step) ? fillField(...step) : pressControl(step)); } }
+export async function followSteps(steps: WriteKind['steps']) {
+  for (const step of steps) {
+    await (Array.isArray(step) ? fillField(...step) : pressControl(step));
+  }
+}
 
 export function getWriteKind(name: string) {
   return WRITE_KINDS.find((kind) => kind.name === name)!;

@@ -5,6 +5,7 @@ import { fetchEvents } from '../../src/api/eventsApi';
 import { fetchFeedProfile } from '../../src/api/feedProfilesApi';
 import { fetchNetwork } from '../../src/api/networkApi';
 import { fetchPid } from '../../src/api/pidApi';
+import { fetchRunDetail, fetchRuns } from '../../src/api/runApi';
 import { fetchStatus } from '../../src/api/statusApi';
 import { fetchTrend } from '../../src/api/trendApi';
 import { fetchUsers } from '../../src/api/usersApi';
@@ -73,6 +74,7 @@ function listReadRoutes(client: ApiClient, keys: readonly ParameterKey[]): ReadR
     { path: '/alarms/history', sendRequest: () => fetchAlarmHistory(client, {}) },
     { path: '/alarm-limits', sendRequest: () => checkAlarmLimits(client, keys) },
     { path: '/events', sendRequest: () => fetchEvents(client, {}) },
+    { path: '/runs', sendRequest: () => fetchNewestRun(client) },
     { path: '/users', minimumRole: 'admin', sendRequest: () => fetchUsers(client) },
     { path: '/vessel', sendRequest: () => fetchVesselSelection(client) },
     { path: '/network', minimumRole: 'admin', sendRequest: () => fetchNetwork(client) },
@@ -86,4 +88,9 @@ async function fetchRecentTrend(
   const toMs = Date.parse((await fetchStatus(client)).currentTime);
   const query = { fromMs: toMs - TREND_DURATION_MS, toMs, bucketMs: TREND_BUCKET_MS };
   return fetchTrend(client, keys, query, signal);
+}
+
+async function fetchNewestRun(client: ApiClient): Promise<unknown> {
+  const [run] = (await fetchRuns(client)).items;
+  return run && fetchRunDetail(client, run.id);
 }

@@ -12,8 +12,8 @@ export interface ApiRequest<Result> {
   maxResponseBytes?: number;
   /** Replaces the new key that a write otherwise gets. */
   idempotencyKey?: string;
-/** Lets a write be sent although the connection is not live, such as in the background. */
-isAlwaysSafe?: boolean;
+  /** Lets a write be sent although the connection is not live, such as in the background. */
+  isAlwaysSafe?: boolean;
   signal?: AbortSignal;
 }
 

@@ -27,7 +27,8 @@ export class SessionClient implements ApiClient {
 
   async sendRequest<Result>(request: ApiRequest<Result>): Promise<Result> {
     const { httpClient, signal, getToken, canWrite, onTokenRefusal } = this.options;
-    const canSend = (): boolean => !signal.aborted && (request.method === 'GET' || request.isAlwaysSafe === true || canWrite());
+    const canSend = (): boolean =>
+      !signal.aborted && (request.method === 'GET' || request.isAlwaysSafe === true || canWrite());
     const token = getToken();
     if (token === null || !canSend()) {
       throw new ApiError('notSent', `${formatRoute(request)} needs a live session`);

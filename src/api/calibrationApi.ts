@@ -1,6 +1,12 @@
 import * as v from 'valibot';
 
-import { CALIBRATION_TYPES, type CalibrationWrite, PROBE_KEYS, type ProbeKey, type ProbeState } from '../domain/calibration/calibration';
+import {
+  CALIBRATION_TYPES,
+  type CalibrationWrite,
+  PROBE_KEYS,
+  type ProbeKey,
+  type ProbeState,
+} from '../domain/calibration/calibration';
 import { finiteNumberSchema, nonEmptyStringSchema, timestampSchema } from '../domain/schemas';
 import type { ApiClient } from './ApiClient';
 
@@ -51,7 +57,8 @@ export function putCalibration(
   return client.sendRequest({
     method: 'PUT',
     path: `/calibration/${probeKey}`,
-    body: write, isAlwaysSafe: write.status === 'cancelled',
+    body: write,
+    isAlwaysSafe: write.status === 'cancelled',
     responseSchema: probeStateSchema,
   });
 }

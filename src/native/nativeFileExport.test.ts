@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { HOUR_MS } from '../domain/time';
@@ -14,7 +15,7 @@ const requireNativeModule = jest.spyOn(
   jest.requireMock('expo-modules-core'),
   'requireNativeModule',
 );
-const { Directory, Paths } =
+const { Directory, File, Paths } =
   jest.requireActual<typeof import('expo-file-system')>('expo-file-system');
 const { nativeFileExport } =
   jest.requireActual<typeof import('./nativeFileExport')>('./nativeFileExport');
@@ -271,4 +272,32 @@ describe('deleteFile', () => {
 
     expect(downloadedFile.deleteFile).not.toThrow();
   });
+});
+
+const { signal } = new AbortController();
+
+function readExportedFile() {
+  const [file] = (exportsDirectory.list()[0] as InstanceType<typeof Directory>).list();
+  return { name: file.name, text: new File(file.uri).textSync() };
+}
+
+test('createCsvFile appends each piece', () => {
+  const file = nativeFileExport.createCsvFile({ fileName: 'run.csv', signal });
+
+  file.appendText('°C\n');
+  file.appendText('37\n');
+
+  expect(readExportedFile()).toEqual({ name: 'run.csv', text: '°C\n37\n' });
+});
+
+test('createPdfFile gives the printed file its name', async () => {
+  const printedFile = new File(Paths.cache, 'printed.pdf');
+  printedFile.write('%PDF');
+  jest
+    .spyOn(jest.requireActual('expo-print'), 'printToFileAsync')
+    .mockResolvedValueOnce({ uri: printedFile.uri });
+
+  await nativeFileExport.createPdfFile({ fileName: 'run.pdf', signal }, '<p>Run</p>');
+
+  expect(readExportedFile()).toEqual({ name: 'run.pdf', text: '%PDF' });
 });

@@ -30,7 +30,7 @@ export interface TextFile extends ExportedFile {
 
 export interface FileExportService {
   /**
-   * Streams the response to a new file .
+   * Streams the response to a new file.
    * Rejects on an abort, a network failure or a status other than 2xx, and then leaves no file.
    */
   downloadFile: (request: DownloadRequest) => Promise<DownloadedFile>;

@@ -18,9 +18,14 @@ export function GuardedPressable({
   const pressGuard = use(PressGuardContext);
 
   function handlePress(): void {
-    if (isUrgent || !pressGuard.isBlocking) {
-      onPress();
+    if (pressGuard.isBlocking(isUrgent)) {
+      return;
     }
+    // A double tap would toggle back.
+    if (props.role === 'switch' || props.role === 'checkbox') {
+      pressGuard.blockAllPresses();
+    }
+    onPress();
   }
 
   return <Pressable {...props} onPress={handlePress} />;

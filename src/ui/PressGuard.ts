@@ -7,8 +7,16 @@ const GUARD_DURATION_MS = 500;
 export class PressGuard {
   private blockedUntilMs = -Infinity;
 
-  get isBlocking(): boolean {
-    return performance.now() < this.blockedUntilMs;
+  private urgentBlockedUntilMs = -Infinity;
+
+  isBlocking(isUrgent: boolean): boolean {
+    return performance.now() < (isUrgent ? this.urgentBlockedUntilMs : this.blockedUntilMs);
+  }
+
+  /** Also blocks urgent controls, because a second tap must not silence what the first made ring. */
+  blockAllPresses(): void {
+    this.blockPresses();
+    this.urgentBlockedUntilMs = this.blockedUntilMs;
   }
 
   readonly blockPresses = (): void => {

@@ -4,6 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
 import { MAX_VALUE_FONT_SCALE, SPACING, useColors } from './theme';
+import { useScaledWidth } from './useScaledWidth';
+
+/** Below this, two values such as "1200 rpm" fit on one line only in a smaller size. */
+const MIN_FULL_SIZE_WIDTH = 360;
 
 interface ValueChangeProps {
   oldValue: string;
@@ -12,13 +16,14 @@ interface ValueChangeProps {
 
 export function ValueChange({ oldValue, newValue }: ValueChangeProps): ReactNode {
   const colors = useColors();
+  const variant = useScaledWidth() >= MIN_FULL_SIZE_WIDTH ? 'value' : 'smallValue';
   return (
     <View accessible aria-label={`Old ${oldValue}, new ${newValue}`} style={styles.container}>
       <View>
         <Text variant="captionStrong" color="secondaryText">
           Old
         </Text>
-        <Text variant="value" maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}>
+        <Text variant={variant} maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}>
           {oldValue}
         </Text>
       </View>
@@ -27,7 +32,7 @@ export function ValueChange({ oldValue, newValue }: ValueChangeProps): ReactNode
         <Text variant="captionStrong" color="secondaryText">
           New
         </Text>
-        <Text variant="value" maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE} color="accent">
+        <Text variant={variant} maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE} color="accent">
           {newValue}
         </Text>
       </View>

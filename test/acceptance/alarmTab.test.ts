@@ -268,7 +268,7 @@ describe('the history', () => {
 
     await pressButton('Retry');
 
-    expect(getHistoryRows()).toHaveLength(3);
+    expect(getHistoryRows()).toHaveLength(4);
   });
 });
 

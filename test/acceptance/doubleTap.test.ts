@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime, flushPromises } from '../advanceTime';
 import { renderWizard } from '../renderWizard';
-import { getButton, pressButton } from '../userActions';
+import { getButton, pressButton, toggleSwitch } from '../userActions';
 import { getWriteKind, prepareWriteKind } from '../writeKinds';
 
 async function pressAfterDoubleTapDelay(name: string | RegExp) {
@@ -42,4 +42,24 @@ test('a wizard step ignores a press just after it has appeared', async () => {
   await pressAfterDoubleTapDelay('Next');
 
   expect(screen.getByText('Step 2 of 7')).toBeVisible();
+});
+
+test('a switch toggles once on a double tap', async () => {
+  await prepareWriteKind({ steps: ['ALARM', 'On call'] });
+
+  await advanceTime({ seconds: 0.25 });
+  fireEvent.press(screen.getByRole('switch'));
+
+  expect(screen.getByRole('switch')).not.toBeChecked();
+});
+
+test('a double tap on On call does not silence the alarm', async () => {
+  const { controller, ringer } = await prepareWriteKind({ steps: ['ALARM', 'On call'] });
+  controller.holdValue('DO', 5);
+  await advanceTime({ seconds: 4 });
+  await toggleSwitch('On call');
+
+  await pressAfterDoubleTapDelay('Silence');
+
+  expect(ringer.isRinging).toBe(true);
 });

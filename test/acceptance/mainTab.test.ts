@@ -14,8 +14,8 @@ test.each([
   ['DO', 30, 'DO, 30.0 %, Auto, Set 30.0, output Oxygen 29 %'],
   ['gasFlow', 2, 'Gas flow, 2.00 L/min, Auto, Set 2.00, output 50 %'],
   ['foam', 1, 'Foam, Detected, Auto, Antifoam pump, output 100 %'],
-  ['substrateA', 20, 'Substrate A, 20.0 %, Auto, Set 20.0 · 118 mL, output 20.0 %'],
-  ['substrateB', 0, 'Substrate B, 0.0 %, Off, Set 0.0 · 0.0 mL, output 0.0 %'],
+  ['substrateA', 20, 'Substrate A, 20.0 %, Auto, Set 20.0, Fed 118 mL, output 20.0 %'],
+  ['substrateB', 0, 'Substrate B, 0.0 %, Off, Set 0.0, Fed 0.0 mL, output 0.0 %'],
   ['level', 0, 'Level, Normal, Off, Harvest pump, output 0 %'],
 ] as const)('shows the %s tile', async (key, value, expectedName) => {
   const environment = createTestEnvironment();

@@ -9,11 +9,12 @@ import {
   selectRadio,
   toggleSwitch,
 } from '../userActions';
+import { prepareWriteKind } from '../writeKinds';
 
 test.each([
   [/^Stirrer/, '80', /^This is a large step of 720 rpm/],
   [/^Temperature/, '30', /is below the low alarm limit of 36\.0 °C/],
-  [/^Substrate A/, '50', /^This adds 1200 mL within 24 h/],
+  [/^Substrate A/, '50', /^The feed will fill the vessel in 8 h/],
 ])('warns on the sheet for %s set to %s', async (tileName, text, expectedWarning) => {
   await renderSignedInApp();
   await pressButton(tileName);
@@ -71,5 +72,37 @@ test('warns when a feed profile that overfills the vessel is saved', async () =>
 
   await pressButton('Save');
 
-  expect(screen.getByText(/^This adds 2400 mL/)).toBeVisible();
+  expect(screen.getByText(/^The feed will fill the vessel in 3 h/)).toBeVisible();
+});
+
+test.each([
+  {
+    name: 'a pH correction by a whole unit',
+    steps: ['Calibrate', 'Correct pH', 'Sample taken', ['Sample pH', '8'], 'Next', 'Save'],
+    expectedWarning: /^The controller will dose acid to move the culture by/,
+  },
+  {
+    name: 'a temperature deadband of 50',
+    steps: [/^Temperature/, /^PID/, ['Deadband', '50'], 'Save'],
+    expectedWarning: /^The control loop will not act/,
+  },
+  {
+    name: 'a vessel change',
+    steps: ['SETTINGS', /^Culture vessel/, '5 L microbial'],
+    expectedWarning: /It goes on without control/,
+  },
+  {
+    name: 'Stop logging',
+    steps: ['SETTINGS', /^Data logger/, 'Stop logging'],
+    expectedWarning: /It will no longer be logged/,
+  },
+  {
+    name: 'a new log interval',
+    steps: ['SETTINGS', /^Data logger/, ['Interval', '60'], 'Apply'],
+    expectedWarning: /split across two files/,
+  },
+])('warns for $name during a run', async ({ steps, expectedWarning }) => {
+  await prepareWriteKind({ steps });
+
+  expect(screen.getByText(expectedWarning)).toBeVisible();
 });

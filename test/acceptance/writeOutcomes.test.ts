@@ -6,8 +6,16 @@ import { sendAsAdmin } from '../controllerRequests';
 import type { TestEnvironment } from '../createTestEnvironment';
 import { createResponse } from '../fakes/FakeNetwork';
 import { changeAppState } from '../renderApp';
-import { fillField, getButton, pressButton, selectRadio } from '../userActions';
-import { getWriteKind, prepareWriteKind, WRITE_KINDS } from '../writeKinds';
+import {
+  fillField,
+  getButton,
+  goBack,
+  pressButton,
+  selectRadio,
+  signIn,
+  signOut,
+} from '../userActions';
+import { followSteps, getWriteKind, prepareWriteKind, WRITE_KINDS } from '../writeKinds';
 
 const NOT_APPLIED_TITLE = 'The change was not applied';
 const UNKNOWN_TITLE = 'The change is not confirmed';
@@ -196,7 +204,9 @@ describe('when the request is lost and the user locks the phone', () => {
 
     skipTime({ seconds: 20 });
 
-    expect(notifications.getDisplayedTitles()).toContain(`Reactor-2: ${UNKNOWN_TITLE}`);
+    expect(notifications.getDisplayedTitles()).toContain(
+      `Reactor-2, Substrate A setpoint: ${UNKNOWN_TITLE}`,
+    );
   });
 });
 
@@ -210,19 +220,74 @@ test('displays another user’s alarm limit in Parameter Detail within 10 s', as
 });
 
 test('doses once when the dose is confirmed again after a sign-out', async () => {
-const kind = getWriteKind('a dose'); const environment = await prepareWriteKind(kind);
-dropConnectionAfter(environment, kind.route); await pressButton('Confirm'); await advanceTime({ seconds: 6 });
-await pressButton('Cancel'); await goBack(); await pressButton('Discard'); await goBack(); await signOut();
-environment.controller.setConnectionMode('online'); await advanceTime({ seconds: 10 }); await signIn('admin', 'admin123');
+  const kind = getWriteKind('a dose');
+  const environment = await prepareWriteKind(kind);
+  dropConnectionAfter(environment, kind.route);
+  await pressButton('Confirm');
+  await advanceTime({ seconds: 6 });
+  await pressButton('Cancel');
+  await goBack();
+  await pressButton('Discard');
+  await goBack();
+  await signOut();
+  environment.controller.setConnectionMode('online');
+  await advanceTime({ seconds: 10 });
+  await signIn('admin', 'admin123');
 
-await followSteps([...kind.steps, 'Confirm']); await advanceTime({ seconds: 6 });
+  await followSteps([...kind.steps, 'Confirm']);
+  await advanceTime({ seconds: 6 });
 
-expect(environment.controller.getParameter('substrateB').totalVolumeMl).toBeCloseTo(0.1); });
+  expect(environment.controller.getParameter('substrateB').totalVolumeMl).toBeCloseTo(0.1);
+});
 
 test('keeps the failure of a lost Stop after the dose has run to its end', async () => {
-const { http } = await prepareWriteKind({ steps: [...getWriteKind('a dose').steps, 'Confirm', 'Stop the pump'] });
-http.loseRequests('DELETE /parameters/substrateB/dose');
+  const { http } = await prepareWriteKind({
+    steps: [...getWriteKind('a dose').steps, 'Confirm', 'Stop the pump'],
+  });
+  http.loseRequests('DELETE /parameters/substrateB/dose');
 
-await pressButton('Confirm'); await advanceTime({ seconds: 10 });
+  await pressButton('Confirm');
+  await advanceTime({ seconds: 10 });
 
-expect(screen.getByText(NOT_APPLIED_TITLE)).toBeVisible(); });
+  expect(screen.getByText(NOT_APPLIED_TITLE)).toBeVisible();
+});
+
+test('names the field that another user has changed', async () => {
+  const kind = getWriteKind('an alarm limit');
+  const { controller } = await prepareWriteKind(kind);
+  await sendAsAdmin(controller, ...kind.concurrentWrite!);
+
+  await pressButton('Confirm');
+
+  expect(screen.getByText(/^High limit is now 39.0 °C, not 38.0 °C/)).toBeVisible();
+});
+
+test('warns on Sign-in when the controller rebooted after accepting a dose', async () => {
+  const kind = getWriteKind('a dose');
+  const { controller, http } = await prepareWriteKind(kind);
+  http.interceptRoute(kind.route, async (forwardRequest) => {
+    await forwardRequest();
+    http.restoreRoute(kind.route);
+    controller.reboot();
+    throw new Error('The connection was reset');
+  });
+
+  await pressButton('Confirm');
+  await advanceTime({ seconds: 1 });
+
+  expect(screen.getByText(UNKNOWN_TITLE)).toBeVisible();
+});
+
+test('displays a failed stop above an earlier failure', async () => {
+  const { http } = await prepareWriteKind({ steps: [/^Substrate A/, ['Setpoint', '25'], 'Apply'] });
+  http.loseRequests('PUT /parameters/substrateA');
+  await pressButton('Confirm');
+  await advanceTime({ seconds: 6 });
+
+  await followSteps(['Off', 'Confirm']);
+  await advanceTime({ seconds: 6 });
+
+  expect(screen.getAllByText(/does not show this change/)[0]).toHaveTextContent(
+    /^Substrate A mode: Off/,
+  );
+});

@@ -34,7 +34,12 @@ export class TrafficMonitor implements HttpService {
   async fetch(url: string, options: HttpRequestOptions) {
     const path = new URL(url).pathname;
     const isCancel = options.body === JSON.stringify({ status: 'cancelled' });
-if (options.method !== 'GET' && !isCancel && !SESSION_PATHS.includes(path) && this.isDataStale()) {
+    if (
+      options.method !== 'GET' &&
+      !isCancel &&
+      !SESSION_PATHS.includes(path) &&
+      this.isDataStale()
+    ) {
       this.staleWriteRoutes.push(`${options.method} ${path}`);
     }
     const response = await this.server.fetch(url, options);

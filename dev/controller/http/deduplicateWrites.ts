@@ -48,7 +48,7 @@ export function deduplicateWrites(state: ControllerState): MiddlewareHandler {
 
 /** The header's scope covers a login, which has no user yet, and a write that revokes its own token. */
 function listScopes(state: ControllerState, request: HonoRequest): string[] {
-  const headerScope = `header ${request.header('Authorization') ?? ''}`;
+  const headerScope = `boot ${state.bootedAtMs} header ${request.header('Authorization') ?? ''}`;
   const session = authenticateRequest(state, request);
   return session instanceof RefusalError
     ? [headerScope]

@@ -54,7 +54,7 @@ export function createCurrentRun(state: ControllerState, startedAtMs: number): P
         parameterKey: 'substrateA',
         text: 'Substrate A mode changed from Off to Auto',
       },
-      { ...OPERATOR_NOTE, timeMs: range.toMs - NOTE_AGE_MS, text: 'Sample 3, OD600 4.2' },
+      { ...OPERATOR_NOTE, timeMs: range.toMs - NOTE_AGE_MS, text: 'Refilled the base bottle' },
     ],
   };
 }

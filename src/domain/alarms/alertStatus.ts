@@ -105,12 +105,16 @@ function findDataProblem({
 }
 
 function describeCoverage({
+  isOnCall,
   alertsEndAtMs,
   isBatteryRestricted,
   canRunInBackground,
 }: AlertConditions): AlertStatus {
+  const subject = isOnCall ? 'Alerts' : 'Only chimes';
   const title =
-    alertsEndAtMs === null ? 'Alerts are on' : `Alerts until ${formatClockTime(alertsEndAtMs)}`;
+    alertsEndAtMs === null
+      ? `${subject} are on`
+      : `${subject} until ${formatClockTime(alertsEndAtMs)}`;
   if (isBatteryRestricted) {
     return {
       problem: 'settings',

@@ -61,7 +61,7 @@ export function formatWriteStatus({
     case 'notApplied':
       return {
         title: 'The change was not applied',
-        detail: `${change} ${controllerName} does not report it. ${isApiError(error, 'refused') ? convertToSentence(cause.title) : 'Try again, or check the controller.'}`,
+        detail: `${change} ${controllerName} does not show this change. ${isApiError(error, 'refused') ? convertToSentence(cause.title) : 'Try again, or check the controller.'}`,
       };
     case 'rejected':
       return {

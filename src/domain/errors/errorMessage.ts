@@ -1,15 +1,22 @@
 import { formatAddress, formatBaseUrl } from '../connection/address';
 import { convertToHttp } from '../connection/addressInput';
 import type { ControllerAddress } from '../connection/controller';
+import { getSessionEndReason, SESSION_END_MESSAGES } from '../connection/sessionEnd';
+import type { SettingChange } from '../settings/settingChange';
 import { convertToSentence, type UserMessage } from '../userMessage';
 import { ApiError, isApiError, type Refusal } from './ApiError';
 import { ConcurrentChangeError } from './ConcurrentChangeError';
 import { ControllerMismatchError } from './ControllerMismatchError';
 
-export const CONCURRENT_CHANGE_MESSAGE: UserMessage = {
-  title: 'This has changed on the controller meanwhile',
-  detail: 'Check the values before you confirm.',
-};
+export function formatConcurrentChange(changes: readonly SettingChange[]): UserMessage {
+  const sentences = changes.map(
+    ({ label, oldValue, newValue }) => `${label} is now ${newValue}, not ${oldValue}.`,
+  );
+  return {
+    title: 'This has changed on the controller meanwhile',
+    detail: [...sentences, 'Check the values before you confirm.'].join(' '),
+  };
+}
 
 export function formatErrorMessage(error: unknown): UserMessage {
   if (error instanceof ControllerMismatchError) {
@@ -19,13 +26,14 @@ export function formatErrorMessage(error: unknown): UserMessage {
     };
   }
   if (error instanceof ConcurrentChangeError) {
-    return CONCURRENT_CHANGE_MESSAGE;
+    return formatConcurrentChange([]);
   }
   if (!(error instanceof ApiError)) {
     return { title: 'Something went wrong', detail: 'Try again.' };
   }
   if (error.refusal) {
-    return formatRefusal(error.refusal);
+    const endReason = getSessionEndReason(error);
+    return endReason ? SESSION_END_MESSAGES[endReason] : formatRefusal(error.refusal);
   }
   switch (error.kind) {
     case 'server':
@@ -43,7 +51,8 @@ export function formatErrorMessage(error: unknown): UserMessage {
         title: 'The controller’s answer is too large',
         detail: 'Ask an administrator to check the controller.',
       };
-    case 'aborted': case 'notSent':
+    case 'aborted':
+    case 'notSent':
       return {
         title: 'Nothing was sent',
         detail: 'The app was offline or not on screen. Try again.',

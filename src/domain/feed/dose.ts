@@ -39,7 +39,9 @@ export function isDoseApplied(
   if (!lastDose || lastDose.startedAt === previousDose?.startedAt) {
     return false;
   }
-  return Math.abs(getDoseDurationMs(lastDose) - durationSec * SECOND_MS) <= DURATION_TOLERANCE_MS ? true : null;
+  return Math.abs(getDoseDurationMs(lastDose) - durationSec * SECOND_MS) <= DURATION_TOLERANCE_MS
+    ? true
+    : null;
 }
 
 export function findRunningDose({ lastDose }: Pump, controllerTimeMs: number): Dose | null {

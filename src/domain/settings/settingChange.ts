@@ -16,5 +16,15 @@ export function listChanges(
     .filter(({ oldValue, newValue }) => oldValue !== newValue);
 }
 
-/** Formats `valueText` as "Low limit 35.0 °C, High alarm Off". */
-export function summarizeChanges(oldSettings: SettingsDescription, newSettings: SettingsDescription): { valueText: string; fieldLabels: string[] } { const changes = listChanges(oldSettings, newSettings); return { valueText: changes.map(({ label, newValue }) => `${label} ${newValue}`).join(', '), fieldLabels: changes.map(({ label }) => label) }; }
+/** Describes a change for a write. `valueText` reads "Low limit 35.0 °C, High alarm Off". */
+export function summarizeChanges(
+  oldSettings: SettingsDescription,
+  newSettings: SettingsDescription,
+): { valueText: string; fieldLabels: string[]; oldSettings: SettingsDescription } {
+  const changes = listChanges(oldSettings, newSettings);
+  return {
+    valueText: changes.map(({ label, newValue }) => `${label} ${newValue}`).join(', '),
+    fieldLabels: changes.map(({ label }) => label),
+    oldSettings,
+  };
+}

@@ -67,7 +67,7 @@ export class AlarmStore {
     const includeEarlier = coveredIds.size > 1 || !coveredIds.has(alarm.id);
     return {
       action: 'acknowledgeAlarm',
-      setting: title,
+      setting: `Alarm “${title}”`,
       valueText: 'Acknowledge',
       value: alarm.id,
       sendRequests: (client) => postAcknowledgement(client, alarm.id, includeEarlier),

@@ -5,6 +5,9 @@ import { type EventQuery, fetchEvents } from '../../api/eventsApi';
 import { type ControllerEvent, prependEvents } from '../../domain/run/event';
 import { PagedList } from '../loading/PagedList';
 
+/** With more new events than this, the log is reloaded, so that its size stays bounded. */
+const MAX_NEW_EVENT_COUNT = 500;
+
 /** The events that match a query: pages from the controller, and those recorded since the first page. */
 export class EventLogStore {
   pages = this.createPages();
@@ -35,8 +38,9 @@ export class EventLogStore {
       from: this.events[0]?.createdAt ?? this.query.from,
     });
     runInAction(() => {
-      // More than a page of new events would leave a gap, so the log is reloaded.
-      if (page.hasMore && pages === this.pages) {
+      // More than a page of new events would leave a gap.
+      const needsReload = page.hasMore || this.newEvents.length > MAX_NEW_EVENT_COUNT;
+      if (needsReload && pages === this.pages) {
         this.pages = this.createPages();
         this.newEvents = [];
       }

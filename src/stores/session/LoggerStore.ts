@@ -4,7 +4,11 @@ import { fetchLogger, putLoggerChange } from '../../api/loggerApi';
 import type { SessionClient } from '../../api/SessionClient';
 import { LOG_HEADER } from '../../domain/settings/logFile';
 import { describeLogger, type LoggerConfig } from '../../domain/settings/logger';
-import { listChanges, type SettingsDescription, summarizeChanges } from '../../domain/settings/settingChange';
+import {
+  listChanges,
+  type SettingsDescription,
+  summarizeChanges,
+} from '../../domain/settings/settingChange';
 import type { DownloadedFile, FileExportService } from '../../services/FileExportService';
 import { Resource } from '../loading/Resource';
 import type { WriteOperation } from '../writes/WriteOperation';

@@ -22,10 +22,7 @@ export class PidStore {
     return {
       action: 'changePid',
       setting: `${parameter.label} PID`,
-      ...summarizeChanges(
-        describePid(savedSettings, ranges),
-        describePid(settings, ranges),
-      ),
+      ...summarizeChanges(describePid(savedSettings, ranges), describePid(settings, ranges)),
       value: settings,
       sendRequests: (client) => putPid(client, settings),
       ...readBackFromResource(resource, settings),

@@ -162,9 +162,11 @@ export class Write {
       return;
     }
     const isApplied = this.operation.isApplied();
+    // After a 202, a missing echo does not show that the controller has dropped the change.
+    const isQueued = this.error === null && this.operation.parameterChange !== undefined;
     if (isApplied === true) {
       this.setStatus('applied');
-    } else if (isApplied === false && overdueMs >= 0) {
+    } else if (isApplied === false && overdueMs >= (isQueued ? LATE_ECHO_TIMEOUT_MS : 0)) {
       this.setStatus('notApplied');
     } else if (isApplied === null && this.status === 'pending') {
       this.setStatus('unknown');

@@ -2,6 +2,7 @@ import type { ApiClient } from '../../api/ApiClient';
 import type { ParameterKey } from '../../domain/parameters/parameter';
 import type { ParameterChange } from '../../domain/parameters/parameterChange';
 import { isEqualAsFloat32 } from '../../domain/quantity';
+import type { SettingsDescription } from '../../domain/settings/settingChange';
 import type { Action } from '../../domain/users/permissions';
 import type { Resource } from '../loading/Resource';
 
@@ -11,8 +12,10 @@ export interface WriteOperation {
   /** Text for the user, such as "Temperature setpoint". It also identifies the setting. */
   setting: string;
   valueText: string;
-/** The changed fields of a setting that has several. Only a change of them all supersedes this. */
-fieldLabels?: string[];
+  /** The changed fields of a setting that has several. Only a change of them all supersedes this. */
+  fieldLabels?: string[];
+  /** Every field of such a setting, as the controller last reported it. */
+  oldSettings?: SettingsDescription;
   /** Two operations on one setting with structurally equal values are the same change. */
   value: unknown;
   /** It adds a dose or a record, so a later write does not make its outcome irrelevant. */

@@ -1,3 +1,4 @@
+import { sort } from 'd3-array';
 import { compareStructural, makeAutoObservable, runInAction, when } from 'mobx';
 
 import { Write, type WriteContext } from './Write';
@@ -18,20 +19,34 @@ export class WriteStore {
     return this.writes.filter((write) => !this.dismissedWrites.has(write));
   }
 
-  /** The outcomes that no open sheet displays. */
+  /** The outcomes that no open sheet displays: failed stops, then other failures, then successes. */
   get reportedWrites(): Write[] {
-    return this.visibleWrites.filter(
-      (write) => write.hasFailed && write.status !== 'pending' && !this.writesInSheets.has(write),
+    return sort(
+      this.visibleWrites.filter(
+        (write) => write.hasFailed && write.status !== 'pending' && !this.writesInSheets.has(write),
+      ),
+      ({ status }) => status === 'applied',
+      ({ operation }) => !operation.isStop,
     );
   }
 
   /** A repetition of a change whose request may still count gets the same idempotency keys. */
   prepareWrite(operation: WriteOperation, context: WriteContext): Write {
+    // A user who makes the next change has seen the report of an earlier success.
+    this.writes
+      .filter(({ status }) => status === 'applied')
+      .forEach((write) => this.removeWrite(write));
     const sameChanges = this.listWrites(operation, context).filter((write) =>
       compareStructural(write.operation.value, operation.value),
     );
-    const earlierWrite = sameChanges.find((write) => write.isResponseMissing && write.userName === context.getUserName() && (write.status === 'unknown' || (write.status === 'notApplied' && operation.isAddition === true)));
-if (earlierWrite?.context === context) {
+    const earlierWrite = sameChanges.find(
+      (write) =>
+        write.isResponseMissing &&
+        write.userName === context.getUserName() &&
+        (write.status === 'unknown' ||
+          (write.status === 'notApplied' && operation.isAddition === true)),
+    );
+    if (earlierWrite?.context === context) {
       this.dismissedWrites.delete(earlierWrite);
       return earlierWrite;
     }
@@ -39,7 +54,10 @@ if (earlierWrite?.context === context) {
       .filter(({ status }) => status !== 'pending')
       .forEach((write) => this.removeWrite(write));
     const write = new Write(operation, context);
-    if (earlierWrite) { write.continueWrite(earlierWrite); } this.writes = [...this.writes, write];
+    if (earlierWrite) {
+      write.continueWrite(earlierWrite);
+    }
+    this.writes = [...this.writes, write];
     when(
       () => write.status === 'applied',
       () => this.completeWrite(write),
@@ -66,7 +84,14 @@ if (earlierWrite?.context === context) {
   private completeWrite(write: Write): void {
     const writes = this.listWrites(write.operation, write.context);
     const { isAddition, fieldLabels = [] } = write.operation;
-writes.slice(0, Math.max(0, writes.indexOf(write))).filter(({ operation }) => !isAddition && (operation.fieldLabels ?? []).every((label) => fieldLabels.includes(label))).forEach((earlier) => this.removeWrite(earlier));
+    writes
+      .slice(0, Math.max(0, writes.indexOf(write)))
+      .filter(
+        ({ operation }) =>
+          !isAddition &&
+          (operation.fieldLabels ?? []).every((label) => fieldLabels.includes(label)),
+      )
+      .forEach((earlier) => this.removeWrite(earlier));
     this.dismissedWrites.delete(write);
     if (!write.hasFailed) {
       this.removeWrite(write);

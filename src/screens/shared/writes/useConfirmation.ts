@@ -1,7 +1,9 @@
 import { useLayoutEffect, useState } from 'react';
 
 import type { Severity } from '../../../domain/alarms/severity';
-import { CONCURRENT_CHANGE_MESSAGE } from '../../../domain/errors/errorMessage';
+import { ConcurrentChangeError } from '../../../domain/errors/ConcurrentChangeError';
+import { formatConcurrentChange } from '../../../domain/errors/errorMessage';
+import { listChanges } from '../../../domain/settings/settingChange';
 import type { UserMessage } from '../../../domain/userMessage';
 import type { WriteOperation } from '../../../stores/writes/WriteOperation';
 import { usePressGuard } from '../../../ui/PressGuard';
@@ -25,7 +27,7 @@ export function useConfirmation(
   const { writeStore } = useAppStores();
   const { sendWrite, isSending, write } = useWrite();
   // The first operation's, because an option on the sheet can replace it by one with a wider basis.
-  const [{ getBasis }] = useState(operation);
+  const [{ getBasis, oldSettings = {} }] = useState(operation);
   const basis = JSON.stringify(getBasis?.());
   const [initialBasis] = useState(basis);
   // A parameter's screen and tile display its write while the echo is pending.
@@ -54,10 +56,18 @@ export function useConfirmation(
   }
 
   function getProblem(): Confirmation['problem'] {
-    if (write) {
-      return isSending || isDone ? null : { severity: 'critical', ...write.message };
+    if (isSending || isDone) {
+      return null;
     }
-    return basis === initialBasis ? null : { severity: 'warning', ...CONCURRENT_CHANGE_MESSAGE };
+    if (write && !(write.status === 'rejected' && write.error instanceof ConcurrentChangeError)) {
+      return { severity: 'critical', ...write.message };
+    }
+    return write || basis !== initialBasis
+      ? {
+          severity: 'warning',
+          ...formatConcurrentChange(listChanges(oldSettings, operation.oldSettings ?? {})),
+        }
+      : null;
   }
 
   return {

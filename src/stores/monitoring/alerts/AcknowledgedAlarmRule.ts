@@ -82,7 +82,7 @@ export class AcknowledgedAlarmRule implements AlertRule {
         message: { title: `${title} and getting worse`, detail },
       };
     }
-    if ( timeMs - watched.chimedAtMs >= HOUR_MS) {
+    if (timeMs - watched.chimedAtMs >= HOUR_MS) {
       return { ...watched, ...chime, baseline, message: { title, detail } };
     }
     return { ...watched, baseline };

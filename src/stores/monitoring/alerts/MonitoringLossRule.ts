@@ -23,7 +23,8 @@ export class MonitoringLossRule implements AlertRule {
   private hasTimedOut = false;
   /** A restart after a silenced outage rings again, because it can leave control loops off. */
   private silencedCause: 'timeout' | 'restart' | null = null;
-  private earliestResumeMs = -Infinity; private watchdog = { count: 0, monitoredAtMs: -Infinity, phoneTimeMs: -Infinity };
+  private earliestResumeMs = -Infinity;
+  private watchdog = { count: 0, monitoredAtMs: -Infinity, phoneTimeMs: -Infinity };
 
   constructor(private readonly state: MonitoredState) {}
 
@@ -83,10 +84,14 @@ export class MonitoringLossRule implements AlertRule {
   }
 
   silenceAlerts(timeMs: number): void {
-if (this.isUrgent) { this.silencedCause = this.cause; }
-else if (timeMs - this.monitoredAtMs >= MONITORING_TIMEOUT_MS) {
-// The press is on the watchdog, and wakes a suspended app for a poll that resumes nothing.
-this.silencedCause = this.cause; this.earliestResumeMs = timeMs + BRIEF_WAKE_MS; } }
+    if (this.isUrgent) {
+      this.silencedCause = this.cause;
+    } else if (timeMs - this.monitoredAtMs >= MONITORING_TIMEOUT_MS) {
+      // The press is on the watchdog, and wakes a suspended app for a poll that resumes nothing.
+      this.silencedCause = this.cause;
+      this.earliestResumeMs = timeMs + BRIEF_WAKE_MS;
+    }
+  }
 
   private updateTimeout(timeMs: number): void {
     const { accountStore, connectionStore, parameterStore } = this.state;

@@ -57,7 +57,7 @@ export class WriteFailureRule implements AlertRule {
     return {
       id,
       category: 'status',
-      title: `${this.controller.name}: ${message.title}`,
+      title: `${this.controller.name}, ${write.operation.setting}: ${message.title}`,
       body: message.detail,
       chimeCount: 1,
       isUrgent: isStop && !this.silencedWrites.has(write),
