@@ -3,6 +3,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Path } from 'react-native-svg';
 
+import type { TrendKey } from '../src/domain/trend/trendSelection';
 import { VALUE_AXIS_WIDTH } from '../src/ui/chart/chartModel';
 import { flushPromises } from './advanceTime';
 
@@ -52,8 +53,9 @@ export function pinchChart(scale: number, focalFraction: number) {
   ]);
 }
 
-export function tapChart(widthFraction: number) {
-  return fireGesture('chartTap', [
-    { state: State.ACTIVE, x: VALUE_AXIS_WIDTH + widthFraction * PLOT_WIDTH },
+/** `y` is in points from the top of the plot. */
+export function tapChart(key: TrendKey, widthFraction: number, y = 0) {
+  return fireGesture(`chartTap/${key}`, [
+    { state: State.ACTIVE, x: widthFraction * PLOT_WIDTH, y },
   ]);
 }

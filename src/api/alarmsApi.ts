@@ -3,10 +3,7 @@ import * as v from 'valibot';
 import type { Alarm, AlarmChanges } from '../domain/alarms/alarm';
 import type { AlarmFilter } from '../domain/alarms/alarmList';
 import type { Page } from '../domain/page';
-import type { ParameterKey } from '../domain/parameters/parameter';
 import { finiteNumberSchema, nonEmptyStringSchema, timestampSchema } from '../domain/schemas';
-import { toTimestamp } from '../domain/time';
-import type { TimeRange } from '../domain/trend/trend';
 import type { ApiClient } from './ApiClient';
 import { formatQuery } from './formatQuery';
 
@@ -67,27 +64,6 @@ export async function fetchAlarmHistory(
     responseSchema: alarmPageSchema,
   });
   return { items: alarms, hasMore };
-}
-
-/** Returns the newest page of alarms raised in `range`. */
-export async function fetchAlarmsInRange(
-  client: ApiClient,
-  parameterKey: ParameterKey | undefined,
-  range: TimeRange,
-  signal: AbortSignal,
-): Promise<Alarm[]> {
-  const query = formatQuery({
-    parameterKey,
-    from: toTimestamp(range.fromMs),
-    to: toTimestamp(range.toMs),
-  });
-  const { alarms } = await client.sendRequest({
-    method: 'GET',
-    path: `/alarms/history${query}`,
-    responseSchema: alarmPageSchema,
-    signal,
-  });
-  return alarms;
 }
 
 /** `includeEarlier` extends the acknowledgement to earlier alarms of the same parameter and type. */

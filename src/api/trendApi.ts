@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import type { ParameterKey } from '../domain/parameters/parameter';
 import { finiteNumberSchema } from '../domain/schemas';
+import { addMarkers, NO_MARKERS } from '../domain/trend/alarmMarkers';
 import type { SeriesByKey, TrendSeries } from '../domain/trend/trend';
 import type { TrendQuery } from '../domain/trend/trendView';
 import type { ApiClient } from './ApiClient';
@@ -12,14 +13,19 @@ const columnSchema = v.custom<number[]>(
   (column) => Array.isArray(column) && column.every(Number.isFinite),
 );
 
-const seriesSchema: v.GenericSchema<TrendSeries> = v.pipe(
+const seriesSchema: v.GenericSchema<unknown, TrendSeries> = v.pipe(
   v.object({
     bucketStartsMs: v.pipe(columnSchema, v.check(isAscending)),
     minValues: columnSchema,
     maxValues: columnSchema,
     lastValues: columnSchema,
     gaps: v.array(v.object({ fromMs: finiteNumberSchema, toMs: finiteNumberSchema })),
+    alarmStartsMs: v.optional(v.record(v.string(), columnSchema), {}),
   }),
+  v.transform(({ alarmStartsMs, ...series }): TrendSeries => ({
+    ...series,
+    alarmMarkers: addMarkers(NO_MARKERS, Object.entries(alarmStartsMs), 1),
+  })),
   v.check(hasEqualColumnLengths),
 );
 

@@ -76,7 +76,11 @@ export function formatLocalTimestamp(timeMs: number): string {
 
 /** Formats as "03:02:45" in the phone's time zone. */
 export function formatPreciseClockTime(timeMs: number): string {
-  return `${formatClockTime(timeMs)}:${padToTwoDigits(new Date(timeMs).getSeconds())}`;
+  return `${formatClockTime(timeMs)}:${formatSeconds(timeMs)}`;
+}
+
+export function formatSeconds(timeMs: number): string {
+  return padToTwoDigits(new Date(timeMs).getSeconds());
 }
 
 /** Formats as "7 Jan 2027 18:00" in the phone's time zone. */

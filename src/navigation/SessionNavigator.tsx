@@ -14,6 +14,7 @@ import { CalibrationScreen } from '../screens/calibration/CalibrationScreen';
 import { CalibrationStepsScreen } from '../screens/calibrationWizard/CalibrationStepsScreen';
 import { CalibrationWizardScreen } from '../screens/calibrationWizard/CalibrationWizardScreen';
 import { PhCorrectionScreen } from '../screens/calibrationWizard/PhCorrectionScreen';
+import { CompareRunScreen } from '../screens/compareRun/CompareRunScreen';
 import { DoseScreen } from '../screens/dose/DoseScreen';
 import { FeedProfileScreen } from '../screens/feedProfile/FeedProfileScreen';
 import { LoggerScreen } from '../screens/logger/LoggerScreen';
@@ -91,6 +92,11 @@ export const SessionNavigator = observer(function SessionNavigator() {
           name="PrepareRun"
           component={PrepareRunScreen}
           options={{ title: 'Prepare a run' }}
+        />
+        <Stack.Screen
+          name="CompareRun"
+          component={CompareRunScreen}
+          options={{ title: 'Compare with' }}
         />
         <Stack.Screen name="Runs" component={RunsScreen} options={{ title: 'All runs' }} />
         <Stack.Screen

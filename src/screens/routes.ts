@@ -35,6 +35,7 @@ export type SessionRoutes = {
   Run: undefined;
   PrepareRun: undefined;
   Runs: undefined;
+  CompareRun: undefined;
   RunRecord: { runId: string; section: RunSection };
   /** Corrects or withdraws the sample of `eventId`; without it, adds one. */
   Sample: { runId: string; eventId?: string };

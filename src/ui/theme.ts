@@ -15,6 +15,7 @@ const LIGHT_COLORS = {
   warningBackground: '#FFF3DC',
   backdrop: '#00000099',
   switchThumb: '#FFFFFF',
+  comparison: '#A3ABB8',
 };
 
 export type Colors = typeof LIGHT_COLORS;
@@ -35,6 +36,7 @@ const DARK_COLORS: Colors = {
   warningBackground: '#38290C',
   backdrop: '#000000B3',
   switchThumb: '#EDF1F7',
+  comparison: '#667286',
 };
 
 const LIGHT_SERIES_COLORS = ['#1F6FEB', '#8250DF', '#0B8A8F', '#BF3989', '#4C8A1E', '#7A6248'];

@@ -125,7 +125,7 @@ describe('on TREND', () => {
     await renderTrend();
     await selectRadio('8 h');
 
-    await tapChart(0.75);
+    await tapChart('DO', 0.75, 100);
 
     expect(screen.getByText('◆ 16:00 Refilled the base bottle')).toBeVisible();
   });

@@ -5,8 +5,6 @@ import type { ParameterKey } from '../parameters/parameter';
 import type { Timestamp } from '../time';
 import type { Alarm, AlarmType } from './alarm';
 
-const MAX_MARKED_ALARM_COUNT = 100;
-
 export interface AlarmFilter {
   parameterKey?: ParameterKey;
   type?: AlarmType;
@@ -45,16 +43,4 @@ export function mergeAlarmHistory(history: Page<Alarm>, polledAlarms: readonly A
     ({ raisedAt }) => !hasMore || Date.parse(raisedAt) >= loadedSinceMs,
   );
   return sortNewestFirst(upsertAlarms(items, loadedAlarms));
-}
-
-/** Returns the newest alarms for a chart of `keys`, after a poll has reported `openAlarms`. */
-export function addMarkedAlarms(
-  markedAlarms: readonly Alarm[],
-  openAlarms: readonly Alarm[],
-  keys: readonly string[],
-): Alarm[] {
-  const alarms = upsertAlarms(markedAlarms, openAlarms).filter((alarm) =>
-    keys.includes(alarm.parameterKey),
-  );
-  return sortNewestFirst(alarms).slice(0, MAX_MARKED_ALARM_COUNT);
 }

@@ -1,22 +1,27 @@
-import { scaleLinear } from 'd3-scale';
-
-import { ALL_TIME, type TimeRange, type TrendSeries } from '../trend/trend';
-import { calculateExtent, sliceSeries } from '../trend/trendSeries';
+import { calculateExtent } from '../trend/extent';
+import { interpolateValue } from '../trend/traceValues';
+import type { TimeRange, Trace } from '../trend/trend';
+import { listBuckets, sliceSeries } from '../trend/trendSeries';
 import { buildLinePath } from './linePath';
+import { getDrawnRange, getTimeX, PLOT_PADDING } from './timeScale';
+import { createLinearScale, createLogScale, type ValueScale } from './valueScale';
 
 export const LINE_WIDTH = 1.5;
 
-/** Keeps a line on the edge, and a bucket that starts just before the range, from being clipped. */
-const PLOT_PADDING = 4;
-const MIN_TICK_SPACING = 36;
-
-export interface SubplotInput {
-  series: TrendSeries;
-  bucketMs: number;
-  range: TimeRange;
-  /** The smallest range of the scale, so that noise does not fill the plot. */
+export interface SubplotContent extends Trace {
+  /** Another run's values, at this run's times. */
+  comparison?: Trace;
+  /** A line by default. `logPoints` omits values of 0. */
+  drawing?: 'points' | 'logPoints';
+  /** The smallest range of the scale. */
   minSpan: number;
-  /** Values that the scale must include, such as the setpoint. */
+  /** Replaces the drawn values as what the scale must include. */
+  fittedValues?: readonly number[];
+}
+
+export interface SubplotInput extends SubplotContent {
+  range: TimeRange;
+  /** Further values that the scale must include, such as the setpoint. */
   referenceValues: readonly number[];
   /** `width` and `height` are in points. */
   width: number;
@@ -24,67 +29,71 @@ export interface SubplotInput {
   pixelRatio: number;
 }
 
-export interface SubplotGeometry {
-  /** In device pixels; everything else is in points. */
+export interface SubplotGeometry extends ValueScale {
+  /** The paths are in device pixels; everything else is in points. */
   path: string;
-  ticks: { y: number; label: string }[];
-  getY: (value: number) => number;
+  comparisonPath: string | undefined;
 }
 
 export function calculateSubplotGeometry(input: SubplotInput): SubplotGeometry {
-  const { bucketMs, range, minSpan, referenceValues, width, height, pixelRatio } = input;
-  const series = sliceSeries(input.series, bucketMs, range, 1);
-  // The buckets outside the range count only if the line between them is all there is to see.
-  const extent =
-    calculateExtent(series, bucketMs, range) ?? calculateExtent(series, bucketMs, ALL_TIME);
-  const valuesToShow = extent ? [extent.min, extent.max, ...referenceValues] : referenceValues;
-  const tickCount = Math.floor(height / MIN_TICK_SPACING);
-  // A low plot is labelled at its ends only, so these can be rounded more finely.
-  const hasInnerTicks = tickCount >= 3;
-  const scale = scaleLinear(calculateDomain(valuesToShow, minSpan), [
-    height - PLOT_PADDING,
-    PLOT_PADDING,
-  ]).nice(hasInnerTicks ? tickCount : undefined);
-  const [minValue = 0, maxValue = minSpan] = scale.domain();
-  const tickValues = hasInnerTicks ? scale.ticks(tickCount) : [minValue, maxValue];
+  const { comparison, drawing, fittedValues, minSpan, referenceValues, height } = input;
+  const traces = comparison ? [input, comparison] : [input];
+  const values = referenceValues.concat(
+    fittedValues ?? traces.flatMap((trace) => listDrawnValues(trace, input)),
+  );
+  const scale =
+    drawing === 'logPoints'
+      ? createLogScale(values, height)
+      : createLinearScale(values, minSpan, height);
   return {
-    path: buildLinePath(series, {
-      range,
-      leftX: PLOT_PADDING * pixelRatio,
-      rightX: (width - PLOT_PADDING) * pixelRatio,
-      minValue,
-      maxValue,
-      bottomY: scale(minValue) * pixelRatio,
-      topY: scale(maxValue) * pixelRatio,
-      strokeWidth: LINE_WIDTH * pixelRatio,
-    }),
-    ticks: tickValues.map((value) => ({ y: scale(value), label: String(value) })),
-    getY: scale,
+    ...scale,
+    path: buildPath(input, scale, input),
+    comparisonPath: comparison && buildPath(comparison, scale, input),
   };
 }
 
-/** Returns the position in points at which `timeMs` is drawn. */
-export function getTimeX(timeMs: number, { fromMs, toMs }: TimeRange, width: number): number {
-  'worklet';
-  return PLOT_PADDING + ((timeMs - fromMs) / (toMs - fromMs)) * (width - 2 * PLOT_PADDING);
+/** Returns every point or, for a line, its extremes and the values at which it leaves the plot. */
+function listDrawnValues(
+  { series, bucketMs }: Trace,
+  { drawing, range, width }: SubplotInput,
+): number[] {
+  const drawnRange = getDrawnRange(range, width);
+  const drawnSeries = sliceSeries(series, bucketMs, drawnRange, 0);
+  if (drawing) {
+    return drawnSeries.lastValues;
+  }
+  const extent = calculateExtent(drawnSeries);
+  return [
+    extent?.min,
+    extent?.max,
+    interpolateValue(series, drawnRange.fromMs),
+    interpolateValue(series, drawnRange.toMs),
+  ].filter((value) => typeof value === 'number');
 }
 
-/** The inverse of `getTimeX`, limited to `range`. */
-export function getTimeAtX(x: number, { fromMs, toMs }: TimeRange, width: number): number {
-  return scaleLinear([PLOT_PADDING, width - PLOT_PADDING], [fromMs, toMs]).clamp(true)(x);
-}
-
-function calculateDomain(values: readonly number[], minSpan: number): [number, number] {
-  if (values.length === 0) {
-    return [0, minSpan];
+function buildPath(
+  { series, bucketMs }: Trace,
+  { min, max, getY }: ValueScale,
+  { drawing, range, width, pixelRatio }: SubplotInput,
+): string {
+  if (drawing) {
+    // A round line cap turns each short segment into a dot.
+    return listBuckets(sliceSeries(series, bucketMs, range, 0))
+      .filter(({ last }) => Number.isFinite(getY(last)))
+      .map(
+        ({ startMs, last }) =>
+          `M${Math.round(getTimeX(startMs, range, width) * pixelRatio)} ${Math.round(getY(last) * pixelRatio)}h0.1`,
+      )
+      .join('');
   }
-  const min = Math.min(...values);
-  const max = Math.max(...values);
-  if (max - min >= minSpan) {
-    return [min, max];
-  }
-  const centeredMin = (min + max - minSpan) / 2;
-  // A stopped pump or stirrer gets no negative scale.
-  const domainMin = min >= 0 ? Math.max(0, centeredMin) : centeredMin;
-  return [domainMin, domainMin + minSpan];
+  return buildLinePath(sliceSeries(series, bucketMs, range, 1), {
+    range,
+    leftX: PLOT_PADDING * pixelRatio,
+    rightX: (width - PLOT_PADDING) * pixelRatio,
+    minValue: min,
+    maxValue: max,
+    bottomY: getY(min) * pixelRatio,
+    topY: getY(max) * pixelRatio,
+    strokeWidth: LINE_WIDTH * pixelRatio,
+  });
 }

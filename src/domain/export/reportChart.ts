@@ -1,6 +1,7 @@
 import escapeHtml from 'escape-html';
 
-import { calculateSubplotGeometry, getTimeX } from '../chart/subplotGeometry';
+import { calculateSubplotGeometry } from '../chart/subplotGeometry';
+import { getTimeX } from '../chart/timeScale';
 import { calculateHourTicks } from '../chart/timeTicks';
 import type { Sample, TimeRange, TrendSeries } from '../trend/trend';
 

@@ -16,9 +16,10 @@ import { listSamplePoints, SAMPLE_KEYS, SAMPLE_QUANTITIES } from '../samples/cul
 import { createSampleTable } from '../samples/sampleTable';
 import { MINUTE_MS } from '../time';
 import { formatFullDateTime, formatUtcOffset } from '../timeFormat';
+import { calculateExtents } from '../trend/extent';
 import { EMPTY_SERIES, type TimeRange } from '../trend/trend';
 import type { TrendData } from '../trend/trendData';
-import { calculateExtents, createSeries } from '../trend/trendSeries';
+import { createSeries } from '../trend/trendSeries';
 import { renderReportChart, type ReportChart } from './reportChart';
 import { REPORT_STYLE } from './reportStyle';
 

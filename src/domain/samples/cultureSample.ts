@@ -39,6 +39,10 @@ export const SAMPLE_STATUS_LABELS = {
   withdrawn: 'Withdrawn',
 };
 
+export function isGrowthKey(key: string): key is GrowthKey {
+  return key === 'od600' || key === 'cellDensity';
+}
+
 export function getGrowthKey(vesselId: string): GrowthKey {
   return findVessel(vesselId)?.isCellCulture ? 'cellDensity' : 'od600';
 }

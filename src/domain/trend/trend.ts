@@ -1,3 +1,4 @@
+import type { Severity } from '../alarms/severity';
 import type { ParameterKey } from '../parameters/parameter';
 import { type Timestamp, toTimestamp } from '../time';
 
@@ -12,6 +13,9 @@ export interface Sample {
   value: number;
 }
 
+/** The starts of the buckets in which an alarm was raised, in ascending order. */
+export type AlarmMarkers = Record<Severity, number[]>;
+
 /** Columns of equal length, with one entry per bucket that holds a sample, in ascending order. */
 export interface TrendSeries {
   bucketStartsMs: number[];
@@ -20,6 +24,13 @@ export interface TrendSeries {
   lastValues: number[];
   /** When the controller was off or the sensor was faulty, in ascending order. */
   gaps: TimeRange[];
+  alarmMarkers?: AlarmMarkers;
+}
+
+/** A series with the duration of its buckets. */
+export interface Trace {
+  series: TrendSeries;
+  bucketMs: number;
 }
 
 export type SeriesByKey = Partial<Record<ParameterKey, TrendSeries>>;
@@ -43,6 +54,10 @@ export const EMPTY_SERIES: TrendSeries = {
 
 export function isInRange(timeMs: number, { fromMs, toMs }: TimeRange): boolean {
   return fromMs <= timeMs && timeMs <= toMs;
+}
+
+export function shiftRange({ fromMs, toMs }: TimeRange, offsetMs: number): TimeRange {
+  return { fromMs: fromMs + offsetMs, toMs: toMs + offsetMs };
 }
 
 export function convertToTimestamps({ fromMs, toMs }: TimeRange): {

@@ -1,4 +1,6 @@
+import type { Alarm } from '../alarms/alarm';
 import { isParameterKey, type Parameter } from '../parameters/parameter';
+import { addMarkers, NO_MARKERS } from './alarmMarkers';
 import { EMPTY_SERIES, type SeriesByKey, type TrendSeries } from './trend';
 import { addSample, appendGap, mergeBuckets, replaceSeriesTail, sliceSeries } from './trendSeries';
 import type { TrendQuery } from './trendView';
@@ -57,14 +59,39 @@ export function appendHistory(
   return limitBucketCount({ seriesByKey, bucketMs: data.bucketMs, endMs: query.toMs });
 }
 
-function limitBucketCount(data: TrendData): TrendData {
+export function markAlarms(data: TrendData, alarms: readonly Alarm[]): TrendData {
+  return mapSeries(data, (series, key) => {
+    const timesByType = alarms
+      .filter(({ parameterKey }) => parameterKey === key)
+      .map(({ type, raisedAt }): [string, number[]] => [type, [Date.parse(raisedAt)]]);
+    return {
+      ...series,
+      alarmMarkers: addMarkers(series.alarmMarkers ?? NO_MARKERS, timesByType, data.bucketMs),
+    };
+  });
+}
+
+export function mapSeries(
+  data: TrendData,
+  convertSeries: (series: TrendSeries, key: string) => TrendSeries,
+): TrendData {
   const entries = Object.entries<TrendSeries>(data.seriesByKey);
-  if (entries.every(([, series]) => series.bucketStartsMs.length <= MAX_BUCKET_COUNT)) {
+  return {
+    ...data,
+    seriesByKey: Object.fromEntries(
+      entries.map(([key, series]) => [key, convertSeries(series, key)]),
+    ),
+  };
+}
+
+function limitBucketCount(data: TrendData): TrendData {
+  if (
+    Object.values<TrendSeries>(data.seriesByKey).every(
+      (series) => series.bucketStartsMs.length <= MAX_BUCKET_COUNT,
+    )
+  ) {
     return data;
   }
   const bucketMs = 2 * data.bucketMs;
-  const seriesByKey = Object.fromEntries(
-    entries.map(([key, series]) => [key, mergeBuckets(series, bucketMs)]),
-  );
-  return { ...data, seriesByKey, bucketMs };
+  return { ...mapSeries(data, (series) => mergeBuckets(series, bucketMs)), bucketMs };
 }

@@ -1,19 +1,23 @@
 import { PARAMETER_KEYS, type ParameterKey } from '../parameters/parameter';
 import type { RunTimes } from '../run/runRecord';
-import { HOUR_MS, MINUTE_MS } from '../time';
+import { SAMPLE_KEYS, type SampleKey } from '../samples/cultureSample';
+import { HOUR_MS, MINUTE_MS, type Timestamp } from '../time';
 import { MIN_VIEW_DURATION_MS, type TrendView } from './trendView';
 
 export const MAX_SERIES_COUNT = 6;
 export const TREND_WINDOWS = ['15min', '1h', '8h', '24h', 'run'] as const;
 export const SUGGESTED_KEYS: readonly ParameterKey[] = ['temp', 'stirrer', 'pH', 'DO'];
 
+export const TREND_KEYS = [...PARAMETER_KEYS, ...SAMPLE_KEYS];
+
+export type TrendKey = ParameterKey | SampleKey;
 export type TrendWindow = (typeof TREND_WINDOWS)[number];
 
 export interface TrendSelection {
   /** In display order. */
-  keys: ParameterKey[];
+  keys: TrendKey[];
   /** For each of `keys`, an index into the theme's series colours. */
-  colors: Partial<Record<ParameterKey, number>>;
+  colors: Partial<Record<TrendKey, number>>;
   window: TrendWindow;
 }
 
@@ -27,7 +31,7 @@ const WINDOW_DURATIONS_MS = {
 };
 
 /** Gives `key` the first unused colour. A full selection is returned unchanged. */
-export function addKey(selection: TrendSelection, key: ParameterKey): TrendSelection {
+export function addKey(selection: TrendSelection, key: TrendKey): TrendSelection {
   if (selection.keys.length >= MAX_SERIES_COUNT || selection.keys.includes(key)) {
     return selection;
   }
@@ -36,13 +40,13 @@ export function addKey(selection: TrendSelection, key: ParameterKey): TrendSelec
   while (usedIndexes.includes(colorIndex)) {
     colorIndex += 1;
   }
-  const keys = PARAMETER_KEYS.filter(
+  const keys = TREND_KEYS.filter(
     (candidate) => candidate === key || selection.keys.includes(candidate),
   );
   return { ...selection, keys, colors: { ...selection.colors, [key]: colorIndex } };
 }
 
-export function removeKey(selection: TrendSelection, key: ParameterKey): TrendSelection {
+export function removeKey(selection: TrendSelection, key: TrendKey): TrendSelection {
   const keys = selection.keys.filter((candidate) => candidate !== key);
   return {
     ...selection,
@@ -59,13 +63,14 @@ export function getWindowView(
   if (trendWindow !== 'run') {
     return { type: 'trailing', durationMs: WINDOW_DURATIONS_MS[trendWindow] };
   }
-  if (!run?.startedAt) {
-    return null;
-  }
-  const fromMs = Date.parse(run.startedAt);
-  if (run.endedAt === null) {
+  return run?.startedAt ? getRunView(run.startedAt, run.endedAt) : null;
+}
+
+export function getRunView(startedAt: Timestamp, endedAt: Timestamp | null): TrendView {
+  const fromMs = Date.parse(startedAt);
+  if (endedAt === null) {
     return { type: 'growing', fromMs };
   }
-  const toMs = Date.parse(run.endedAt);
+  const toMs = Date.parse(endedAt);
   return { type: 'fixed', fromMs: Math.min(fromMs, toMs - MIN_VIEW_DURATION_MS), toMs };
 }

@@ -1,19 +1,7 @@
 import { bisectLeft, bisectRight } from 'd3-array';
 
-import { SECOND_MS } from '../time';
-import {
-  ALL_TIME,
-  type Extent,
-  type ExtentsByKey,
-  isInRange,
-  type Sample,
-  type SeriesByKey,
-  type TimeRange,
-  type TrendSeries,
-} from './trend';
-
-/** How long after the last bucket its value still counts as the value at that time. */
-const MAX_EXTRAPOLATION_MS = 10 * SECOND_MS;
+import { mapMarkers, NO_MARKERS } from './alarmMarkers';
+import { type Sample, shiftRange, type TimeRange, type TrendSeries } from './trend';
 
 export interface Bucket {
   startMs: number;
@@ -34,7 +22,7 @@ export function createSeries(samples: readonly Sample[]): TrendSeries {
   };
 }
 
-function getBucket(series: TrendSeries, index: number): Bucket | undefined {
+export function getBucket(series: TrendSeries, index: number): Bucket | undefined {
   const startMs = series.bucketStartsMs[index];
   const min = series.minValues[index];
   const max = series.maxValues[index];
@@ -43,6 +31,10 @@ function getBucket(series: TrendSeries, index: number): Bucket | undefined {
     return undefined;
   }
   return { startMs, min, max, last };
+}
+
+export function listBuckets(series: TrendSeries): Bucket[] {
+  return series.bucketStartsMs.flatMap((_, index) => getBucket(series, index) ?? []);
 }
 
 /** Returns the buckets that overlap `range`, plus `neighborCount` on each side. */
@@ -64,18 +56,15 @@ export function sliceSeries(
     maxValues: series.maxValues.slice(startIndex, endIndex),
     lastValues: series.lastValues.slice(startIndex, endIndex),
     gaps: series.gaps.filter((gap) => gap.toMs >= earliestMs),
+    alarmMarkers:
+      series.alarmMarkers &&
+      mapMarkers(series.alarmMarkers, (timesMs) =>
+        timesMs.slice(
+          bisectRight(timesMs, range.fromMs - bucketMs),
+          bisectRight(timesMs, range.toMs),
+        ),
+      ),
   };
-}
-
-export function calculateExtent(
-  series: TrendSeries,
-  bucketMs: number,
-  range: TimeRange,
-): Extent | null {
-  const { minValues, maxValues } = sliceSeries(series, bucketMs, range, 0);
-  return minValues.length === 0
-    ? null
-    : { min: Math.min(...minValues), max: Math.max(...maxValues) };
 }
 
 /** Merges a sample into its bucket, so a repeated or late sample keeps the series ordered. */
@@ -90,6 +79,7 @@ export function addSample(
   const bucket = series.bucketStartsMs[index] === startMs ? getBucket(series, index) : undefined;
   const replacedCount = bucket ? 1 : 0;
   return {
+    ...series,
     bucketStartsMs: series.bucketStartsMs.toSpliced(index, replacedCount, startMs),
     minValues: series.minValues.toSpliced(
       index,
@@ -102,7 +92,6 @@ export function addSample(
       Math.max(value, bucket?.max ?? value),
     ),
     lastValues: series.lastValues.toSpliced(index, replacedCount, value),
-    gaps: series.gaps,
   };
 }
 
@@ -113,7 +102,7 @@ export function replaceSeriesTail(
   newSeries: TrendSeries,
 ): TrendSeries {
   const keptCount = bisectLeft(series.bucketStartsMs, fromMs);
-  const joinColumn = (name: Exclude<keyof TrendSeries, 'gaps'>): number[] =>
+  const joinColumn = (name: Exclude<keyof TrendSeries, 'gaps' | 'alarmMarkers'>): number[] =>
     series[name].slice(0, keptCount).concat(newSeries[name]);
   return {
     bucketStartsMs: joinColumn('bucketStartsMs'),
@@ -121,6 +110,9 @@ export function replaceSeriesTail(
     maxValues: joinColumn('maxValues'),
     lastValues: joinColumn('lastValues'),
     gaps: [...series.gaps.filter((gap) => gap.toMs < fromMs), ...newSeries.gaps],
+    alarmMarkers: mapMarkers(series.alarmMarkers ?? NO_MARKERS, (timesMs, severity) =>
+      timesMs.filter((timeMs) => timeMs < fromMs).concat(newSeries.alarmMarkers?.[severity] ?? []),
+    ),
   };
 }
 
@@ -139,9 +131,7 @@ export function appendGap(series: TrendSeries, gap: TimeRange): TrendSeries {
 /** `bucketMs` must be a multiple of the series' present bucket duration. */
 export function mergeBuckets(series: TrendSeries, bucketMs: number): TrendSeries {
   const buckets: Bucket[] = [];
-  for (const bucket of series.bucketStartsMs.flatMap(
-    (_, index) => getBucket(series, index) ?? [],
-  )) {
+  for (const bucket of listBuckets(series)) {
     const startMs = bucket.startMs - (bucket.startMs % bucketMs);
     const mergedBucket = buckets.at(-1);
     if (mergedBucket?.startMs === startMs) {
@@ -153,33 +143,20 @@ export function mergeBuckets(series: TrendSeries, bucketMs: number): TrendSeries
     }
   }
   return {
+    ...series,
     bucketStartsMs: buckets.map(({ startMs }) => startMs),
     minValues: buckets.map(({ min }) => min),
     maxValues: buckets.map(({ max }) => max),
     lastValues: buckets.map(({ last }) => last),
-    gaps: series.gaps,
   };
 }
 
-/** Returns the latest bucket that starts by `timeMs`, or undefined where no line is drawn. */
-export function findBucketAt(
-  series: TrendSeries,
-  bucketMs: number,
-  timeMs: number,
-): Bucket | undefined {
-  const lastStartMs = series.bucketStartsMs.at(-1) ?? -Infinity;
-  const isAfterData = timeMs > lastStartMs + bucketMs + MAX_EXTRAPOLATION_MS;
-  const isInGap = series.gaps.some((gap) => isInRange(timeMs, gap));
-  return isAfterData || isInGap
-    ? undefined
-    : getBucket(series, bisectRight(series.bucketStartsMs, timeMs) - 1);
-}
-
-export function calculateExtents(seriesByKey: SeriesByKey): ExtentsByKey {
-  return Object.fromEntries(
-    Object.entries<TrendSeries>(seriesByKey).map(([key, series]) => [
-      key,
-      calculateExtent(series, 1, ALL_TIME),
-    ]),
-  );
+export function shiftSeries(series: TrendSeries, offsetMs: number): TrendSeries {
+  const shiftTimes = (timesMs: number[]): number[] => timesMs.map((timeMs) => timeMs + offsetMs);
+  return {
+    ...series,
+    bucketStartsMs: shiftTimes(series.bucketStartsMs),
+    gaps: series.gaps.map((gap) => shiftRange(gap, offsetMs)),
+    alarmMarkers: series.alarmMarkers && mapMarkers(series.alarmMarkers, shiftTimes),
+  };
 }

@@ -10,7 +10,7 @@ const MIN_MARGIN_MS = 6 * MINUTE_MS;
 /** The fraction of a chart's width that a finger cannot resolve. */
 const TOUCH_TOLERANCE_FRACTION = 0.02;
 /** Covers what was polled less often than the values, or was in transit, when updates stopped. */
-export const CATCH_UP_OVERLAP_MS = 30 * SECOND_MS;
+const CATCH_UP_OVERLAP_MS = 30 * SECOND_MS;
 const ALARM_CONTEXT_MS = 30 * MINUTE_MS;
 
 /** Which times a chart shows. `trailing` and `growing` end now and follow live values. */
@@ -18,6 +18,8 @@ export type TrendView =
   | { type: 'trailing'; durationMs: number }
   | { type: 'growing'; fromMs: number }
   | ({ type: 'fixed' } & TimeRange);
+
+export const LAST_HOUR_VIEW: TrendView = { type: 'trailing', durationMs: HOUR_MS };
 
 export interface TrendQuery extends TimeRange {
   bucketMs: number;

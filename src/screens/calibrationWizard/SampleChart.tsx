@@ -17,6 +17,7 @@ export function SampleChart({ samples, maxDrift }: SampleChartProps): ReactNode 
   const fromMs = samples[0]?.timeMs ?? 0;
   const toMs = Math.max(fromMs + MINUTE_MS, samples.at(-1)?.timeMs ?? 0);
   const subplot = {
+    id: 'readings',
     label: 'Recent readings',
     valueText: '',
     accessibleName: 'Chart of the recent readings',

@@ -33,6 +33,7 @@ export function ProfilePreview({ pump, steps, savedSteps }: ProfilePreviewProps)
   const valueText =
     pump.mode === 'profile' ? `Running, at minute ${Math.floor(minute)}` : 'Not running';
   const subplot = {
+    id: 'profile',
     label: 'mL/h',
     valueText,
     accessibleName: `Feed profile. ${valueText}`,

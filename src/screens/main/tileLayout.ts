@@ -6,12 +6,10 @@ const NARROW_PHONE_BREAKPOINT = 360;
 const LARGE_TABLET_BREAKPOINT = 720;
 const MAX_COLUMN_COUNT = 5;
 
+const PREFERRED_COLUMN_WIDTH = 200;
+
 /** At font scale 1. They leave room for the widest value, "Detected", which is 4 em wide. */
-const WIDTHS_BY_VARIANT = {
-  smallValue: { minTwoColumnWidth: 300, preferredColumnWidth: 200 },
-  value: { minTwoColumnWidth: 330, preferredColumnWidth: 200 },
-  largeValue: { minTwoColumnWidth: 400, preferredColumnWidth: 240 },
-};
+const MIN_TWO_COLUMN_WIDTHS = { smallValue: 300, value: 330, largeValue: 400 };
 
 interface TileLayout {
   columnCount: number;
@@ -32,9 +30,8 @@ function getValueVariant(shorterSideLength: number): ValueVariant {
 }
 
 function getColumnCount(scaledWidth: number, valueVariant: ValueVariant): number {
-  const { minTwoColumnWidth, preferredColumnWidth } = WIDTHS_BY_VARIANT[valueVariant];
-  if (scaledWidth < minTwoColumnWidth) {
+  if (scaledWidth < MIN_TWO_COLUMN_WIDTHS[valueVariant]) {
     return 1;
   }
-  return Math.min(MAX_COLUMN_COUNT, Math.max(2, Math.floor(scaledWidth / preferredColumnWidth)));
+  return Math.min(MAX_COLUMN_COUNT, Math.max(2, Math.floor(scaledWidth / PREFERRED_COLUMN_WIDTH)));
 }

@@ -16,7 +16,13 @@ import { Text } from '../../ui/Text';
 import { useSessionStores } from '../shared/storeContexts';
 import { LastHourChart } from './LastHourChart';
 
-export const ReadingCard = observer(function ReadingCard({ parameter }: { parameter: Parameter }) {
+export const ReadingCard = observer(function ReadingCard({
+  parameter,
+  plotHeight,
+}: {
+  parameter: Parameter;
+  plotHeight: number;
+}) {
   const { connectionStore, parameterStore, parameterWriteStore } = useSessionStores();
   const write = parameterWriteStore.findWrite(parameter.key);
   return (
@@ -42,10 +48,7 @@ export const ReadingCard = observer(function ReadingCard({ parameter }: { parame
           {formatOutput({ ...parameter, outputLabel: parameter.outputLabel || 'Output' })}
         </Text>
       </Row>
-      <LastHourChart
-        parameterKey={parameter.key}
-        setpoint={parameter.mode === 'profile' ? null : parameter.setpoint}
-      />
+      <LastHourChart parameterKey={parameter.key} plotHeight={plotHeight} />
     </Card>
   );
 });

@@ -2,29 +2,31 @@ import { observer } from 'mobx-react-lite';
 import { useMemo } from 'react';
 
 import type { RunDetail } from '../../domain/run/runRecord';
-import { getWindowView } from '../../domain/trend/trendSelection';
+import { getRunView } from '../../domain/trend/trendSelection';
 import { Card } from '../../ui/Card';
 import { HistoryChart } from '../shared/historyChart/HistoryChart';
+import { useChartView } from '../shared/historyChart/useChartView';
 import { useSessionStores } from '../shared/storeContexts';
 
 /** The whole run, with the parameters that TREND shows or else the suggested ones. */
 export const RunChart = observer(function RunChart({ run }: { run: RunDetail }) {
+  const { chartOptionsStore, trendSelectionStore } = useSessionStores();
+  const { keys, colors } = trendSelectionStore.nonEmptySelection;
   const { startedAt, endedAt } = run;
-  const selection = useSessionStores().trendSelectionStore.nonEmptySelection;
-  const view = useMemo(() => getWindowView('run', { startedAt, endedAt }), [startedAt, endedAt]);
-
+  const chartView = useChartView(
+    useMemo(() => getRunView(startedAt, endedAt), [startedAt, endedAt]),
+  );
   return (
-    view && (
-      <Card>
-        <HistoryChart
-          keys={selection.keys}
-          colors={selection.colors}
-          baseView={view}
-          run={run}
-          includesEvents
-          plotHeight={72}
-        />
-      </Card>
-    )
+    <Card>
+      <HistoryChart
+        keys={keys}
+        colors={colors}
+        chartView={chartView}
+        run={run}
+        options={{ ...chartOptionsStore.options, comparedRun: null, showsRunHours: true }}
+        includesEvents
+        plotHeight={72}
+      />
+    </Card>
   );
 });

@@ -1,10 +1,11 @@
 import { observer } from 'mobx-react-lite';
 
-import { PARAMETER_KEYS } from '../../domain/parameters/parameter';
+import { listTrendQuantities } from '../../domain/trend/trendQuantity';
 import {
   addKey,
   MAX_SERIES_COUNT,
   removeKey,
+  TREND_KEYS,
   type TrendSelection,
 } from '../../domain/trend/trendSelection';
 import { Button } from '../../ui/Button';
@@ -30,22 +31,24 @@ export const ParameterSelectionSheet = observer(function ParameterSelectionSheet
   return (
     <Sheet title="Select parameters" subtitle={subtitle} onClose={onClose}>
       <List>
-        {PARAMETER_KEYS.filter((key) => !parameterStore.isAbsent(key)).map((key) => {
-          const isChecked = selection.keys.includes(key);
-          return (
-            <CheckboxRow
-              key={key}
-              title={parameterStore.getLabel(key)}
-              isChecked={isChecked}
-              restriction={isFull && !isChecked ? 'Chart is full' : null}
-              onToggle={() =>
-                trendSelectionStore.saveSelection(
-                  isChecked ? removeKey(selection, key) : addKey(selection, key),
-                )
-              }
-            />
-          );
-        })}
+        {listTrendQuantities(TREND_KEYS, parameterStore.descriptors).map(
+          ({ key, label, isSampled }) => {
+            const isChecked = selection.keys.includes(key);
+            return (
+              <CheckboxRow
+                key={key}
+                title={isSampled ? `${label} (samples)` : label}
+                isChecked={isChecked}
+                restriction={isFull && !isChecked ? 'Chart is full' : null}
+                onToggle={() =>
+                  trendSelectionStore.saveSelection(
+                    isChecked ? removeKey(selection, key) : addKey(selection, key),
+                  )
+                }
+              />
+            );
+          },
+        )}
       </List>
       <Button label="Done" onPress={onClose} />
     </Sheet>

@@ -2,31 +2,25 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 
-import { TREND_WINDOWS, type TrendWindow } from '../../domain/trend/trendSelection';
 import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { EmptyState } from '../../ui/EmptyState';
-import { SegmentedControl } from '../../ui/SegmentedControl';
+import { CompareButton } from '../shared/historyChart/CompareButton';
 import { SessionScreen } from '../shared/layout/SessionScreen';
 import { ClockNotice } from '../shared/session/ClockNotice';
 import { useSessionStores } from '../shared/storeContexts';
+import { ChartOptionList } from './ChartOptionList';
 import { ParameterSelectionSheet } from './ParameterSelectionSheet';
-import { TrendChart } from './TrendChart';
-
-const WINDOW_LABELS: Record<TrendWindow, string> = {
-  '15min': '15 min',
-  '1h': '1 h',
-  '8h': '8 h',
-  '24h': '24 h',
-  run: 'Whole run',
-};
+import { WindowedChart } from './WindowedChart';
 
 export const TrendScreen = observer(function TrendScreen() {
-  const { trendSelectionStore } = useSessionStores();
+  const { runStore, trendSelectionStore } = useSessionStores();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { selection } = trendSelectionStore;
   if (selection === null) {
     return null;
   }
+  const hasRunChart = selection.keys.length > 0 && Boolean(runStore.run?.startedAt);
   return (
     <SessionScreen isFullWidth={selection.keys.length > 0}>
       <ClockNotice />
@@ -42,18 +36,17 @@ export const TrendScreen = observer(function TrendScreen() {
           />
         </EmptyState>
       ) : (
-        <>
-          <SegmentedControl
-            accessibleName="Time window"
-            values={TREND_WINDOWS}
-            labels={WINDOW_LABELS}
-            selectedValue={selection.window}
-            onSelect={(trendWindow) => trendSelectionStore.setWindow(trendWindow)}
-          />
-          <TrendChart selection={selection} />
-        </>
+        <WindowedChart selection={selection} />
       )}
-      <Button variant="secondary" label="Select parameters" onPress={() => setIsSheetOpen(true)} />
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label="Select parameters"
+          onPress={() => setIsSheetOpen(true)}
+        />
+        {hasRunChart && <CompareButton />}
+      </ButtonRow>
+      {hasRunChart && <ChartOptionList keys={selection.keys} />}
       {isSheetOpen && (
         <ParameterSelectionSheet selection={selection} onClose={() => setIsSheetOpen(false)} />
       )}

@@ -1,13 +1,14 @@
 import { makeAutoObservable, reaction, runInAction } from 'mobx';
 import * as v from 'valibot';
 
-import { PARAMETER_KEYS } from '../../domain/parameters/parameter';
+import { isParameterKey } from '../../domain/parameters/parameter';
 import {
   addKey,
   EMPTY_SELECTION,
   MAX_SERIES_COUNT,
   removeKey,
   SUGGESTED_KEYS,
+  TREND_KEYS,
   TREND_WINDOWS,
   type TrendSelection,
   type TrendWindow,
@@ -22,8 +23,8 @@ const colorIndexSchema = v.optional(
 );
 
 const selectionSchema: v.GenericSchema<TrendSelection> = v.object({
-  keys: v.pipe(v.array(v.picklist(PARAMETER_KEYS)), v.maxLength(MAX_SERIES_COUNT)),
-  colors: v.object(Object.fromEntries(PARAMETER_KEYS.map((key) => [key, colorIndexSchema]))),
+  keys: v.pipe(v.array(v.picklist(TREND_KEYS)), v.maxLength(MAX_SERIES_COUNT)),
+  colors: v.object(Object.fromEntries(TREND_KEYS.map((key) => [key, colorIndexSchema]))),
   window: v.picklist(TREND_WINDOWS),
 });
 
@@ -53,7 +54,7 @@ export class TrendSelectionStore {
     return (
       this.storedSelection &&
       this.storedSelection.keys
-        .filter((key) => this.dependencies.parameterStore.isAbsent(key))
+        .filter((key) => isParameterKey(key) && this.dependencies.parameterStore.isAbsent(key))
         .reduce(removeKey, this.storedSelection)
     );
   }

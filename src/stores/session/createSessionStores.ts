@@ -7,6 +7,7 @@ import type {
 import { AlarmHistoryStore } from './AlarmHistoryStore';
 import { AlarmLimitStore } from './AlarmLimitStore';
 import { CalibrationStore } from './CalibrationStore';
+import { ChartOptionsStore } from './chart/ChartOptionsStore';
 import { ChartStore } from './chart/ChartStore';
 import { LoggerStore } from './LoggerStore';
 import { NetworkStore } from './NetworkStore';
@@ -26,6 +27,7 @@ export interface SessionStores extends Omit<MonitoringStores, 'client' | 'poller
   alarmLimitStore: AlarmLimitStore;
   calibrationStore: CalibrationStore;
 
+  chartOptionsStore: ChartOptionsStore;
   loggerStore: LoggerStore;
   networkStore: NetworkStore;
   pidStore: PidStore;
@@ -88,6 +90,7 @@ export function createSessionStores(
       signal,
     }),
 
+    chartOptionsStore: new ChartOptionsStore(),
     loggerStore: new LoggerStore(client, services.fileExport),
     networkStore: new NetworkStore(client),
     pidStore: new PidStore(client),

@@ -4,19 +4,23 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import { calculateTimeTicks } from '../../domain/chart/timeTicks';
 import type { TimeRange } from '../../domain/trend/trend';
-import { Text } from '../Text';
-import { SPACING, TEXT_STYLES } from '../theme';
-import { type SubplotModel, VALUE_AXIS_WIDTH } from './chartModel';
+import { SPACING } from '../theme';
+import {
+  type ChartInteraction,
+  type Enlargement,
+  type SubplotModel,
+  VALUE_AXIS_WIDTH,
+} from './chartModel';
 import { EventStrip } from './EventStrip';
 import { ReferenceLegend } from './ReferenceLegend';
 import { Subplot } from './Subplot';
-import { TimeAnchor } from './TimeAnchor';
-import { type ChartInteraction, useChartGestures } from './useChartGestures';
+import { TimeAxis } from './TimeAxis';
+import { useChartGestures } from './useChartGestures';
 
 /** A screen's and a card's padding on a phone, so that the first frame already has the right width. */
 const ESTIMATED_HORIZONTAL_INSETS = 58;
 
-interface ChartProps {
+export interface ChartProps {
   subplots: readonly SubplotModel[];
   range: TimeRange;
   /** The height of each subplot, without its legend. */
@@ -28,6 +32,7 @@ interface ChartProps {
   calculateTicks?: typeof calculateTimeTicks;
   /** Enables pan, pinch and tap. */
   interaction?: ChartInteraction;
+  enlargement?: Enlargement;
 }
 
 /** Subplots with their own value scales, above one time axis. */
@@ -39,6 +44,7 @@ export function Chart({
   eventTimesMs,
   calculateTicks = calculateTimeTicks,
   interaction,
+  enlargement,
 }: ChartProps): ReactNode {
   const [chartWidth, setChartWidth] = useState(
     useWindowDimensions().width - ESTIMATED_HORIZONTAL_INSETS,
@@ -49,6 +55,7 @@ export function Chart({
     width,
     interaction,
   );
+  const referenceLines = subplots.flatMap((model) => model.referenceLines ?? []);
   const layout = { range, gestureRange, width };
   return (
     <GestureDetector gesture={gesture}>
@@ -62,20 +69,14 @@ export function Chart({
               layout={layout}
               height={plotHeight}
               crosshairMs={crosshairMs}
+              enlargement={enlargement}
+              onSelectPoint={interaction?.onSelectPoint}
             />
           ))}
           {eventTimesMs && <EventStrip timesMs={eventTimesMs} layout={layout} />}
-          <View aria-hidden style={styles.timeAxis}>
-            {calculateTicks(range, width).map(({ timeMs, label }) => (
-              <TimeAnchor key={timeMs} timeMs={timeMs} layout={layout}>
-                <Text variant="axis" color="secondaryText" allowFontScaling={false}>
-                  {label}
-                </Text>
-              </TimeAnchor>
-            ))}
-          </View>
+          <TimeAxis ticks={calculateTicks(range, width)} layout={layout} />
         </View>
-        <ReferenceLegend lines={subplots.flatMap(({ referenceLines = [] }) => referenceLines)} />
+        {referenceLines.length > 0 && <ReferenceLegend lines={referenceLines} />}
       </View>
     </GestureDetector>
   );
@@ -84,5 +85,4 @@ export function Chart({
 const styles = StyleSheet.create({
   // Clips labels that a gesture moves away, but not one that is centred on the right edge.
   drawing: { overflow: 'hidden', marginRight: -SPACING.large, paddingRight: SPACING.large },
-  timeAxis: { height: TEXT_STYLES.axis.lineHeight, marginLeft: VALUE_AXIS_WIDTH },
 });

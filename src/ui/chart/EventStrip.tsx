@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { getTimeX } from '../../domain/chart/subplotGeometry';
+import { getTimeX } from '../../domain/chart/timeScale';
 import { useColors } from '../theme';
 import { type TimeLayout, VALUE_AXIS_WIDTH } from './chartModel';
 import { GestureLayer } from './GestureLayer';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { getTimeX } from '../../domain/chart/subplotGeometry';
+import { getTimeX } from '../../domain/chart/timeScale';
 import type { TimeLayout } from './chartModel';
 
 interface GestureLayerProps {

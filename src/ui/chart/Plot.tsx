@@ -1,37 +1,53 @@
 import type { ReactNode } from 'react';
 import Svg, { Line, Path } from 'react-native-svg';
 
-import { getTimeX, LINE_WIDTH, type SubplotGeometry } from '../../domain/chart/subplotGeometry';
+import { buildMarkerPath } from '../../domain/chart/markerPath';
+import {
+  LINE_WIDTH,
+  type SubplotGeometry,
+  type SubplotInput,
+} from '../../domain/chart/subplotGeometry';
 import { useColors } from '../theme';
-import type { Marker, ReferenceLine, TimeLayout } from './chartModel';
+import type { SubplotModel } from './chartModel';
+
+const POINT_DIAMETER = 7;
 
 interface PlotProps {
+  input: SubplotModel & SubplotInput;
   geometry: SubplotGeometry;
   color: string;
-  referenceLines: readonly ReferenceLine[];
-  markers: readonly Marker[];
-  layout: TimeLayout;
-  height: number;
-  pixelRatio: number;
 }
 
-export function Plot({
-  geometry,
-  color,
-  referenceLines,
-  markers,
-  layout: { range, width },
-  height,
-  pixelRatio,
-}: PlotProps): ReactNode {
+export function Plot({ input, geometry, color }: PlotProps): ReactNode {
   const colors = useColors();
+  const {
+    series,
+    comparison,
+    drawing,
+    isOutdated,
+    referenceLines = [],
+    range,
+    width,
+    height,
+    pixelRatio,
+  } = input;
 
-  /** Triangles that point down from the top edge. */
-  function buildMarkerPath(kind: Marker['kind']): string {
-    return markers
-      .filter((marker) => marker.kind === kind)
-      .map(({ timeMs }) => `M${getTimeX(timeMs, range, width)} 8l-5 -8h10z`)
-      .join('');
+  function renderTrace(path: string, stroke: string): ReactNode {
+    return (
+      <Path
+        d={path}
+        transform={[1 / pixelRatio, 0, 0, 1 / pixelRatio, 0, 0]}
+        fill="none"
+        stroke={stroke}
+        strokeWidth={(drawing ? POINT_DIAMETER : LINE_WIDTH) * pixelRatio}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    );
+  }
+
+  function renderMarkers(timesMs: readonly number[] = [], fill: string): ReactNode {
+    return timesMs.length > 0 && <Path d={buildMarkerPath(timesMs, range, width)} fill={fill} />;
   }
 
   return (
@@ -46,18 +62,13 @@ export function Plot({
           strokeDasharray={kind === 'setpoint' ? [6, 4] : [2, 4]}
         />
       ))}
-
-      <Path
-        d={geometry.path}
-        transform={`scale(${1 / pixelRatio})`}
-        fill="none"
-        stroke={color}
-        strokeWidth={LINE_WIDTH * pixelRatio}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
-      <Path d={buildMarkerPath('warning')} fill={colors.warning} />
-      <Path d={buildMarkerPath('critical')} fill={colors.critical} />
+      {geometry.comparisonPath !== undefined &&
+        renderTrace(geometry.comparisonPath, colors.comparison)}
+      {renderMarkers(comparison?.series.alarmMarkers?.warning, colors.comparison)}
+      {renderMarkers(comparison?.series.alarmMarkers?.critical, colors.comparison)}
+      {renderTrace(geometry.path, isOutdated ? colors.secondaryText : color)}
+      {renderMarkers(series.alarmMarkers?.warning, colors.warning)}
+      {renderMarkers(series.alarmMarkers?.critical, colors.critical)}
     </Svg>
   );
 }

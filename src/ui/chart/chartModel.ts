@@ -1,7 +1,8 @@
 import type { SharedValue } from 'react-native-reanimated';
 
-import type { Severity } from '../../domain/alarms/severity';
-import type { TimeRange, TrendSeries } from '../../domain/trend/trend';
+import type { SubplotContent } from '../../domain/chart/subplotGeometry';
+import type { TappedPoint } from '../../domain/chart/tappedPoint';
+import type { TimeRange } from '../../domain/trend/trend';
 
 /** The width in points of the value labels, left of the plots. */
 export const VALUE_AXIS_WIDTH = 36;
@@ -12,23 +13,32 @@ export interface ReferenceLine {
   label: string;
 }
 
-export interface Marker {
-  timeMs: number;
-  kind: Severity;
-}
-
-export interface SubplotModel {
+export interface SubplotModel extends SubplotContent {
+  id: string;
   label: string;
-  /** Shown in the legend, opposite the label. */
+  /** `valueText` and `comparisonText` are shown opposite the label. */
   valueText: string;
+  comparisonText?: string;
   accessibleName: string;
   colorIndex: number;
-  series: TrendSeries;
-  bucketMs: number;
-  /** The smallest range of the value scale. */
-  minSpan: number;
+  /** Greys the line and the value. */
+  isOutdated?: boolean;
+  /** Draws a dot at this value on the crosshair. */
+  markedValue?: number | null;
   referenceLines?: readonly ReferenceLine[];
-  markers?: readonly Marker[];
+}
+
+export interface ChartInteraction {
+  /** The latest time to which the chart can be moved. */
+  currentTimeMs: number;
+  onRangeChange: (range: TimeRange) => void;
+  onSelectPoint: (subplotId: string, point: TappedPoint) => void;
+}
+
+/** Makes each subplot's title a button. */
+export interface Enlargement {
+  enlargedId: string | null;
+  onToggle: (subplotId: string) => void;
 }
 
 /** The horizontal layout that all parts of one chart share. */

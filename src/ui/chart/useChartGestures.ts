@@ -3,20 +3,12 @@ import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { getTimeAtX } from '../../domain/chart/subplotGeometry';
 import type { TimeRange } from '../../domain/trend/trend';
 import { panRange, zoomRange } from '../../domain/trend/trendView';
-import { VALUE_AXIS_WIDTH } from './chartModel';
+import { type ChartInteraction, VALUE_AXIS_WIDTH } from './chartModel';
 
 /** The movement in points that distinguishes a pan from a tap, and from scrolling the screen. */
-const TOUCH_SLOP = 10;
-
-export interface ChartInteraction {
-  /** The latest time to which the chart can be moved. */
-  currentTimeMs: number;
-  onRangeChange: (range: TimeRange) => void;
-  onSelectTime: (timeMs: number) => void;
-}
+export const TOUCH_SLOP = 10;
 
 interface ChartGestures {
   gesture: ComposedGesture;
@@ -46,8 +38,6 @@ export function useChartGestures(
     interaction?.onRangeChange(newRange);
     setCompletedGestureCount((count) => count + 1);
   };
-  const selectTimeAt = (x: number): void =>
-    interaction?.onSelectTime(getTimeAtX(x - VALUE_AXIS_WIDTH, range, width));
 
   const startGesture = (): void => {
     'worklet';
@@ -88,14 +78,9 @@ export function useChartGestures(
       );
     })
     .onEnd(endGesture);
-  const tap = Gesture.Tap()
-    .withTestId('chartTap')
-    .enabled(isEnabled)
-    .maxDistance(TOUCH_SLOP)
-    .onStart(({ x }) => scheduleOnRN(selectTimeAt, x));
 
   return {
-    gesture: Gesture.Race(Gesture.Simultaneous(pan, pinch), tap),
+    gesture: Gesture.Simultaneous(pan, pinch),
     gestureRange,
     completedGestureCount,
   };

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { ControllerEvent } from '../../../domain/run/event';
+import { type ControllerEvent, getEventTimeMs } from '../../../domain/run/event';
 import { formatClockTime } from '../../../domain/timeFormat';
 import { isInRange, type TimeRange } from '../../../domain/trend/trend';
 import { Text } from '../../../ui/Text';
@@ -14,15 +14,15 @@ interface CrosshairEventsProps {
 
 export function CrosshairEvents({ events, crosshairRange }: CrosshairEventsProps): ReactNode {
   const nearbyEvents = events
-    .filter(({ createdAt }) => isInRange(Date.parse(createdAt), crosshairRange))
-    // Notes come first, because a sample is usually followed by a burst of changes.
+    .filter((event) => isInRange(getEventTimeMs(event), crosshairRange))
+    // Notes come first, because one is often followed by a burst of changes.
     .sort((first, second) => Number(second.type === 'note') - Number(first.type === 'note'));
   const hiddenCount = nearbyEvents.length - MAX_LISTED_EVENT_COUNT;
   return (
     <>
-      {nearbyEvents.slice(0, MAX_LISTED_EVENT_COUNT).map(({ id, createdAt, text }) => (
-        <Text key={id} variant="caption">
-          ◆ {formatClockTime(Date.parse(createdAt))} {text}
+      {nearbyEvents.slice(0, MAX_LISTED_EVENT_COUNT).map((event) => (
+        <Text key={event.id} variant="caption">
+          ◆ {formatClockTime(getEventTimeMs(event))} {event.text}
         </Text>
       ))}
       {hiddenCount > 0 && (

@@ -1,125 +1,136 @@
 import { observer } from 'mobx-react-lite';
-import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useState } from 'react';
 
-import type { ParameterKey } from '../../../domain/parameters/parameter';
-import type { RunTimes } from '../../../domain/run/runRecord';
-import { isInRange, type TimeRange } from '../../../domain/trend/trend';
-import type { TrendSelection } from '../../../domain/trend/trendSelection';
+import { calculateHourTicks } from '../../../domain/chart/timeTicks';
+import { getEventTimeMs } from '../../../domain/run/event';
+import { isInRange } from '../../../domain/trend/trend';
+import { listTrendQuantities } from '../../../domain/trend/trendQuantity';
+import type { TrendKey, TrendSelection } from '../../../domain/trend/trendSelection';
 import {
   createViewFromRange,
   getCrosshairRange,
   getVisibleRange,
-  type TrendView,
 } from '../../../domain/trend/trendView';
+import {
+  type ChartOptions,
+  DEFAULT_CHART_OPTIONS,
+} from '../../../stores/session/chart/ChartOptionsStore';
 import { MAX_MARKED_EVENT_COUNT } from '../../../stores/session/chart/EventMarkerStore';
 import { Button } from '../../../ui/Button';
-import { Chart } from '../../../ui/chart/Chart';
-import type { ReferenceLine } from '../../../ui/chart/chartModel';
+import { ChartColumns } from '../../../ui/chart/ChartColumns';
+import type { Enlargement, ReferenceLine } from '../../../ui/chart/chartModel';
 import { Column } from '../../../ui/Column';
 import { Text } from '../../../ui/Text';
 import { LoadStatus } from '../loading/LoadStatus';
 import { useIsScreenLive } from '../loading/useIsScreenLive';
 import { useSessionStores } from '../storeContexts';
-import { formatCrosshairCaption, formatRangeCaption } from './chartCaption';
+import { formatChartCaption } from './chartCaption';
+import { ChartHeader } from './ChartHeader';
 import { CrosshairEvents } from './CrosshairEvents';
 import { createSubplotModel } from './subplotModel';
-import { useChartStore } from './useChartStore';
-
-/** What the user has done to the chart since it was given `baseView`. */
-interface ViewOverride {
-  baseView: TrendView;
-  view: TrendView;
-  selectedTimeMs: number | null;
-}
+import { type ChartedRun, useChartData } from './useChartData';
+import type { ChartView } from './useChartView';
 
 interface HistoryChartProps {
-  /** `keys` and `baseView` must keep their identity between renders. */
-  keys: readonly ParameterKey[];
-  baseView: TrendView;
+  /** Must keep its identity between renders. */
+  keys: readonly TrendKey[];
+  chartView: ChartView;
   plotHeight: number;
+  columnCount?: number;
   colors?: TrendSelection['colors'];
   referenceLines?: readonly ReferenceLine[];
   includesEvents?: boolean;
   /** The latest run by default. */
-  run?: RunTimes;
+  run?: ChartedRun;
+  options?: ChartOptions;
+  enlargement?: Enlargement;
 }
 
-/** The recorded values of parameters. It does no work while its screen is hidden. */
+/** The recorded values of parameters and samples. It does no work while its screen is hidden. */
 export const HistoryChart = observer(function HistoryChart({
   keys,
-  baseView,
+  chartView,
   plotHeight,
+  columnCount = 1,
   colors,
   referenceLines,
   includesEvents = false,
-  run,
+  run: otherRun,
+  options: { comparedRun, showsRunHours, isGrowthLogarithmic } = DEFAULT_CHART_OPTIONS,
+  enlargement,
 }: HistoryChartProps) {
-  const { controllerClock, parameterStore, runStore } = useSessionStores();
-  const [viewOverride, setViewOverride] = useState<ViewOverride | null>(null);
-  const hasViewOverride = viewOverride?.baseView === baseView;
-  const { view, selectedTimeMs } = hasViewOverride
-    ? viewOverride
-    : { view: baseView, selectedTimeMs: null };
-
-  const isScreenLive = useIsScreenLive();
-  const clockStepCount = controllerClock.stepCount;
-  const request = useMemo(
-    () => ({ keys, view, includesEvents, clockStepCount }),
-    [keys, view, includesEvents, clockStepCount],
-  );
-  const { chartStore, retryLoad } = useChartStore(request, isScreenLive);
-  const { data, loadedRequest, isCurrent, frozenKeys, currentTimeMs } = chartStore.seriesStore;
-  const { alarms } = chartStore.alarmMarkerStore;
+  const { connectionStore, parameterStore, runStore } = useSessionStores();
+  const [isScaleFitted, setIsScaleFitted] = useState(false);
+  const { view } = chartView;
+  const run = otherRun ?? runStore.run;
+  const { chartStore, sources, comparisonSources, retryLoad } = useChartData({
+    keys,
+    view,
+    includesEvents,
+    run,
+    comparedRun,
+  });
+  const { isCurrent, frozenKeys, currentTimeMs } = chartStore.seriesStore;
   const { events } = chartStore.eventMarkerStore;
-  const isLoaded = loadedRequest === request;
-  const isFollowingLive = isScreenLive && (isCurrent || !isLoaded) && view.type !== 'fixed';
   const range = getVisibleRange(view, currentTimeMs);
-  const crosshairMs =
-    selectedTimeMs !== null && selectedTimeMs >= range.fromMs ? selectedTimeMs : null;
-  const chartState = { data, alarms, frozenKeys, range, crosshairMs, isLoaded, isFollowingLive };
-  const subplots = keys
-    .flatMap((key) => parameterStore.findDescriptor(key) ?? [])
-    .map((parameter) => ({
-      ...createSubplotModel(parameter, colors?.[parameter.key] ?? 0, chartState),
+  const crosshair =
+    chartView.crosshair && chartView.crosshair.timeMs >= range.fromMs ? chartView.crosshair : null;
+  const state = {
+    sources,
+    comparisonSources,
+    frozenKeys,
+    range,
+    crosshair,
+    isScaleFitted,
+    isGrowthLogarithmic,
+    isFollowingLive:
+      useIsScreenLive() && (isCurrent || !sources.parameters.isLoaded) && view.type !== 'fixed',
+    isOutdated: !connectionStore.isLive && view.type !== 'fixed',
+  };
+  const subplots = listTrendQuantities(keys, parameterStore.descriptors)
+    .filter(({ key }) => key === (enlargement?.enlargedId ?? key))
+    .map((quantity) => ({
+      ...createSubplotModel(quantity, colors?.[quantity.key] ?? 0, state),
       referenceLines,
     }));
-
-  const eventTimesMs = events
-    .map(({ createdAt }) => Date.parse(createdAt))
-    .filter((timeMs) => isInRange(timeMs, range));
-
-  const interaction = {
-    currentTimeMs,
-    onRangeChange: (newRange: TimeRange) =>
-      setViewOverride({
-        baseView,
-        view: createViewFromRange(newRange, currentTimeMs),
-        selectedTimeMs: null,
-      }),
-    onSelectTime: (timeMs: number) => setViewOverride({ baseView, view, selectedTimeMs: timeMs }),
-  };
+  const eventTimesMs = events.map(getEventTimeMs).filter((timeMs) => isInRange(timeMs, range));
+  const hoursOrigin = (showsRunHours || comparedRun) && run?.startedAt;
 
   return (
     <>
       <LoadStatus isIncomplete={false} error={chartStore.error} onRetry={retryLoad} />
+      <ChartHeader caption={formatChartCaption(state, run, currentTimeMs)} chartView={chartView} />
       <Column>
-        <Text variant="caption" color="secondaryText" style={styles.caption}>
-          {crosshairMs === null
-            ? formatRangeCaption(range, isFollowingLive, currentTimeMs)
-            : formatCrosshairCaption(crosshairMs, run ?? runStore.run, currentTimeMs)}
-          {!isLoaded && ' · not loaded yet'}
-        </Text>
-        <Chart
+        <ChartColumns
+          columnCount={columnCount}
           subplots={subplots}
           range={range}
           plotHeight={plotHeight}
-          crosshairMs={crosshairMs}
+          crosshairMs={crosshair?.timeMs}
           eventTimesMs={includesEvents ? eventTimesMs : undefined}
-          interaction={interaction}
+          calculateTicks={
+            hoursOrigin
+              ? (tickRange, width) => calculateHourTicks(tickRange, width, Date.parse(hoursOrigin))
+              : undefined
+          }
+          interaction={{
+            currentTimeMs,
+            onRangeChange: (newRange) =>
+              chartView.setView(createViewFromRange(newRange, currentTimeMs)),
+            onSelectPoint: (subplotId, point) => chartView.setCrosshair({ ...point, subplotId }),
+          }}
+          enlargement={enlargement}
         />
-        {crosshairMs !== null && (
-          <CrosshairEvents events={events} crosshairRange={getCrosshairRange(crosshairMs, range)} />
+        {comparedRun && (
+          <Text variant="caption" color="secondaryText">
+            Earlier run, in grey: {comparedRun.name}
+          </Text>
+        )}
+        {crosshair && (
+          <CrosshairEvents
+            events={events}
+            crosshairRange={getCrosshairRange(crosshair.timeMs, range)}
+          />
         )}
         {eventTimesMs.length === MAX_MARKED_EVENT_COUNT && (
           <Text variant="caption" color="secondaryText">
@@ -127,16 +138,13 @@ export const HistoryChart = observer(function HistoryChart({
           </Text>
         )}
       </Column>
-      {hasViewOverride && (
+      {subplots.some(({ hasOutliers }) => hasOutliers) && (
         <Button
-          label={baseView.type === 'fixed' ? 'Reset view' : 'Back to live'}
-          onPress={() => setViewOverride(null)}
+          variant="secondary"
+          label={isScaleFitted ? 'Show all values' : 'Fit to usual values'}
+          onPress={() => setIsScaleFitted(!isScaleFitted)}
         />
       )}
     </>
   );
-});
-
-const styles = StyleSheet.create({
-  caption: { textAlign: 'center' },
 });

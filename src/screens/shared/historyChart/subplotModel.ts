@@ -1,104 +1,131 @@
-import type { Alarm } from '../../../domain/alarms/alarm';
-import { getAlarmSeverity } from '../../../domain/alarms/severity';
-import type { ParameterDescriptor, ParameterKey } from '../../../domain/parameters/parameter';
-import { formatReading, formatReadingWithUnit } from '../../../domain/parameters/parameterFormat';
-import { getMinChartSpan } from '../../../domain/parameters/parameterTraits';
-import { formatClockTime } from '../../../domain/timeFormat';
-import {
-  EMPTY_SERIES,
-  isInRange,
-  type TimeRange,
-  type TrendSeries,
-} from '../../../domain/trend/trend';
-import type { TrendData } from '../../../domain/trend/trendData';
-import { calculateExtent, findBucketAt } from '../../../domain/trend/trendSeries';
-import { getCrosshairRange } from '../../../domain/trend/trendView';
-import type { Marker, SubplotModel } from '../../../ui/chart/chartModel';
+import { isGrowthKey } from '../../../domain/samples/cultureSample';
+import { NO_MARKERS } from '../../../domain/trend/alarmMarkers';
+import { calculateExtent, findUsualExtent } from '../../../domain/trend/extent';
+import { EMPTY_SERIES, type Extent, type Trace } from '../../../domain/trend/trend';
+import type { TrendQuantity } from '../../../domain/trend/trendQuantity';
+import { sliceSeries } from '../../../domain/trend/trendSeries';
+import type { SubplotModel } from '../../../ui/chart/chartModel';
+import type { ChartState, RunSources } from './chartState';
+import { formatLegendValue } from './legendValue';
 
-/** The fraction of the scale from which a minimum and a maximum look different. */
-const VISIBLE_SPREAD_FRACTION = 0.1;
+interface HistorySubplotModel extends SubplotModel {
+  hasOutliers: boolean;
+}
 
-export interface ChartState {
-  data: TrendData | null;
-  alarms: readonly Alarm[];
-  frozenKeys: readonly ParameterKey[];
-  range: TimeRange;
-  crosshairMs: number | null;
-  /** False while `data` is still that of another range, or of an earlier visit. */
+interface TraceSummary {
+  trace: Trace;
   isLoaded: boolean;
-  isFollowingLive: boolean;
+  valueText: string;
+  extent: Extent | null;
+  /** Null unless there are outliers. */
+  usualExtent: Extent | null;
+  markerCount: number;
 }
 
 export function createSubplotModel(
-  parameter: ParameterDescriptor,
+  quantity: TrendQuantity,
   colorIndex: number,
   state: ChartState,
-): SubplotModel {
-  const { label, key } = parameter;
-  const series = state.data?.seriesByKey[key] ?? EMPTY_SERIES;
-  const bucketMs = state.data?.bucketMs ?? 1;
-  const markers = listMarkers(key, state);
-  const model = {
+): HistorySubplotModel {
+  const { key, label, minSpan, isSampled } = quantity;
+  const { sources, comparisonSources, crosshair } = state;
+  const summary = summarizeTrace(quantity, sources, state);
+  // The compared run's value needs neither a time of its own nor this run's frozen state.
+  const comparison =
+    comparisonSources &&
+    summarizeTrace(quantity, comparisonSources, {
+      ...state,
+      isFollowingLive: true,
+      frozenKeys: [],
+    });
+  const summaries = comparison ? [summary, comparison] : [summary];
+  const hasOutliers = summaries.some(({ usualExtent }) => usualExtent !== null);
+  const pointDrawing = state.isGrowthLogarithmic && isGrowthKey(key) ? 'logPoints' : 'points';
+  const comparisonText = comparison ? `earlier: ${comparison.valueText}` : undefined;
+  return {
+    id: key,
     label,
     colorIndex,
-    series,
-    bucketMs,
-    markers,
-    minSpan: getMinChartSpan(parameter),
+    minSpan,
+    series: summary.trace.series,
+    bucketMs: summary.trace.bucketMs,
+    comparison: comparison?.trace,
+    drawing: isSampled ? pointDrawing : undefined,
+    valueText: summary.valueText,
+    comparisonText,
+    accessibleName: [label, ...describeTrace(quantity, summary, state), comparisonText]
+      .filter(Boolean)
+      .join(', '),
+    isOutdated: state.isOutdated,
+    markedValue: crosshair?.subplotId === key ? crosshair.value : null,
+    hasOutliers,
+    fittedValues:
+      hasOutliers && state.isScaleFitted ? summaries.flatMap(listUsualValues) : undefined,
   };
-  if (!state.isLoaded) {
-    return { ...model, valueText: '…', accessibleName: `${label}, not loaded` };
-  }
-
-  const valueText = formatLegendValue(parameter, series, bucketMs, state);
-  const summary = [label, `${state.crosshairMs === null ? 'latest' : 'selected'} ${valueText}`];
-  const extent = calculateExtent(series, bucketMs, state.range);
-  if (extent) {
-    summary.push(
-      `minimum ${formatReadingWithUnit({ ...parameter, value: extent.min })}`,
-      `maximum ${formatReadingWithUnit({ ...parameter, value: extent.max })}`,
-    );
-  }
-  if (markers.length > 0) {
-    summary.push(`alarms marked: ${markers.length}`);
-  }
-  return { ...model, valueText, accessibleName: summary.join(', ') };
 }
 
-function formatLegendValue(
-  parameter: ParameterDescriptor,
-  series: TrendSeries,
-  bucketMs: number,
+function summarizeTrace(
+  quantity: TrendQuantity,
+  sources: RunSources,
+  state: ChartState,
+): TraceSummary {
+  const { key, isSampled, minSpan } = quantity;
+  const { seriesByKey, bucketMs, isLoaded } = isSampled ? sources.samples : sources.parameters;
+  const trace = { series: seriesByKey[key] ?? EMPTY_SERIES, bucketMs };
+  const visibleSeries = sliceSeries(trace.series, bucketMs, state.range, 0);
+  const extent = calculateExtent(visibleSeries);
+  const { critical, warning } = visibleSeries.alarmMarkers ?? NO_MARKERS;
+  return {
+    trace,
+    isLoaded,
+    extent,
+    valueText: isLoaded
+      ? formatTraceValue(quantity, trace, sources === state.comparisonSources, state)
+      : '…',
+    usualExtent: extent && !isSampled ? findUsualExtent(visibleSeries, extent, minSpan) : null,
+    markerCount: critical.length + warning.length,
+  };
+}
+
+function formatTraceValue(
+  quantity: TrendQuantity,
+  trace: Trace,
+  isComparison: boolean,
   state: ChartState,
 ): string {
-  const { range, crosshairMs, isFollowingLive, frozenKeys } = state;
-  const bucket = findBucketAt(series, bucketMs, crosshairMs ?? range.toMs);
-  if (!bucket) {
-    return 'No data';
+  const { crosshair, isFollowingLive, frozenKeys } = state;
+  if (
+    crosshair?.subplotId === quantity.key &&
+    crosshair.isComparison === isComparison &&
+    crosshair.value !== null
+  ) {
+    return quantity.formatValue(crosshair.value);
   }
-  const valueText = formatReadingWithUnit({ ...parameter, value: bucket.last });
-  if (crosshairMs === null && isFollowingLive) {
-    return frozenKeys.includes(parameter.key) ? 'Frozen' : valueText;
-  }
-  if (crosshairMs === null) {
-    return `${valueText} at ${formatClockTime(range.toMs)}`;
-  }
-
-  const { min, max } =
-    calculateExtent(series, bucketMs, getCrosshairRange(crosshairMs, range)) ?? bucket;
-  const visibleExtent = calculateExtent(series, bucketMs, range) ?? bucket;
-  const scaleSpan = Math.max(getMinChartSpan(parameter), visibleExtent.max - visibleExtent.min);
-  const spreadText = [min, max]
-    .map((value) => formatReading({ ...parameter, value }).text)
-    .join(' to ');
-  return max - min > VISIBLE_SPREAD_FRACTION * scaleSpan
-    ? `${valueText} (${spreadText})`
-    : valueText;
+  return !crosshair && isFollowingLive && frozenKeys.includes(quantity.key)
+    ? 'Frozen'
+    : formatLegendValue(quantity, trace, state);
 }
 
-function listMarkers(key: ParameterKey, { alarms, range }: ChartState): Marker[] {
-  return alarms
-    .filter((alarm) => alarm.parameterKey === key)
-    .map((alarm) => ({ timeMs: Date.parse(alarm.raisedAt), kind: getAlarmSeverity(alarm.type) }))
-    .filter(({ timeMs }) => isInRange(timeMs, range));
+function listUsualValues({ usualExtent, extent }: TraceSummary): number[] {
+  const fittedExtent = usualExtent ?? extent;
+  return fittedExtent ? [fittedExtent.min, fittedExtent.max] : [];
+}
+
+/** Returns what a screen reader gets in place of the drawing. */
+function describeTrace(
+  { formatValue }: TrendQuantity,
+  { isLoaded, valueText, extent, markerCount }: TraceSummary,
+  { crosshair }: ChartState,
+): string[] {
+  if (!isLoaded) {
+    return ['not loaded'];
+  }
+  const parts = [`${crosshair ? 'selected' : 'latest'} ${valueText}`];
+  if (extent) {
+    parts.push(`minimum ${formatValue(extent.min)}`, `maximum ${formatValue(extent.max)}`);
+  }
+  if (markerCount > 0) {
+    parts.push(`alarms marked: ${markerCount}`);
+  }
+  return parts;
 }

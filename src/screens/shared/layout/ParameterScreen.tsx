@@ -8,12 +8,14 @@ import { SessionScreen } from './SessionScreen';
 
 interface ParameterScreenProps {
   parameterKey: ParameterKey;
+  isFullWidth?: boolean;
   children: (parameter: Parameter) => ReactNode;
 }
 
 /** A screen about one parameter, rendered with its latest reported state. */
 export const ParameterScreen = observer(function ParameterScreen({
   parameterKey,
+  isFullWidth,
   children,
 }: ParameterScreenProps) {
   const reportedParameter = useSessionStores().parameterStore.findParameter(parameterKey);
@@ -23,7 +25,7 @@ export const ParameterScreen = observer(function ParameterScreen({
     setParameter(reportedParameter);
   }
   return (
-    <SessionScreen>
+    <SessionScreen isFullWidth={isFullWidth}>
       {!reportedParameter && (
         <Banner severity="warning" title="The controller does not report this parameter." />
       )}

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { getRunHours, type RunDetail, type RunTimes } from '../../../domain/run/runRecord';
 import { TIMELINE_KINDS, type TimelineKind } from '../../../domain/run/timeline';
@@ -8,9 +8,8 @@ import { FilterPicker } from '../../../ui/FilterPicker';
 import { SectionTitle } from '../../../ui/SectionTitle';
 import { Text } from '../../../ui/Text';
 import { PagedListScreen } from '../layout/PagedListScreen';
-import { useIsScreenLive } from '../loading/useIsScreenLive';
-import { useSessionStores } from '../storeContexts';
 import { TimelineRow } from './TimelineRow';
+import { useTimeline } from './useTimeline';
 
 const KIND_LABELS: Record<TimelineKind, string> = {
   alarm: 'Alarms',
@@ -35,22 +34,8 @@ export const TimelineScreen = observer(function TimelineScreen({
   to,
   refreshKey,
 }: TimelineScreenProps) {
-  const { controllerClock, createTimelineStore, runStore } = useSessionStores();
   const [kind, setKind] = useState<TimelineKind>();
-  const store = useMemo(
-    () => createTimelineStore({ from, to, kind }),
-    [createTimelineStore, from, to, kind],
-  );
-  const isScreenLive = useIsScreenLive();
-  const { refreshIndex } = controllerClock;
-  const { settingsVersion } = runStore;
-
-  useEffect(() => store.startUpdates(), [store]);
-  useEffect(() => {
-    if (isScreenLive && to === undefined) {
-      void store.loadNewEvents();
-    }
-  }, [isScreenLive, refreshIndex, refreshKey, settingsVersion, store, to]);
+  const store = useTimeline({ from, to, kind }, refreshKey);
 
   const entries = store.listEntries(run?.sampleEvents);
   return (

@@ -1,4 +1,4 @@
-import { makeAutoObservable, reaction, runInAction } from 'mobx';
+import { compareStructural, makeAutoObservable, reaction, runInAction } from 'mobx';
 
 import type { ApiClient } from '../../../api/ApiClient';
 import { fetchEvents } from '../../../api/eventsApi';
@@ -28,7 +28,7 @@ export class EventMarkerStore {
     const { client, controllerClock } = this;
     const { fromMs, toMs } = getQueryRange(view, controllerClock.timeMs);
     const to = view.type === 'fixed' ? toTimestamp(toMs) : undefined;
-    let events = request === this.loadedRequest ? this.events : [];
+    let events = compareStructural(request, this.loadedRequest) ? this.events : [];
     const loadNewEvents = async (): Promise<void> => {
       const { items } = await fetchEvents(
         client,

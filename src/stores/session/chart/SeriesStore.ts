@@ -1,30 +1,26 @@
-import { makeAutoObservable, reaction, runInAction, untracked } from 'mobx';
+import { compareStructural, makeAutoObservable, reaction, runInAction, untracked } from 'mobx';
 
 import type { ApiClient } from '../../../api/ApiClient';
-import { fetchTrend } from '../../../api/trendApi';
 import type { ParameterKey } from '../../../domain/parameters/parameter';
 import {
-  appendHistory,
   appendPoll,
+  markAlarms,
   type PollSnapshot,
   type TrendData,
 } from '../../../domain/trend/trendData';
-import {
-  createCatchUpQuery,
-  createTrendQuery,
-  getVisibleRange,
-  type TrendView,
-} from '../../../domain/trend/trendView';
+import { getVisibleRange, type TrendView } from '../../../domain/trend/trendView';
+import type { AlarmStore } from '../../monitoring/AlarmStore';
 import type { ControllerClock } from '../../monitoring/ControllerClock';
 import type { ParameterStore } from '../../monitoring/ParameterStore';
 import type { ChartRequest } from './ChartRequest';
+import { fetchTrendData } from './fetchTrendData';
 
 /** The lines of one chart: history from the controller, extended by each poll. */
 export class SeriesStore {
   /** The previous data stays while other data loads. */
   data: TrendData | null = null;
   /** The request that `data` belongs to. */
-  loadedRequest: ChartRequest | null = null;
+  private loadedRequest: ChartRequest | null = null;
   /** Whether `data` reaches the last poll. */
   isCurrent = false;
   frozenKeys: readonly ParameterKey[] = [];
@@ -34,16 +30,21 @@ export class SeriesStore {
     private readonly client: ApiClient,
     private readonly controllerClock: ControllerClock,
     private readonly parameterStore: ParameterStore,
+    private readonly alarmStore: AlarmStore,
   ) {
     this.currentTimeMs = untracked(() => controllerClock.timeMs);
     makeAutoObservable(this, {}, { deep: false });
+  }
+
+  hasLoaded(request: ChartRequest): boolean {
+    return compareStructural(request, this.loadedRequest);
   }
 
   /** Loads what `data` lacks for `request`, then appends each poll until `signal` aborts. */
   async startUpdates(request: ChartRequest, signal: AbortSignal): Promise<void> {
     const { controllerClock, parameterStore } = this;
     this.isCurrent = false;
-    if (request !== this.loadedRequest) {
+    if (!this.hasLoaded(request)) {
       this.currentTimeMs = controllerClock.timeMs;
     }
 
@@ -65,28 +66,38 @@ export class SeriesStore {
       unsubscribe();
       throw error;
     });
-    if (!signal.aborted) {
-      runInAction(() => {
-        this.data = data;
-        this.loadedRequest = request;
-        this.isCurrent = true;
-        this.appendPolls(queuedPolls.splice(0), request.view);
-      });
+    if (signal.aborted) {
+      return;
+    }
+    runInAction(() => {
+      this.data = data;
+      this.loadedRequest = request;
+      this.isCurrent = true;
+      this.appendPolls(queuedPolls.splice(0), request.view);
+    });
+    if (request.view.type !== 'fixed') {
+      reaction(
+        () => this.alarmStore.changedAlarms,
+        (alarms) => {
+          this.data &&= markAlarms(this.data, alarms);
+        },
+        { signal, fireImmediately: true },
+      );
     }
   }
 
   private async fetchData(request: ChartRequest, signal: AbortSignal): Promise<TrendData> {
     const { timeMs } = this.controllerClock;
-    const loadedData = request === this.loadedRequest ? this.data : null;
+    const loadedData = this.hasLoaded(request) ? this.data : null;
     if (loadedData && request.view.type === 'fixed') {
       return loadedData;
     }
-    const catchUpQuery = loadedData && createCatchUpQuery(loadedData, timeMs);
-    const query = catchUpQuery ?? createTrendQuery(getVisibleRange(request.view, timeMs), timeMs);
-    const seriesByKey = await fetchTrend(this.client, request.keys, query, signal);
-    return loadedData && catchUpQuery
-      ? appendHistory(loadedData, query, seriesByKey)
-      : { seriesByKey, bucketMs: query.bucketMs, endMs: query.toMs };
+    const range = getVisibleRange(request.view, timeMs);
+    return fetchTrendData(
+      this.client,
+      { keys: request.keys, range, endMs: timeMs, loadedData },
+      signal,
+    );
   }
 
   private appendPolls(polls: readonly PollSnapshot[], view: TrendView): void {
