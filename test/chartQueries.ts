@@ -5,6 +5,7 @@ import { Path } from 'react-native-svg';
 
 import type { TrendKey } from '../src/domain/trend/trendSelection';
 import { VALUE_AXIS_WIDTH } from '../src/ui/chart/chartModel';
+import { Plot } from '../src/ui/chart/Plot';
 import { flushPromises } from './advanceTime';
 
 /** In Jest's window, which is 750 points wide. */
@@ -16,12 +17,16 @@ export function getSubplot(label: string) {
   });
 }
 
+export function getPlot(label: string) {
+  return screen.UNSAFE_getAllByType(Plot).findLast(({ props }) => props.input.label === label)!;
+}
+
 export function getLineProps(label: string) {
-  return getSubplot(label).findAllByType(Path)[0].props;
+  return getPlot(label).findAllByType(Path)[0].props;
 }
 
 export function countMarkers(label: string) {
-  return getSubplot(label)
+  return getPlot(label)
     .findAllByType(Path)
     .flatMap(({ props }) => props.d.match(/z/g) ?? []).length;
 }

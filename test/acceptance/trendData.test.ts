@@ -8,6 +8,7 @@ import {
   countLineSegments,
   countMarkers,
   getLineProps,
+  getPlot,
   getSubplot,
   tapChart,
 } from '../chartQueries';
@@ -215,7 +216,7 @@ test('draws the setpoint and only the enabled limits in Parameter Detail', async
 
   await pressButton(/^DO/);
 
-  expect(getSubplot('DO').findAllByType(Line)).toHaveLength(2);
+  expect(getPlot('DO').findAllByType(Line)).toHaveLength(2);
 });
 
 test('does not present another window’s data as loaded while offline', async () => {

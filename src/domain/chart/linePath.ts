@@ -36,32 +36,37 @@ function buildSegment(
 ): string {
   const pixelsPerMs = (rightX - leftX) / (range.toMs - range.fromMs);
   const pixelsPerUnit = (topY - bottomY) / (maxValue - minValue);
-  const columnMs = strokeWidth / 2 / pixelsPerMs;
+  const columnMs = strokeWidth / pixelsPerMs;
   // Adding 0.5 makes the truncation by `| 0` round to the nearest pixel.
   const xOffset = leftX - range.fromMs * pixelsPerMs + 0.5;
   const yOffset = bottomY - minValue * pixelsPerUnit + 0.5;
 
-  let path = '';
+  const coordinates: number[] = [];
   let index = startIndex;
   while (index < endIndex) {
-    const columnStartMs = bucketStartsMs[index] ?? NaN;
+    const columnStartMs = bucketStartsMs[index] as number;
     const columnEndMs = columnStartMs + columnMs;
-    let min = Infinity;
-    let max = -Infinity;
-    do {
-      const bucketMin = minValues[index] ?? NaN;
-      const bucketMax = maxValues[index] ?? NaN;
-      min = bucketMin < min ? bucketMin : min;
-      max = bucketMax > max ? bucketMax : max;
-      index += 1;
-    } while (index < endIndex && (bucketStartsMs[index] ?? NaN) < columnEndMs);
+    let min = minValues[index] as number;
+    let max = maxValues[index] as number;
+    while (++index < endIndex && (bucketStartsMs[index] as number) < columnEndMs) {
+      const bucketMin = minValues[index] as number;
+      const bucketMax = maxValues[index] as number;
+      if (bucketMin < min) {
+        min = bucketMin;
+      }
+      if (bucketMax > max) {
+        max = bucketMax;
+      }
+    }
 
-    const x = (xOffset + columnStartMs * pixelsPerMs) | 0;
+    const centerMs = (columnStartMs + (bucketStartsMs[index - 1] as number)) / 2;
+    const x = (xOffset + centerMs * pixelsPerMs) | 0;
     const minY = (yOffset + min * pixelsPerUnit) | 0;
     const maxY = (yOffset + max * pixelsPerUnit) | 0;
     // The line leaves the column from the extreme that is nearer to its last value.
-    const endsNearMin = 2 * (lastValues[index - 1] ?? NaN) < min + max;
-    path += endsNearMin ? `L${x} ${maxY}V${minY}` : `L${x} ${minY}V${maxY}`;
+    const endsNearMin = 2 * (lastValues[index - 1] as number) < min + max;
+    coordinates.push(x, endsNearMin ? maxY : minY, x, endsNearMin ? minY : maxY);
   }
-  return `M${path.slice(1)}`;
+  // This formats a list of integers faster than `join`.
+  return `M${JSON.stringify(coordinates).slice(1, -1)}`;
 }

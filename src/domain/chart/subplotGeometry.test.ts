@@ -23,7 +23,7 @@ function createSeries(valuesBySecond: Record<number, number>, gaps: TimeRange[] 
 /** Returns whether a visible vertical stroke of `path` covers the point, to the device pixel. */
 function isPointDrawn(path: string, point: { x: number; y: number }) {
   const tolerance = 0.51 / INPUT.pixelRatio;
-  return [...path.matchAll(/(-?\d+) (-?\d+)V(-?\d+)/g)].some((match) => {
+  return [...path.matchAll(/(-?\d+),(-?\d+),-?\d+,(-?\d+)/g)].some((match) => {
     const [x, ...ys] = match.slice(1).map((pixels) => Number(pixels) / INPUT.pixelRatio);
     const topY = Math.max(0, Math.min(...ys) - tolerance);
     const bottomY = Math.min(INPUT.height, Math.max(...ys) + tolerance);
@@ -84,14 +84,16 @@ test('leaves a break as wide as the gap', () => {
   const series = createSeries({ 0: 0, 25: 0, 75: 0, 100: 0 }, [{ fromMs: 25_000, toMs: 75_000 }]);
 
   expect(calculateSubplotGeometry({ ...INPUT, series }).path).toBe(
-    'M12 150V150L87 150V150M237 150V150L312 150V150',
+    'M12,150,12,150,87,150,87,150M237,150,237,150,312,150,312,150',
   );
 });
 
 test('continues the line to a sample outside the range', () => {
   const series = createSeries({ 50: 0, 300: 0, 600: 0 });
 
-  expect(calculateSubplotGeometry({ ...INPUT, series }).path).toBe('M162 150V150L912 150V150');
+  expect(calculateSubplotGeometry({ ...INPUT, series }).path).toBe(
+    'M162,150,162,150,912,150,912,150',
+  );
 });
 
 test('widens the scale around noise to the smallest range', () => {

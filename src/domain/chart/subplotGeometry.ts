@@ -1,12 +1,12 @@
 import { calculateExtent } from '../trend/extent';
 import { interpolateValue } from '../trend/traceValues';
 import type { TimeRange, Trace } from '../trend/trend';
-import { listBuckets, sliceSeries } from '../trend/trendSeries';
+import { clampSeries, listBuckets, sliceSeries } from '../trend/trendSeries';
 import { buildLinePath } from './linePath';
 import { getDrawnRange, getTimeX, PLOT_PADDING } from './timeScale';
 import { createLinearScale, createLogScale, type ValueScale } from './valueScale';
 
-export const LINE_WIDTH = 1.5;
+export const LINE_WIDTH = 2;
 
 export interface SubplotContent extends Trace {
   /** Another run's values, at this run's times. */
@@ -15,7 +15,7 @@ export interface SubplotContent extends Trace {
   drawing?: 'points' | 'logPoints';
   /** The smallest range of the scale. */
   minSpan: number;
-  /** Replaces the drawn values as what the scale must include. */
+  /** Replaces the drawn values as what the scale must include. The line is cut off at the scale's ends. */
   fittedValues?: readonly number[];
 }
 
@@ -74,7 +74,7 @@ function listDrawnValues(
 function buildPath(
   { series, bucketMs }: Trace,
   { min, max, getY }: ValueScale,
-  { drawing, range, width, pixelRatio }: SubplotInput,
+  { drawing, fittedValues, range, width, pixelRatio }: SubplotInput,
 ): string {
   if (drawing) {
     // A round line cap turns each short segment into a dot.
@@ -86,7 +86,8 @@ function buildPath(
       )
       .join('');
   }
-  return buildLinePath(sliceSeries(series, bucketMs, range, 1), {
+  const drawnSeries = sliceSeries(series, bucketMs, range, 1);
+  return buildLinePath(fittedValues ? clampSeries(drawnSeries, { min, max }) : drawnSeries, {
     range,
     leftX: PLOT_PADDING * pixelRatio,
     rightX: (width - PLOT_PADDING) * pixelRatio,

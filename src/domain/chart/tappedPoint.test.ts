@@ -38,13 +38,13 @@ test('a tap near the tip of a spike reads that spike', () => {
         height,
         pixelRatio: 3,
       };
-      const { getY } = calculateSubplotGeometry(input);
+      const scale = calculateSubplotGeometry(input);
 
       const point = findTappedPoint(
         input,
-        getY,
+        scale,
         getTimeX(spikeIndex, range, width) + offsetX,
-        getY(spikeValue) + offsetY,
+        scale.getY(spikeValue) + offsetY,
       );
 
       expect(point).toEqual({ timeMs: spikeIndex, value: spikeValue, isComparison: false });

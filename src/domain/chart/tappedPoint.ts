@@ -1,5 +1,6 @@
 import { least } from 'd3-array';
 
+import { clampValue } from '../trend/extent';
 import type { Sample, Trace } from '../trend/trend';
 import { listBuckets, sliceSeries } from '../trend/trendSeries';
 import type { SubplotInput } from './subplotGeometry';
@@ -19,11 +20,11 @@ export interface TappedPoint {
 /** Returns the bucket minimum or maximum that is nearest to a tap at `x`, `y` in the plot. */
 export function findTappedPoint(
   input: SubplotInput,
-  getY: ValueScale['getY'],
+  scale: ValueScale,
   x: number,
   y: number,
 ): TappedPoint {
-  const { comparison, range, width, height } = input;
+  const { comparison, range, width } = input;
   const fingerRange = {
     fromMs: getTimeAtX(x - SNAP_DISTANCE, range, width),
     toMs: getTimeAtX(x + SNAP_DISTANCE, range, width),
@@ -36,7 +37,7 @@ export function findTappedPoint(
     return listBuckets(sliceSeries(series, bucketMs, fingerRange, 0)).flatMap(
       ({ startMs, min, max }) =>
         [min, max]
-          .filter((value) => Number.isFinite(getY(value)))
+          .filter((value) => Number.isFinite(scale.getY(value)))
           .map((value) => ({ timeMs: Math.max(startMs, range.fromMs), value, isComparison })),
     );
   }
@@ -44,12 +45,12 @@ export function findTappedPoint(
   const nearestPoint = least(
     [...listCandidates(input, false), ...(comparison ? listCandidates(comparison, true) : [])],
     ({ timeMs, value }) =>
-      Math.hypot(getTimeX(timeMs, range, width) - x, clampY(getY(value), height) - y),
+      Math.hypot(getTimeX(timeMs, range, width) - x, getDrawnY(value, scale) - y),
   );
   return nearestPoint ?? { timeMs: getTimeAtX(x, range, width), value: null, isComparison: false };
 }
 
-/** A value beyond a fitted scale is tapped and marked where its line leaves the plot. */
-export function clampY(y: number, height: number): number {
-  return Math.min(Math.max(y, 0), height);
+/** A value beyond a fitted scale is drawn at the scale's end. */
+export function getDrawnY(value: number, scale: ValueScale): number {
+  return scale.getY(clampValue(value, scale));
 }

@@ -1,9 +1,11 @@
-import { scaleLinear, scaleLog } from 'd3-scale';
+import { nice, ticks } from 'd3-array';
+import { scaleLog } from 'd3-scale';
 
 import type { Extent } from '../trend/trend';
 import { PLOT_PADDING } from './timeScale';
 
 const MIN_TICK_SPACING = 36;
+const FINE_TICK_COUNT = 10;
 
 export interface ValueTick {
   y: number;
@@ -25,16 +27,17 @@ export function createLinearScale(
   const tickCount = Math.floor(height / MIN_TICK_SPACING);
   // A low plot is labelled at its ends only, so these can be rounded more finely.
   const hasInnerTicks = tickCount >= 3;
-  const scale = scaleLinear(calculateDomain(values, minSpan), [
-    height - PLOT_PADDING,
-    PLOT_PADDING,
-  ]).nice(hasInnerTicks ? tickCount : undefined);
-  const [min = 0, max = minSpan] = scale.domain();
+  const [min, max] = nice(
+    ...calculateDomain(values, minSpan),
+    hasInnerTicks ? tickCount : FINE_TICK_COUNT,
+  );
+  const getY = (value: number): number =>
+    PLOT_PADDING + ((max - value) / (max - min)) * (height - 2 * PLOT_PADDING);
   return {
     min,
     max,
-    ticks: createTicks(hasInnerTicks ? scale.ticks(tickCount) : [min, max], scale),
-    getY: scale,
+    ticks: createTicks(hasInnerTicks ? ticks(min, max, tickCount) : [min, max], getY),
+    getY,
   };
 }
 

@@ -44,3 +44,7 @@ export function findUsualExtent(
   const usualValues = minValues.concat(maxValues).filter(isUsual);
   return calculateExtent({ minValues: usualValues, maxValues: usualValues });
 }
+
+export function clampValue(value: number, { min, max }: Extent): number {
+  return Math.min(Math.max(value, min), max);
+}

@@ -1,7 +1,8 @@
 import { bisectLeft, bisectRight } from 'd3-array';
 
 import { mapMarkers, NO_MARKERS } from './alarmMarkers';
-import { type Sample, shiftRange, type TimeRange, type TrendSeries } from './trend';
+import { clampValue } from './extent';
+import { type Extent, type Sample, shiftRange, type TimeRange, type TrendSeries } from './trend';
 
 export interface Bucket {
   startMs: number;
@@ -148,6 +149,16 @@ export function mergeBuckets(series: TrendSeries, bucketMs: number): TrendSeries
     minValues: buckets.map(({ min }) => min),
     maxValues: buckets.map(({ max }) => max),
     lastValues: buckets.map(({ last }) => last),
+  };
+}
+
+export function clampSeries(series: TrendSeries, extent: Extent): TrendSeries {
+  const clampValues = (values: number[]): number[] =>
+    values.map((value) => clampValue(value, extent));
+  return {
+    ...series,
+    minValues: clampValues(series.minValues),
+    maxValues: clampValues(series.maxValues),
   };
 }
 

@@ -1,4 +1,4 @@
-import { TimerOff } from 'lucide-react-native';
+import TimerOff from 'lucide-react-native/icons/timer-off';
 import { observer } from 'mobx-react-lite';
 import { useMemo } from 'react';
 

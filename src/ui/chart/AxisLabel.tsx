@@ -1,11 +1,11 @@
-import { memo } from 'react';
+import type { ReactNode } from 'react';
 
 import { Text } from '../Text';
 
-export const AxisLabel = memo(function AxisLabel({ label }: { label: string }) {
+export function AxisLabel({ label }: { label: string }): ReactNode {
   return (
     <Text variant="axis" color="secondaryText" allowFontScaling={false}>
       {label}
     </Text>
   );
-});
+}

@@ -1,24 +1,31 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { PixelRatio, useWindowDimensions, View } from 'react-native';
+import { Path } from 'react-native-svg';
 
+import { buildEventPath } from '../../domain/chart/markerPath';
+import { calculateSubplotGeometry } from '../../domain/chart/subplotGeometry';
 import { calculateTimeTicks } from '../../domain/chart/timeTicks';
 import type { TimeRange } from '../../domain/trend/trend';
-import { SPACING } from '../theme';
+import { useColors } from '../theme';
+import { Canvas } from './Canvas';
 import {
   type ChartInteraction,
   type Enlargement,
   type SubplotModel,
   VALUE_AXIS_WIDTH,
 } from './chartModel';
-import { EventStrip } from './EventStrip';
+import { Crosshair } from './Crosshair';
+import { GestureArea } from './GestureArea';
+import { Plot, type PlotProps } from './Plot';
 import { ReferenceLegend } from './ReferenceLegend';
-import { Subplot } from './Subplot';
+import { SubplotFrame } from './SubplotFrame';
+import { SUBPLOT_TITLE_HEIGHT } from './SubplotTitle';
 import { TimeAxis } from './TimeAxis';
 import { useChartGestures } from './useChartGestures';
 
 /** A screen's and a card's padding on a phone, so that the first frame already has the right width. */
 const ESTIMATED_HORIZONTAL_INSETS = 58;
+const EVENT_STRIP_HEIGHT = 10;
 
 export interface ChartProps {
   subplots: readonly SubplotModel[];
@@ -50,39 +57,63 @@ export function Chart({
     useWindowDimensions().width - ESTIMATED_HORIZONTAL_INSETS,
   );
   const width = Math.max(chartWidth - VALUE_AXIS_WIDTH, VALUE_AXIS_WIDTH);
-  const { gesture, gestureRange, completedGestureCount } = useChartGestures(
-    range,
-    width,
-    interaction,
-  );
+  const { gesture, layout } = useChartGestures(range, width, interaction);
+  const colors = useColors();
+  const [legendHeightsById, setLegendHeightsById] = useState<Record<string, number>>({});
+  const setLegendHeight = (id: string, height: number): void =>
+    setLegendHeightsById((heights) =>
+      height === (heights[id] ?? SUBPLOT_TITLE_HEIGHT) ? heights : { ...heights, [id]: height },
+    );
+
+  const pixelRatio = PixelRatio.get();
+  const plots: PlotProps[] = [];
+  let bottom = 0;
+  for (const model of subplots) {
+    const referenceValues = model.referenceLines?.map(({ value }) => value) ?? [];
+    const input = { ...model, range, referenceValues, width, height: plotHeight, pixelRatio };
+    const top = bottom + (legendHeightsById[model.id] ?? SUBPLOT_TITLE_HEIGHT);
+    plots.push({ input, geometry: calculateSubplotGeometry(input), top });
+    bottom = top + plotHeight;
+  }
   const referenceLines = subplots.flatMap((model) => model.referenceLines ?? []);
-  const layout = { range, gestureRange, width };
+
   return (
-    <GestureDetector gesture={gesture}>
-      <View onLayout={({ nativeEvent }) => setChartWidth(nativeEvent.layout.width)}>
-        {/* Remounting replaces the transformed drawing and its transform in the same frame. */}
-        <View key={completedGestureCount} style={styles.drawing}>
-          {subplots.map((model) => (
-            <Subplot
-              key={model.label}
-              model={model}
-              layout={layout}
-              height={plotHeight}
-              crosshairMs={crosshairMs}
-              enlargement={enlargement}
-              onSelectPoint={interaction?.onSelectPoint}
-            />
+    <GestureArea gesture={gesture} drawingIndex={layout.drawingIndex} onWidthChange={setChartWidth}>
+      <View>
+        {plots.map(({ input, geometry }) => (
+          <SubplotFrame
+            key={input.id}
+            input={input}
+            geometry={geometry}
+            enlargement={enlargement}
+            onSelectPoint={interaction?.onSelectPoint}
+            onLegendLayout={setLegendHeight}
+          />
+        ))}
+        {eventTimesMs && (
+          <View
+            accessible
+            aria-label={`Events marked: ${eventTimesMs.length}`}
+            style={{ height: EVENT_STRIP_HEIGHT }}
+          />
+        )}
+        <Canvas layout={layout} height={bottom + EVENT_STRIP_HEIGHT}>
+          {plots.map((plot) => (
+            <Plot key={plot.input.id} {...plot} />
           ))}
-          {eventTimesMs && <EventStrip timesMs={eventTimesMs} layout={layout} />}
-          <TimeAxis ticks={calculateTicks(range, width)} layout={layout} />
-        </View>
-        {referenceLines.length > 0 && <ReferenceLegend lines={referenceLines} />}
+          {eventTimesMs && (
+            <Path
+              d={buildEventPath(eventTimesMs, range, width, bottom)}
+              fill={colors.secondaryText}
+            />
+          )}
+        </Canvas>
+        {crosshairMs !== null && (
+          <Crosshair timeMs={crosshairMs} range={range} layout={layout} plots={plots} />
+        )}
       </View>
-    </GestureDetector>
+      <TimeAxis ticks={calculateTicks(range, width)} range={range} layout={layout} />
+      {referenceLines.length > 0 && <ReferenceLegend lines={referenceLines} />}
+    </GestureArea>
   );
 }
-
-const styles = StyleSheet.create({
-  // Clips labels that a gesture moves away, but not one that is centred on the right edge.
-  drawing: { overflow: 'hidden', marginRight: -SPACING.large, paddingRight: SPACING.large },
-});

@@ -1,30 +1,49 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { getDrawnY } from '../../domain/chart/tappedPoint';
+import type { TimeRange } from '../../domain/trend/trend';
 import { createThemedStyles } from '../theme';
-import type { TimeLayout } from './chartModel';
+import { type GestureLayout, PLOT_AREA_STYLE } from './chartModel';
+import type { PlotProps } from './Plot';
 import { TimeAnchor } from './TimeAnchor';
 
 const DOT_SIZE = 9;
 
 interface CrosshairProps {
   timeMs: number;
-  dotY: number | null;
-  layout: TimeLayout;
+  range: TimeRange;
+  plots: readonly PlotProps[];
+  layout: GestureLayout;
 }
 
-export function Crosshair({ timeMs, dotY, layout }: CrosshairProps): ReactNode {
+export function Crosshair({ plots, ...anchorProps }: CrosshairProps): ReactNode {
   const styles = useStyles();
   return (
-    <TimeAnchor timeMs={timeMs} layout={layout}>
-      <View style={styles.line} />
-      {dotY !== null && <View style={[styles.dot, { top: dotY - DOT_SIZE / 2 }]} />}
-    </TimeAnchor>
+    <View style={styles.area}>
+      <TimeAnchor {...anchorProps}>
+        {plots.map(({ input: { id, height, markedValue = null }, geometry, top }) => (
+          <View key={id} style={[styles.line, { top, height }]}>
+            {markedValue !== null && (
+              <View
+                style={[styles.dot, { top: getDrawnY(markedValue, geometry) - DOT_SIZE / 2 }]}
+              />
+            )}
+          </View>
+        ))}
+      </TimeAnchor>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  line: { flex: 1, width: 1, backgroundColor: colors.secondaryText },
+  area: { ...PLOT_AREA_STYLE, pointerEvents: 'none' },
+  line: {
+    position: 'absolute',
+    alignItems: 'center',
+    width: 1,
+    backgroundColor: colors.secondaryText,
+  },
   dot: {
     position: 'absolute',
     width: DOT_SIZE,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import Svg, { Line, Path } from 'react-native-svg';
+import { Line, Path } from 'react-native-svg';
 
 import { buildMarkerPath } from '../../domain/chart/markerPath';
 import {
@@ -7,19 +7,22 @@ import {
   type SubplotGeometry,
   type SubplotInput,
 } from '../../domain/chart/subplotGeometry';
-import { useColors } from '../theme';
+import { useColors, useSeriesColor } from '../theme';
 import type { SubplotModel } from './chartModel';
 
 const POINT_DIAMETER = 7;
 
-interface PlotProps {
+export interface PlotProps {
   input: SubplotModel & SubplotInput;
   geometry: SubplotGeometry;
-  color: string;
+  /** The plot's distance from the top of the canvas. */
+  top: number;
 }
 
-export function Plot({ input, geometry, color }: PlotProps): ReactNode {
+/** The SVG content of one subplot. */
+export function Plot({ input, geometry, top }: PlotProps): ReactNode {
   const colors = useColors();
+  const color = useSeriesColor(input.colorIndex);
   const {
     series,
     comparison,
@@ -28,7 +31,6 @@ export function Plot({ input, geometry, color }: PlotProps): ReactNode {
     referenceLines = [],
     range,
     width,
-    height,
     pixelRatio,
   } = input;
 
@@ -36,7 +38,7 @@ export function Plot({ input, geometry, color }: PlotProps): ReactNode {
     return (
       <Path
         d={path}
-        transform={[1 / pixelRatio, 0, 0, 1 / pixelRatio, 0, 0]}
+        transform={[1 / pixelRatio, 0, 0, 1 / pixelRatio, 0, top]}
         fill="none"
         stroke={stroke}
         strokeWidth={(drawing ? POINT_DIAMETER : LINE_WIDTH) * pixelRatio}
@@ -47,17 +49,19 @@ export function Plot({ input, geometry, color }: PlotProps): ReactNode {
   }
 
   function renderMarkers(timesMs: readonly number[] = [], fill: string): ReactNode {
-    return timesMs.length > 0 && <Path d={buildMarkerPath(timesMs, range, width)} fill={fill} />;
+    return (
+      timesMs.length > 0 && <Path d={buildMarkerPath(timesMs, range, width, top)} fill={fill} />
+    );
   }
 
   return (
-    <Svg width={width} height={height}>
+    <>
       {referenceLines.map(({ kind, value, label }) => (
         <Line
           key={label}
           x2={width}
-          y1={geometry.getY(value)}
-          y2={geometry.getY(value)}
+          y1={top + geometry.getY(value)}
+          y2={top + geometry.getY(value)}
           stroke={kind === 'setpoint' ? colors.secondaryText : colors.critical}
           strokeDasharray={kind === 'setpoint' ? [6, 4] : [2, 4]}
         />
@@ -69,6 +73,6 @@ export function Plot({ input, geometry, color }: PlotProps): ReactNode {
       {renderTrace(geometry.path, isOutdated ? colors.secondaryText : color)}
       {renderMarkers(series.alarmMarkers?.warning, colors.warning)}
       {renderMarkers(series.alarmMarkers?.critical, colors.critical)}
-    </Svg>
+    </>
   );
 }

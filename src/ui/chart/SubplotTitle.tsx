@@ -1,26 +1,27 @@
-import { Maximize2, Minimize2 } from 'lucide-react-native';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import Minimize2 from 'lucide-react-native/icons/minimize-2';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GuardedPressable } from '../GuardedPressable';
 import { Text } from '../Text';
-import { MIN_TOUCH_SIZE, PRESSED_STYLE, RADII, SPACING, useColors } from '../theme';
+import { MIN_TOUCH_SIZE, PRESSED_STYLE, RADII, SPACING, useColors, useSeriesColor } from '../theme';
 import { type Enlargement, type SubplotModel, VALUE_AXIS_WIDTH } from './chartModel';
 
 export const SUBPLOT_TITLE_HEIGHT = 28;
 
-interface SubplotTitleProps extends Pick<SubplotModel, 'id' | 'label'> {
-  color: string;
+interface SubplotTitleProps extends Pick<SubplotModel, 'id' | 'label' | 'colorIndex'> {
   enlargement: Enlargement | undefined;
 }
 
 export const SubplotTitle = memo(function SubplotTitle({
   id,
   label,
-  color,
+  colorIndex,
   enlargement,
 }: SubplotTitleProps) {
   const colors = useColors();
+  const color = useSeriesColor(colorIndex);
   const title = (
     <>
       <View style={[styles.swatch, { backgroundColor: color }]} />

@@ -2,24 +2,22 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { TimeTick } from '../../domain/chart/timeTicks';
+import type { TimeRange } from '../../domain/trend/trend';
 import { TEXT_STYLES } from '../theme';
-import { AxisLabel } from './AxisLabel';
-import { type TimeLayout, VALUE_AXIS_WIDTH } from './chartModel';
+import { type GestureLayout, VALUE_AXIS_WIDTH } from './chartModel';
 import { TimeAnchor } from './TimeAnchor';
 
-export function TimeAxis({
-  ticks,
-  layout,
-}: {
+interface TimeAxisProps {
   ticks: readonly TimeTick[];
-  layout: TimeLayout;
-}): ReactNode {
+  range: TimeRange;
+  layout: GestureLayout;
+}
+
+export function TimeAxis({ ticks, range, layout }: TimeAxisProps): ReactNode {
   return (
     <View aria-hidden style={styles.axis}>
       {ticks.map(({ timeMs, label }) => (
-        <TimeAnchor key={timeMs} timeMs={timeMs} layout={layout}>
-          <AxisLabel label={label} />
-        </TimeAnchor>
+        <TimeAnchor key={timeMs} timeMs={timeMs} range={range} layout={layout} label={label} />
       ))}
     </View>
   );

@@ -7,6 +7,16 @@ import type { TimeRange } from '../../domain/trend/trend';
 /** The width in points of the value labels, left of the plots. */
 export const VALUE_AXIS_WIDTH = 36;
 
+/** Covers the parent, except for the value labels. */
+export const PLOT_AREA_STYLE = {
+  position: 'absolute',
+  top: 0,
+  right: 0,
+  bottom: 0,
+  left: VALUE_AXIS_WIDTH,
+  overflow: 'hidden',
+} as const;
+
 export interface ReferenceLine {
   kind: 'setpoint' | 'limit';
   value: number;
@@ -41,10 +51,17 @@ export interface Enlargement {
   onToggle: (subplotId: string) => void;
 }
 
-/** The horizontal layout that all parts of one chart share. */
-export interface TimeLayout {
-  range: TimeRange;
-  /** The range under the user's fingers; null outside a gesture. */
-  gestureRange: SharedValue<TimeRange | null>;
+/** What the parts of a chart need to follow a gesture. It does not change with the data. */
+export interface GestureLayout {
+  gestureState: SharedValue<GestureState | null>;
+  /** Increases when a gesture ends, and the chart is drawn for the new range. */
+  drawingIndex: number;
   width: number;
+}
+
+export interface GestureState {
+  drawingIndex: number;
+  drawnRange: TimeRange;
+  /** The range under the user's fingers. */
+  shownRange: TimeRange;
 }
