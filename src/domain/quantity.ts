@@ -43,8 +43,11 @@ export function formatExactQuantity(value: number, { decimalCount, unit }: Quant
   return appendUnit(formatExactNumber(value, decimalCount), unit);
 }
 
-export function formatRange(range: QuantityRange): string {
-  return `${formatNumber(range.min, range.decimalCount)} to ${formatQuantity(range.max, range)}`;
+/** Pads at most two decimals, because 500.000 reads as half a million in some regions. */
+export function formatRange({ min, max, decimalCount, unit }: QuantityRange): string {
+  const formatEnd = (value: number): string =>
+    decimalCount > 2 ? String(roundNumber(value, decimalCount)) : formatNumber(value, decimalCount);
+  return appendUnit(`${formatEnd(min)} to ${formatEnd(max)}`, unit);
 }
 
 /** Compares structurally, and allows for a controller that stores 7.1 as the float32 7.099999904. */

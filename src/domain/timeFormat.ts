@@ -56,6 +56,10 @@ export function formatDateTime(timeMs: number, currentTimeMs: number): string {
     : formatFullDateTime(timeMs);
 }
 
+export function formatSince(timeMs: number, currentTimeMs: number): string {
+  return `Since ${formatDateTime(timeMs, currentTimeMs).replace('Yesterday', 'yesterday')}`;
+}
+
 /** Formats as "2027-01-07" in the phone's time zone. */
 export function formatIsoDate(timeMs: number): string {
   const date = new Date(timeMs);

@@ -281,7 +281,7 @@ function readExportedFile() {
   return { name: file.name, text: new File(file.uri).textSync() };
 }
 
-test('createCsvFile appends each piece', () => {
+test('createCsvFile appends each chunk', () => {
   const file = nativeFileExport.createCsvFile({ fileName: 'run.csv', signal });
 
   file.appendText('°C\n');

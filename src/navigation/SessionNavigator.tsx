@@ -98,7 +98,7 @@ export const SessionNavigator = observer(function SessionNavigator() {
           component={CompareRunScreen}
           options={{ title: 'Compare with' }}
         />
-        <Stack.Screen name="Runs" component={RunsScreen} options={{ title: 'All runs' }} />
+        <Stack.Screen name="Runs" component={RunsScreen} />
         <Stack.Screen
           name="RunRecord"
           component={RunRecordScreen}

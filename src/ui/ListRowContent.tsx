@@ -13,11 +13,13 @@ export interface RowText {
   value?: string;
   /** Shown below the title. */
   detail?: string;
+  /** Stands out, but is nothing abnormal. */
+  notice?: string;
   warning?: string;
 }
 
-export function getRowAccessibleName({ title, value, detail, warning }: RowText): string {
-  return [title, value, detail, warning].filter(Boolean).join(', ');
+export function getRowAccessibleName({ title, value, detail, notice, warning }: RowText): string {
+  return [title, value, detail, notice, warning].filter(Boolean).join(', ');
 }
 
 /** The layout that all rows of a `List` share. */
@@ -25,6 +27,7 @@ export function ListRowContent({
   title,
   value,
   detail,
+  notice,
   warning,
   accessory,
 }: RowText & { accessory?: ReactNode }): ReactNode {
@@ -42,6 +45,11 @@ export function ListRowContent({
         {detail !== undefined && (
           <Text variant="caption" color="secondaryText">
             {detail}
+          </Text>
+        )}
+        {notice !== undefined && (
+          <Text variant="captionStrong" color="accent">
+            {notice}
           </Text>
         )}
         {warning !== undefined && (

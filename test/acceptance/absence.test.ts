@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import type { StandInController } from '../../dev/controller/StandInController';
-import { skipTime } from '../advanceTime';
+import { advanceTime, skipTime } from '../advanceTime';
 import { sendAsAdmin } from '../controllerRequests';
 import { changeAppState, closeApp, renderSignedInApp } from '../renderApp';
-import { getButton, pressButton } from '../userActions';
+import { getButton, goBack, pressButton } from '../userActions';
+import { prepareWriteKind } from '../writeKinds';
 
 async function returnAfter(
   minutes: number,
@@ -65,4 +66,18 @@ test('counts the absence across an app restart', async () => {
   await renderSignedInApp({ environment });
 
   expect(getButton(/^Since 18:00/)).toBeVisible();
+});
+
+test('does not count the user’s own last change', async () => {
+  const { device } = await prepareWriteKind({
+    steps: [/^Stirrer/, ['Setpoint', '850'], 'Apply', 'Confirm'],
+  });
+  await advanceTime({ seconds: 3 });
+  await goBack();
+
+  await changeAppState(device, 'background');
+  skipTime({ minutes: 40 });
+  await changeAppState(device, 'active');
+
+  expect(screen.queryByText(/^Since/)).toBeNull();
 });

@@ -44,7 +44,7 @@ test('lists the controller’s state in bench order', async () => {
 test.each([
   /^pH calibration, .*, Not since the last run$/,
   /^Temperature, 25.0 °C · Set 37.0 °C, Not at its setpoint yet$/,
-  /^Stirrer, Ready, .* Set 800 rpm · Differs from the previous run’s 400 rpm$/,
+  /^Stirrer, Ready, .* Set 800 rpm, Differs from the previous run’s 400 rpm$/,
   /^DO, .*, No reading$/,
   /^Foam, Off, The mode is Off$/,
   /^Substrate B, .*, The pump is on$/,

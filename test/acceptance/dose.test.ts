@@ -47,7 +47,7 @@ test('shows the volume delivered by a dose that was stopped early', async () => 
   await pressButton('Stop the pump');
   await pressButton('Confirm');
 
-  expect(screen.getByText('Last dose: 1.0 mL, 18:00')).toBeVisible();
+  expect(screen.getByText('Last dose: about 1.0 mL, 18:00')).toBeVisible();
 });
 
 test('does not offer to confirm again a dose whose response was lost', async () => {

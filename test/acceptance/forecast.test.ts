@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime } from '../advanceTime';
+import { advanceTime, skipTime } from '../advanceTime';
 import { sendAsAdmin } from '../controllerRequests';
 import { createTestEnvironment } from '../createTestEnvironment';
 import { renderSignedInApp } from '../renderApp';
@@ -71,4 +71,12 @@ test('converts a rate that is typed in mL/h', async () => {
   await followSteps([/^Substrate B/, 'Rate in mL/h', ['Setpoint', '30'], 'Apply']);
 
   expect(screen.getByLabelText('Old 0.0 %, new 25.0 %')).toBeVisible();
+});
+
+test('notifies 12 h ahead while the app is suspended', async () => {
+  const { notifications } = await enterBottleVolume('250');
+
+  skipTime({ minutes: 31 });
+
+  expect(notifications.getDisplayedTitles()).toContain('Reactor-2: a feed bottle is running out');
 });

@@ -3,20 +3,20 @@ import { screen } from '@testing-library/react-native';
 import type { StandInController } from '../../dev/controller/StandInController';
 import { advanceTime, skipTime } from '../advanceTime';
 import { sendAsAdmin } from '../controllerRequests';
-import { renderSignedInApp } from '../renderApp';
-import { goBack, openTab } from '../userActions';
+import { closeApp, renderSignedInApp } from '../renderApp';
+import { getButton, goBack, openTab } from '../userActions';
 import { followSteps } from '../writeKinds';
 
 const APPLY_INDUCTION = [/^Temperature/, ['Setpoint', '25'] as [string, string], 'Apply'];
 
 async function induceWithLimitMove() {
-  const { controller } = await renderSignedInApp();
+  const environment = await renderSignedInApp();
   await followSteps([
     ...APPLY_INDUCTION,
     'Also move the low alarm limit from 36.0 to 24.0 °C',
     'Confirm',
   ]);
-  return controller;
+  return environment;
 }
 
 async function waitForMinutes(minutes: number) {
@@ -37,7 +37,7 @@ test('keeps the limit unless the user chooses to move it', async () => {
 });
 
 test('raises no critical alarm during an induction', async () => {
-  const controller = await induceWithLimitMove();
+  const { controller } = await induceWithLimitMove();
 
   await waitForMinutes(15);
 
@@ -57,7 +57,7 @@ test('explains the overshoot alarm that follows', async () => {
 });
 
 test('moves the other limit once the value has arrived', async () => {
-  const controller = await induceWithLimitMove();
+  const { controller } = await induceWithLimitMove();
   await waitForMinutes(15);
 
   await followSteps(['Move it to 26.0 °C', 'Confirm']);
@@ -71,4 +71,14 @@ test('keeps a moved limit reachable', async () => {
   await followSteps([/^DO/, ['Setpoint', '10'], 'Apply']);
 
   expect(screen.getByText('Also move the low alarm limit from 15.0 to 5.0 %')).toBeVisible();
+});
+
+test('offers the other limit after an app restart', async () => {
+  const environment = await induceWithLimitMove();
+  closeApp();
+  skipTime({ minutes: 15 });
+
+  await renderSignedInApp({ environment });
+
+  expect(getButton('Move it to 26.0 °C')).toBeVisible();
 });

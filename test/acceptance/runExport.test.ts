@@ -10,7 +10,7 @@ import { renderEarlierRun, renderRunScreen } from '../renderRun';
 import { pressButton } from '../userActions';
 import { followSteps } from '../writeKinds';
 
-const HOSTILE_TEXT = '=1+1 <b>"a";b\n../c';
+const INJECTION_TEXT = '=1+1 <b>"a";b\n../c';
 
 async function exportEarlierRun(buttonName: string, decimalSeparator = '.') {
   const { device, fileExport } = await renderEarlierRun();
@@ -25,10 +25,10 @@ async function exportLatestRun(controller: StandInController, buttonName: string
   return fileExport.sharedFiles[0];
 }
 
-async function createRunWithHostileText() {
+async function createRunWithInjectionText() {
   const controller = new StandInController({ runHours: 0 });
   await sendAsAdmin(controller, 'PUT /run', { state: 'running', name: '../<b>=1+1' });
-  recordNote(controller.state, '=admin', HOSTILE_TEXT);
+  recordNote(controller.state, '=admin', INJECTION_TEXT);
   return controller;
 }
 
@@ -43,10 +43,10 @@ describe('the table', () => {
     expect(text).toMatch(/^\uFEFF"Local time","Run time \(h\)","Temperature \(°C\)"/);
   });
 
-  test('has a row for each minute, sample and event', async () => {
+  test('has a row for each minute, sample, event and alarm', async () => {
     const rows = parseRows(await exportEarlierRun('Table (CSV)'));
 
-    expect(rows).toHaveLength(1 + 1441 + 5 + 3);
+    expect(rows).toHaveLength(1 + 1440 + 5 + 3 + 1);
   });
 
   test('uses semicolons and decimal commas in a region with a decimal comma', async () => {
@@ -68,13 +68,13 @@ describe('the table', () => {
   });
 
   test('keeps a note and a user name as text', async () => {
-    const file = await exportLatestRun(await createRunWithHostileText(), 'Table (CSV)');
+    const file = await exportLatestRun(await createRunWithInjectionText(), 'Table (CSV)');
 
-    expect(parseRows(file).at(-1)!.slice(-2)).toEqual([`Note: ${HOSTILE_TEXT}`, "'=admin"]);
+    expect(parseRows(file).at(-2)!.slice(-2)).toEqual([`Note: ${INJECTION_TEXT}`, "'=admin"]);
   });
 
   test('has a file name without a path', async () => {
-    const file = await exportLatestRun(await createRunWithHostileText(), 'Table (CSV)');
+    const file = await exportLatestRun(await createRunWithInjectionText(), 'Table (CSV)');
 
     expect(file.name).toBe('2027-01-07-b-1-1.csv');
   });
@@ -101,7 +101,7 @@ describe('the table', () => {
 });
 
 describe('the report', () => {
-  test('has a chart for each numeric parameter and each sampled quantity', async () => {
+  test('has a chart for each numeric parameter in use and each sampled quantity', async () => {
     const { text } = await exportEarlierRun('Report (PDF)');
 
     expect(text.match(/(?<=class="title" y="-8">)[^<]+/g)).toEqual([
@@ -111,14 +111,14 @@ describe('the report', () => {
       'DO (%)',
       'Gas flow (L/min)',
       'Substrate A (%)',
-      'Substrate B (%)',
+
       'OD600',
       'Glucose (g/L)',
     ]);
   });
 
   test('escapes names and notes', async () => {
-    const { text } = await exportLatestRun(await createRunWithHostileText(), 'Report (PDF)');
+    const { text } = await exportLatestRun(await createRunWithInjectionText(), 'Report (PDF)');
 
     expect(text).toContain('<h1>../&lt;b&gt;=1+1</h1>');
     expect(text).not.toContain('<b>');

@@ -1,9 +1,10 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { StandInController } from '../../dev/controller/StandInController';
+import type { ValueTick } from '../../src/domain/chart/valueScale';
 import { createEmptySample } from '../../src/domain/samples/sampleForm';
 import { advanceTime, skipTime } from '../advanceTime';
-import { getLineProps, getSubplot, tapChart } from '../chartQueries';
+import { getLineProps, getPlot, getSubplot, tapChart } from '../chartQueries';
 import { sendAsAdmin } from '../controllerRequests';
 import { createTestEnvironment } from '../createTestEnvironment';
 import { renderSignedInApp } from '../renderApp';
@@ -12,9 +13,7 @@ import { pressButton, toggleSwitch } from '../userActions';
 import { followSteps } from '../writeKinds';
 
 function listAxisLabels(label: string) {
-  return within(getSubplot(label))
-    .getAllByText(/\d/)
-    .map(({ props }) => props.children);
+  return getPlot(label).props.geometry.ticks.map((tick: ValueTick) => tick.label);
 }
 
 describe('with one temperature sample of −127', () => {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { createTestEnvironment } from '../createTestEnvironment';
 import { renderSignedInApp } from '../renderApp';
 import {
   applySetpoint,
@@ -9,7 +10,7 @@ import {
   selectRadio,
   toggleSwitch,
 } from '../userActions';
-import { prepareWriteKind } from '../writeKinds';
+import { followSteps, prepareWriteKind } from '../writeKinds';
 
 test.each([
   [/^Stirrer/, '80', /^This is a large step of 720 rpm/],
@@ -92,6 +93,16 @@ test.each([
     expectedWarning: /It goes on without control/,
   },
   {
+    name: 'a sample volume of 500 mL',
+    steps: [/^Run of/, 'Add sample', ['Volume removed', '500'], 'Save'],
+    expectedWarning: /more than a tenth of the culture/,
+  },
+  {
+    name: 'an OD600 without its dilution',
+    steps: [/^Run of/, 'Add sample', ['OD600', '0.5'], 'Save'],
+    expectedWarning: /^This is 1\/80 of the previous sample/,
+  },
+  {
     name: 'Stop logging',
     steps: ['SETTINGS', /^Data logger/, 'Stop logging'],
     expectedWarning: /It will no longer be logged/,
@@ -105,4 +116,30 @@ test.each([
   await prepareWriteKind({ steps });
 
   expect(screen.getByText(expectedWarning)).toBeVisible();
+});
+
+test('warns when a second pump fills the vessel sooner', async () => {
+  const environment = createTestEnvironment();
+  environment.controller.changeParameter('substrateB', { setpoint: 20 });
+  await renderSignedInApp({ environment });
+
+  await followSteps([/^Substrate B/, 'Auto']);
+
+  expect(screen.getByText(/^The feed will fill the vessel in 10 h/)).toBeVisible();
+});
+
+test('warns for a dose that overfills the vessel', async () => {
+  const environment = createTestEnvironment();
+  environment.controller.state.controlLoops.substrateB.pump.maxFlowMlPerHour = 3000;
+  await renderSignedInApp({ environment });
+
+  await followSteps([/^Substrate B/, /^Dose/, ['Volume', '2500'], 'Dose']);
+
+  expect(screen.getByText(/^This overfills the vessel: about 4093 mL/)).toBeVisible();
+});
+
+test('warns when the run is ended before a typed note is added', async () => {
+  await prepareWriteKind({ steps: [/^Run of/, ['Note', 'Harvested'], 'End run'] });
+
+  expect(screen.getByText(/^Your note is not added yet/)).toBeVisible();
 });

@@ -12,15 +12,15 @@ export interface AlarmLimit {
   overshootBand: number;
 }
 
-/** Returns the enabled limit that `value` lies beyond, or null. */
-export function findViolatedLimit(
+/** Returns the enabled limit that `value` equals or lies beyond, or null. */
+export function findReachedLimit(
   value: number,
   limit: AlarmLimit,
 ): { type: 'low' | 'high'; value: number } | null {
-  if (limit.lowEnabled && value < limit.low) {
+  if (limit.lowEnabled && value <= limit.low) {
     return { type: 'low', value: limit.low };
   }
-  return limit.highEnabled && value > limit.high ? { type: 'high', value: limit.high } : null;
+  return limit.highEnabled && value >= limit.high ? { type: 'high', value: limit.high } : null;
 }
 
 export function findAlarmLimit(

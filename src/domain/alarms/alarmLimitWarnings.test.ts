@@ -45,6 +45,7 @@ describe('at a temperature setpoint of 37 °C', () => {
     [{ low: 3.6, high: 3.8 }, /^A high limit of 3.8.°C excludes the setpoint/],
     [{ low: 37.5 }, /^A low limit of 37.5.°C excludes the setpoint/],
     [{ high: 138 }, /^A high limit of 138.0.°C may never be reached/],
+    [{ overshootBand: 5 }, /10 times the previous band/],
     [{ overshootBand: 50 }, /may never raise an alarm/],
   ])('warns for %j', (edit, expectedWarning) => {
     expect(getWarnings(edit)).toContainEqual(expect.stringMatching(expectedWarning));

@@ -1,3 +1,4 @@
+import { getFactorWarning } from '../input/plausibility';
 import type { Parameter } from '../parameters/parameter';
 import { formatField, getFieldRange } from '../parameters/parameterChange';
 import { getValueFormat, isContactSensor, PARAMETER_TRAITS } from '../parameters/parameterTraits';
@@ -5,6 +6,8 @@ import { formatExactQuantity, formatRange } from '../quantity';
 import type { AlarmDirection } from './alarm';
 import type { AlarmLimit } from './alarmLimit';
 import { formatOvershootBand } from './alarmLimitForm';
+
+const MAX_ROUTINE_FACTOR = 5;
 
 export function getDisabledAlarmsWarning(
   oldLimit: AlarmLimit,
@@ -34,17 +37,25 @@ export function listLimitWarnings(
       (newLimit[side] !== oldLimit[side] || !oldLimit[`${side}Enabled`]),
   );
   const warnings = changedSides.flatMap(
-    (side) => getSideWarning(parameter, side, newLimit[side]) ?? [],
+    (side) =>
+      getSideWarning(parameter, side, newLimit[side]) ??
+      getFactorWarning(`${side} limit`, oldLimit[side], newLimit[side], MAX_ROUTINE_FACTOR) ??
+      [],
   );
-  if (
-    newLimit.overshootBand !== oldLimit.overshootBand &&
-    newLimit.overshootBand >= (parameter.max - parameter.min) / 4
-  ) {
-    warnings.push(
-      `A band of ${formatOvershootBand(newLimit, parameter)} is so wide that it may never raise an alarm.`,
-    );
-  }
-  return warnings;
+  return [...warnings, getBandWarning(parameter, oldLimit, newLimit)].filter(
+    (warning) => warning !== null,
+  );
+}
+
+function getBandWarning(
+  parameter: Parameter,
+  { overshootBand: oldBand }: AlarmLimit,
+  newLimit: AlarmLimit,
+): string | null {
+  const newBand = newLimit.overshootBand;
+  return newBand !== oldBand && newBand >= (parameter.max - parameter.min) / 4
+    ? `A band of ${formatOvershootBand(newLimit, parameter)} is so wide that it may never raise an alarm.`
+    : getFactorWarning('band', oldBand, newBand, MAX_ROUTINE_FACTOR);
 }
 
 function getSideWarning(parameter: Parameter, side: AlarmDirection, value: number): string | null {

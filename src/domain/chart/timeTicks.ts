@@ -1,4 +1,5 @@
-import { scaleLinear, scaleTime } from 'd3-scale';
+import { scaleLinear } from 'd3-scale';
+import { timeTicks } from 'd3-time';
 
 import { HOUR_MS, MINUTE_MS } from '../time';
 import { formatClockTime, formatDay } from '../timeFormat';
@@ -16,7 +17,7 @@ export interface TimeTick {
 export function calculateTimeTicks({ fromMs, toMs }: TimeRange, width: number): TimeTick[] {
   const durationMs = toMs - fromMs;
   const tickCount = Math.min(width / PREFERRED_TICK_SPACING, durationMs / MINUTE_MS);
-  const timesMs = scaleTime().domain([fromMs, toMs]).ticks(tickCount).map(Number);
+  const timesMs = timeTicks(new Date(fromMs), new Date(toMs), tickCount).map(Number);
   const minSpacingMs = (MIN_TICK_SPACING / width) * durationMs;
 
   const ticks: TimeTick[] = [];

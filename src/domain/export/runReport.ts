@@ -3,10 +3,10 @@ import escapeHtml from 'escape-html';
 import { findAlarmLimit } from '../alarms/alarmLimit';
 import { summarizeAlarmLimit } from '../alarms/alarmLimitForm';
 import type { Controller } from '../connection/controller';
-import { getProfileSteps } from '../feed/feedProfile';
-import { formatStepRate } from '../feed/feedProfileFormat';
+import { type FeedStep, getProfileSteps } from '../feed/feedProfile';
+import { formatStepCount, formatStepRate } from '../feed/feedProfileFormat';
 import type { ParameterDescriptor } from '../parameters/parameter';
-import { MODE_LABELS } from '../parameters/parameterFormat';
+import { formatFlow, MODE_LABELS } from '../parameters/parameterFormat';
 import { getMinChartSpan, getValueFormat, isContactSensor } from '../parameters/parameterTraits';
 import { appendUnit, formatColumnTitle, formatNumber, formatQuantity } from '../quantity';
 import { getRunHours, type RunDetail } from '../run/runRecord';
@@ -23,6 +23,8 @@ import { createSeries } from '../trend/trendSeries';
 import { renderReportChart, type ReportChart } from './reportChart';
 import { REPORT_STYLE } from './reportStyle';
 
+const MAX_LISTED_STEP_COUNT = 12;
+
 export interface ReportContent {
   run: RunDetail;
   range: TimeRange;
@@ -32,7 +34,7 @@ export interface ReportContent {
   /** Oldest first. */
   timeline: readonly TimelineEntry[];
   /** Whether `timeline` lacks older entries. */
-  isTimelineShortened: boolean;
+  isTimelineTruncated: boolean;
 }
 
 /** Returns an HTML document for printing. Every text from a user or the controller is escaped. */
@@ -84,13 +86,22 @@ function renderFeedProfiles({ run, parameters }: ReportContent): string {
     [],
     parameters.flatMap(({ key, label }) => {
       const steps = getProfileSteps(run.setup.feedProfiles, key);
-      const stepTexts = steps.map(
-        ({ atMinute, ratePercent }) =>
-          `${formatStepRate(ratePercent)} from ${appendUnit(atMinute, 'min')}`,
-      );
-      return steps.length === 0 ? [] : [[label, stepTexts.join('; ')]];
+      const maxFlow = run.calibrations.find(({ probeKey }) => probeKey === key)?.slope;
+      const scaleText = maxFlow === undefined ? '' : ` 100 % is ${formatFlow(maxFlow)}.`;
+      return steps.length === 0 ? [] : [[label, `${formatSteps(steps)}.${scaleText}`]];
     }),
   );
+}
+
+/** A longer profile is easier to read from the pump's chart. */
+function formatSteps(steps: readonly FeedStep[]): string {
+  const stepTexts = steps.map(
+    ({ atMinute, ratePercent }) =>
+      `${formatStepRate(ratePercent)} from ${appendUnit(atMinute, 'min')}`,
+  );
+  return steps.length <= MAX_LISTED_STEP_COUNT
+    ? stepTexts.join('; ')
+    : `${formatStepCount(steps.length)}: ${[...stepTexts.slice(0, 2), '…', ...stepTexts.slice(-2)].join('; ')}`;
 }
 
 function listCharts({
@@ -99,7 +110,7 @@ function listCharts({
   trend: { seriesByKey, bucketMs },
 }: ReportContent): ReportChart[] {
   const parameterCharts = parameters
-    .filter(({ key }) => !isContactSensor(key))
+    .filter(({ key }) => !isContactSensor(key) && run.fedVolumesMl[key] !== 0)
     .map((parameter) => ({
       title: formatColumnTitle(parameter),
       series: seriesByKey[parameter.key] ?? EMPTY_SERIES,
@@ -127,7 +138,7 @@ function renderSamples(run: RunDetail): string {
   return renderTable(headers, currentRows) + (currentRows.length > 0 ? note : '');
 }
 
-function renderTimeline({ run, timeline, isTimelineShortened }: ReportContent): string {
+function renderTimeline({ run, timeline, isTimelineTruncated }: ReportContent): string {
   const rows = timeline.map(({ timeMs, title, detail, statusLabel }) => {
     const runHours = getRunHours(timeMs, run);
     return [
@@ -137,7 +148,7 @@ function renderTimeline({ run, timeline, isTimelineShortened }: ReportContent): 
       detail,
     ];
   });
-  const note = isTimelineShortened
+  const note = isTimelineTruncated
     ? '<p>Older entries are omitted. The app lists them all.</p>'
     : '';
   return note + renderTable(['Time', 'Hour', 'Entry', 'Details'], rows);

@@ -1,10 +1,12 @@
 import { range, sort } from 'd3-array';
 import { unparse } from 'papaparse';
 
+import type { Alarm } from '../alarms/alarm';
 import type { ParameterDescriptor } from '../parameters/parameter';
 import { formatColumnTitle, roundNumber } from '../quantity';
 import { type ControllerEvent, getEventTimeMs } from '../run/event';
 import type { RunRecord } from '../run/runRecord';
+import { listAlarmEntries } from '../run/timeline';
 import { getGrowthKey, getSampleValue, SAMPLE_QUANTITIES } from '../samples/cultureSample';
 import { HOUR_MS, MINUTE_MS } from '../time';
 import { formatLocalTimestamp } from '../timeFormat';
@@ -25,9 +27,10 @@ export interface TableLayout {
 }
 
 /** The content of one period of the run. */
-export interface TablePiece {
+export interface TableChunk {
   seriesByKey: SeriesByKey;
   events: readonly ControllerEvent[];
+  alarms: readonly Alarm[];
 }
 
 type Cell = string | number | null | undefined;
@@ -56,19 +59,19 @@ export function formatTableHeader(layout: TableLayout): string {
   );
 }
 
-/** Formats one row for each minute of `range` and one for each event, in order of time. */
-export function formatTablePiece(
+/** Formats one row at the end of each minute of `range` and one for each event and alarm, in order of time. */
+export function formatTableChunk(
   layout: TableLayout,
   { fromMs, toMs }: TimeRange,
-  { seriesByKey, events }: TablePiece,
+  { seriesByKey, events, alarms }: TableChunk,
 ): string {
   const { run, parameters } = layout;
   const columns = parameters.map(({ key }) => {
     const { bucketStartsMs, lastValues } = seriesByKey[key] ?? EMPTY_SERIES;
     return new Map(bucketStartsMs.map((startMs, index) => [startMs, lastValues[index]]));
   });
-  const minuteRows = range(fromMs - (fromMs % MINUTE_MS), toMs + 1, MINUTE_MS).map((minuteMs) => ({
-    timeMs: Math.max(fromMs, minuteMs),
+  const minuteRows = range(fromMs - (fromMs % MINUTE_MS), toMs, MINUTE_MS).map((minuteMs) => ({
+    timeMs: Math.min(minuteMs + MINUTE_MS, toMs + 1),
     cells: columns.map((column) => column.get(minuteMs)),
   }));
   const eventRows = events.map((event) => ({
@@ -76,7 +79,11 @@ export function formatTablePiece(
     cells: [...parameters.map(() => null), ...listEventCells(event, run)],
   }));
 
-  const rows = sort([...minuteRows, ...eventRows], ({ timeMs }) => timeMs).map(
+  const alarmRows = listAlarmEntries(alarms, parameters).map(({ timeMs, title, detail }) => ({
+    timeMs,
+    cells: [...parameters.map(() => null), null, null, null, `${title}. ${detail}`],
+  }));
+  const rows = sort([...minuteRows, ...eventRows, ...alarmRows], ({ timeMs }) => timeMs).map(
     ({ timeMs, cells }) => [
       formatLocalTimestamp(timeMs),
       roundNumber((timeMs - Date.parse(run.startedAt)) / HOUR_MS, 4),

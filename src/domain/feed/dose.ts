@@ -1,5 +1,5 @@
 import type { Dose, Pump } from '../parameters/parameter';
-import { formatVolume } from '../parameters/parameterFormat';
+import { formatPumpedVolume } from '../parameters/parameterFormat';
 import { type QuantityRange, roundNumber } from '../quantity';
 import { SECOND_MS, SECONDS_PER_HOUR } from '../time';
 import { formatDateTime } from '../timeFormat';
@@ -55,12 +55,13 @@ export function getDoseRestriction(pump: Pump, controllerTimeMs: number): string
   return pump.mode === 'off' ? null : 'Available while the pump’s mode is Off.';
 }
 
-export function formatLastDose({ lastDose }: Pump, controllerTimeMs: number): string {
+export function formatLastDose(pump: Pump, controllerTimeMs: number): string {
+  const { lastDose } = pump;
   if (!lastDose) {
     return 'No dose yet';
   }
   const timeText = formatDateTime(Date.parse(lastDose.startedAt), controllerTimeMs);
   return lastDose.volumeMl === 0
     ? `Last run: ${timeText}, for a calibration`
-    : `Last dose: ${formatVolume(lastDose.volumeMl)}, ${timeText}`;
+    : `Last dose: ${formatPumpedVolume(lastDose.volumeMl, pump)}, ${timeText}`;
 }

@@ -1,4 +1,9 @@
-import { type FeedCurve, findPumpLimitMinute, generateSteps } from './feedGenerator';
+import {
+  type FeedCurve,
+  findPumpLimitMinute,
+  generateSteps,
+  listElapsedSteps,
+} from './feedGenerator';
 import { calculateFeedVolumeMl } from './feedProfile';
 
 const EXPONENTIAL: FeedCurve = {
@@ -49,4 +54,13 @@ test('finds the minute at which the pump reaches its limit', () => {
 
 test('reports no pump limit when the user’s maximum is lower', () => {
   expect(findPumpLimitMinute({ ...LINEAR, maxMlPerHour: 15 }, 20)).toBeNull();
+});
+
+test('preserves the volume of the elapsed steps, within 50 steps', () => {
+  const elapsedSteps = listElapsedSteps(generateSteps(EXPONENTIAL, 120, 0), 600);
+
+  const steps = generateSteps(LINEAR, 120, 600, elapsedSteps);
+
+  expect(calculateFeedVolumeMl(steps, 120, 0, 600)).toBeCloseTo(118.4, 0);
+  expect(steps.length).toBeLessThanOrEqual(50);
 });

@@ -1,7 +1,12 @@
-import { mean, range } from 'd3-array';
+import { mean, pairs, range } from 'd3-array';
 
 import { roundNumber } from '../quantity';
-import { type FeedStep, MAX_STEP_COUNT, STEP_RATE_RANGE } from './feedProfile';
+import {
+  calculateFeedVolumeMl,
+  type FeedStep,
+  MAX_STEP_COUNT,
+  STEP_RATE_RANGE,
+} from './feedProfile';
 
 /** The samples from which a step's mean rate is calculated. */
 const SAMPLE_COUNT_PER_STEP = 60;
@@ -34,12 +39,13 @@ export function generateSteps(
   curve: FeedCurve,
   pumpMaxMlPerHour: number,
   startMinute: number,
+  elapsedSteps: readonly FeedStep[] = [],
 ): FeedStep[] {
   const getRatePercent = (minute: number): number =>
     Math.min(100, (100 * calculateFlow(curve, minute)) / pumpMaxMlPerHour);
   const durationMinutes = Math.round(60 * curve.durationHours);
-  const stepMinutes = Math.ceil(durationMinutes / (MAX_STEP_COUNT - 1));
-  return [...range(0, durationMinutes, stepMinutes), durationMinutes].map((minute) => {
+  const stepMinutes = Math.ceil(durationMinutes / (MAX_STEP_COUNT - elapsedSteps.length - 1));
+  const newSteps = [...range(0, durationMinutes, stepMinutes), durationMinutes].map((minute) => {
     const sampleMinutes = Math.min(stepMinutes, durationMinutes - minute) / SAMPLE_COUNT_PER_STEP;
     const meanPercent =
       mean(range(0.5, SAMPLE_COUNT_PER_STEP), (offset) =>
@@ -50,6 +56,25 @@ export function generateSteps(
       ratePercent: roundNumber(meanPercent, STEP_RATE_RANGE.decimalCount),
     };
   });
+  return [...elapsedSteps, ...newSteps];
+}
+
+/** Returns the steps before `endMinute`, merged in pairs if they would leave too few for a new curve. */
+export function listElapsedSteps(steps: readonly FeedStep[], endMinute: number): FeedStep[] {
+  const elapsedSteps = steps.filter(({ atMinute }) => atMinute < endMinute);
+  if (elapsedSteps.length <= MAX_STEP_COUNT / 2) {
+    return elapsedSteps;
+  }
+  const minutes = elapsedSteps
+    .filter((_, index) => index % 2 === 0)
+    .map(({ atMinute }) => atMinute);
+  return pairs([...minutes, endMinute], (atMinute, toMinute) => ({
+    atMinute,
+    ratePercent: roundNumber(
+      (60 * calculateFeedVolumeMl(steps, 100, atMinute, toMinute)) / (toMinute - atMinute),
+      STEP_RATE_RANGE.decimalCount,
+    ),
+  }));
 }
 
 /** Returns the minute from which `curve` asks for more than the pump delivers, or null. */

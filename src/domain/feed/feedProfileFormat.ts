@@ -1,5 +1,5 @@
 import type { Pump } from '../parameters/parameter';
-import { formatFlow, formatPumpedVolume, formatVolume } from '../parameters/parameterFormat';
+import { formatFlow, formatPumpedVolume } from '../parameters/parameterFormat';
 import { formatExactQuantity } from '../quantity';
 import {
   listChanges,
@@ -61,7 +61,10 @@ export function compareProfiles(
       formatStepRate(getRatePercentAt(steps, minute)),
     ),
     compareMetric('Volume in the next 24 h', (steps) =>
-      formatVolume(calculateFeedVolumeMl(steps, pump.maxFlowMlPerHour, minute, minute + 24 * 60)),
+      formatPumpedVolume(
+        calculateFeedVolumeMl(steps, pump.maxFlowMlPerHour, minute, minute + 24 * 60),
+        pump,
+      ),
     ),
   ];
 }

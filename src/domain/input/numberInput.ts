@@ -49,7 +49,7 @@ export function parseQuantity(input: string, range: QuantityRange): ParseResult<
   return result.isValid ? validateQuantity(result.value, range) : result;
 }
 
-function validateQuantity(quantity: number, range: QuantityRange): ParseResult<number> {
+export function validateQuantity(quantity: number, range: QuantityRange): ParseResult<number> {
   const rangeMessage = `Enter a value from ${formatRange(range)}.`;
   const schema = number()
     .required()

@@ -1,4 +1,4 @@
-import { type AlarmLimit, findViolatedLimit } from '../alarms/alarmLimit';
+import { type AlarmLimit, findReachedLimit } from '../alarms/alarmLimit';
 import { getFactorWarning } from '../input/plausibility';
 import { formatExactQuantity, formatQuantity, roundNumber } from '../quantity';
 import { isPump, type Parameter, type ParameterKey } from './parameter';
@@ -77,15 +77,16 @@ function getMaxRoutineStep(key: ParameterKey, oldSetpoint: number): number {
 
 function getAlarmLimitWarning({ parameter, change, alarmLimit }: ChangeContext): string | null {
   const changed = applyChange(parameter, change);
-  const violatedLimit =
+  const reachedLimit =
     alarmLimit && activatesSetpoint(parameter, change)
-      ? findViolatedLimit(changed.setpoint, alarmLimit)
+      ? findReachedLimit(changed.setpoint, alarmLimit)
       : null;
-  if (!violatedLimit) {
+  if (!reachedLimit) {
     return null;
   }
-  const relation = violatedLimit.type === 'low' ? 'below the low' : 'above the high';
-  const limitText = formatExactQuantity(violatedLimit.value, getValueFormat(parameter));
+  const direction = reachedLimit.type === 'low' ? 'below' : 'above';
+  const relation = `${changed.setpoint === reachedLimit.value ? 'at' : direction} the ${reachedLimit.type}`;
+  const limitText = formatExactQuantity(reachedLimit.value, getValueFormat(parameter));
   return `${formatField(changed, 'setpoint')} is ${relation} alarm limit of ${limitText}. Holding it will raise an alarm.`;
 }
 
@@ -118,9 +119,12 @@ function getOxygenLossWarning({ parameter, change, oxygenMode }: ChangeContext):
   return `DO control depends on the ${PARAMETER_TRAITS[parameter.key].noun}. Without it the culture runs out of oxygen within minutes.`;
 }
 
-function getSensorFaultWarning({ parameter, change }: ChangeContext): string | null {
+export function getSensorFaultWarning({
+  parameter,
+  change,
+}: Pick<ChangeContext, 'parameter' | 'change'>): string | null {
   return parameter.value === null && applyChange(parameter, change).mode !== 'off'
-    ? 'The sensor has a fault. The control loop will not act until it gives a reading.'
+    ? `${parameter.label} has a sensor fault. Its control loop will not act until there is a reading.`
     : null;
 }
 

@@ -1,4 +1,5 @@
-import { findAlarmLimit, findViolatedLimit, isAtSetpoint } from '../alarms/alarmLimit';
+import { findAlarmLimit, findReachedLimit, isAtSetpoint } from '../alarms/alarmLimit';
+import { summarizeAlarmLimit } from '../alarms/alarmLimitForm';
 import type { AlertStatus } from '../alarms/alertStatus';
 import type { ProbeState } from '../calibration/calibration';
 import {
@@ -29,6 +30,8 @@ export interface ChecklistItem {
   title: string;
   /** The numbers or facts that the item rests on. */
   detail?: string;
+  /** What differs from the previous run's start, or is left to do after this one's. */
+  notice?: string;
   /** Why the item is open; null when it is done. */
   problem: string | null;
   target: ChecklistTarget;
@@ -121,29 +124,50 @@ function createCalibrationItem(
 
 function createParameterItem(
   parameter: Parameter,
-  { lastSetup }: ChecklistState,
+  state: ChecklistState,
   problem: string | null,
 ): ChecklistItem {
-  const { key, label, value, setpoint } = parameter;
-  const lastSetpoint =
-    lastSetup?.parameters.find((entry) => entry.key === key)?.setpoint ?? setpoint;
+  const { key, label, value } = parameter;
   const details = isContactSensor(key)
     ? [MODE_LABELS[parameter.mode]]
     : [
         isPump(parameter) ? MODE_LABELS[parameter.mode] : formatReadingWithUnit(parameter),
         `Set ${formatField(parameter, 'setpoint')}`,
       ];
-  if (!isEqualAsFloat32(lastSetpoint, setpoint)) {
-    details.push(
-      `Differs from the previous run’s ${formatField({ ...parameter, setpoint: lastSetpoint }, 'setpoint')}`,
-    );
+  const notices = listDifferences(parameter, state);
+  if (getProfileSteps(state.feedProfiles, key).length > 0) {
+    notices.push('Its feed profile runs only once you choose Profile');
   }
   return {
     title: label,
     detail: details.join(' · '),
+    notice: notices.length === 0 ? undefined : notices.join('\n'),
     problem: value === null ? 'No reading' : problem,
     target: { type: 'parameter', parameterKey: key },
   };
+}
+
+function listDifferences(
+  parameter: Parameter,
+  { lastSetup, alarmLimits }: ChecklistState,
+): string[] {
+  const { key, setpoint } = parameter;
+  const differences: string[] = [];
+  const lastSetpoint =
+    lastSetup?.parameters.find((entry) => entry.key === key)?.setpoint ?? setpoint;
+  if (!isEqualAsFloat32(lastSetpoint, setpoint)) {
+    differences.push(
+      `Differs from the previous run’s ${formatField({ ...parameter, setpoint: lastSetpoint }, 'setpoint')}`,
+    );
+  }
+  const [limitText, lastLimitText] = [alarmLimits, lastSetup?.alarmLimits ?? []].map((limits) => {
+    const limit = findAlarmLimit(limits, key);
+    return limit && summarizeAlarmLimit(limit, parameter);
+  });
+  if (limitText && lastLimitText && limitText !== lastLimitText) {
+    differences.push(`Alarm limits: ${limitText}; previous run: ${lastLimitText}`);
+  }
+  return differences;
 }
 
 function findModeProblem({ mode }: Parameter): string | null {
@@ -155,7 +179,7 @@ function findValueProblem(parameter: Parameter, { alarmLimits }: ChecklistState)
   if (!isAtSetpoint(parameter, limit)) {
     return 'Not at its setpoint yet';
   }
-  const violatedLimit =
-    limit && parameter.value !== null && findViolatedLimit(parameter.value, limit);
-  return violatedLimit ? `Beyond its ${violatedLimit.type} alarm limit` : null;
+  const reachedLimit =
+    limit && parameter.value !== null && findReachedLimit(parameter.value, limit);
+  return reachedLimit ? `Beyond its ${reachedLimit.type} alarm limit` : null;
 }

@@ -5,7 +5,7 @@ import { isPumpKey, type ParameterDescriptor } from '../parameters/parameter';
 import { formatReadingWithUnit, formatVolume } from '../parameters/parameterFormat';
 import { getValueFormat, isContactSensor } from '../parameters/parameterTraits';
 import { formatRange } from '../quantity';
-import { listSamples } from '../samples/cultureSample';
+import { listCurrentSamples } from '../samples/cultureSample';
 import type { SettingsDescription } from '../settings/settingChange';
 import { findVessel } from '../settings/vessel';
 import { SECOND_MS } from '../time';
@@ -21,7 +21,7 @@ export function describeRun(
   controllerTimeMs: number,
 ): SettingsDescription {
   const { fromMs, toMs } = getRunRange(run, controllerTimeMs);
-  const samples = listSamples(run.sampleEvents).filter(({ status }) => status === 'current');
+  const samples = listCurrentSamples(run.sampleEvents);
   const sampledVolumeMl = sum(samples, ({ sample }) => sample.volumeMl);
   const fedVolumes = parameters
     .filter(({ key }) => isPumpKey(key))

@@ -81,7 +81,7 @@ export function summarizeActivity(alarms: Page<Alarm>, events: Page<ControllerEv
     const count =
       kind === 'alarm'
         ? alarms.items.length
-        : events.items.filter((event) => getEventKind(event) === kind).length;
+        : events.items.filter((event) => getEventKind(event) === kind && !event.replacesId).length;
     const { hasMore } = kind === 'alarm' ? alarms : events;
     if (count === 0) {
       return [];

@@ -69,15 +69,17 @@ export function listSamples(events: readonly ControllerEvent[]): RecordedSample[
     .sort((first, second) => Date.parse(first.sample.drawnAt) - Date.parse(second.sample.drawnAt));
 }
 
+export function listCurrentSamples(events: readonly ControllerEvent[]): RecordedSample[] {
+  return listSamples(events).filter(({ status }) => status === 'current');
+}
+
 /** Returns the values of `key` that are in force. */
 export function listSamplePoints(
   events: readonly ControllerEvent[],
   key: SampleKey,
 ): (Sample & { eventId: string })[] {
-  return listSamples(events).flatMap(({ eventId, sample, status }) => {
+  return listCurrentSamples(events).flatMap(({ eventId, sample }) => {
     const value = getSampleValue(sample, key);
-    return status === 'current' && value !== null
-      ? { eventId, timeMs: Date.parse(sample.drawnAt), value }
-      : [];
+    return value !== null ? { eventId, timeMs: Date.parse(sample.drawnAt), value } : [];
   });
 }

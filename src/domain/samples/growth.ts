@@ -15,7 +15,7 @@ export function formatDoublingTime(growthRatePerHour: number): string | null {
     return null;
   }
   const hours = Math.LN2 / growthRatePerHour;
-  return hours < 3
+  return Math.round(60 * hours) < 100
     ? formatQuantity(60 * hours, { decimalCount: 0, unit: 'min' })
     : formatQuantity(hours, { decimalCount: 1, unit: 'h' });
 }

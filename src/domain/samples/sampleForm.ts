@@ -10,7 +10,7 @@ import { type CultureSample, SAMPLE_QUANTITIES } from './cultureSample';
 
 export const SAMPLE_RANGES = {
   od600: { min: 0, max: 500, decimalCount: 3, unit: SAMPLE_QUANTITIES.od600.unit },
-  dilutionFactor: { min: 1, max: 10_000, decimalCount: 2, unit: '×' },
+  dilutionFactor: { min: 1, max: 10_000, decimalCount: 2, unit: 'fold' },
   cellDensity: { min: 0, max: 500, decimalCount: 3, unit: SAMPLE_QUANTITIES.cellDensity.unit },
   glucose: { min: 0, max: 500, decimalCount: 3, unit: SAMPLE_QUANTITIES.glucose.unit },
   volumeMl: { min: 0, max: 5000, decimalCount: 2, unit: 'mL' },

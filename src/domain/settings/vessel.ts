@@ -28,3 +28,7 @@ export const VESSELS: readonly Vessel[] = vessels;
 export function findVessel(vesselId: string | undefined): Vessel | undefined {
   return VESSELS.find(({ id }) => id === vesselId);
 }
+
+export function getCapacityMl({ volumeL }: Vessel): number {
+  return 1000 * volumeL;
+}

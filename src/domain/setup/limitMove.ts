@@ -1,7 +1,7 @@
 import type { AlarmDirection } from '../alarms/alarm';
-import { type AlarmLimit, findViolatedLimit, isAtSetpoint } from '../alarms/alarmLimit';
+import { type AlarmLimit, findReachedLimit, isAtSetpoint } from '../alarms/alarmLimit';
 import type { Parameter, ParameterKey } from '../parameters/parameter';
-import { getMinChartSpan, getValueFormat, PARAMETER_TRAITS } from '../parameters/parameterTraits';
+import { getMinChartSpan, getValueFormat } from '../parameters/parameterTraits';
 import { isEqualAsFloat32, roundNumber } from '../quantity';
 
 /** One alarm limit following a change of its parameter's setpoint. */
@@ -13,31 +13,62 @@ export interface LimitMove {
   setpoint: number;
 }
 
-/** Moves the limit on `side` as far as the setpoint moves. Returns null if that limit is disabled. */
-export function planLimitMove(
+/**
+ * Moves each enabled limit as far as the setpoint moves. `pendingMoves` are those that an earlier
+ * change of the setpoint has left open.
+ */
+export function planLimitMoves(
   parameter: Parameter,
   limit: AlarmLimit,
+  setpoint: number,
+  pendingMoves: readonly LimitMove[],
+): LimitMove[] {
+  const intendedLimit = {
+    ...limit,
+    ...Object.fromEntries(pendingMoves.map(({ side, newLimit }) => [side, newLimit])),
+  };
+  return (['low', 'high'] as const)
+    .filter((side) => limit[`${side}Enabled`])
+    .map((side) => ({
+      key: parameter.key,
+      side,
+      oldLimit: limit[side],
+      newLimit: calculateLimit(
+        parameter,
+        side,
+        setpoint,
+        getLimitDistance(parameter, intendedLimit, side),
+      ),
+      setpoint,
+    }))
+    .filter(({ oldLimit, newLimit }) => !isEqualAsFloat32(oldLimit, newLimit));
+}
+
+function getLimitDistance(parameter: Parameter, limit: AlarmLimit, side: AlarmDirection): number {
+  if (findReachedLimit(parameter.setpoint, limit) === null) {
+    return Math.abs(limit[side] - parameter.setpoint);
+  }
+  // The limits belong to an earlier setpoint.
+  return limit.lowEnabled && limit.highEnabled
+    ? (limit.high - limit.low) / 2
+    : getMinChartSpan(parameter);
+}
+
+/** A limit at or beyond the end of the vessel's range might never raise an alarm. */
+function calculateLimit(
+  parameter: Parameter,
   side: AlarmDirection,
   setpoint: number,
-): LimitMove | null {
-  if (!limit[`${side}Enabled`]) {
-    return null;
-  }
-  const sign = side === 'low' ? -1 : 1;
-  const oldDistance = sign * (limit[side] - parameter.setpoint);
-  const distance = oldDistance > 0 ? oldDistance : getMinChartSpan(parameter);
-  // A limit at or beyond the end of the sensor's range could never raise an alarm.
-  const distanceToRangeEnd =
-    side === 'low' ? setpoint : PARAMETER_TRAITS[parameter.key].maxAlarmLimit - setpoint;
-  const newLimit =
-    setpoint + sign * (distance < distanceToRangeEnd ? distance : distanceToRangeEnd / 2);
-  return {
-    key: parameter.key,
-    side,
-    oldLimit: limit[side],
-    newLimit: roundNumber(newLimit, getValueFormat(parameter).decimalCount),
-    setpoint,
-  };
+  distance: number,
+): number {
+  const { decimalCount } = getValueFormat(parameter);
+  const remainingDistance = side === 'low' ? setpoint - parameter.min : parameter.max - setpoint;
+  const halfDistance = roundNumber(remainingDistance / 2, decimalCount);
+  const offset = distance < remainingDistance || halfDistance === 0 ? distance : halfDistance;
+  return roundNumber(
+    Math.max(0, side === 'low' ? setpoint - offset : setpoint + offset),
+    decimalCount,
+  );
 }
 
 export function applyLimitMove(limit: AlarmLimit, { side, newLimit }: LimitMove): AlarmLimit {
@@ -49,15 +80,27 @@ export function applyLimitMove(limit: AlarmLimit, { side, newLimit }: LimitMove)
   return side === 'low' ? { ...moved, high: 2 * newLimit } : { ...moved, low: 0 };
 }
 
-export function isLimitMoveDue(move: LimitMove, parameter: Parameter, limit: AlarmLimit): boolean {
-  const isUnchanged = isEqualAsFloat32(
-    [move.setpoint, move.oldLimit],
-    [parameter.setpoint, limit[move.side]],
-  );
+/** Returns false once anyone has changed the setpoint or the limit. */
+export function isLimitMovePending(
+  move: LimitMove,
+  parameter: Parameter,
+  limit: AlarmLimit,
+): boolean {
   return (
-    isUnchanged &&
+    move.key === parameter.key &&
+    limit[`${move.side}Enabled`] &&
+    isEqualAsFloat32([move.setpoint, move.oldLimit], [parameter.setpoint, limit[move.side]])
+  );
+}
+
+export function isLimitMoveDue(
+  { side, newLimit }: LimitMove,
+  parameter: Parameter,
+  limit: AlarmLimit,
+): boolean {
+  return (
     parameter.value !== null &&
     isAtSetpoint(parameter, limit) &&
-    findViolatedLimit(parameter.value, applyLimitMove(limit, move)) === null
+    findReachedLimit(parameter.value, { ...limit, [side]: newLimit }) === null
   );
 }

@@ -4,13 +4,15 @@ import { getProfileSteps } from '../feed/feedProfile';
 import { summarizeProfile } from '../feed/feedProfileFormat';
 import {
   isPump,
+  isPumpKey,
   type Parameter,
   PARAMETER_KEYS,
   type ParameterKey,
   PUMP_KEYS,
 } from '../parameters/parameter';
 import { formatField } from '../parameters/parameterChange';
-import type { RunSetup } from '../run/runRecord';
+import { getDefaultStartVolumeMl } from '../run/runForm';
+import type { RunRecord, RunSetup } from '../run/runRecord';
 import {
   listChanges,
   type SettingChange,
@@ -28,6 +30,24 @@ const DEFAULT_AUTO_KEYS: readonly ParameterKey[] = [
   'gasFlow',
   'foam',
 ];
+
+/** An earlier run or a vessel's defaults, as what a new run can be set up from. */
+export type RunTemplate = Pick<RunRecord, 'name' | 'vesselId' | 'startVolumeMl' | 'setup'>;
+
+/** What is left to do of a template once its settings are applied. */
+export interface PreparedRun extends Omit<RunTemplate, 'setup'> {
+  /** The control loops to switch on, without the substrate pumps. */
+  loopKeys: ParameterKey[];
+}
+
+export function createDefaultTemplate(vessel: Vessel): RunTemplate {
+  return {
+    name: 'the defaults',
+    vesselId: vessel.id,
+    startVolumeMl: getDefaultStartVolumeMl(vessel),
+    setup: createDefaultSetup(vessel),
+  };
+}
 
 export function createDefaultSetup({ defaults }: Vessel): RunSetup {
   return {
@@ -69,14 +89,16 @@ export function createSetupChange(setup: RunSetup, state: SetupState): SetupChan
   };
 }
 
-/** Returns the control loops that are off but were on in `setup`, without the substrate pumps. */
-export function listLoopsToStart(setup: RunSetup, parameters: readonly Parameter[]): Parameter[] {
-  return parameters.filter(
-    (parameter) =>
-      parameter.mode === 'off' &&
-      !isPump(parameter) &&
-      setup.parameters.some(({ key, mode }) => key === parameter.key && mode !== 'off'),
-  );
+export function createPreparedRun({
+  name,
+  vesselId,
+  startVolumeMl,
+  setup,
+}: RunTemplate): PreparedRun {
+  const loopKeys = setup.parameters
+    .filter(({ key, mode }) => mode !== 'off' && !isPumpKey(key))
+    .map(({ key }) => key);
+  return { name, vesselId, startVolumeMl, loopKeys };
 }
 
 export function listSetupChanges(change: SetupChange, state: SetupState): SettingChange[] {

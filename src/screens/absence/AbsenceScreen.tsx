@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 
 import { toTimestamp } from '../../domain/time';
-import { formatDateTime } from '../../domain/timeFormat';
+import { formatSince } from '../../domain/timeFormat';
 import { Text } from '../../ui/Text';
 import type { SessionScreenProps } from '../routes';
 import { ExtentList } from '../shared/runs/ExtentList';
@@ -21,7 +21,7 @@ export const AbsenceScreen = observer(function AbsenceScreen({
       header={
         <>
           <Text role="heading" variant="title">
-            Since {formatDateTime(fromMs, controllerClock.startOfTodayMs)}
+            {formatSince(fromMs, controllerClock.startOfTodayMs)}
           </Text>
           <ExtentList fromMs={fromMs} />
         </>

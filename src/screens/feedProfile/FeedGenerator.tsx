@@ -1,7 +1,12 @@
 import { type ReactNode, useState } from 'react';
 
 import { EMPTY_CURVE_DRAFT, parseFeedCurveDraft } from '../../domain/feed/feedCurveForm';
-import { FEED_SHAPES, findPumpLimitMinute, generateSteps } from '../../domain/feed/feedGenerator';
+import {
+  FEED_SHAPES,
+  findPumpLimitMinute,
+  generateSteps,
+  listElapsedSteps,
+} from '../../domain/feed/feedGenerator';
 import { type FeedStep, getProfileMinute } from '../../domain/feed/feedProfile';
 import { formatProfileForecast } from '../../domain/feed/feedProfileFormat';
 import type { Pump } from '../../domain/parameters/parameter';
@@ -22,19 +27,32 @@ const SHAPE_LABELS = { exponential: 'Exponential', linear: 'Linear' };
 
 interface FeedGeneratorProps {
   pump: Pump;
+  savedSteps: readonly FeedStep[];
   isDisabled: boolean;
   onGenerate: (steps: FeedStep[]) => void;
 }
 
 /** The form outlives its sheet, so that the user can reopen it and adjust one value. */
-export function FeedGenerator({ pump, isDisabled, onGenerate }: FeedGeneratorProps): ReactNode {
+export function FeedGenerator({
+  pump,
+  savedSteps,
+  isDisabled,
+  onGenerate,
+}: FeedGeneratorProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const form = useForm(EMPTY_CURVE_DRAFT, (draft) =>
     parseFeedCurveDraft(draft, pump.maxFlowMlPerHour),
   );
   const startMinute = Math.floor(getProfileMinute(pump));
   const curve = isOpen ? form.value : null;
-  const steps = curve && generateSteps(curve, pump.maxFlowMlPerHour, startMinute);
+  const steps =
+    curve &&
+    generateSteps(
+      curve,
+      pump.maxFlowMlPerHour,
+      startMinute,
+      listElapsedSteps(savedSteps, startMinute),
+    );
   const limitMinute = curve && findPumpLimitMinute(curve, pump.maxFlowMlPerHour);
 
   function fillSteps(): void {
@@ -56,7 +74,7 @@ export function FeedGenerator({ pump, isDisabled, onGenerate }: FeedGeneratorPro
       {isOpen && (
         <Sheet
           title="Generate steps"
-          subtitle={`Replaces all steps, starting at minute ${startMinute}`}
+          subtitle={`Replaces the steps from minute ${startMinute} on`}
           onClose={() => setIsOpen(false)}
         >
           <SegmentedControl

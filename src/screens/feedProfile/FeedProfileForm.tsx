@@ -77,7 +77,12 @@ export const FeedProfileForm = observer(function FeedProfileForm({
   return (
     <>
       <ProfilePreview pump={plannedPump} steps={form.value} savedSteps={savedSteps} />
-      <FeedGenerator pump={plannedPump} isDisabled={isReadOnly} onGenerate={replaceSteps} />
+      <FeedGenerator
+        pump={plannedPump}
+        savedSteps={savedSteps}
+        isDisabled={isReadOnly}
+        onGenerate={replaceSteps}
+      />
       {/* Above the steps, because up to 50 rows follow. */}
       <SaveButton form={{ ...form, submitForm }} restriction={restriction} />
       <SectionTitle title="Steps" />

@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
 
-import { formatDateTime } from '../../domain/timeFormat';
+import { formatSince } from '../../domain/timeFormat';
 import { IconButton } from '../../ui/IconButton';
 import { List } from '../../ui/List';
 import { ListRow } from '../../ui/ListRow';
@@ -26,7 +26,7 @@ export const AbsenceNotice = observer(function AbsenceNotice() {
       <View style={styles.row}>
         <View style={styles.link}>
           <ListRow
-            title={`Since ${formatDateTime(fromMs, controllerClock.startOfTodayMs)}: ${summary}`}
+            title={`${formatSince(fromMs, controllerClock.startOfTodayMs)}: ${summary}`}
             onPress={() => navigation.navigate('Absence', { fromMs })}
           />
         </View>

@@ -5,7 +5,8 @@ import { useSessionStores } from '../shared/storeContexts';
 
 export const ForecastNotice = observer(function ForecastNotice() {
   const { forecastStore } = useSessionStores();
-  return forecastStore.dueForecasts.map(({ subject }) => (
-    <Banner key={subject} severity="warning" title={forecastStore.formatForecastTitle(subject)} />
-  ));
+  const lines = forecastStore.dueForecasts.map(({ subject }) =>
+    forecastStore.formatForecastTitle(subject),
+  );
+  return lines.length > 0 && <Banner severity="warning" title={lines.join('\n')} />;
 });

@@ -1,9 +1,11 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 
+import { STEP_RATE_RANGE } from '../../domain/feed/feedProfile';
 import { parseRate, type RateScale, type RateUnit } from '../../domain/feed/rateInput';
 import { combineFields } from '../../domain/input/formResult';
-import { parseQuantity } from '../../domain/input/numberInput';
+import { parseQuantity, validateQuantity } from '../../domain/input/numberInput';
+import type { ParseResult } from '../../domain/input/parseResult';
 import { type ControlMode, isPump, type Parameter } from '../../domain/parameters/parameter';
 import {
   getEditableFields,
@@ -104,11 +106,17 @@ function useFieldForm(
   field: NumericField,
   rateScale: RateScale | null,
 ): NumericFieldForm {
-  return useForm({ number: '' }, ({ number }) =>
-    combineFields({
-      number: rateScale
-        ? parseRate(number, rateScale)
-        : parseQuantity(number, getFieldRange(parameter, field)),
-    }),
-  );
+  const range = getFieldRange(parameter, field);
+
+  function parseText(text: string): ParseResult<number> {
+    if (!rateScale) {
+      return parseQuantity(text, range);
+    }
+    const rate = parseRate(text, rateScale);
+    return rate.isValid
+      ? validateQuantity(rate.value, { ...range, decimalCount: STEP_RATE_RANGE.decimalCount })
+      : rate;
+  }
+
+  return useForm({ number: '' }, ({ number }) => combineFields({ number: parseText(number) }));
 }

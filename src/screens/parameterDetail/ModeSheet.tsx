@@ -41,7 +41,7 @@ export function ModeSheet({
     <ParameterChangeSheet
       parameter={parameter}
       change={{ field: 'mode', value: mode }}
-      option={pausedMinute > 0 ? option : undefined}
+      option={pausedMinute >= 1 ? option : undefined}
       onClose={onClose}
     />
   );

@@ -1,11 +1,11 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 
-import { findViolatedLimit } from '../../domain/alarms/alarmLimit';
+import { findReachedLimit } from '../../domain/alarms/alarmLimit';
 import type { Parameter } from '../../domain/parameters/parameter';
 import { getValueFormat } from '../../domain/parameters/parameterTraits';
 import { formatExactNumber, formatQuantity } from '../../domain/quantity';
-import { applyLimitMove, planLimitMove } from '../../domain/setup/limitMove';
+import { applyLimitMove, planLimitMoves } from '../../domain/setup/limitMove';
 import { CheckboxRow } from '../../ui/CheckboxRow';
 import { List } from '../../ui/List';
 import { Text } from '../../ui/Text';
@@ -26,18 +26,20 @@ export const SetpointSheet = observer(function SetpointSheet({
   onApplied,
   onClose,
 }: SetpointSheetProps) {
-  const { alarmLimitStore, setupStore } = useSessionStores();
+  const { alarmLimitStore, pendingSetupStore } = useSessionStores();
   const [movesLimit, setMovesLimit] = useState(false);
   const limit = alarmLimitStore.findLimit(parameter.key);
-  const side = limit && findViolatedLimit(setpoint, limit)?.type;
-  const move = limit && side && planLimitMove(parameter, limit, side, setpoint);
+  const side = limit && findReachedLimit(setpoint, limit)?.type;
+  const pendingMoves = limit ? pendingSetupStore.listPendingMoves(parameter, limit) : [];
+  const moves = limit ? planLimitMoves(parameter, limit, setpoint, pendingMoves) : [];
+  const move = limit && moves.find((candidate) => candidate.side === side);
   const format = getValueFormat(parameter);
 
   function finishChange(): void {
-    const otherSide = side === 'low' ? 'high' : 'low';
-    setupStore.setLimitMove(
+    const remainingMoves = moves.filter((candidate) => !movesLimit || candidate !== move);
+    pendingSetupStore.setLimitMoves(
       parameter.key,
-      move && movesLimit ? planLimitMove(parameter, limit, otherSide, setpoint) : null,
+      movesLimit || pendingMoves.length > 0 ? remainingMoves : [],
     );
     onApplied();
   }

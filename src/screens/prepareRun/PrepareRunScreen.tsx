@@ -4,9 +4,11 @@ import { useState } from 'react';
 import type { RunRecord } from '../../domain/run/runRecord';
 import { findVessel } from '../../domain/settings/vessel';
 import {
-  createDefaultSetup,
+  createDefaultTemplate,
+  createPreparedRun,
   createSetupChange,
   listSetupChanges,
+  type RunTemplate,
 } from '../../domain/setup/runSetup';
 import { ChangeList } from '../../ui/ChangeList';
 import { List } from '../../ui/List';
@@ -23,10 +25,8 @@ import { ConfirmationSheet } from '../shared/writes/ConfirmationSheet';
 export const PrepareRunScreen = observer(function PrepareRunScreen({
   navigation,
 }: SessionScreenProps<'PrepareRun'>) {
-  const { runStore, setupStore, vesselStore } = useSessionStores();
-  const [selection, setSelection] = useState<Pick<RunRecord, 'name' | 'setup' | 'vesselId'> | null>(
-    null,
-  );
+  const { pendingSetupStore, runStore, setupStore, vesselStore } = useSessionStores();
+  const [selection, setSelection] = useState<RunTemplate | null>(null);
   const openChecklist = useLeaveAfterRender(() => navigation.popTo('Run'));
   const vessel = vesselStore.currentVessel;
   const resources = [vesselStore.selection, ...setupStore.resources];
@@ -62,13 +62,7 @@ export const PrepareRunScreen = observer(function PrepareRunScreen({
               {vessel && (
                 <ListRow
                   title="This vessel’s defaults"
-                  onPress={() =>
-                    setSelection({
-                      name: 'the defaults',
-                      setup: createDefaultSetup(vessel),
-                      vesselId: vessel.id,
-                    })
-                  }
+                  onPress={() => setSelection(createDefaultTemplate(vessel))}
                 />
               )}
             </List>
@@ -85,7 +79,7 @@ export const PrepareRunScreen = observer(function PrepareRunScreen({
           })}
           restriction={runStore.isRunInProgress ? 'A run is in progress.' : null}
           onApplied={() => {
-            setupStore.setPreparedSetup(selection.setup);
+            pendingSetupStore.setPreparedRun(createPreparedRun(selection));
             openChecklist();
           }}
           onClose={() => setSelection(null)}

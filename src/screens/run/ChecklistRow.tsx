@@ -5,7 +5,7 @@ import { ListRow } from '../../ui/ListRow';
 import { useSessionNavigation } from '../routes';
 
 export function ChecklistRow({
-  item: { title, detail, problem, target },
+  item: { title, detail, notice, problem, target },
 }: {
   item: ChecklistItem;
 }): ReactNode {
@@ -32,6 +32,7 @@ export function ChecklistRow({
       title={title}
       value={problem === null ? 'Ready' : undefined}
       detail={detail}
+      notice={notice}
       warning={problem ?? undefined}
       onPress={openTarget}
     />

@@ -7,9 +7,11 @@ import { useSessionStores } from '../shared/storeContexts';
 import { ConfirmationSheet } from '../shared/writes/ConfirmationSheet';
 
 export const EndRunSheet = observer(function EndRunSheet({
+  hasUnsentNote,
   onEnded,
   onClose,
 }: {
+  hasUnsentNote: boolean;
   onEnded: () => void;
   onClose: () => void;
 }) {
@@ -21,6 +23,9 @@ export const EndRunSheet = observer(function EndRunSheet({
       title="End the run?"
       operation={runStore.createChangeOperation({ state: 'idle' })}
       restriction={runStore.isRunInProgress ? null : 'The run has ended.'}
+      warnings={[
+        hasUnsentNote ? 'Your note is not added yet, and would not be part of this run.' : null,
+      ]}
       onApplied={onEnded}
       onClose={onClose}
     >

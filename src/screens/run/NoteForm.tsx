@@ -1,21 +1,25 @@
 import { observer } from 'mobx-react-lite';
 
-import { combineFields } from '../../domain/input/formResult';
-import { parseNote } from '../../domain/run/event';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { RestrictionNote } from '../../ui/RestrictionNote';
 import { TextField } from '../../ui/TextField';
 import { UnsavedEditsGuard } from '../shared/forms/UnsavedEditsGuard';
-import { useForm } from '../shared/forms/useForm';
+import type { Form } from '../shared/forms/useForm';
 import { useSessionStores } from '../shared/storeContexts';
 import { useWrite } from '../shared/writes/useWrite';
 import { useIsReadOnly, useWriteRestriction } from '../shared/writes/useWriteRestriction';
 
-export const NoteForm = observer(function NoteForm({ onAdded }: { onAdded: () => void }) {
+export const NoteForm = observer(function NoteForm({
+  form,
+  onAdded,
+}: {
+  form: Form<{ note: string }, { note: string }>;
+  onAdded: () => void;
+}) {
   const { accountStore, runRecordStore } = useSessionStores();
   const restriction = useWriteRestriction('addEvent');
-  const form = useForm({ note: '' }, ({ note }) => combineFields({ note: parseNote(note) }));
+
   const isReadOnly = useIsReadOnly('addEvent');
   const { sendWrite, isSending } = useWrite();
 

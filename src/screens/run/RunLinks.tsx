@@ -13,7 +13,13 @@ import { useWriteRestriction } from '../shared/writes/useWriteRestriction';
 import { EndRunSheet } from './EndRunSheet';
 
 /** The latest run's record, the other runs, and End run. */
-export const RunLinks = observer(function RunLinks({ run }: { run: Run }) {
+export const RunLinks = observer(function RunLinks({
+  run,
+  hasUnsentNote,
+}: {
+  run: Run;
+  hasUnsentNote: boolean;
+}) {
   const navigation = useSessionNavigation();
   const { fillPlan } = useSessionStores().forecastStore;
   const restriction = useWriteRestriction('changeRun');
@@ -56,7 +62,11 @@ export const RunLinks = observer(function RunLinks({ run }: { run: Run }) {
         )}
       </List>
       {isSheetOpen && (
-        <EndRunSheet onEnded={() => openRecord('summary')} onClose={() => setIsSheetOpen(false)} />
+        <EndRunSheet
+          hasUnsentNote={hasUnsentNote}
+          onEnded={() => openRecord('summary')}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );

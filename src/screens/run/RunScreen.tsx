@@ -7,8 +7,7 @@ import { useReloadWhenLive } from '../shared/loading/useReloadWhenLive';
 import { AddSampleButton } from '../shared/runs/AddSampleButton';
 import { TimelineScreen } from '../shared/runs/TimelineScreen';
 import { useSessionStores } from '../shared/storeContexts';
-import { NoteForm } from './NoteForm';
-import { RunLinks } from './RunLinks';
+import { RunActions } from './RunActions';
 import { RunPreparation } from './RunPreparation';
 
 export const RunScreen = observer(function RunScreen() {
@@ -37,8 +36,7 @@ export const RunScreen = observer(function RunScreen() {
             <RunPreparation />
           )}
           {isRunInProgress && run?.id !== undefined && <AddSampleButton runId={run.id} />}
-          <NoteForm onAdded={() => setAddedNoteCount((count) => count + 1)} />
-          {run && <RunLinks run={run} />}
+          <RunActions run={run} onNoteAdded={() => setAddedNoteCount((count) => count + 1)} />
         </>
       }
     />

@@ -1,11 +1,12 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 
+import { getSensorFaultWarning } from '../../domain/parameters/changeWarnings';
 import type { ParameterKey } from '../../domain/parameters/parameter';
 import { formatField } from '../../domain/parameters/parameterChange';
 import { formatLabels, MODE_LABELS } from '../../domain/parameters/parameterFormat';
 import { isContactSensor } from '../../domain/parameters/parameterTraits';
-import { createDefaultSetup, listLoopsToStart } from '../../domain/setup/runSetup';
+import { createDefaultTemplate, createPreparedRun } from '../../domain/setup/runSetup';
 import { Button } from '../../ui/Button';
 import { ChangeList } from '../../ui/ChangeList';
 import { Text } from '../../ui/Text';
@@ -15,16 +16,19 @@ import { useWriteRestriction } from '../shared/writes/useWriteRestriction';
 
 /** Switches on the control loops of the prepared setup or, without one, the usual ones. */
 export const StartLoopsButton = observer(function StartLoopsButton() {
-  const { parameterStore, setupStore, vesselStore } = useSessionStores();
+  const { parameterStore, pendingSetupStore, setupStore, vesselStore } = useSessionStores();
   const restriction = useWriteRestriction('changeParameter');
-  const [confirmedKeys, setConfirmedKeys] = useState<ParameterKey[] | null>(null);
-  const setup =
-    setupStore.preparedSetup ??
-    (vesselStore.currentVessel && createDefaultSetup(vesselStore.currentVessel));
-  const keys = setup
-    ? listLoopsToStart(setup, parameterStore.parameters).map(({ key }) => key)
-    : [];
-  const parameters = parameterStore.parameters.filter(({ key }) => confirmedKeys?.includes(key));
+  const [proposedKeys, setProposedKeys] = useState<ParameterKey[] | null>(null);
+  const vessel = vesselStore.currentVessel;
+  const preparedRun =
+    pendingSetupStore.preparedRun ?? (vessel && createPreparedRun(createDefaultTemplate(vessel)));
+  if (!preparedRun) {
+    return null;
+  }
+  const keys = preparedRun.loopKeys.filter(
+    (key) => parameterStore.findParameter(key)?.mode === 'off',
+  );
+  const parameters = parameterStore.parameters.filter(({ key }) => proposedKeys?.includes(key));
 
   return (
     <>
@@ -32,20 +36,20 @@ export const StartLoopsButton = observer(function StartLoopsButton() {
         <Button
           label="Switch control loops on"
           isDisabled={restriction !== null}
-          onPress={() => setConfirmedKeys(keys)}
+          onPress={() => setProposedKeys(keys)}
         />
       )}
-      {confirmedKeys && (
+      {proposedKeys && (
         <ConfirmationSheet
           title="Switch these control loops on?"
-          warnings={parameters.map(({ label, value }) =>
-            value === null ? `${label} has a sensor fault. Its control loop will not act.` : null,
+          warnings={parameters.map((parameter) =>
+            getSensorFaultWarning({ parameter, change: { field: 'mode', value: 'auto' } }),
           )}
           operation={setupStore.createOperation(
-            { parameters: confirmedKeys.map((key) => ({ key, mode: 'auto' })) },
+            { parameters: proposedKeys.map((key) => ({ key, mode: 'auto' })) },
             { setting: 'Control loops', valueText: `${formatLabels(parameters)} in Auto` },
           )}
-          onClose={() => setConfirmedKeys(null)}
+          onClose={() => setProposedKeys(null)}
         >
           <ChangeList
             changes={parameters.map((parameter) => ({
@@ -57,8 +61,8 @@ export const StartLoopsButton = observer(function StartLoopsButton() {
             }))}
           />
           <Text>
-            Calibrate first, and put the probes and the medium in the vessel. The substrate pumps
-            stay off.
+            As in {preparedRun.name}. Calibrate first, and put the probes and the medium in the
+            vessel. The substrate pumps stay off.
           </Text>
         </ConfirmationSheet>
       )}

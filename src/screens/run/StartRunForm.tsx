@@ -11,7 +11,8 @@ import {
 import type { Resource } from '../../stores/loading/Resource';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { DescriptionList } from '../../ui/DescriptionList';
+import { List } from '../../ui/List';
+import { ListRow } from '../../ui/ListRow';
 import { NumberField } from '../../ui/NumberField';
 import { RestrictionNote } from '../../ui/RestrictionNote';
 import { Text } from '../../ui/Text';
@@ -31,13 +32,18 @@ export const StartRunForm = observer(function StartRunForm({
   items,
   resources,
 }: StartRunFormProps) {
-  const { controllerClock, runRecordStore, runStore, vesselStore } = useSessionStores();
+  const { controllerClock, pendingSetupStore, runRecordStore, runStore, vesselStore } =
+    useSessionStores();
   const restriction = useWriteRestriction('changeRun');
   const isReadOnly = useIsReadOnly('changeRun');
   const vessel = vesselStore.currentVessel;
   const [openedAtMs] = useState(() => controllerClock.timeMs);
   const form = useForm(
-    createRunStartDraft(vessel, runRecordStore.latestRun?.value ?? undefined, openedAtMs),
+    createRunStartDraft(
+      vessel,
+      pendingSetupStore.preparedRun ?? runRecordStore.latestRun?.value ?? undefined,
+      openedAtMs,
+    ),
     (draft) => parseRunStartDraft(draft, vessel),
   );
   const openItemLines =
@@ -84,14 +90,12 @@ export const StartRunForm = observer(function StartRunForm({
           operation={runStore.createChangeOperation({ state: 'running', ...runStart })}
           onClose={form.cancelSubmit}
         >
-          <DescriptionList
-            description={{
-              'Start volume': formatVolume(runStart.startVolumeMl),
-              ...Object.fromEntries(
-                parameterItems.map(({ title, detail = '' }) => [title, detail]),
-              ),
-            }}
-          />
+          <List>
+            <ListRow title="Start volume" value={formatVolume(runStart.startVolumeMl)} />
+            {parameterItems.map(({ title, detail, notice }) => (
+              <ListRow key={title} title={title} value={detail} notice={notice} />
+            ))}
+          </List>
           <Text>The logger starts. Dosed volumes and feed profiles start from zero.</Text>
         </ConfirmationSheet>
       )}

@@ -21,6 +21,7 @@ export function useChecklist(): { items: ChecklistItem[] | null; resources: Reso
     vesselStore.selection,
     ...setupStore.resources,
     ...probeEntries.map(([, probe]) => probe),
+    ...(runRecordStore.latestRun ? [runRecordStore.latestRun] : []),
   ];
   if (resources.some(({ value }) => value === null)) {
     return { items: null, resources };

@@ -9,6 +9,7 @@ import {
   parseSampleDraft,
   SAMPLE_RANGES,
 } from '../../domain/samples/sampleForm';
+import { listSampleWarnings } from '../../domain/samples/sampleWarnings';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { FieldPair } from '../../ui/FieldPair';
@@ -47,6 +48,9 @@ export const SampleForm = observer(function SampleForm({
     navigation.popTo('RunRecord', { runId: run.id, section: 'samples' }),
   );
 
+  const warnings = form.value ? listSampleWarnings(form.value, run, eventId) : [];
+  const [isConfirming, setIsConfirming] = useState(false);
+
   function finishEditing(): void {
     form.resetForm();
     openSampleTable();
@@ -54,7 +58,9 @@ export const SampleForm = observer(function SampleForm({
 
   function saveSample(): void {
     form.submitForm();
-    if (form.value) {
+    if (warnings.length > 0) {
+      setIsConfirming(true);
+    } else if (form.value) {
       sendWrite(runRecordStore.createSampleOperation(run, form.value, eventId), finishEditing);
     }
   }
@@ -115,6 +121,17 @@ export const SampleForm = observer(function SampleForm({
       )}
       <RestrictionNote restriction={restriction} />
       <UnsavedEditsGuard hasUnsavedEdits={form.hasEdits} />
+      {isConfirming && form.value && (
+        <ConfirmationSheet
+          title="Save this sample?"
+          warnings={warnings}
+          operation={runRecordStore.createSampleOperation(run, form.value, eventId)}
+          onApplied={finishEditing}
+          onClose={() => setIsConfirming(false)}
+        >
+          <Text>You can correct or withdraw it later.</Text>
+        </ConfirmationSheet>
+      )}
       {original && isWithdrawing && (
         <ConfirmationSheet
           title="Withdraw this sample?"

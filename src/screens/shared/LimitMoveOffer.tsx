@@ -10,16 +10,18 @@ import { ButtonRow } from '../../ui/ButtonRow';
 import { Card } from '../../ui/Card';
 import { usePressGuard } from '../../ui/PressGuard';
 import { Text } from '../../ui/Text';
+import { useReloadWhenLive } from './loading/useReloadWhenLive';
 import { useSessionStores } from './storeContexts';
 import { AlarmLimitSheet } from './writes/AlarmLimitSheet';
 import { useWriteRestriction } from './writes/useWriteRestriction';
 
 /** Offers to move the other alarm limit once a value has reached its new setpoint. */
 export const LimitMoveOffer = observer(function LimitMoveOffer() {
-  const { alarmLimitStore, parameterStore, setupStore } = useSessionStores();
+  const { alarmLimitStore, parameterStore, pendingSetupStore } = useSessionStores();
   const restriction = useWriteRestriction('changeAlarmLimits');
-  const [confirmedMove, setConfirmedMove] = useState<LimitMove | null>(null);
-  const move = setupStore.dueLimitMove;
+  const [proposedMove, setProposedMove] = useState<LimitMove | null>(null);
+  useReloadWhenLive(pendingSetupStore.hasLimitMoves ? alarmLimitStore.limits : null);
+  const move = pendingSetupStore.dueLimitMove;
   const parameter = move && parameterStore.findParameter(move.key);
   const limit = move && alarmLimitStore.findLimit(move.key);
   usePressGuard(move?.key);
@@ -38,20 +40,20 @@ export const LimitMoveOffer = observer(function LimitMoveOffer() {
         <Button
           variant="secondary"
           label="Keep it"
-          onPress={() => setupStore.setLimitMove(move.key, null)}
+          onPress={() => pendingSetupStore.setLimitMoves(move.key, [])}
         />
         <Button
           label={`Move it to ${formatQuantity(move.newLimit, format)}`}
           isDisabled={restriction !== null}
-          onPress={() => setConfirmedMove(move)}
+          onPress={() => setProposedMove(move)}
         />
       </ButtonRow>
-      {confirmedMove === move && (
+      {proposedMove === move && (
         <AlarmLimitSheet
           parameter={parameter}
           savedLimit={limit}
           newLimit={applyLimitMove(limit, move)}
-          onClose={() => setConfirmedMove(null)}
+          onClose={() => setProposedMove(null)}
         />
       )}
     </Card>

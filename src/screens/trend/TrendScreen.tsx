@@ -1,21 +1,20 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { observer } from 'mobx-react-lite';
-import { useState } from 'react';
 
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { EmptyState } from '../../ui/EmptyState';
 import { CompareButton } from '../shared/historyChart/CompareButton';
+import { SelectParametersButton } from '../shared/historyChart/SelectParametersButton';
 import { SessionScreen } from '../shared/layout/SessionScreen';
 import { ClockNotice } from '../shared/session/ClockNotice';
 import { useSessionStores } from '../shared/storeContexts';
 import { ChartOptionList } from './ChartOptionList';
-import { ParameterSelectionSheet } from './ParameterSelectionSheet';
 import { WindowedChart } from './WindowedChart';
 
 export const TrendScreen = observer(function TrendScreen() {
   const { runStore, trendSelectionStore } = useSessionStores();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
   const { selection } = trendSelectionStore;
   if (selection === null) {
     return null;
@@ -39,17 +38,10 @@ export const TrendScreen = observer(function TrendScreen() {
         <WindowedChart selection={selection} />
       )}
       <ButtonRow>
-        <Button
-          variant="secondary"
-          label="Select parameters"
-          onPress={() => setIsSheetOpen(true)}
-        />
+        <SelectParametersButton selection={selection} />
         {hasRunChart && <CompareButton />}
       </ButtonRow>
       {hasRunChart && <ChartOptionList keys={selection.keys} />}
-      {isSheetOpen && (
-        <ParameterSelectionSheet selection={selection} onClose={() => setIsSheetOpen(false)} />
-      )}
     </SessionScreen>
   );
 });

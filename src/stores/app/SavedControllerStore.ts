@@ -10,6 +10,7 @@ import { MINUTE_MS, toTimestamp } from '../../domain/time';
 import {
   CONTROLLER_KEY_PREFIXES,
   LAST_VIEW_KEY_PREFIX,
+  PENDING_SETUP_KEY_PREFIX,
   TREND_SELECTION_KEY_PREFIX,
 } from './storageKeys';
 import type { StorageStore } from './StorageStore';
@@ -82,7 +83,11 @@ export class SavedControllerStore {
       }
     }
     if (!this.isSaved(controller.id)) {
-      for (const keyPrefix of [TREND_SELECTION_KEY_PREFIX, LAST_VIEW_KEY_PREFIX]) {
+      for (const keyPrefix of [
+        TREND_SELECTION_KEY_PREFIX,
+        LAST_VIEW_KEY_PREFIX,
+        PENDING_SETUP_KEY_PREFIX,
+      ]) {
         void this.storageStore.removeEntry(keyPrefix + controller.id);
       }
     }

@@ -5,4 +5,5 @@ export const CONTROLLER_KEY_PREFIXES = {
   discovered: 'discoveredController/',
 };
 export const TREND_SELECTION_KEY_PREFIX = 'trendSelection/';
+export const PENDING_SETUP_KEY_PREFIX = 'pendingSetup/';
 export const LAST_VIEW_KEY_PREFIX = 'lastView/';

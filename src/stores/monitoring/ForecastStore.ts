@@ -13,6 +13,7 @@ import {
 import { isPump, type PumpKey } from '../../domain/parameters/parameter';
 import { estimateControllerTimeMs } from '../../domain/parameters/parameterState';
 import { getDefaultStartVolumeMl } from '../../domain/run/runForm';
+import { getCapacityMl } from '../../domain/settings/vessel';
 import type { Resource } from '../loading/Resource';
 import type { MonitoringStores } from './createMonitoringStores';
 
@@ -44,11 +45,13 @@ export class ForecastStore {
     }
     const { pumpPlans } = this;
     return {
-      volumeMl:
+      volumeMl: Math.max(
+        0,
         run.startVolumeMl +
-        sum(pumpPlans, ({ pump }) => pump.totalVolumeMl) -
-        (run.sampledVolumeMl ?? 0),
-      capacityMl: 1000 * currentVessel.volumeL,
+          sum(pumpPlans, ({ pump }) => pump.totalVolumeMl) -
+          (run.sampledVolumeMl ?? 0),
+      ),
+      capacityMl: getCapacityMl(currentVessel),
       pumpPlans,
     };
   }
@@ -78,7 +81,10 @@ export class ForecastStore {
     const { feedStore, parameterStore } = this.dependencies;
     return parameterStore.parameters.filter(isPump).map((pump) => ({
       pump,
-      steps: feedStore.profiles.getResource(pump.key).value?.steps ?? [],
+      // A profile that cannot be loaded is assumed to hold its present rate.
+      steps: feedStore.profiles.getResource(pump.key).value?.steps ?? [
+        { atMinute: 0, ratePercent: pump.output },
+      ],
     }));
   }
 
@@ -133,7 +139,7 @@ export class ForecastStore {
     }
     const oldPlan = this.fillPlan ?? {
       volumeMl: getDefaultStartVolumeMl(vessel),
-      capacityMl: 1000 * vessel.volumeL,
+      capacityMl: getCapacityMl(vessel),
       pumpPlans: this.pumpPlans,
     };
     const pumpPlans = oldPlan.pumpPlans.map((plan) =>

@@ -1,10 +1,6 @@
-import { makeAutoObservable } from 'mobx';
-
 import { putSetup } from '../../api/setupApi';
 import type { FeedProfile } from '../../domain/feed/feedProfile';
-import { isPumpKey, type ParameterKey } from '../../domain/parameters/parameter';
-import type { RunSetup } from '../../domain/run/runRecord';
-import { isLimitMoveDue, type LimitMove } from '../../domain/setup/limitMove';
+import { isPumpKey } from '../../domain/parameters/parameter';
 import {
   isSetupApplied,
   selectReplacedState,
@@ -28,14 +24,7 @@ interface SetupDependencies extends Pick<
 
 /** Changes of several settings in one write. */
 export class SetupStore {
-  /** The setup that this session last applied before a run. */
-  preparedSetup: RunSetup | null = null;
-  /** The limits that were left behind by a new setpoint, until the user moves or keeps them. */
-  private limitMoves: readonly LimitMove[] = [];
-
-  constructor(private readonly dependencies: SetupDependencies) {
-    makeAutoObservable(this, {}, { deep: false });
-  }
+  constructor(private readonly dependencies: SetupDependencies) {}
 
   /** The sources of `state` that polls do not update. */
   get resources(): Resource<unknown>[] {
@@ -51,30 +40,9 @@ export class SetupStore {
     };
   }
 
-  /** The first remaining move whose value has arrived at the new setpoint. */
-  get dueLimitMove(): LimitMove | undefined {
-    const { alarmLimitStore, parameterStore } = this.dependencies;
-    return this.limitMoves.find((move) => {
-      const parameter = parameterStore.findParameter(move.key);
-      const limit = alarmLimitStore.findLimit(move.key);
-      return parameter && limit && isLimitMoveDue(move, parameter, limit);
-    });
-  }
-
   private get profiles(): Resource<FeedProfile>[] {
     const { feedStore, parameterStore } = this.dependencies;
     return parameterStore.keys.filter(isPumpKey).map((key) => feedStore.profiles.getResource(key));
-  }
-
-  setPreparedSetup(setup: RunSetup): void {
-    this.preparedSetup = setup;
-  }
-
-  setLimitMove(key: ParameterKey, move: LimitMove | null): void {
-    this.limitMoves = [
-      ...this.limitMoves.filter((other) => other.key !== key),
-      ...(move ? [move] : []),
-    ];
   }
 
   createOperation(

@@ -11,6 +11,7 @@ import { ChartOptionsStore } from './chart/ChartOptionsStore';
 import { ChartStore } from './chart/ChartStore';
 import { LoggerStore } from './LoggerStore';
 import { NetworkStore } from './NetworkStore';
+import { PendingSetupStore } from './PendingSetupStore';
 import { PidStore } from './PidStore';
 import { AbsenceStore } from './runs/AbsenceStore';
 import { RunExportStore } from './runs/RunExportStore';
@@ -30,6 +31,7 @@ export interface SessionStores extends Omit<MonitoringStores, 'client' | 'poller
   chartOptionsStore: ChartOptionsStore;
   loggerStore: LoggerStore;
   networkStore: NetworkStore;
+  pendingSetupStore: PendingSetupStore;
   pidStore: PidStore;
   runExportStore: RunExportStore;
   runRecordStore: RunRecordStore;
@@ -69,10 +71,18 @@ export function createSessionStores(
   const alarmLimitStore = new AlarmLimitStore(client);
   const absenceStore = new AbsenceStore({
     ...monitoringStores,
+    monotonicClock,
     savedControllerStore,
     storageStore,
   });
   const alarmHistoryStore = new AlarmHistoryStore(client, alarmStore);
+  const pendingSetupStore = new PendingSetupStore({
+    ...monitoringStores,
+    alarmLimitStore,
+    savedControllerStore,
+    storageStore,
+  });
+  void pendingSetupStore.loadPendingSetup();
   void absenceStore.startUpdates(signal);
   alarmHistoryStore.startUpdates(signal);
   void trendSelectionStore.loadSelection();
@@ -93,6 +103,7 @@ export function createSessionStores(
     chartOptionsStore: new ChartOptionsStore(),
     loggerStore: new LoggerStore(client, services.fileExport),
     networkStore: new NetworkStore(client),
+    pendingSetupStore,
     pidStore: new PidStore(client),
     runExportStore: new RunExportStore({ ...monitoringStores, services }),
     runRecordStore: new RunRecordStore(

@@ -1,44 +1,58 @@
 import { FORECAST_WARNING_MS } from '../../../domain/feed/forecast';
-import { HOUR_MS } from '../../../domain/time';
+import { MINUTE_MS } from '../../../domain/time';
 import type { Forecast } from '../ForecastStore';
 import type { Alert, AlertRule } from './Alert';
 import type { MonitoredState } from './MonitoredState';
 
-/** Keeps a forecast near the limit from notifying repeatedly. */
-const HYSTERESIS_MS = HOUR_MS;
+/** A forecast that moves by less is still the one that the user was or will be notified of. */
+const MIN_SHIFT_MS = 30 * MINUTE_MS;
 
-/** Notifies once when a bottle will be empty, or the vessel full, within the warning period. */
+interface PlannedAlert {
+  /** When the bottle will be empty or the vessel full, on the monotonic clock. */
+  endsAtMs: number;
+  body: string;
+  chimeCount: number;
+}
+
+/** Schedules one notification for each forecast, so that it also appears while the app is suspended. */
 export class ForecastRule implements AlertRule {
-  /** The text stays as it was, because an update would restore a dismissed notification. */
-  private readonly alertsBySubject = new Map<Forecast['subject'], Alert>();
+  private readonly plansBySubject = new Map<Forecast['subject'], PlannedAlert>();
 
   constructor(private readonly state: MonitoredState) {}
 
-  evaluateAlerts(): Alert[] {
-    const { controller, forecastStore } = this.state;
-    for (const subject of this.alertsBySubject.keys()) {
-      if (
-        !forecastStore.forecasts.some(
-          (forecast) =>
-            forecast.subject === subject &&
-            forecast.remainingMs <= FORECAST_WARNING_MS + HYSTERESIS_MS,
-        )
-      ) {
-        this.alertsBySubject.delete(subject);
+  evaluateAlerts(timeMs: number): Alert[] {
+    this.updatePlans(timeMs);
+    return [...this.plansBySubject].map(([subject, { endsAtMs, body, chimeCount }]) => ({
+      id: `forecast/${subject}`,
+      category: 'status',
+      title: `${this.state.controller.name}: ${subject === 'vessel' ? 'the vessel is filling up' : 'a feed bottle is running out'}`,
+      body,
+      chimeCount,
+      isUrgent: false,
+      delayMs: Math.max(0, endsAtMs - FORECAST_WARNING_MS - timeMs),
+    }));
+  }
+
+  private updatePlans(timeMs: number): void {
+    const { forecastStore } = this.state;
+    const { forecasts } = forecastStore;
+    for (const [subject, { endsAtMs }] of this.plansBySubject) {
+      // A plan that has notified outlasts a pause of the pump, so that it does not notify again.
+      const isInWarningPeriod = timeMs < endsAtMs && endsAtMs - timeMs <= FORECAST_WARNING_MS;
+      if (!isInWarningPeriod && !forecasts.some((forecast) => forecast.subject === subject)) {
+        this.plansBySubject.delete(subject);
       }
     }
-    for (const { subject } of forecastStore.dueForecasts) {
-      if (!this.alertsBySubject.has(subject)) {
-        this.alertsBySubject.set(subject, {
-          id: `forecast/${subject}`,
-          category: 'status',
-          title: `${controller.name}: ${subject === 'vessel' ? 'the vessel is filling up' : 'a feed bottle is running out'}`,
+    for (const { subject, remainingMs } of forecasts) {
+      const plan = this.plansBySubject.get(subject);
+      const endsAtMs = timeMs + remainingMs;
+      if (!plan || Math.abs(endsAtMs - Math.max(timeMs, plan.endsAtMs)) >= MIN_SHIFT_MS) {
+        this.plansBySubject.set(subject, {
+          endsAtMs,
           body: `${forecastStore.formatForecastTitle(subject)}.`,
-          chimeCount: 1,
-          isUrgent: false,
+          chimeCount: (plan?.chimeCount ?? 0) + 1,
         });
       }
     }
-    return [...this.alertsBySubject.values()];
   }
 }

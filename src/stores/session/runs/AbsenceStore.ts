@@ -7,7 +7,8 @@ import { fetchEvents } from '../../../api/eventsApi';
 import type { Controller } from '../../../domain/connection/controller';
 import { summarizeActivity } from '../../../domain/run/timeline';
 import { timestampSchema } from '../../../domain/schemas';
-import { MINUTE_MS, SECOND_MS, toTimestamp } from '../../../domain/time';
+import { MINUTE_MS, toTimestamp } from '../../../domain/time';
+import type { MonotonicClock } from '../../app/MonotonicClock';
 import type { SavedControllerStore } from '../../app/SavedControllerStore';
 import { LAST_VIEW_KEY_PREFIX } from '../../app/storageKeys';
 import type { StorageStore } from '../../app/StorageStore';
@@ -23,6 +24,7 @@ interface AbsenceDependencies {
   client: ApiClient;
   connectionStore: ConnectionStore;
   controllerClock: ControllerClock;
+  monotonicClock: MonotonicClock;
   savedControllerStore: SavedControllerStore;
   storageStore: StorageStore;
 }
@@ -51,8 +53,9 @@ export class AbsenceStore {
     });
     reaction(
       () => connectionStore.pollStates.status,
-      ({ status }) => {
-        if (status === 'live') {
+      ({ status }, previous) => {
+        // The second case is the moment at which the app leaves the foreground.
+        if (status === 'live' || (status === 'connecting' && previous?.status === 'live')) {
           void this.recordView();
         }
       },
@@ -65,14 +68,11 @@ export class AbsenceStore {
   }
 
   private async recordView(): Promise<void> {
-    const {
-      controller,
-      controllerClock: { timeMs },
-      savedControllerStore,
-      storageStore,
-    } = this.dependencies;
+    const { controller, controllerClock, monotonicClock, savedControllerStore, storageStore } =
+      this.dependencies;
+    const timeMs = controllerClock.convertMonotonicTime(monotonicClock.getTimeMs());
     const { viewedAtMs } = this;
-    if (this.isLoading || (viewedAtMs !== null && Math.abs(timeMs - viewedAtMs) < 10 * SECOND_MS)) {
+    if (this.isLoading) {
       return;
     }
     if (

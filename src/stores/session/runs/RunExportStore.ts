@@ -7,7 +7,7 @@ import { fetchTrend } from '../../../api/trendApi';
 import type { Controller } from '../../../domain/connection/controller';
 import { createExportFileName } from '../../../domain/export/exportFileName';
 import { renderRunReport, type ReportContent } from '../../../domain/export/runReport';
-import { formatTableHeader, formatTablePiece } from '../../../domain/export/runTable';
+import { formatTableChunk, formatTableHeader } from '../../../domain/export/runTable';
 import { fetchPages, type Page } from '../../../domain/page';
 import type { ParameterDescriptor } from '../../../domain/parameters/parameter';
 import { type ControllerEvent, getEventTimeMs } from '../../../domain/run/event';
@@ -18,6 +18,7 @@ import {
   listEventEntries,
   type TimelineKind,
 } from '../../../domain/run/timeline';
+import { listCurrentSamples } from '../../../domain/samples/cultureSample';
 import { HOUR_MS, MINUTE_MS } from '../../../domain/time';
 import { formatIsoDate } from '../../../domain/timeFormat';
 import { convertToTimestamps, isInRange, type TimeRange } from '../../../domain/trend/trend';
@@ -25,8 +26,8 @@ import type { Services } from '../../../services/Services';
 import type { ParameterStore } from '../../monitoring/ParameterStore';
 import { type ExportOptions, shareOrDeleteFile } from '../exportFile';
 
-/** Small enough that formatting one piece delays no poll. */
-const TABLE_PIECE_MS = 12 * HOUR_MS;
+/** Small enough that formatting one chunk delays no poll. */
+const TABLE_CHUNK_MS = 12 * HOUR_MS;
 const REPORT_BUCKET_COUNT = 800;
 /** For each of alarms, changes and notes; this many take about 25 pages. */
 const MAX_REPORT_ENTRY_COUNT = 1000;
@@ -67,17 +68,18 @@ export class RunExportStore {
       for (
         let startMs = fromMs - (fromMs % MINUTE_MS);
         startMs <= toMs;
-        startMs += TABLE_PIECE_MS
+        startMs += TABLE_CHUNK_MS
       ) {
         const range = {
           fromMs: Math.max(fromMs, startMs),
-          toMs: Math.min(toMs, startMs + TABLE_PIECE_MS - 1),
+          toMs: Math.min(toMs, startMs + TABLE_CHUNK_MS - 1),
         };
-        const [seriesByKey, events] = await Promise.all([
+        const [seriesByKey, events, { items: alarms }] = await Promise.all([
           fetchTrend(client, keys, { ...range, bucketMs: MINUTE_MS }),
           fetchTableEvents(client, run, range),
+          fetchPages((beforeId) => fetchAlarmHistory(client, convertToTimestamps(range), beforeId)),
         ]);
-        file.appendText(formatTablePiece(layout, range, { seriesByKey, events }));
+        file.appendText(formatTableChunk(layout, range, { seriesByKey, events, alarms }));
         onProgress((100 * (range.toMs - fromMs + 1)) / (toMs - fromMs + 1));
       }
     });
@@ -129,12 +131,14 @@ async function fetchTableEvents(
   const { items } = await fetchPages((beforeId) =>
     fetchEvents(client, { ...convertToTimestamps(range), beforeId }),
   );
-  const replacedIds = new Set(sampleEvents.map(({ replacesId }) => replacesId));
+  const currentIds = new Set(listCurrentSamples(sampleEvents).map(({ eventId }) => eventId));
   const samples = sampleEvents.filter(
-    (event) =>
-      event.sample && !replacedIds.has(event.id) && isInRange(getEventTimeMs(event), range),
+    (event) => currentIds.has(event.id) && isInRange(getEventTimeMs(event), range),
   );
-  return [...samples, ...items.filter(({ type }) => type !== 'sample')].reverse();
+  return [
+    ...samples,
+    ...items.filter(({ type }) => type !== 'sample' && type !== 'acknowledgement'),
+  ].reverse();
 }
 
 async function fetchReportTimeline(
@@ -142,7 +146,7 @@ async function fetchReportTimeline(
   run: RunDetail,
   range: TimeRange,
   parameters: readonly ParameterDescriptor[],
-): Promise<Pick<ReportContent, 'timeline' | 'isTimelineShortened'>> {
+): Promise<Pick<ReportContent, 'timeline' | 'isTimelineTruncated'>> {
   const query = convertToTimestamps(range);
   const fetchKind = (kind: TimelineKind): Promise<Page<ControllerEvent>> =>
     fetchPages(
@@ -162,6 +166,6 @@ async function fetchReportTimeline(
   ];
   return {
     timeline: entries.reverse().sort((first, second) => first.timeMs - second.timeMs),
-    isTimelineShortened: alarms.hasMore || changes.hasMore || notes.hasMore,
+    isTimelineTruncated: alarms.hasMore || changes.hasMore || notes.hasMore,
   };
 }

@@ -1,18 +1,18 @@
 import { observer } from 'mobx-react-lite';
 
-import { listTrendQuantities } from '../../domain/trend/trendQuantity';
+import { listTrendQuantities } from '../../../domain/trend/trendQuantity';
 import {
   addKey,
   MAX_SERIES_COUNT,
   removeKey,
   TREND_KEYS,
   type TrendSelection,
-} from '../../domain/trend/trendSelection';
-import { Button } from '../../ui/Button';
-import { CheckboxRow } from '../../ui/CheckboxRow';
-import { List } from '../../ui/List';
-import { Sheet } from '../../ui/Sheet';
-import { useSessionStores } from '../shared/storeContexts';
+} from '../../../domain/trend/trendSelection';
+import { Button } from '../../../ui/Button';
+import { CheckboxRow } from '../../../ui/CheckboxRow';
+import { List } from '../../../ui/List';
+import { Sheet } from '../../../ui/Sheet';
+import { useSessionStores } from '../storeContexts';
 
 interface ParameterSelectionSheetProps {
   selection: TrendSelection;
