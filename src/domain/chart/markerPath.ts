@@ -4,7 +4,7 @@ import { getTimeX } from './timeScale';
 /** Closer markers overlap completely enough to be drawn as one. */
 const MIN_MARKER_SPACING = 3;
 
-/** Returns an SVG path of triangles that point down from `top`, in points. */
+/** Returns an SVG path of triangles that point down into a plot at `top`, in points. */
 export function buildMarkerPath(
   timesMs: readonly number[],
   range: TimeRange,
@@ -16,7 +16,7 @@ export function buildMarkerPath(
   for (const timeMs of timesMs) {
     const x = Math.round(getTimeX(timeMs, range, width));
     if (x >= nextX && x <= width) {
-      path += `M${x} ${top + 8}l-5 -8h10z`;
+      path += `M${x} ${top + 3}l-5 -8h10z`;
       nextX = x + MIN_MARKER_SPACING;
     }
   }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createSeries } from '../trend/trendSeries';
 import { calculateSubplotGeometry } from './subplotGeometry';

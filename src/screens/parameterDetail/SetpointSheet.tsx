@@ -50,7 +50,7 @@ export const SetpointSheet = observer(function SetpointSheet({
       <>
         <List>
           <CheckboxRow
-            title={`Also move the ${side} alarm limit from ${formatExactNumber(move.oldLimit, format.decimalCount)} to ${formatQuantity(move.newLimit, format)}`}
+            title={`Also move the ${move.side} alarm limit from ${formatExactNumber(move.oldLimit, format.decimalCount)} to ${formatQuantity(move.newLimit, format)}`}
             isChecked={movesLimit}
             restriction={null}
             onToggle={() => setMovesLimit(!movesLimit)}
@@ -69,7 +69,7 @@ export const SetpointSheet = observer(function SetpointSheet({
     <ParameterChangeSheet
       parameter={parameter}
       change={{ field: 'setpoint', value: setpoint }}
-      option={option ?? undefined}
+      option={option}
       onApplied={finishChange}
       onClose={onClose}
     />

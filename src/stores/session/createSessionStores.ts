@@ -61,8 +61,7 @@ export function createSessionStores(
   monitoringStores: MonitoringStores,
   signal: AbortSignal,
 ): SessionStores {
-  const { controller, client, poller, accountStore, alarmStore, controllerClock, parameterStore } =
-    monitoringStores;
+  const { controller, client, poller, accountStore, alarmStore, parameterStore } = monitoringStores;
   const trendSelectionStore = new TrendSelectionStore(
     controller.id,
     { parameterStore, savedControllerStore, storageStore },

@@ -35,7 +35,7 @@ export const PlotArea = memo(function PlotArea({ id, height, ticks, onTap }: Plo
         </View>
       ))}
       <GestureDetector gesture={tap}>
-        <View style={PLOT_AREA_STYLE} />
+        <View style={styles.tapTarget} />
       </GestureDetector>
     </View>
   );
@@ -54,5 +54,7 @@ function arePropsEqual(previous: PlotAreaProps, { height, ticks }: PlotAreaProps
 const useStyles = createThemedStyles((colors) => ({
   tick: { position: 'absolute', left: 0, right: 0, flexDirection: 'row', alignItems: 'center' },
   label: { minWidth: VALUE_AXIS_WIDTH, paddingRight: SPACING.tiny, alignItems: 'flex-end' },
+  // A spike's tip is at the plot's edge, and a finger lands on either side of it.
+  tapTarget: { ...PLOT_AREA_STYLE, top: -SPACING.medium, bottom: -SPACING.medium },
   gridLine: { flex: 1, height: 1, backgroundColor: colors.border },
 }));

@@ -64,6 +64,14 @@ export function SubplotFrame({
 }
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.tiny },
-  value: { marginLeft: 'auto' },
+  // Above the plots, whose tap targets extend into this row.
+  legend: {
+    zIndex: 1,
+    pointerEvents: 'box-none',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.tiny,
+  },
+  value: { marginLeft: 'auto', paddingVertical: SPACING.hairline, pointerEvents: 'none' },
 });

@@ -37,7 +37,7 @@ export const SubplotTitle = memo(function SubplotTitle({
     <GuardedPressable
       role="button"
       aria-label={`${isEnlarged ? 'Reduce' : 'Enlarge'} ${label}`}
-      hitSlop={SPACING.small}
+
       onPress={() => enlargement.onToggle(id)}
       style={({ pressed }) => [
         styles.title,
@@ -53,7 +53,7 @@ export const SubplotTitle = memo(function SubplotTitle({
 
 const styles = StyleSheet.create({
   title: {
-    flexGrow: 1,
+    paddingRight: SPACING.small,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.tiny,

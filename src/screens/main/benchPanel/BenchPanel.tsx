@@ -23,16 +23,11 @@ export function BenchPanel(): ReactNode {
           isSideBySide
           first={<BenchTrends size={{ width: width / 2, height: height - top }} />}
           second={
-            <SplitLayout
-              isSideBySide={width > height}
-              first={
-                <>
-                  <OpenAlarms />
-                  <Forecasts />
-                </>
-              }
-              second={<LatestEvents />}
-            />
+            <>
+              <OpenAlarms />
+              <Forecasts />
+              <LatestEvents />
+            </>
           }
         />
       </TextScaleContext>
