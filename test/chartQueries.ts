@@ -6,7 +6,8 @@ import { Path } from 'react-native-svg';
 import type { TrendKey } from '../src/domain/trend/trendSelection';
 import { VALUE_AXIS_WIDTH } from '../src/ui/chart/chartModel';
 import { Plot } from '../src/ui/chart/Plot';
-import { flushPromises } from './advanceTime';
+import { TAP_MARGIN } from '../src/ui/chart/PlotArea';
+import { advanceTime, flushPromises } from './advanceTime';
 
 /** In Jest's window, which is 750 points wide. */
 const PLOT_WIDTH = 656;
@@ -59,8 +60,9 @@ export function pinchChart(scale: number, focalFraction: number) {
 }
 
 /** `y` is in points from the top of the plot. */
-export function tapChart(key: TrendKey, widthFraction: number, y = 0) {
-  return fireGesture(`chartTap/${key}`, [
-    { state: State.ACTIVE, x: widthFraction * PLOT_WIDTH, y },
+export async function tapChart(key: TrendKey, widthFraction: number, y = 0) {
+  await advanceTime({ seconds: 0.5 });
+  await fireGesture(`chartTap/${key}`, [
+    { state: State.ACTIVE, x: widthFraction * PLOT_WIDTH, y: TAP_MARGIN + y },
   ]);
 }

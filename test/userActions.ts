@@ -7,7 +7,7 @@ import { flushPromises } from './advanceTime';
 type Name = string | RegExp;
 
 /** Waits first, as a user who reads the screen does, because a control ignores an immediate press. */
-export async function pressElement(element: ReactTestInstance) {
+async function pressElement(element: ReactTestInstance) {
   await act(() => jest.advanceTimersByTimeAsync(500));
   await userEvent.press(element);
   await flushPromises();

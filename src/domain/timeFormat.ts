@@ -79,7 +79,7 @@ export function formatLocalTimestamp(timeMs: number): string {
 }
 
 /** Formats as "03:02:45" in the phone's time zone. */
-export function formatPreciseClockTime(timeMs: number): string {
+function formatPreciseClockTime(timeMs: number): string {
   return `${formatClockTime(timeMs)}:${formatSeconds(timeMs)}`;
 }
 

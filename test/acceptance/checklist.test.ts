@@ -13,6 +13,8 @@ async function renderChecklist() {
   controller.changeParameter('temp', { mode: 'auto' });
   controller.holdValue('temp', 25);
   controller.changeParameter('stirrer', { mode: 'auto' });
+  controller.changeParameter('pH', { mode: 'auto' });
+  controller.holdValue('pH', 6.3);
   controller.holdValue('DO', null);
   controller.changeParameter('substrateB', { mode: 'manual' });
   await renderRunScreen(controller);
@@ -43,7 +45,8 @@ test('lists the controller’s state in bench order', async () => {
 
 test.each([
   /^pH calibration, .*, Not since the last run$/,
-  /^Temperature, 25.0 °C · Set 37.0 °C, Not at its setpoint yet$/,
+  /^Temperature, 25.0 °C · Set 37.0 °C, Beyond its low limit; starting raises an alarm$/,
+  /^pH, 6.30 · Set 7.00, Not at its setpoint yet$/,
   /^Stirrer, Ready, .* Set 800 rpm, Differs from the previous run’s 400 rpm$/,
   /^DO, .*, No reading$/,
   /^Foam, Off, The mode is Off$/,

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { advanceTime } from '../advanceTime';
-import { getSubplot } from '../chartQueries';
+import { getSubplot, tapChart } from '../chartQueries';
 import { sendAsAdmin } from '../controllerRequests';
 import { renderSignedInApp } from '../renderApp';
 import { setWindowSize } from '../setWindowSize';
@@ -36,4 +36,13 @@ test('MAIN displays a new event', async () => {
   await advanceTime({ seconds: 12 });
 
   expect(screen.getByText('Induced')).toBeVisible();
+});
+
+test('MAIN returns to live values a minute after a tap on a chart', async () => {
+  await renderSignedInApp();
+  await tapChart('DO', 0.2);
+
+  await advanceTime({ minutes: 1 });
+
+  expect(getSubplot('DO')).toHaveAccessibleName(/^DO, latest/);
 });

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { parseLoggerCsv } from '../../dev/controller/scenario/parseLoggerCsv';
 import { StandInController } from '../../dev/controller/StandInController';
 import { MINUTE_MS, toTimestamp } from '../../src/domain/time';
-import { getSubplot, pinchChart, tapChart } from '../chartQueries';
+import { getPlot, getSubplot, pinchChart, tapChart } from '../chartQueries';
 import { createTestEnvironment } from '../createTestEnvironment';
 import { renderTrend } from '../renderTrend';
 
@@ -62,3 +62,17 @@ test('reads another subplot on its line between two samples', async () => {
 
   expect(screen.getByText('about 33.0 °C')).toBeVisible();
 });
+
+test.each([
+  [-2, '10.74'],
+  [2, '7.00'],
+])(
+  'reads the nearer value for a tap %d points from midway between two',
+  async (offsetY, expectedText) => {
+    await renderReplay({ ...SPIKE, 30.1: 7 });
+
+    await tapChart('pH', 0.5, getPlot('pH').props.geometry.getY(8.87) + offsetY);
+
+    expect(getSubplot('pH')).toHaveTextContent(expectedText);
+  },
+);

@@ -261,7 +261,7 @@ test('displays the last values after a window is changed and changed back while 
   expect(screen.getByText(/^\d.\d\d at 18:00$/)).toHaveStyle({ color: '#566073' });
 });
 
-test('marks all of 330 alarms in a run of 14 days', async () => {
+test('marks 330 alarms across a run of 14 days, merging those that overlap', async () => {
   const controller = new StandInController({ runHours: 336, pastAlarmCount: 0 });
   for (let hours = 330; hours > 0; hours -= 1) {
     controller.state.alarmLog.raiseAlarm(
@@ -274,6 +274,7 @@ test('marks all of 330 alarms in a run of 14 days', async () => {
   await selectRadio('Whole run');
 
   expect(getSubplot('pH')).toHaveAccessibleName(/alarms marked: 330$/);
+  expect(countMarkers('pH')).toBeGreaterThanOrEqual(165);
 });
 
 test('receives under 20 kB of history on return after a minute', async () => {

@@ -80,7 +80,7 @@ test('a note whose outcome is known is stored exactly if it is reported as appli
       notes
         .filter(({ status }) => status !== 'unknown')
         .forEach(({ text, status }) =>
-          expect(additionTexts.includes(text)).toBe(status === 'applied'),
+          expect(additionTexts.includes(text)).toBe(['applied', 'appliedEarlier'].includes(status)),
         ),
   );
 });

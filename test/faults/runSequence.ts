@@ -1,5 +1,6 @@
 import { serializeAlarm } from '../../dev/controller/records/AlarmLog';
 import { fetchEvents } from '../../src/api/eventsApi';
+import type { Alarm } from '../../src/domain/alarms/alarm';
 import { HOUR_MS } from '../../src/domain/time';
 import { createFaultEnvironment, type FaultEnvironment } from './createFaultEnvironment';
 import { CREDENTIALS } from './Operator';
@@ -45,14 +46,19 @@ async function observeRecovery({
 }: FaultEnvironment) {
   injector.setFault(null);
   controller.setConnectionMode('online');
-  device.setAppState('active');
+  if (device.getAppState() !== 'active') {
+    device.setAppState('active');
+  }
   await jest.advanceTimersByTimeAsync(16_000);
   await operator.signIn();
   const { sessionStores, monitoringStores } = authenticationStore;
   const { alarmLog, probes } = controller.state;
+  // An overshoot that is raised behind a low alarm changes no alarm state, so it takes up to 10 s.
+  const isDue = ({ raisedAt }: Alarm) =>
+    Date.parse(raisedAt) < controller.state.currentTimeMs - 10_000;
   const alarms = {
-    openAlarms: sessionStores!.alarmStore.openAlarms,
-    expectedAlarms: alarmLog.listOpenAlarms().map(serializeAlarm),
+    openAlarms: sessionStores!.alarmStore.openAlarms.filter(isDue),
+    expectedAlarms: alarmLog.listOpenAlarms().map(serializeAlarm).filter(isDue),
   };
 
   const { items: events } = await fetchEvents(monitoringStores!.client, {});

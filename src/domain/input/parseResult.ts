@@ -23,7 +23,3 @@ export function validateInput<Value>(schema: Schema<Value>, input: unknown): Par
     throw error;
   }
 }
-
-export function getInputError(result: ParseResult<unknown>): string | null {
-  return result.isValid ? null : result.message;
-}

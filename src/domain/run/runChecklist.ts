@@ -9,7 +9,11 @@ import {
 import { getProfileSteps } from '../feed/feedProfile';
 import { isPump, isPumpKey, type Parameter, type ParameterKey } from '../parameters/parameter';
 import { formatField } from '../parameters/parameterChange';
-import { formatReadingWithUnit, MODE_LABELS } from '../parameters/parameterFormat';
+import {
+  formatPumpedVolume,
+  formatReadingWithUnit,
+  MODE_LABELS,
+} from '../parameters/parameterFormat';
 import { isParameterRunning } from '../parameters/parameterState';
 import { isContactSensor } from '../parameters/parameterTraits';
 import { isEqualAsFloat32 } from '../quantity';
@@ -134,6 +138,9 @@ function createParameterItem(
         isPump(parameter) ? MODE_LABELS[parameter.mode] : formatReadingWithUnit(parameter),
         `Set ${formatField(parameter, 'setpoint')}`,
       ];
+  if (typeof parameter.bottleVolumeMl === 'number') {
+    details.push(`Bottle ${formatPumpedVolume(parameter.bottleVolumeMl, parameter)}`);
+  }
   const notices = listDifferences(parameter, state);
   if (getProfileSteps(state.feedProfiles, key).length > 0) {
     notices.push('Its feed profile runs only once you choose Profile');
@@ -176,10 +183,11 @@ function findModeProblem({ mode }: Parameter): string | null {
 
 function findValueProblem(parameter: Parameter, { alarmLimits }: ChecklistState): string | null {
   const limit = findAlarmLimit(alarmLimits, parameter.key);
-  if (!isAtSetpoint(parameter, limit)) {
-    return 'Not at its setpoint yet';
-  }
+
   const reachedLimit =
     limit && parameter.value !== null && findReachedLimit(parameter.value, limit);
-  return reachedLimit ? `Beyond its ${reachedLimit.type} alarm limit` : null;
+  if (reachedLimit) {
+    return `Beyond its ${reachedLimit.type} limit; starting raises an alarm`;
+  }
+  return isAtSetpoint(parameter, limit) ? null : 'Not at its setpoint yet';
 }

@@ -32,7 +32,7 @@ export interface TimelineEntry {
   alarm?: Alarm;
 }
 
-export function getEventKind({ type }: ControllerEvent): TimelineKind | null {
+function getEventKind({ type }: ControllerEvent): TimelineKind | null {
   if (type === 'acknowledgement') {
     return null;
   }

@@ -42,8 +42,6 @@ export interface Extent {
 
 export type ExtentsByKey = Partial<Record<ParameterKey, Extent | null>>;
 
-export const ALL_TIME: TimeRange = { fromMs: -Infinity, toMs: Infinity };
-
 export const EMPTY_SERIES: TrendSeries = {
   bucketStartsMs: [],
   minValues: [],

@@ -56,14 +56,11 @@ export function removeKey(selection: TrendSelection, key: TrendKey): TrendSelect
 }
 
 /** Returns null for the whole-run window when no run was ever started. */
-export function getWindowView(
-  trendWindow: TrendWindow,
-  run: RunTimes | undefined,
-): TrendView | null {
+export function getWindowView(trendWindow: TrendWindow, run: RunTimes): TrendView | null {
   if (trendWindow !== 'run') {
     return { type: 'trailing', durationMs: WINDOW_DURATIONS_MS[trendWindow] };
   }
-  return run?.startedAt ? getRunView(run.startedAt, run.endedAt) : null;
+  return run.startedAt ? getRunView(run.startedAt, run.endedAt) : null;
 }
 
 export function getRunView(startedAt: Timestamp, endedAt: Timestamp | null): TrendView {

@@ -40,7 +40,7 @@ export const LimitMoveOffer = observer(function LimitMoveOffer() {
         <Button
           variant="secondary"
           label="Keep it"
-          onPress={() => pendingSetupStore.setLimitMoves(move.key, [])}
+          onPress={() => pendingSetupStore.removeLimitMove(move)}
         />
         <Button
           label={`Move it to ${formatQuantity(move.newLimit, format)}`}
@@ -53,6 +53,7 @@ export const LimitMoveOffer = observer(function LimitMoveOffer() {
           parameter={parameter}
           savedLimit={limit}
           newLimit={applyLimitMove(limit, move)}
+          onApplied={() => pendingSetupStore.removeLimitMove(move)}
           onClose={() => setProposedMove(null)}
         />
       )}

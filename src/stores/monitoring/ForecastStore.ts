@@ -14,6 +14,7 @@ import { isPump, type PumpKey } from '../../domain/parameters/parameter';
 import { estimateControllerTimeMs } from '../../domain/parameters/parameterState';
 import { getDefaultStartVolumeMl } from '../../domain/run/runForm';
 import { getCapacityMl } from '../../domain/settings/vessel';
+import { MINUTE_MS } from '../../domain/time';
 import type { Resource } from '../loading/Resource';
 import type { MonitoringStores } from './createMonitoringStores';
 
@@ -106,7 +107,9 @@ export class ForecastStore {
       () => [
         runStore.settingsVersion,
         ...this.resources,
-        this.resources.some(({ error }) => error !== null) && controllerClock.refreshIndex,
+        // More frequent retries would keep an overloaded controller from recovering.
+        this.resources.some(({ error }) => error !== null) &&
+          Math.floor(controllerClock.timeMs / MINUTE_MS),
       ],
       () => this.resources.forEach((resource) => void resource.refreshValue()),
       { signal, equals: compareShallow },

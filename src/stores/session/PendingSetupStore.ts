@@ -118,6 +118,12 @@ export class PendingSetupStore {
     });
   }
 
+  removeLimitMove(move: LimitMove): void {
+    this.saveChanges({
+      limitMoves: this.pendingSetup.limitMoves.filter((other) => other !== move),
+    });
+  }
+
   private saveChanges(changes: Partial<PendingSetup>): void {
     const { controller, savedControllerStore, storageStore } = this.dependencies;
     this.pendingSetup = { ...this.pendingSetup, ...changes };

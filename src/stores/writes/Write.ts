@@ -205,7 +205,7 @@ async function requireUnchangedBasis({
 
 function getCheckIntervalMs(status: WriteStatus, elapsedMs: number): number {
   if (status === 'pending') {
-    return 0.5 * SECOND_MS;
+    return SECOND_MS;
   }
   return elapsedMs < MINUTE_MS ? 2 * SECOND_MS : 10 * SECOND_MS;
 }

@@ -78,7 +78,7 @@ export function Chart({
   const referenceLines = subplots.flatMap((model) => model.referenceLines ?? []);
 
   return (
-    <GestureArea gesture={gesture} drawingIndex={layout.drawingIndex} onWidthChange={setChartWidth}>
+    <GestureArea gesture={gesture} onWidthChange={setChartWidth}>
       <View>
         {plots.map(({ input, geometry }) => (
           <SubplotFrame
@@ -97,7 +97,8 @@ export function Chart({
             style={{ height: EVENT_STRIP_HEIGHT }}
           />
         )}
-        <Canvas layout={layout} height={bottom + EVENT_STRIP_HEIGHT}>
+        {/* Remounting replaces the transformed drawing and its transform in the same frame. */}
+        <Canvas key={layout.drawingIndex} layout={layout} height={bottom + EVENT_STRIP_HEIGHT}>
           {plots.map((plot) => (
             <Plot key={plot.input.id} {...plot} />
           ))}
@@ -112,7 +113,12 @@ export function Chart({
           <Crosshair timeMs={crosshairMs} range={range} layout={layout} plots={plots} />
         )}
       </View>
-      <TimeAxis ticks={calculateTicks(range, width)} range={range} layout={layout} />
+      <TimeAxis
+        key={layout.drawingIndex}
+        ticks={calculateTicks(range, width)}
+        range={range}
+        layout={layout}
+      />
       {referenceLines.length > 0 && <ReferenceLegend lines={referenceLines} />}
     </GestureArea>
   );

@@ -7,24 +7,20 @@ import { memoizeWrapper } from './memoizeWrapper';
 
 interface GestureAreaProps {
   gesture: ComposedGesture;
-  drawingIndex: number;
+
   onWidthChange: (width: number) => void;
   children: ReactNode;
 }
 
 export const GestureArea = memoizeWrapper(function GestureArea({
   gesture,
-  drawingIndex,
   onWidthChange,
   children,
 }: GestureAreaProps) {
   return (
     <GestureDetector gesture={gesture}>
       <View onLayout={({ nativeEvent }) => onWidthChange(nativeEvent.layout.width)}>
-        {/* Remounting replaces the transformed drawing and its transform in the same frame. */}
-        <View key={drawingIndex} style={styles.drawing}>
-          {children}
-        </View>
+        <View style={styles.drawing}>{children}</View>
       </View>
     </GestureDetector>
   );

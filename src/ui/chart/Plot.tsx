@@ -11,6 +11,7 @@ import { useColors, useSeriesColor } from '../theme';
 import type { SubplotModel } from './chartModel';
 
 const POINT_DIAMETER = 7;
+const OUTDATED_OPACITY = 0.5;
 
 export interface PlotProps {
   input: SubplotModel & SubplotInput;
@@ -34,13 +35,14 @@ export function Plot({ input, geometry, top }: PlotProps): ReactNode {
     pixelRatio,
   } = input;
 
-  function renderTrace(path: string, stroke: string): ReactNode {
+  function renderTrace(path: string, stroke: string, strokeOpacity = 1): ReactNode {
     return (
       <Path
         d={path}
         transform={[1 / pixelRatio, 0, 0, 1 / pixelRatio, 0, top]}
         fill="none"
         stroke={stroke}
+        strokeOpacity={strokeOpacity}
         strokeWidth={(drawing ? POINT_DIAMETER : LINE_WIDTH) * pixelRatio}
         strokeLinecap="round"
         strokeLinejoin="round"
@@ -70,7 +72,7 @@ export function Plot({ input, geometry, top }: PlotProps): ReactNode {
         renderTrace(geometry.comparisonPath, colors.comparison)}
       {renderMarkers(comparison?.series.alarmMarkers?.warning, colors.comparison)}
       {renderMarkers(comparison?.series.alarmMarkers?.critical, colors.comparison)}
-      {renderTrace(geometry.path, isOutdated ? colors.secondaryText : color)}
+      {renderTrace(geometry.path, color, isOutdated ? OUTDATED_OPACITY : 1)}
       {renderMarkers(series.alarmMarkers?.warning, colors.warning)}
       {renderMarkers(series.alarmMarkers?.critical, colors.critical)}
     </>

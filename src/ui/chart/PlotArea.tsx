@@ -8,6 +8,9 @@ import { AxisLabel } from './AxisLabel';
 import { PLOT_AREA_STYLE, VALUE_AXIS_WIDTH } from './chartModel';
 import { TOUCH_SLOP } from './useChartGestures';
 
+/** A spike's tip is at the plot's edge, and a finger lands on either side of it. */
+export const TAP_MARGIN = 12;
+
 interface PlotAreaProps {
   id: string;
   height: number;
@@ -23,7 +26,7 @@ export const PlotArea = memo(function PlotArea({ id, height, ticks, onTap }: Plo
     .withTestId(`chartTap/${id}`)
     .maxDistance(TOUCH_SLOP)
     .runOnJS(true)
-    .onStart(({ x, y }) => onTap(x, y));
+    .onStart(({ x, y }) => onTap(x, y - TAP_MARGIN));
   return (
     <View aria-hidden style={{ height }}>
       {ticks.map(({ y, label }) => (
@@ -54,7 +57,6 @@ function arePropsEqual(previous: PlotAreaProps, { height, ticks }: PlotAreaProps
 const useStyles = createThemedStyles((colors) => ({
   tick: { position: 'absolute', left: 0, right: 0, flexDirection: 'row', alignItems: 'center' },
   label: { minWidth: VALUE_AXIS_WIDTH, paddingRight: SPACING.tiny, alignItems: 'flex-end' },
-  // A spike's tip is at the plot's edge, and a finger lands on either side of it.
-  tapTarget: { ...PLOT_AREA_STYLE, top: -SPACING.medium, bottom: -SPACING.medium },
+  tapTarget: { ...PLOT_AREA_STYLE, top: -TAP_MARGIN, bottom: -TAP_MARGIN },
   gridLine: { flex: 1, height: 1, backgroundColor: colors.border },
 }));

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import type { SubplotGeometry, SubplotInput } from '../../domain/chart/subplotGeometry';
 import { findTappedPoint } from '../../domain/chart/tappedPoint';
+import { PressGuardContext } from '../PressGuard';
 import { Text } from '../Text';
 import { SPACING } from '../theme';
 import type { ChartInteraction, Enlargement, SubplotModel } from './chartModel';
@@ -28,9 +29,12 @@ export function SubplotFrame({
 }: SubplotFrameProps): ReactNode {
   const { id, label, colorIndex, valueText, comparisonText, isOutdated, accessibleName, height } =
     input;
-  const selectPoint = useLatestCallback((x: number, y: number) =>
-    onSelectPoint?.(id, findTappedPoint(input, geometry, x, y)),
-  );
+  const pressGuard = use(PressGuardContext);
+  const selectPoint = useLatestCallback((x: number, y: number) => {
+    if (!pressGuard.isBlocking(false)) {
+      onSelectPoint?.(id, findTappedPoint(input, geometry, x, y));
+    }
+  });
   return (
     <>
       <View
@@ -38,25 +42,27 @@ export function SubplotFrame({
         onLayout={({ nativeEvent }) => onLegendLayout(id, nativeEvent.layout.height)}
       >
         <SubplotTitle id={id} label={label} colorIndex={colorIndex} enlargement={enlargement} />
-        <Text
-          role="img"
-          aria-label={accessibleName}
-          variant="captionStrong"
-          color={isOutdated ? 'secondaryText' : 'text'}
-          style={styles.value}
-        >
-          {comparisonText === undefined ? (
-            valueText
-          ) : (
-            <>
-              {valueText}
-              <Text variant="caption" color="secondaryText">
-                {' '}
-                · {comparisonText}
-              </Text>
-            </>
-          )}
-        </Text>
+        <View style={styles.value}>
+          <Text
+            role="img"
+            aria-label={accessibleName}
+            variant="captionStrong"
+            color={isOutdated ? 'secondaryText' : 'text'}
+          >
+            {' '}
+            {comparisonText === undefined ? (
+              valueText
+            ) : (
+              <>
+                {valueText}
+                <Text variant="caption" color="secondaryText">
+                  {' '}
+                  ({comparisonText})
+                </Text>
+              </>
+            )}
+          </Text>
+        </View>
       </View>
       <PlotArea id={id} height={height} ticks={geometry.ticks} onTap={selectPoint} />
     </>

@@ -31,7 +31,7 @@ export interface SubplotModel extends SubplotContent {
   comparisonText?: string;
   accessibleName: string;
   colorIndex: number;
-  /** Greys the line and the value. */
+  /** Fades the line and greys the value. */
   isOutdated?: boolean;
   /** Draws a dot at this value on the crosshair. */
   markedValue?: number | null;

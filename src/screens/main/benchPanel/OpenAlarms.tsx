@@ -2,25 +2,21 @@ import { observer } from 'mobx-react-lite';
 
 import { Button } from '../../../ui/Button';
 import { useSessionNavigation } from '../../routes';
-import { AlarmCard } from '../../shared/alarms/AlarmCard';
 import { OpenAlarmsTitle } from '../../shared/alarms/OpenAlarmsTitle';
 import { useSessionStores } from '../../shared/storeContexts';
+import { AlarmRow } from './AlarmRow';
 
-const MAX_CARD_COUNT = 2;
+const MAX_ROW_COUNT = 3;
 
 export const OpenAlarms = observer(function OpenAlarms() {
   const navigation = useSessionNavigation();
   const { alarmStore } = useSessionStores();
-  const hiddenCount = alarmStore.openGroups.length - MAX_CARD_COUNT;
+  const hiddenCount = alarmStore.openGroups.length - MAX_ROW_COUNT;
   return (
     <>
       <OpenAlarmsTitle title="Alarms" />
-      {alarmStore.openGroups.slice(0, MAX_CARD_COUNT).map(({ id, leadAlarm: alarm }) => (
-        <AlarmCard
-          key={id}
-          alarm={alarm}
-          onOpenDetails={() => navigation.navigate('AlarmDetail', { alarm })}
-        />
+      {alarmStore.openGroups.slice(0, MAX_ROW_COUNT).map(({ id, leadAlarm: alarm }) => (
+        <AlarmRow key={id} alarm={alarm} />
       ))}
       {hiddenCount > 0 && (
         <Button

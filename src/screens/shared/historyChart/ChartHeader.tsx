@@ -9,9 +9,11 @@ import type { ChartView } from './useChartView';
 /** Always as high as its button, so that the chart does not move under the finger. */
 export function ChartHeader({
   caption,
+  accessory,
   chartView: { baseView, view, crosshair, setView },
 }: {
   caption: string;
+  accessory: ReactNode;
   chartView: ChartView;
 }): ReactNode {
   return (
@@ -25,6 +27,7 @@ export function ChartHeader({
           onPress={() => setView(baseView)}
         />
       )}
+      {accessory}
     </View>
   );
 }

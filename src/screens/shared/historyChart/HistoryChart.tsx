@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { calculateHourTicks } from '../../../domain/chart/timeTicks';
 import { getEventTimeMs } from '../../../domain/run/event';
@@ -29,7 +29,7 @@ import { ChartHeader } from './ChartHeader';
 import { CrosshairEvents } from './CrosshairEvents';
 import { createSubplotModel } from './subplotModel';
 import { type ChartedRun, useChartData } from './useChartData';
-import type { ChartView } from './useChartView';
+import { type ChartView, selectCrosshair } from './useChartView';
 
 interface HistoryChartProps {
   /** Must keep its identity between renders. */
@@ -44,6 +44,7 @@ interface HistoryChartProps {
   run?: ChartedRun;
   options?: ChartOptions;
   enlargement?: Enlargement;
+  headerAccessory?: ReactNode;
 }
 
 /** The recorded values of parameters and samples. It does no work while its screen is hidden. */
@@ -58,9 +59,11 @@ export const HistoryChart = observer(function HistoryChart({
   run: otherRun,
   options: { comparedRun, showsRunHours, isGrowthLogarithmic } = DEFAULT_CHART_OPTIONS,
   enlargement,
+  headerAccessory,
 }: HistoryChartProps) {
   const { connectionStore, parameterStore, runStore } = useSessionStores();
-  const [isScaleFitted, setIsScaleFitted] = useState(false);
+  const [fittedIds, setFittedIds] = useState<readonly string[]>([]);
+  const isScreenLive = useIsScreenLive();
   const { view } = chartView;
   const run = otherRun ?? runStore.run;
   const { chartStore, sources, comparisonSources, retryLoad } = useChartData({
@@ -73,18 +76,17 @@ export const HistoryChart = observer(function HistoryChart({
   const { isCurrent, frozenKeys, currentTimeMs } = chartStore.seriesStore;
   const { events } = chartStore.eventMarkerStore;
   const range = getVisibleRange(view, currentTimeMs);
-  const crosshair =
-    chartView.crosshair && chartView.crosshair.timeMs >= range.fromMs ? chartView.crosshair : null;
+  const crosshair = selectCrosshair(chartView, range, comparedRun?.id);
   const state = {
     sources,
     comparisonSources,
     frozenKeys,
     range,
     crosshair,
-    isScaleFitted,
+    fittedIds,
     isGrowthLogarithmic,
     isFollowingLive:
-      useIsScreenLive() && (isCurrent || !sources.parameters.isLoaded) && view.type !== 'fixed',
+      isScreenLive && (isCurrent || !sources.parameters.isLoaded) && view.type !== 'fixed',
     isOutdated: !connectionStore.isLive && view.type !== 'fixed',
   };
   const subplots = listTrendQuantities(keys, parameterStore.descriptors)
@@ -93,13 +95,23 @@ export const HistoryChart = observer(function HistoryChart({
       ...createSubplotModel(quantity, colors?.[quantity.key] ?? 0, state),
       referenceLines,
     }));
+  const outlierIds = subplots.filter(({ hasOutliers }) => hasOutliers).map(({ id }) => id);
+  // A fit ends with its outlier, so that it cannot cut off a later, real excursion.
+  if (fittedIds.some((id) => !outlierIds.includes(id))) {
+    setFittedIds(fittedIds.filter((id) => outlierIds.includes(id)));
+  }
+  const isScaleFitted = fittedIds.length > 0;
   const eventTimesMs = events.map(getEventTimeMs).filter((timeMs) => isInRange(timeMs, range));
   const hoursOrigin = (showsRunHours || comparedRun) && run?.startedAt;
 
   return (
     <>
       <LoadStatus isIncomplete={false} error={chartStore.error} onRetry={retryLoad} />
-      <ChartHeader caption={formatChartCaption(state, run, currentTimeMs)} chartView={chartView} />
+      <ChartHeader
+        caption={formatChartCaption(state, run, currentTimeMs)}
+        chartView={chartView}
+        accessory={headerAccessory}
+      />
       <Column>
         <ChartColumns
           columnCount={columnCount}
@@ -117,13 +129,14 @@ export const HistoryChart = observer(function HistoryChart({
             currentTimeMs,
             onRangeChange: (newRange) =>
               chartView.setView(createViewFromRange(newRange, currentTimeMs)),
-            onSelectPoint: (subplotId, point) => chartView.setCrosshair({ ...point, subplotId }),
+            onSelectPoint: (subplotId, point) =>
+              chartView.setCrosshair({ ...point, subplotId, comparedRunId: comparedRun?.id }),
           }}
           enlargement={enlargement}
         />
         {comparedRun && (
           <Text variant="caption" color="secondaryText">
-            Earlier run, in grey: {comparedRun.name}
+            In grey and in brackets: {comparedRun.name}
           </Text>
         )}
         {crosshair && (
@@ -138,11 +151,11 @@ export const HistoryChart = observer(function HistoryChart({
           </Text>
         )}
       </Column>
-      {subplots.some(({ hasOutliers }) => hasOutliers) && (
+      {outlierIds.length > 0 && (
         <Button
           variant="secondary"
-          label={isScaleFitted ? 'Show all values' : 'Fit to usual values'}
-          onPress={() => setIsScaleFitted(!isScaleFitted)}
+          label={isScaleFitted ? 'Show the cut-off values' : 'Fit to usual values'}
+          onPress={() => setFittedIds(isScaleFitted ? [] : outlierIds)}
         />
       )}
     </>

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 
 import type { TrendSelection } from '../../../domain/trend/trendSelection';
 import { Card } from '../../../ui/Card';
@@ -11,7 +11,7 @@ import type { ChartView } from './useChartView';
 import { useReferenceLines } from './useReferenceLines';
 
 /** High enough for a value axis with inner ticks. */
-const MIN_ENLARGED_PLOT_HEIGHT = 150;
+const MIN_ENLARGED_PLOT_HEIGHT = 110;
 /** An enlarged subplot has a higher title, and a legend of its reference lines. */
 const ENLARGED_EXTRA_HEIGHT = 40;
 
@@ -20,6 +20,7 @@ interface TrendChartProps {
   chartView: ChartView;
   /** The space that the card should fill. */
   size: Size;
+  headerAccessory?: ReactNode;
 }
 
 /** The selected series. A press on a title displays that series alone. */
@@ -27,6 +28,7 @@ export const TrendChart = observer(function TrendChart({
   selection: { keys, colors },
   chartView,
   size,
+  headerAccessory,
 }: TrendChartProps) {
   const { options } = useSessionStores().chartOptionsStore;
   const [pressedId, setPressedId] = useState<string | null>(null);
@@ -53,6 +55,7 @@ export const TrendChart = observer(function TrendChart({
         referenceLines={referenceLines}
         options={options}
         enlargement={enlargement}
+        headerAccessory={headerAccessory}
         includesEvents
       />
     </Card>

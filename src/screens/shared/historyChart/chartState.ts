@@ -24,6 +24,7 @@ export interface ChartState {
   isFollowingLive: boolean;
   /** Whether the view ends now, but no values are arriving. */
   isOutdated: boolean;
-  isScaleFitted: boolean;
+  /** The subplots whose scale omits outliers. */
+  fittedIds: readonly string[];
   isGrowthLogarithmic: boolean;
 }

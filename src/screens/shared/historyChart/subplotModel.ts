@@ -29,19 +29,30 @@ export function createSubplotModel(
 ): HistorySubplotModel {
   const { key, label, minSpan, isSampled } = quantity;
   const { sources, comparisonSources, crosshair } = state;
-  const summary = summarizeTrace(quantity, sources, state);
+  const markedValue = crosshair?.subplotId === key ? crosshair.value : null;
+  const summary = summarizeTrace(
+    quantity,
+    sources,
+    state,
+    crosshair?.isComparison ? null : markedValue,
+  );
   // The compared run's value needs neither a time of its own nor this run's frozen state.
   const comparison =
     comparisonSources &&
-    summarizeTrace(quantity, comparisonSources, {
-      ...state,
-      isFollowingLive: true,
-      frozenKeys: [],
-    });
+    summarizeTrace(
+      quantity,
+      comparisonSources,
+      {
+        ...state,
+        isFollowingLive: true,
+        frozenKeys: [],
+      },
+      crosshair?.isComparison ? markedValue : null,
+    );
   const summaries = comparison ? [summary, comparison] : [summary];
   const hasOutliers = summaries.some(({ usualExtent }) => usualExtent !== null);
   const pointDrawing = state.isGrowthLogarithmic && isGrowthKey(key) ? 'logPoints' : 'points';
-  const comparisonText = comparison ? `earlier: ${comparison.valueText}` : undefined;
+
   return {
     id: key,
     label,
@@ -52,15 +63,19 @@ export function createSubplotModel(
     comparison: comparison?.trace,
     drawing: isSampled ? pointDrawing : undefined,
     valueText: summary.valueText,
-    comparisonText,
-    accessibleName: [label, ...describeTrace(quantity, summary, state), comparisonText]
+    comparisonText: comparison?.valueText,
+    accessibleName: [
+      label,
+      ...describeTrace(quantity, summary, state),
+      comparison && `earlier: ${comparison.valueText}`,
+    ]
       .filter(Boolean)
       .join(', '),
     isOutdated: state.isOutdated,
-    markedValue: crosshair?.subplotId === key ? crosshair.value : null,
+    markedValue,
     hasOutliers,
     fittedValues:
-      hasOutliers && state.isScaleFitted ? summaries.flatMap(listUsualValues) : undefined,
+      hasOutliers && state.fittedIds.includes(key) ? summaries.flatMap(listUsualValues) : undefined,
   };
 }
 
@@ -68,6 +83,7 @@ function summarizeTrace(
   quantity: TrendQuantity,
   sources: RunSources,
   state: ChartState,
+  markedValue: number | null,
 ): TraceSummary {
   const { key, isSampled, minSpan } = quantity;
   const { seriesByKey, bucketMs, isLoaded } = isSampled ? sources.samples : sources.parameters;
@@ -79,9 +95,7 @@ function summarizeTrace(
     trace,
     isLoaded,
     extent,
-    valueText: isLoaded
-      ? formatTraceValue(quantity, trace, sources === state.comparisonSources, state)
-      : '…',
+    valueText: isLoaded ? formatTraceValue(quantity, trace, markedValue, state) : '…',
     usualExtent: extent && !isSampled ? findUsualExtent(visibleSeries, extent, minSpan) : null,
     markerCount: critical.length + warning.length,
   };
@@ -90,16 +104,12 @@ function summarizeTrace(
 function formatTraceValue(
   quantity: TrendQuantity,
   trace: Trace,
-  isComparison: boolean,
+  markedValue: number | null,
   state: ChartState,
 ): string {
   const { crosshair, isFollowingLive, frozenKeys } = state;
-  if (
-    crosshair?.subplotId === quantity.key &&
-    crosshair.isComparison === isComparison &&
-    crosshair.value !== null
-  ) {
-    return quantity.formatValue(crosshair.value);
+  if (markedValue !== null) {
+    return quantity.formatValue(markedValue);
   }
   return !crosshair && isFollowingLive && frozenKeys.includes(quantity.key)
     ? 'Frozen'

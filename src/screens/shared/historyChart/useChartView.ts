@@ -1,10 +1,12 @@
 import { useState } from 'react';
 
 import type { TappedPoint } from '../../../domain/chart/tappedPoint';
+import type { TimeRange } from '../../../domain/trend/trend';
 import type { TrendView } from '../../../domain/trend/trendView';
 
 export interface CrosshairPoint extends TappedPoint {
   subplotId: string;
+  comparedRunId: string | undefined;
 }
 
 /** Which times a chart shows, and where its crosshair is. */
@@ -29,4 +31,15 @@ export function useChartView(baseView: TrendView): ChartView {
     setView: (newView) => setState({ baseView, view: newView, crosshair: null }),
     setCrosshair: (newCrosshair) => setState({ baseView, view, crosshair: newCrosshair }),
   };
+}
+
+/** Returns null once the point has scrolled out of `range`, or belongs to another comparison. */
+export function selectCrosshair(
+  { crosshair }: ChartView,
+  range: TimeRange,
+  comparedRunId: string | undefined,
+): CrosshairPoint | null {
+  return crosshair && crosshair.timeMs >= range.fromMs && crosshair.comparedRunId === comparedRunId
+    ? crosshair
+    : null;
 }

@@ -34,12 +34,15 @@ export class ForecastRule implements AlertRule {
   }
 
   private updatePlans(timeMs: number): void {
-    const { forecastStore } = this.state;
+    const { forecastStore, parameterStore } = this.state;
     const { forecasts } = forecastStore;
     for (const [subject, { endsAtMs }] of this.plansBySubject) {
-      // A plan that has notified outlasts a pause of the pump, so that it does not notify again.
-      const isInWarningPeriod = timeMs < endsAtMs && endsAtMs - timeMs <= FORECAST_WARNING_MS;
-      if (!isInWarningPeriod && !forecasts.some((forecast) => forecast.subject === subject)) {
+      // A plan that has notified outlasts a short pause of the pump, so that it does not notify again.
+      const isPaused =
+        parameterStore.isProcessActive &&
+        timeMs < endsAtMs &&
+        endsAtMs - timeMs <= FORECAST_WARNING_MS;
+      if (!isPaused && !forecasts.some((forecast) => forecast.subject === subject)) {
         this.plansBySubject.delete(subject);
       }
     }

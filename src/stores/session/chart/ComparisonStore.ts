@@ -10,8 +10,8 @@ import type { ControllerClock } from '../../monitoring/ControllerClock';
 import type { ChartRequest, Comparison } from './ChartRequest';
 import { fetchTrendData } from './fetchTrendData';
 
-/** How far the data is loaded beyond the visible range, which a live view advances into. */
-const LOOKAHEAD_MS = 4 * MINUTE_MS;
+/** At least half of this stays loaded beyond the visible range, which covers samples 5 min apart. */
+const LOOKAHEAD_MS = 11 * MINUTE_MS;
 
 /** The lines of an ended run behind those of one chart. */
 export class ComparisonStore {
