@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 
 import { getTimeX } from '../../domain/chart/timeScale';
-import { type GestureLayout, PLOT_AREA_STYLE } from './chartModel';
+import { type GestureLayout, OVERLAY_STYLE } from './chartModel';
 import { memoizeWrapper } from './memoizeWrapper';
 
 interface CanvasProps {
@@ -47,4 +47,4 @@ export const Canvas = memoizeWrapper(function Canvas({
   );
 });
 
-const styles = StyleSheet.create({ canvas: { ...PLOT_AREA_STYLE, pointerEvents: 'none' } });
+const styles = StyleSheet.create({ canvas: OVERLAY_STYLE });

@@ -16,12 +16,12 @@ import {
 } from './chartModel';
 import { Crosshair } from './Crosshair';
 import { GestureArea } from './GestureArea';
-import { Plot, type PlotProps } from './Plot';
+import { Plot } from './Plot';
 import { ReferenceLegend } from './ReferenceLegend';
 import { SubplotFrame } from './SubplotFrame';
-import { SUBPLOT_TITLE_HEIGHT } from './SubplotTitle';
 import { TimeAxis } from './TimeAxis';
 import { useChartGestures } from './useChartGestures';
+import { useLegendLayout } from './useLegendLayout';
 
 /** A screen's and a card's padding on a phone, so that the first frame already has the right width. */
 const ESTIMATED_HORIZONTAL_INSETS = 58;
@@ -59,35 +59,36 @@ export function Chart({
   const width = Math.max(chartWidth - VALUE_AXIS_WIDTH, VALUE_AXIS_WIDTH);
   const { gesture, layout } = useChartGestures(range, width, interaction);
   const colors = useColors();
-  const [legendHeightsById, setLegendHeightsById] = useState<Record<string, number>>({});
-  const setLegendHeight = (id: string, height: number): void =>
-    setLegendHeightsById((heights) =>
-      height === (heights[id] ?? SUBPLOT_TITLE_HEIGHT) ? heights : { ...heights, [id]: height },
-    );
+  const legendLayout = useLegendLayout(
+    width,
+    subplots.some(({ comparison }) => comparison),
+    Boolean(enlargement?.enlargedId),
+  );
 
   const pixelRatio = PixelRatio.get();
-  const plots: PlotProps[] = [];
-  let bottom = 0;
-  for (const model of subplots) {
+  const subplotHeight = legendLayout.height + plotHeight;
+  const bottom = subplots.length * subplotHeight;
+  const plots = subplots.map((model, index) => {
     const referenceValues = model.referenceLines?.map(({ value }) => value) ?? [];
     const input = { ...model, range, referenceValues, width, height: plotHeight, pixelRatio };
-    const top = bottom + (legendHeightsById[model.id] ?? SUBPLOT_TITLE_HEIGHT);
-    plots.push({ input, geometry: calculateSubplotGeometry(input), top });
-    bottom = top + plotHeight;
-  }
+    return {
+      input,
+      geometry: calculateSubplotGeometry(input),
+      top: index * subplotHeight + legendLayout.height,
+    };
+  });
   const referenceLines = subplots.flatMap((model) => model.referenceLines ?? []);
 
   return (
     <GestureArea gesture={gesture} onWidthChange={setChartWidth}>
       <View>
-        {plots.map(({ input, geometry }) => (
+        {plots.map((plot) => (
           <SubplotFrame
-            key={input.id}
-            input={input}
-            geometry={geometry}
+            key={plot.input.id}
+            {...plot}
+            legendLayout={legendLayout}
             enlargement={enlargement}
             onSelectPoint={interaction?.onSelectPoint}
-            onLegendLayout={setLegendHeight}
           />
         ))}
         {eventTimesMs && (

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { getDrawnY } from '../../domain/chart/tappedPoint';
 import type { TimeRange } from '../../domain/trend/trend';
 import { createThemedStyles } from '../theme';
-import { type GestureLayout, PLOT_AREA_STYLE } from './chartModel';
+import { type GestureLayout, OVERLAY_STYLE } from './chartModel';
 import type { PlotProps } from './Plot';
 import { TimeAnchor } from './TimeAnchor';
 
@@ -37,7 +37,7 @@ export function Crosshair({ plots, ...anchorProps }: CrosshairProps): ReactNode 
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  area: { ...PLOT_AREA_STYLE, pointerEvents: 'none' },
+  area: OVERLAY_STYLE,
   line: {
     position: 'absolute',
     alignItems: 'center',

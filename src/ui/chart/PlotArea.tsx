@@ -1,8 +1,9 @@
-import { memo } from 'react';
+import { memo, use } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { ValueTick } from '../../domain/chart/valueScale';
+import { PressGuardContext } from '../PressGuard';
 import { createThemedStyles, SPACING, TEXT_STYLES } from '../theme';
 import { AxisLabel } from './AxisLabel';
 import { PLOT_AREA_STYLE, VALUE_AXIS_WIDTH } from './chartModel';
@@ -22,11 +23,16 @@ interface PlotAreaProps {
 /** A plot's value labels, grid lines and tap target. Most redraws leave them unchanged. */
 export const PlotArea = memo(function PlotArea({ id, height, ticks, onTap }: PlotAreaProps) {
   const styles = useStyles();
+  const pressGuard = use(PressGuardContext);
   const tap = Gesture.Tap()
     .withTestId(`chartTap/${id}`)
     .maxDistance(TOUCH_SLOP)
     .runOnJS(true)
-    .onStart(({ x, y }) => onTap(x, y - TAP_MARGIN));
+    .onStart(({ x, y }) => {
+      if (!pressGuard.isBlocking(false)) {
+        onTap(x, y - TAP_MARGIN);
+      }
+    });
   return (
     <View aria-hidden style={{ height }}>
       {ticks.map(({ y, label }) => (

@@ -1,22 +1,19 @@
-import { type ReactNode, use } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
-import type { SubplotGeometry, SubplotInput } from '../../domain/chart/subplotGeometry';
 import { findTappedPoint } from '../../domain/chart/tappedPoint';
-import { PressGuardContext } from '../PressGuard';
 import { Text } from '../Text';
-import { SPACING } from '../theme';
-import type { ChartInteraction, Enlargement, SubplotModel } from './chartModel';
+import { createThemedStyles, SPACING } from '../theme';
+import type { ChartInteraction, Enlargement } from './chartModel';
+import type { PlotProps } from './Plot';
 import { PlotArea } from './PlotArea';
 import { SubplotTitle } from './SubplotTitle';
+import type { LegendLayout } from './useLegendLayout';
 
-interface SubplotFrameProps {
-  input: SubplotModel & SubplotInput;
-  geometry: SubplotGeometry;
+interface SubplotFrameProps extends PlotProps {
+  legendLayout: LegendLayout;
   enlargement: Enlargement | undefined;
   onSelectPoint: ChartInteraction['onSelectPoint'] | undefined;
-  onLegendLayout: (subplotId: string, height: number) => void;
 }
 
 /** A subplot without its lines, which all subplots draw on one canvas. */
@@ -25,59 +22,59 @@ export function SubplotFrame({
   geometry,
   enlargement,
   onSelectPoint,
-  onLegendLayout,
+  top,
+  legendLayout,
 }: SubplotFrameProps): ReactNode {
   const { id, label, colorIndex, valueText, comparisonText, isOutdated, accessibleName, height } =
     input;
-  const pressGuard = use(PressGuardContext);
-  const selectPoint = useLatestCallback((x: number, y: number) => {
-    if (!pressGuard.isBlocking(false)) {
-      onSelectPoint?.(id, findTappedPoint(input, geometry, x, y));
-    }
-  });
+  const styles = useStyles();
+  const selectPoint = useLatestCallback((x: number, y: number) =>
+    onSelectPoint?.(id, findTappedPoint(input, geometry, x, y)),
+  );
+  const { height: legendHeight, titleHeight, valueTop } = legendLayout;
   return (
     <>
-      <View
-        style={styles.legend}
-        onLayout={({ nativeEvent }) => onLegendLayout(id, nativeEvent.layout.height)}
+      <SubplotTitle
+        id={id}
+        label={label}
+        colorIndex={colorIndex}
+        height={titleHeight}
+        marginBottom={legendHeight - titleHeight}
+        enlargement={enlargement}
+      />
+      <Text
+        role="img"
+        aria-label={accessibleName}
+        variant="captionStrong"
+        color={isOutdated ? 'secondaryText' : 'text'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={[styles.value, { top: top - legendHeight + valueTop }]}
       >
-        <SubplotTitle id={id} label={label} colorIndex={colorIndex} enlargement={enlargement} />
-        <View style={styles.value}>
-          <Text
-            role="img"
-            aria-label={accessibleName}
-            variant="captionStrong"
-            color={isOutdated ? 'secondaryText' : 'text'}
-          >
-            {' '}
-            {comparisonText === undefined ? (
-              valueText
-            ) : (
-              <>
-                {valueText}
-                <Text variant="caption" color="secondaryText">
-                  {' '}
-                  ({comparisonText})
-                </Text>
-              </>
-            )}
-          </Text>
-        </View>
-      </View>
+        {comparisonText === undefined ? (
+          valueText
+        ) : (
+          <>
+            {valueText}{' '}
+            <Text variant="caption" color="secondaryText">
+              ({comparisonText})
+            </Text>
+          </>
+        )}
+      </Text>
       <PlotArea id={id} height={height} ticks={geometry.ticks} onTap={selectPoint} />
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  // Above the plots, whose tap targets extend into this row.
-  legend: {
+const useStyles = createThemedStyles((colors) => ({
+  // A long value covers the end of the title.
+  value: {
+    position: 'absolute',
+    right: 0,
     zIndex: 1,
-    pointerEvents: 'box-none',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACING.tiny,
+    maxWidth: '100%',
+    paddingLeft: SPACING.tiny,
+    backgroundColor: colors.surface,
   },
-  value: { marginLeft: 'auto', paddingVertical: SPACING.hairline, pointerEvents: 'none' },
-});
+}));

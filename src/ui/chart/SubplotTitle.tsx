@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { GuardedPressable } from '../GuardedPressable';
 import { Text } from '../Text';
-import { MIN_TOUCH_SIZE, PRESSED_STYLE, RADII, SPACING, useColors, useSeriesColor } from '../theme';
+import { PRESSED_STYLE, RADII, SPACING, useColors, useSeriesColor } from '../theme';
 import { type Enlargement, type SubplotModel, VALUE_AXIS_WIDTH } from './chartModel';
 
-export const SUBPLOT_TITLE_HEIGHT = 28;
-
 interface SubplotTitleProps extends Pick<SubplotModel, 'id' | 'label' | 'colorIndex'> {
+  height: number;
+  marginBottom: number;
   enlargement: Enlargement | undefined;
 }
 
@@ -18,6 +18,8 @@ export const SubplotTitle = memo(function SubplotTitle({
   id,
   label,
   colorIndex,
+  height,
+  marginBottom,
   enlargement,
 }: SubplotTitleProps) {
   const colors = useColors();
@@ -25,11 +27,13 @@ export const SubplotTitle = memo(function SubplotTitle({
   const title = (
     <>
       <View style={[styles.swatch, { backgroundColor: color }]} />
-      <Text variant="caption">{label}</Text>
+      <Text variant="caption" numberOfLines={1}>
+        {label}
+      </Text>
     </>
   );
   if (!enlargement) {
-    return <View style={styles.title}>{title}</View>;
+    return <View style={[styles.title, { height, marginBottom }]}>{title}</View>;
   }
   const isEnlarged = enlargement.enlargedId === id;
   const Icon = isEnlarged ? Minimize2 : Maximize2;
@@ -39,11 +43,7 @@ export const SubplotTitle = memo(function SubplotTitle({
       aria-label={`${isEnlarged ? 'Reduce' : 'Enlarge'} ${label}`}
 
       onPress={() => enlargement.onToggle(id)}
-      style={({ pressed }) => [
-        styles.title,
-        isEnlarged && styles.enlarged,
-        pressed && PRESSED_STYLE,
-      ]}
+      style={({ pressed }) => [styles.title, { height, marginBottom }, pressed && PRESSED_STYLE]}
     >
       {title}
       <Icon size={14} color={colors.accent} />
@@ -53,13 +53,15 @@ export const SubplotTitle = memo(function SubplotTitle({
 
 const styles = StyleSheet.create({
   title: {
+    // Above the plot, whose tap target overlaps it.
+    zIndex: 1,
     paddingRight: SPACING.small,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.tiny,
-    minHeight: SUBPLOT_TITLE_HEIGHT,
+    alignSelf: 'flex-start',
     paddingLeft: VALUE_AXIS_WIDTH,
   },
-  enlarged: { minHeight: MIN_TOUCH_SIZE },
+
   swatch: { width: 12, height: 4, borderRadius: RADII.bar },
 });

@@ -17,6 +17,9 @@ export const PLOT_AREA_STYLE = {
   overflow: 'hidden',
 } as const;
 
+/** For what is drawn over the subplots' frames. */
+export const OVERLAY_STYLE = { ...PLOT_AREA_STYLE, zIndex: 2, pointerEvents: 'none' } as const;
+
 export interface ReferenceLine {
   kind: 'setpoint' | 'limit';
   value: number;
