@@ -25,7 +25,7 @@ export function buildLinePath(series: TrendSeries, mapping: PixelMapping): strin
 }
 
 /**
- * Draws one minimum and one maximum per column of buckets; the stroke covers the others.
+ * Draws the minimum and the maximum of each column of buckets, or one point if the stroke covers both.
  * This loop dominates a redraw, so it calls no scale and formats only integers.
  */
 function buildSegment(
@@ -63,9 +63,13 @@ function buildSegment(
     const x = (xOffset + centerMs * pixelsPerMs) | 0;
     const minY = (yOffset + min * pixelsPerUnit) | 0;
     const maxY = (yOffset + max * pixelsPerUnit) | 0;
-    // The line leaves the column from the extreme that is nearer to its last value.
-    const endsNearMin = 2 * (lastValues[index - 1] as number) < min + max;
-    coordinates.push(x, endsNearMin ? maxY : minY, x, endsNearMin ? minY : maxY);
+    if (minY - maxY < strokeWidth) {
+      coordinates.push(x, ((minY + maxY) / 2) | 0);
+    } else {
+      // The line leaves the column from the extreme that is nearer to its last value.
+      const endsNearMin = 2 * (lastValues[index - 1] as number) < min + max;
+      coordinates.push(x, endsNearMin ? maxY : minY, x, endsNearMin ? minY : maxY);
+    }
   }
   // This formats a list of integers faster than `join`.
   return `M${JSON.stringify(coordinates).slice(1, -1)}`;

@@ -20,17 +20,17 @@ function createSeries(valuesBySecond: Record<number, number>, gaps: TimeRange[] 
   return { bucketStartsMs, minValues: values, maxValues: values, lastValues: values, gaps };
 }
 
-/** Returns whether a visible vertical stroke of `path` covers the point, to the device pixel. */
+/** Returns whether the stroke of a column of `path` covers the point inside the plot, to the device pixel. */
 function isPointDrawn(path: string, point: { x: number; y: number }) {
-  const tolerance = 0.51 / INPUT.pixelRatio;
-  return [...path.matchAll(/(-?\d+),(-?\d+),-?\d+,(-?\d+)/g)].some((match) => {
-    const [x, ...ys] = match.slice(1).map((pixels) => Number(pixels) / INPUT.pixelRatio);
-    const topY = Math.max(0, Math.min(...ys) - tolerance);
-    const bottomY = Math.min(INPUT.height, Math.max(...ys) + tolerance);
-    return (
-      Math.abs(x - point.x) <= LINE_WIDTH / 2 + tolerance && topY <= point.y && point.y <= bottomY
-    );
-  });
+  const reach = LINE_WIDTH / 2 + 0.51 / INPUT.pixelRatio;
+  const nearbyYs = [...path.matchAll(/(-?\d+),(-?\d+)/g)]
+    .map((match) => match.slice(1).map((pixels) => Number(pixels) / INPUT.pixelRatio))
+    .filter(([x]) => Math.abs(x - point.x) <= reach)
+    .map(([, y]) => y);
+  return (
+    Math.max(0, Math.min(...nearbyYs) - reach) <= point.y &&
+    point.y <= Math.min(INPUT.height, Math.max(...nearbyYs) + reach)
+  );
 }
 
 function getTickLabels(input: object) {
@@ -84,16 +84,14 @@ test('leaves a break as wide as the gap', () => {
   const series = createSeries({ 0: 0, 25: 0, 75: 0, 100: 0 }, [{ fromMs: 25_000, toMs: 75_000 }]);
 
   expect(calculateSubplotGeometry({ ...INPUT, series }).path).toBe(
-    'M12,150,12,150,87,150,87,150M237,150,237,150,312,150,312,150',
+    'M12,150,87,150M237,150,312,150',
   );
 });
 
 test('continues the line to a sample outside the range', () => {
   const series = createSeries({ 50: 0, 300: 0, 600: 0 });
 
-  expect(calculateSubplotGeometry({ ...INPUT, series }).path).toBe(
-    'M162,150,162,150,912,150,912,150',
-  );
+  expect(calculateSubplotGeometry({ ...INPUT, series }).path).toBe('M162,150,912,150');
 });
 
 test('widens the scale around noise to the smallest range', () => {

@@ -23,9 +23,10 @@ export interface SubplotInput extends SubplotContent {
   range: TimeRange;
   /** Further values that the scale must include, such as the setpoint. */
   referenceValues: readonly number[];
-  /** `width` and `height` are in points. */
+  /** `width`, `height` and `lineWidth` are in points. */
   width: number;
   height: number;
+  lineWidth?: number;
   pixelRatio: number;
 }
 
@@ -74,7 +75,7 @@ function listDrawnValues(
 function buildPath(
   { series, bucketMs }: Trace,
   { min, max, getY }: ValueScale,
-  { drawing, fittedValues, range, width, pixelRatio }: SubplotInput,
+  { drawing, fittedValues, range, width, lineWidth = LINE_WIDTH, pixelRatio }: SubplotInput,
 ): string {
   if (drawing) {
     // A round line cap turns each short segment into a dot.
@@ -95,6 +96,6 @@ function buildPath(
     maxValue: max,
     bottomY: getY(min) * pixelRatio,
     topY: getY(max) * pixelRatio,
-    strokeWidth: LINE_WIDTH * pixelRatio,
+    strokeWidth: lineWidth * pixelRatio,
   });
 }

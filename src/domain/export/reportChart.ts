@@ -9,6 +9,7 @@ const LEFT_MARGIN = 42;
 const TOP_MARGIN = 20;
 const PLOT_WIDTH = 270;
 const PLOT_HEIGHT = 120;
+const PRINTED_LINE_WIDTH = 1;
 /** Resolves the line finely enough for print. */
 const PIXEL_RATIO = 4;
 
@@ -33,6 +34,7 @@ export function renderReportChart(
     referenceValues: [],
     width: PLOT_WIDTH,
     height: PLOT_HEIGHT,
+    lineWidth: PRINTED_LINE_WIDTH,
     pixelRatio: PIXEL_RATIO,
   });
   const getX = (timeMs: number): number => getTimeX(timeMs, range, PLOT_WIDTH);
@@ -47,7 +49,7 @@ export function renderReportChart(
   const marks = points?.map(
     ({ timeMs, value }) => `<circle cx="${getX(timeMs)}" cy="${getY(value)}" r="2.5"/>`,
   ) ?? [
-    `<path class="line" d="${path}" transform="scale(${1 / PIXEL_RATIO})" stroke-width="${PIXEL_RATIO}"/>`,
+    `<path class="line" d="${path}" transform="scale(${1 / PIXEL_RATIO})" stroke-width="${PRINTED_LINE_WIDTH * PIXEL_RATIO}"/>`,
   ];
 
   return `<svg viewBox="${-LEFT_MARGIN} ${-TOP_MARGIN} ${LEFT_MARGIN + PLOT_WIDTH + 12} ${TOP_MARGIN + PLOT_HEIGHT + 36}">

@@ -1,13 +1,19 @@
 import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
 
-import { describeClockOffset } from '../../../domain/connection/clockOffset';
+import { describeClockOffset, isClockWrong } from '../../../domain/connection/clockOffset';
 import { MINUTE_MS, SECOND_MS } from '../../../domain/time';
 import { Banner } from '../../../ui/Banner';
 import { useSessionStores } from '../storeContexts';
 import { usePhoneTimeMs } from '../usePhoneTimeMs';
 
 export const ClockNotice = observer(function ClockNotice() {
-  const { offsetMinutes } = useSessionStores().controllerClock;
-  const message = describeClockOffset(offsetMinutes * MINUTE_MS, usePhoneTimeMs(10 * SECOND_MS));
-  return message && <Banner severity="warning" {...message} />;
+  const offsetMs = useSessionStores().controllerClock.offsetMinutes * MINUTE_MS;
+  return isClockWrong(offsetMs) && <ClockBanner offsetMs={offsetMs} />;
 });
+
+/** Separate, because a frozen tab queues each update of the timer. */
+function ClockBanner({ offsetMs }: { offsetMs: number }): ReactNode {
+  const phoneTimeMs = usePhoneTimeMs(10 * SECOND_MS);
+  return <Banner severity="warning" {...describeClockOffset(offsetMs, phoneTimeMs)} />;
+}
