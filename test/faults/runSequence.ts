@@ -53,9 +53,13 @@ async function observeRecovery({
   await operator.signIn();
   const { sessionStores, monitoringStores } = authenticationStore;
   const { alarmLog, probes } = controller.state;
-  // An overshoot that is raised behind a low alarm changes no alarm state, so it takes up to 10 s.
-  const isDue = ({ raisedAt }: Alarm) =>
-    Date.parse(raisedAt) < controller.state.currentTimeMs - 10_000;
+  // Behind a low or high alarm, an overshoot changes no alarm state, so its changes take up to 10 s.
+  const isDue = ({ id, type }: Alarm) => {
+    const { raisedAtMs, clearedAtMs } = alarmLog.findAlarm(Number(id))!;
+    return (
+      type !== 'overshoot' || (clearedAtMs ?? raisedAtMs) < controller.state.currentTimeMs - 10_000
+    );
+  };
   const alarms = {
     openAlarms: sessionStores!.alarmStore.openAlarms.filter(isDue),
     expectedAlarms: alarmLog.listOpenAlarms().map(serializeAlarm).filter(isDue),
