@@ -4,6 +4,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 import type { TrendSelection } from '../../../domain/trend/trendSelection';
 import { Card } from '../../../ui/Card';
 import { usePressGuard } from '../../../ui/PressGuard';
+import { useReloadWhenLive } from '../loading/useReloadWhenLive';
 import { useSessionStores } from '../storeContexts';
 import { HistoryChart } from './HistoryChart';
 import { getTrendLayout, type Size } from './trendLayout';
@@ -30,13 +31,14 @@ export const TrendChart = observer(function TrendChart({
   size,
   headerAccessory,
 }: TrendChartProps) {
-  const { options } = useSessionStores().chartOptionsStore;
+  const { alarmLimitStore, chartOptionsStore } = useSessionStores();
   const [pressedId, setPressedId] = useState<string | null>(null);
   const enlargedId = keys.find((key) => key === pressedId) ?? null;
   const enlargement = useMemo(
     () => ({ enlargedId, onToggle: (id: string) => setPressedId(id === enlargedId ? null : id) }),
     [enlargedId],
   );
+  useReloadWhenLive(enlargedId === null ? null : alarmLimitStore.limits);
   const referenceLines = useReferenceLines(enlargedId);
   usePressGuard(String(enlargedId));
   const { columnCount, plotHeight } = getTrendLayout(size, enlargedId === null ? keys.length : 1);
@@ -53,7 +55,7 @@ export const TrendChart = observer(function TrendChart({
             : Math.max(MIN_ENLARGED_PLOT_HEIGHT, plotHeight - ENLARGED_EXTRA_HEIGHT)
         }
         referenceLines={referenceLines}
-        options={options}
+        options={chartOptionsStore.options}
         enlargement={enlargement}
         headerAccessory={headerAccessory}
         includesEvents

@@ -1,14 +1,16 @@
 import { getValueFormat, isContactSensor } from '../../../domain/parameters/parameterTraits';
 import { formatExactNumber } from '../../../domain/quantity';
 import type { ReferenceLine } from '../../../ui/chart/chartModel';
-import { useReloadWhenLive } from '../loading/useReloadWhenLive';
 import { useSessionStores } from '../storeContexts';
 
-/** Returns the setpoint and the enabled alarm limits of `key`. The calling component must be an observer. */
+/**
+ * Returns the setpoint and the enabled alarm limits of `key`. The calling component must be an
+ * observer, and its screen must load the limits.
+ */
 export function useReferenceLines(key: string | null): ReferenceLine[] {
   const { alarmLimitStore, parameterStore } = useSessionStores();
   const parameter = key === null ? undefined : parameterStore.findParameter(key);
-  useReloadWhenLive(parameter ? alarmLimitStore.limits : null);
+
   if (!parameter || isContactSensor(parameter.key)) {
     return [];
   }
