@@ -1,5 +1,5 @@
 import type { ParameterKey } from '../../../src/domain/parameters/parameter';
-import type { Timestamp } from '../../../src/domain/time';
+import type { CultureSample } from '../../../src/domain/samples/cultureSample';
 import type { Role } from '../../../src/domain/users/role';
 import { formatTimestamp } from '../time';
 import { hasMinimumRole } from '../users';
@@ -10,17 +10,6 @@ export const EVENT_TYPES = ['change', 'acknowledgement', 'note', 'sample', 'syst
 type EventType = (typeof EVENT_TYPES)[number];
 
 /** What was measured in a sample that was drawn from the vessel. */
-export interface CultureSample {
-  drawnAt: Timestamp;
-  /** As measured, after the dilution. */
-  od600: number | null;
-  dilutionFactor: number;
-  /** In million cells per mL. */
-  cellDensity: number | null;
-  /** In g/L. */
-  glucose: number | null;
-  volumeMl: number | null;
-}
 
 export interface NewEvent {
   type: EventType;

@@ -1,7 +1,8 @@
 import { sum } from 'd3-array';
 
+import type { CultureSample } from '../../../src/domain/samples/cultureSample';
 import { HOUR_MS } from '../time';
-import type { CultureSample, EventRecord, NewEvent } from './EventLog';
+import type { EventRecord, NewEvent } from './EventLog';
 import type { RunRecord } from './runRecord';
 
 /** A new sample, a correction of the event `replacesId`, or its withdrawal if `sample` is null. */

@@ -1,8 +1,9 @@
 import * as v from 'valibot';
 
+import type { CultureSample } from '../../../src/domain/samples/cultureSample';
 import { RefusalError } from '../http/RefusalError';
 import { createRangeSchema, timestampSchema } from '../http/validation';
-import type { CultureSample, EventRecord } from '../records/EventLog';
+import type { EventRecord } from '../records/EventLog';
 import type { RunRecord } from '../records/runRecord';
 import {
   createSampleEvent,
