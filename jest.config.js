@@ -1,3 +1,5 @@
+const { createBabelTransformer, SWC_TRANSFORMERS } = require('./test/jestTransformers');
+
 /** Packages that are published as ES modules or untranspiled source. */
 const TRANSFORMED_PACKAGES = [
   '@?react-native',
@@ -13,6 +15,10 @@ const TRANSFORMED_PACKAGES = [
 
 const transformIgnorePatterns = [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`];
 
+// These need Expo's Babel plugins, for worklets and `process.env.EXPO_OS`.
+const APP_SOURCE_PATTERN = /^(?!.*node_modules).*\bsrc\b.*\.tsx?$/.source;
+const EXPO_SOURCE_PATTERN = /node_modules.expo[\w-]*.(src|build)\b.*\.[jt]sx?$/.source;
+
 /** These flows and the native adapters run under both presets; other flows run on Android only. */
 const CORE_FLOWS = [
   'connection',
@@ -27,12 +33,16 @@ const CORE_FLOWS = [
 const NODE_TEST_DIRECTORIES = ['dev', 'src/domain', 'test/socket'];
 
 function createPhoneProject(platform, testMatch) {
-  const preset = require(`jest-expo/${platform}/jest-preset`);
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    // The first match applies.
+    transform: {
+      [APP_SOURCE_PATTERN]: createBabelTransformer(platform),
+      [EXPO_SOURCE_PATTERN]: createBabelTransformer(platform),
+      ...SWC_TRANSFORMERS,
+    },
     transformIgnorePatterns,
     // A lookup of a global is many times slower in Jest's sandbox than one of a local variable.
     sandboxInjectedGlobals: [
@@ -48,11 +58,13 @@ function createPhoneProject(platform, testMatch) {
       'Reflect',
       'Set',
       'String',
-      'Symbol',
     ],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/setUpPhoneTests.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/reduceMockOverhead.ts',
+      '<rootDir>/test/setUpPhoneTests.ts',
+    ],
   };
 }
 
@@ -81,7 +93,7 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
-      transform: { '\\.(m?js|ts)$': 'babel-jest' },
+      transform: SWC_TRANSFORMERS,
       testMatch: [`<rootDir>/{${NODE_TEST_DIRECTORIES.join()}}/**/*.test.{ts,tsx}`],
       transformIgnorePatterns,
     },

@@ -2,7 +2,7 @@ import type { ProbeKey } from '../src/domain/calibration/calibration';
 import { advanceTime } from './advanceTime';
 import { createTestEnvironment } from './createTestEnvironment';
 import { renderSignedInApp } from './renderApp';
-import { pressButton, toggleCheckbox } from './userActions';
+import { finishCoveringTabs, pressButton, toggleCheckbox } from './userActions';
 
 /** Ends on the wizard's second step, with the probe's control loop off. */
 export async function renderWizard(probeKey: ProbeKey) {
@@ -10,6 +10,7 @@ export async function renderWizard(probeKey: ProbeKey) {
   environment.controller.changeParameter(probeKey, { mode: 'off' });
   await renderSignedInApp({ environment });
   await pressButton('Calibrate');
+  finishCoveringTabs();
   await pressButton(`Calibrate ${environment.controller.getParameter(probeKey).label}`);
   if (probeKey === 'pH' || probeKey === 'DO') {
     await acceptRunWarning();

@@ -69,6 +69,11 @@ export async function goBack() {
   await flushPromises();
 }
 
+/** Sends the event that the native stack emits when a screen has finished covering the tabs. */
+export function finishCoveringTabs() {
+  fireEvent(screen.UNSAFE_root.findAll((node) => node.props.onDisappear)[0], 'disappear');
+}
+
 export async function toggleSwitch(name: Name) {
   await pressElement(screen.getByRole('switch', { name }));
 }

@@ -3,19 +3,18 @@ import { AppRegistry, NativeModules } from 'react-native';
 const SERVICE_START_DELAY_MS = 100;
 const AUTHORIZATION = { denied: 0, authorized: 1 };
 
-const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask');
 /** The options of the service while it is in the foreground. */
 let runningService: object | null = null;
 let pendingTaskCount = 0;
 let isNotificationHidden = false;
 
-async function runService(options: { taskName: string }) {
-  const taskProvider = new Map(registerHeadlessTask.mock.calls).get(options.taskName)!;
+function runService(options: { taskName: string }) {
   runningService = options;
   pendingTaskCount += 1;
-  await taskProvider()(options);
-  pendingTaskCount -= 1;
+  AppRegistry.startHeadlessTask(1, options.taskName, options);
 }
+
+NativeModules.HeadlessJsTaskSupport = { notifyTaskFinished: () => (pendingTaskCount -= 1) };
 
 const nativeModule = {
   addListener: jest.fn(),

@@ -1,11 +1,5 @@
 // Import this module before react-native-notify-kit, which registers its headless task on load.
-import {
-  AppRegistry,
-  DeviceEventEmitter,
-  NativeModules,
-  Platform,
-  type TaskProvider,
-} from 'react-native';
+import { AppRegistry, DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 import type { AndroidChannel, Notification, Trigger } from 'react-native-notify-kit';
 
 import { ALARM } from '../fixtures/notifications';
@@ -72,11 +66,6 @@ export const nativeModule = {
 };
 NativeModules.NotifeeApiModule = nativeModule;
 
-const taskProviders = new Map<string, TaskProvider>();
-AppRegistry.registerHeadlessTask = (taskKey, taskProvider) => {
-  taskProviders.set(taskKey, taskProvider);
-};
-
 export async function emitForegroundEvent(event: object) {
   DeviceEventEmitter.emit('app.notifee.notification-event', event);
   await jest.advanceTimersByTimeAsync(0);
@@ -84,7 +73,7 @@ export async function emitForegroundEvent(event: object) {
 
 export async function emitBackgroundEvent(event: object) {
   if (Platform.OS === 'android') {
-    await taskProviders.get('app.notifee.notification-event')!()(event);
+    AppRegistry.startHeadlessTask(1, 'app.notifee.notification-event', event);
   } else {
     DeviceEventEmitter.emit('app.notifee.notification-event-background', event);
   }
