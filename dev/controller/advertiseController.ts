@@ -2,13 +2,8 @@ import { Bonjour } from 'bonjour-service';
 
 import type { ControllerState } from './state';
 
-interface Advertisement {
-  /** Sends the mDNS goodbye packet, so that clients remove the record, and closes the socket. */
-  stop: () => Promise<void>;
-}
-
-/** Advertises the controller as `_bioctl._tcp` on the local network. */
-export function advertiseController(state: ControllerState, port: number): Advertisement {
+/** Advertises `_bioctl._tcp`. The returned function sends the goodbye packet and closes the socket. */
+export function advertiseController(state: ControllerState, port: number): () => Promise<void> {
   const bonjour = new Bonjour({}, (error: Error) => {
     console.warn(`mDNS response failed: ${error.message}`);
   });
@@ -22,11 +17,8 @@ export function advertiseController(state: ControllerState, port: number): Adver
     // The server listens on IPv4 only.
     disableIPv6: true,
   });
-
-  return {
-    stop: async () => {
-      await new Promise((resolve) => bonjour.unpublishAll(resolve));
-      bonjour.destroy();
-    },
+  return async () => {
+    await new Promise((resolve) => bonjour.unpublishAll(resolve));
+    bonjour.destroy();
   };
 }

@@ -20,30 +20,16 @@ export function parseServerOptions(args: string[]): ServerOptions {
       replay: { type: 'string' },
     },
   });
-  const { port, lan, 'run-hours': runHours, replay } = values;
-  if (runHours !== undefined && replay !== undefined) {
+  const { port, lan, 'run-hours': hours, replay } = values;
+  if (hours !== undefined && replay !== undefined) {
     throw new Error("--run-hours cannot be combined with --replay, which sets the run's duration");
   }
-  return {
-    port: parsePort(port),
-    isLanEnabled: lan,
-    runHours: runHours === undefined ? undefined : parseRunHours(runHours),
-    replayPath: replay,
-  };
-}
-
-function parsePort(text: string): number {
-  const port = Number(text);
-  if (!/^\d+$/.test(text) || port < 1 || port > MAX_PORT) {
-    throw new Error(`--port must be an integer from 1 to ${MAX_PORT}, got "${text}"`);
+  if (!/^\d+$/.test(port) || Number(port) < 1 || Number(port) > MAX_PORT) {
+    throw new Error(`--port must be an integer from 1 to ${MAX_PORT}, got "${port}"`);
   }
-  return port;
-}
-
-function parseRunHours(text: string): number {
-  const runHours = Number(text);
-  if (!/^\d+(\.\d+)?$/.test(text) || runHours > MAX_RUN_HOURS) {
-    throw new Error(`--run-hours must be a number from 0 to ${MAX_RUN_HOURS}, got "${text}"`);
+  if (hours !== undefined && (!/^\d+(\.\d+)?$/.test(hours) || Number(hours) > MAX_RUN_HOURS)) {
+    throw new Error(`--run-hours must be a number from 0 to ${MAX_RUN_HOURS}, got "${hours}"`);
   }
-  return runHours;
+  const runHours = hours === undefined ? undefined : Number(hours);
+  return { port: Number(port), isLanEnabled: lan, runHours, replayPath: replay };
 }

@@ -18,7 +18,7 @@ async function runServer(): Promise<void> {
   const controller = new StandInController({ runHours, replayRows });
   const hostname = isLanEnabled ? WILDCARD_ADDRESS : LOOPBACK_ADDRESS;
   const server = await startServer(controller, { hostname, port });
-  const advertisement = isLanEnabled ? advertiseController(controller.state, port) : null;
+  const stopAdvertising = isLanEnabled ? advertiseController(controller.state, port) : null;
 
   const addresses = isLanEnabled ? listIpv4Addresses() : [LOOPBACK_ADDRESS];
   const urls = addresses.map((address) => `http://${address}:${port}`);
@@ -28,7 +28,7 @@ async function runServer(): Promise<void> {
   console.log(`To stop only the stand-in: kill ${process.pid}`);
 
   await waitForTerminationSignal();
-  await advertisement?.stop();
+  await stopAdvertising?.();
   await server.close();
 }
 
@@ -46,17 +46,11 @@ function waitForTerminationSignal(): Promise<NodeJS.Signals> {
   });
 }
 
-function formatError(error: unknown): string {
-  if (!(error instanceof Error)) {
-    return String(error);
-  }
-  if ('code' in error && error.code === 'EADDRINUSE') {
-    return `${error.message}. Stop the process that uses the port, or pass another --port.`;
-  }
-  return error.message;
-}
-
 runServer().catch((error: unknown) => {
-  console.error(`Stand-in controller: ${formatError(error)}`);
+  const { message, code } = error as NodeJS.ErrnoException;
+  console.error(`Stand-in controller: ${message}`);
+  if (code === 'EADDRINUSE') {
+    console.error('Stop the process that uses the port, or pass another --port.');
+  }
   process.exitCode = 1;
 });

@@ -3,21 +3,10 @@ import { isUserLocked } from './users';
 
 /** Increments `settingsRevision` if a setting differs from the previous call, whatever changed it. */
 export function updateSettingsRevision(state: ControllerState): void {
-  const settingsSnapshot = createSettingsSnapshot(state);
-  if (settingsSnapshot !== state.settingsSnapshot) {
-    state.settingsSnapshot = settingsSnapshot;
-    state.settingsRevision += 1;
-  }
-}
-
-function createSettingsSnapshot(state: ControllerState): string {
   const { controlLoops, probes, logger, currentVesselId, network, users, runs } = state;
-  return JSON.stringify([
-    Object.values(controlLoops).map((loop) => [
-      loop.pidSettings,
-      loop.alarmLimit,
-      loop.pump?.feedSteps,
-    ]),
+  const loops = Object.values(controlLoops);
+  const settingsSnapshot = JSON.stringify([
+    loops.map((loop) => [loop.pidSettings, loop.alarmLimit, loop.pump?.feedSteps]),
     Object.values(probes).map((probe) => [probe.saved, probe.inProgress?.userName]),
     [logger.intervalSec, logger.isRunning, logger.files.length],
     currentVesselId,
@@ -25,4 +14,8 @@ function createSettingsSnapshot(state: ControllerState): string {
     users.map((user) => [user.name, user.role, isUserLocked(user)]),
     runs.map((run) => run.sampleEvents.length),
   ]);
+  if (settingsSnapshot !== state.settingsSnapshot) {
+    state.settingsSnapshot = settingsSnapshot;
+    state.settingsRevision += 1;
+  }
 }

@@ -7,22 +7,16 @@ import { setImmediate } from 'node:timers/promises';
 
 import type { StandInController } from './StandInController';
 
-interface ListenOptions {
-  hostname: string;
-  /** 0 selects a free port. */
-  port: number;
-}
-
 export interface RunningServer {
   port: number;
   /** Also destroys open connections, including those of pending requests. */
   close: () => Promise<void>;
 }
 
-/** Serves `controller` over HTTP. Rejects with the listen error, such as `EADDRINUSE`. */
+/** Serves `controller` over HTTP. Port 0 selects a free port. Rejects if it cannot listen. */
 export async function startServer(
   controller: StandInController,
-  { hostname, port }: ListenOptions,
+  { hostname, port }: { hostname: string; port: number },
 ): Promise<RunningServer> {
   const handleRequest = getRequestListener(
     async (request, { outgoing }) => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { parse } from 'papaparse';
 
-import { recordNote } from '../../dev/controller/records/recordEvent';
+import { recordEvent } from '../../dev/controller/records/events';
 import { StandInController } from '../../dev/controller/StandInController';
 import { MINUTE_MS } from '../../src/domain/time';
 import { advanceTime } from '../advanceTime';
@@ -28,7 +28,7 @@ async function exportLatestRun(controller: StandInController, buttonName: string
 async function createRunWithInjectionText() {
   const controller = new StandInController({ runHours: 0 });
   await sendAsAdmin(controller, 'PUT /run', { state: 'running', name: '../<b>=1+1' });
-  recordNote(controller.state, '=admin', INJECTION_TEXT);
+  recordEvent(controller.state, '=admin', INJECTION_TEXT, { type: 'note' });
   return controller;
 }
 

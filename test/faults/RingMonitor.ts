@@ -89,9 +89,9 @@ export class RingMonitor {
     const alarms = controller.state.alarmLog
       .listOpenAlarms()
       .filter(
-        ({ cause, clearedAtMs, acknowledgedAtMs }) =>
-          cause.type !== 'overshoot' && clearedAtMs === null && acknowledgedAtMs === null,
+        ({ type, clearedAt, acknowledgedAt }) =>
+          type !== 'overshoot' && clearedAt === null && acknowledgedAt === null,
       );
-    return Math.min(...alarms.map(({ raisedAtMs }) => raisedAtMs));
+    return Math.min(...alarms.map(({ raisedAt }) => Date.parse(raisedAt)));
   }
 }

@@ -1,4 +1,3 @@
-import { serializeAlarm } from '../../dev/controller/records/AlarmLog';
 import { fetchEvents } from '../../src/api/eventsApi';
 import type { Alarm } from '../../src/domain/alarms/alarm';
 import { HOUR_MS } from '../../src/domain/time';
@@ -55,14 +54,18 @@ async function observeRecovery({
   const { alarmLog, probes } = controller.state;
   // Behind a low or high alarm, an overshoot changes no alarm state, so its changes take up to 10 s.
   const isDue = ({ id, type }: Alarm) => {
-    const { raisedAtMs, clearedAtMs } = alarmLog.findAlarm(Number(id))!;
+    const { raisedAt, clearedAt } = alarmLog.alarms[Number(id)];
     return (
-      type !== 'overshoot' || (clearedAtMs ?? raisedAtMs) < controller.state.currentTimeMs - 10_000
+      type !== 'overshoot' ||
+      Date.parse(clearedAt ?? raisedAt) < controller.state.currentTimeMs - 10_000
     );
   };
   const alarms = {
     openAlarms: sessionStores!.alarmStore.openAlarms.filter(isDue),
-    expectedAlarms: alarmLog.listOpenAlarms().map(serializeAlarm).filter(isDue),
+    expectedAlarms: alarmLog
+      .listOpenAlarms()
+      .filter(isDue)
+      .map((alarm) => ({ ...alarm })),
   };
 
   const { items: events } = await fetchEvents(monitoringStores!.client, {});
@@ -75,7 +78,7 @@ async function observeRecovery({
       .filter(({ operation }) => operation.setting === 'Note')
       .map(({ operation, status }) => ({ text: operation.value as string, status })),
     hasLeftCalibration: operator.calibrationSession === sessionStores,
-    isCalibrationInProgress: probes.level.inProgress !== null,
+    isCalibrationInProgress: probes.level.inProgress !== undefined,
   };
 }
 

@@ -1,4 +1,4 @@
-const STATUS_BY_CODE = {
+export const STATUS_BY_CODE = {
   INVALID_REQUEST: 400,
   INVALID_CREDENTIALS: 401,
   SESSION_EXPIRED: 401,
@@ -17,16 +17,16 @@ const STATUS_BY_CODE = {
   ACCOUNT_LOCKED: 423,
 } as const;
 
-type RefusalCode = keyof typeof STATUS_BY_CODE;
-
 /** Thrown by a route to respond with `{code, message}`. The app can show `message` to its user. */
 export class RefusalError extends Error {
-  readonly code: RefusalCode;
-  readonly status: (typeof STATUS_BY_CODE)[RefusalCode];
-
-  constructor(code: RefusalCode, message: string) {
+  constructor(
+    readonly code: keyof typeof STATUS_BY_CODE,
+    message: string,
+  ) {
     super(message);
-    this.code = code;
-    this.status = STATUS_BY_CODE[code];
   }
+}
+
+export function throwNotFound(subject: string): never {
+  throw new RefusalError('NOT_FOUND', `This controller has no ${subject}.`);
 }

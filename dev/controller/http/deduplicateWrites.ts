@@ -7,16 +7,9 @@ import { authenticateRequest } from './requireRole';
 
 const RETENTION_MS = HOUR_MS;
 
-interface StoredResponse {
-  status: number;
-  headers: Headers;
-  /** Null if empty, because the Response constructor refuses any body with status 204. */
-  body: string | null;
-}
-
 interface CacheEntry {
   /** A promise, so that a retry that overlaps the first attempt waits for its response. */
-  response: Promise<StoredResponse>;
+  response: Promise<{ status: number; headers: Headers; body: string }>;
   expiresAtMs: number;
 }
 
@@ -30,15 +23,19 @@ export function deduplicateWrites(state: ControllerState): MiddlewareHandler {
       return next();
     }
 
-    evictExpiredEntries(cache, state.currentTimeMs);
     const cacheKeys = listScopes(state, context.req).map((scope) => `${scope}\n${idempotencyKey}`);
-    const entry = cacheKeys.map((cacheKey) => cache.get(cacheKey)).find(Boolean);
+    const entries = cacheKeys.flatMap((cacheKey) => cache.get(cacheKey) ?? []);
+    const entry = entries.find(({ expiresAtMs }) => expiresAtMs > state.currentTimeMs);
     if (entry) {
       const { status, headers, body } = await entry.response;
-      return new Response(body, { status, headers });
+      // The constructor refuses even an empty string with status 204.
+      return new Response(body || null, { status, headers });
     }
 
-    const response = next().then(() => copyResponse(context.res));
+    const response = next().then(async () => {
+      const { status, headers } = context.res;
+      return { status, headers: new Headers(headers), body: await context.res.clone().text() };
+    });
     for (const cacheKey of cacheKeys) {
       cache.set(cacheKey, { response, expiresAtMs: state.currentTimeMs + RETENTION_MS });
     }
@@ -48,24 +45,7 @@ export function deduplicateWrites(state: ControllerState): MiddlewareHandler {
 
 /** The header's scope covers a login, which has no user yet, and a write that revokes its own token. */
 function listScopes(state: ControllerState, request: HonoRequest): string[] {
-  const headerScope = `boot ${state.bootedAtMs} header ${request.header('Authorization') ?? ''}`;
+  const scopes = [`boot ${state.bootedAtMs} header ${request.header('Authorization') ?? ''}`];
   const session = authenticateRequest(state, request);
-  return session instanceof RefusalError
-    ? [headerScope]
-    : [headerScope, `user ${session.user.name}`];
-}
-
-async function copyResponse(response: Response): Promise<StoredResponse> {
-  const body = await response.clone().text();
-  return { status: response.status, headers: new Headers(response.headers), body: body || null };
-}
-
-function evictExpiredEntries(cache: Map<string, CacheEntry>, timeMs: number): void {
-  // A Map iterates in insertion order, which is also the order of expiry.
-  for (const [cacheKey, { expiresAtMs }] of cache) {
-    if (expiresAtMs > timeMs) {
-      return;
-    }
-    cache.delete(cacheKey);
-  }
+  return session instanceof RefusalError ? scopes : [...scopes, `user ${session.user.name}`];
 }

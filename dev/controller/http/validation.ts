@@ -1,24 +1,18 @@
 import type { HonoRequest } from 'hono';
 import * as v from 'valibot';
 
-import { RefusalError } from './RefusalError';
+import { RefusalError, throwNotFound } from './RefusalError';
 
 /** A query parameter that holds a non-negative integer. */
 export const integerTextSchema = v.pipe(v.string(), v.digits(), v.transform(Number));
 
-/** Outputs epoch milliseconds. */
+/** Outputs the time as `formatTimestamp` writes it. */
 export const timestampSchema = v.pipe(
   v.string(),
   v.isoTimestamp(),
-  v.transform(Date.parse),
-  v.finite(),
+  v.toDate(),
+  v.transform((date) => date.toISOString()),
 );
-
-export const pageQuerySchema = v.strictObject({
-  from: v.optional(timestampSchema),
-  to: v.optional(timestampSchema),
-  beforeId: v.optional(integerTextSchema),
-});
 
 /** A query parameter that holds a comma-separated list of `options`. */
 export function createListSchema<Option extends string>(
@@ -39,6 +33,15 @@ export function createIntegerSchema(min: number, max = Infinity): v.GenericSchem
   return v.pipe(createRangeSchema(min, max), v.integer());
 }
 
+/** `subject` starts the messages, as in "A note". */
+export function createTextSchema(subject: string, maxLength: number): v.GenericSchema<string> {
+  return v.pipe(
+    v.string(),
+    v.regex(/\S/, `${subject} cannot be blank.`),
+    v.maxCodePoints(maxLength, `${subject} can have at most ${maxLength} characters.`),
+  );
+}
+
 /** Throws `INVALID_REQUEST` with the first issue. */
 export function parseInput<Output>(
   input: unknown,
@@ -50,12 +53,10 @@ export function parseInput<Output>(
   }
   const [issue] = result.issues;
   const path = v.getDotPath(issue);
-  // A check or a pattern has a message for users. Valibot's own messages do not name the field.
-  const needsPath = path !== null && issue.type !== 'check' && issue.type !== 'regex';
-  throw new RefusalError(
-    'INVALID_REQUEST',
-    needsPath ? `${path}: ${issue.message}` : issue.message,
-  );
+  // These types have a message for users. Valibot's own messages do not name the field.
+  const needsPath = path !== null && !['check', 'regex', 'max_code_points'].includes(issue.type);
+  const message = needsPath ? `${path}: ${issue.message}` : issue.message;
+  throw new RefusalError('INVALID_REQUEST', message);
 }
 
 /** An empty body counts as an object without fields. */
@@ -77,10 +78,7 @@ export function parsePathKey<Key extends string>(
   keys: readonly Key[],
 ): Key {
   const key = keys.find((candidate) => candidate === request.param('key'));
-  if (key === undefined) {
-    throw new RefusalError('NOT_FOUND', `This controller has no route ${request.path}.`);
-  }
-  return key;
+  return key ?? throwNotFound(`route ${request.path}`);
 }
 
 function parseJson(text: string): unknown {

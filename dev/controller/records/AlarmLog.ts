@@ -1,141 +1,71 @@
 import { sum } from 'd3-array';
 
-import type { Alarm, AlarmType } from '../../../src/domain/alarms/alarm';
+import type { Alarm } from '../../../src/domain/alarms/alarm';
 import type { ParameterKey } from '../../../src/domain/parameters/parameter';
 import type { TimeRange } from '../../../src/domain/trend/trend';
-import { formatOptionalTimestamp, formatTimestamp } from '../time';
-import { mergeRanges } from './mergeRanges';
-import { matchesPageQuery, type Page, type PageQuery, selectPage } from './paging';
+import { formatTimestamp, mergeRanges } from '../time';
 
-export interface AlarmCause {
-  parameterKey: ParameterKey;
-  type: AlarmType;
-  /** `value` and `limit` are null for a sensor fault. */
-  value: number | null;
-  limit: number | null;
-  /** `setpoint` and `isApproaching` are only for an overshoot. */
-  setpoint?: number;
-  isApproaching?: boolean;
-}
+export type StoredAlarm = Alarm & { parameterKey: ParameterKey };
+export type AlarmCause = Omit<StoredAlarm, 'id' | 'raisedAt' | keyof typeof NEW_ALARM_FIELDS>;
 
-export interface AlarmRecord {
-  /** The alarm's index in the log. */
-  id: number;
-  cause: AlarmCause;
-  raisedAtMs: number;
-  clearedAtMs: number | null;
-  acknowledgedBy: string | null;
-  acknowledgedAtMs: number | null;
-}
+const NEW_ALARM_FIELDS = { clearedAt: null, acknowledgedBy: null, acknowledgedAt: null };
 
-interface HistoryQuery extends PageQuery {
-  parameterKey?: string;
-  type?: AlarmType;
-}
-
-/** Every alarm so far, indexed so that the cost of a poll is independent of their number. */
 export class AlarmLog {
-  private readonly alarms: AlarmRecord[] = [];
+  /** An alarm's id is its index. */
+  readonly alarms: StoredAlarm[] = [];
   /** The alarm that changed in revision n is at index n - 1. */
-  private readonly changedAlarms: AlarmRecord[] = [];
-  private readonly openAlarms = new Set<AlarmRecord>();
+  private readonly changedAlarms: StoredAlarm[] = [];
 
   get revision(): number {
     return this.changedAlarms.length;
   }
 
-  raiseAlarm(cause: AlarmCause, timeMs: number): AlarmRecord {
-    const alarm: AlarmRecord = {
-      id: this.alarms.length,
-      cause,
-      raisedAtMs: timeMs,
-      clearedAtMs: null,
-      acknowledgedBy: null,
-      acknowledgedAtMs: null,
-    };
+  raiseAlarm(cause: AlarmCause, timeMs: number): StoredAlarm {
+    const id = String(this.alarms.length);
+    const alarm = { id, ...cause, raisedAt: formatTimestamp(timeMs), ...NEW_ALARM_FIELDS };
     this.alarms.push(alarm);
-    this.recordChange(alarm);
+    this.changedAlarms.push(alarm);
     return alarm;
   }
 
-  clearAlarm(alarm: AlarmRecord, timeMs: number): void {
-    alarm.clearedAtMs = timeMs;
-    this.recordChange(alarm);
+  clearAlarm(alarm: StoredAlarm, timeMs: number): void {
+    alarm.clearedAt = formatTimestamp(timeMs);
+    this.changedAlarms.push(alarm);
   }
 
-  /** Has no effect on an alarm that is already acknowledged. */
-  acknowledgeAlarm(alarm: AlarmRecord, userName: string, timeMs: number): void {
-    if (alarm.acknowledgedAtMs !== null) {
-      return;
+  /** Skips the alarms that are already acknowledged, and returns the number of the others. */
+  acknowledgeAlarms(alarms: StoredAlarm[], userName: string, timeMs: number): number {
+    const unacknowledgedAlarms = alarms.filter(({ acknowledgedAt }) => acknowledgedAt === null);
+    for (const alarm of unacknowledgedAlarms) {
+      alarm.acknowledgedBy = userName;
+      alarm.acknowledgedAt = formatTimestamp(timeMs);
+      this.changedAlarms.push(alarm);
     }
-    alarm.acknowledgedBy = userName;
-    alarm.acknowledgedAtMs = timeMs;
-    this.recordChange(alarm);
+    return unacknowledgedAlarms.length;
   }
 
-  findAlarm(id: number): AlarmRecord | undefined {
-    return this.alarms[id];
+  listOpenAlarms(): StoredAlarm[] {
+    return this.alarms.filter((alarm) => alarm.clearedAt === null || alarm.acknowledgedAt === null);
   }
 
-  /** Returns the alarms that are not yet both cleared and acknowledged. */
-  listOpenAlarms(): AlarmRecord[] {
-    return [...this.openAlarms];
-  }
-
-  /** Returns `alarm` and every earlier alarm of the same parameter and type. */
-  listOccurrencesUpTo(alarm: AlarmRecord): AlarmRecord[] {
-    const { parameterKey, type } = alarm.cause;
-    return this.alarms
-      .slice(0, alarm.id + 1)
-      .filter(({ cause }) => cause.parameterKey === parameterKey && cause.type === type);
-  }
-
-  listAlarmsChangedSince(revision: number): AlarmRecord[] {
+  listAlarmsChangedSince(revision: number): StoredAlarm[] {
     return [...new Set(this.changedAlarms.slice(revision))];
   }
 
-  listAlarmsRaisedIn({ fromMs, toMs }: TimeRange): AlarmRecord[] {
-    return this.alarms.filter(({ raisedAtMs }) => raisedAtMs >= fromMs && raisedAtMs <= toMs);
-  }
-
-  /** Returns the time within `range` in which at least one alarm was active. */
-  calculateActiveDurationMs(range: TimeRange): number {
-    const activeRanges = this.alarms
-      .map(({ raisedAtMs, clearedAtMs }) => ({
-        fromMs: Math.max(raisedAtMs, range.fromMs),
-        toMs: Math.min(clearedAtMs ?? Infinity, range.toMs),
-      }))
-      .filter(({ fromMs, toMs }) => fromMs < toMs);
-    return sum(mergeRanges(activeRanges), ({ fromMs, toMs }) => toMs - fromMs);
-  }
-
-  getHistoryPage({ parameterKey, type, ...pageQuery }: HistoryQuery): Page<AlarmRecord> {
-    return selectPage(
-      this.alarms,
-      ({ id, raisedAtMs, cause }) =>
-        matchesPageQuery(id, raisedAtMs, pageQuery) &&
-        (parameterKey === undefined || cause.parameterKey === parameterKey) &&
-        (type === undefined || cause.type === type),
+  listAlarmsRaisedIn({ fromMs, toMs }: TimeRange): StoredAlarm[] {
+    return this.alarms.filter(
+      ({ raisedAt }) => Date.parse(raisedAt) >= fromMs && Date.parse(raisedAt) <= toMs,
     );
   }
 
-  private recordChange(alarm: AlarmRecord): void {
-    this.changedAlarms.push(alarm);
-    if (alarm.clearedAtMs === null || alarm.acknowledgedAtMs === null) {
-      this.openAlarms.add(alarm);
-    } else {
-      this.openAlarms.delete(alarm);
-    }
+  /** Returns the time within the range in which at least one alarm was active. */
+  calculateActiveDurationMs({ fromMs, toMs }: TimeRange): number {
+    const activeRanges = this.alarms
+      .map(({ raisedAt, clearedAt }) => ({
+        fromMs: Math.max(Date.parse(raisedAt), fromMs),
+        toMs: clearedAt === null ? toMs : Math.min(Date.parse(clearedAt), toMs),
+      }))
+      .filter((range) => range.fromMs < range.toMs);
+    return sum(mergeRanges(activeRanges), (range) => range.toMs - range.fromMs);
   }
-}
-
-export function serializeAlarm(alarm: AlarmRecord): Alarm {
-  return {
-    id: String(alarm.id),
-    ...alarm.cause,
-    raisedAt: formatTimestamp(alarm.raisedAtMs),
-    clearedAt: formatOptionalTimestamp(alarm.clearedAtMs),
-    acknowledgedBy: alarm.acknowledgedBy,
-    acknowledgedAt: formatOptionalTimestamp(alarm.acknowledgedAtMs),
-  };
 }

@@ -23,12 +23,10 @@ export class DataLogger {
   /** Begins a new file, unless the logger is running. */
   startLogging(timeMs: number): void {
     if (!this.isRunning) {
-      this.files.unshift({
-        name: formatFileName(this.files.length + 1, timeMs),
-        intervalMs: this.intervalSec * SECOND_MS,
-        startedAtMs: timeMs,
-        endedAtMs: null,
-      });
+      const fileNumber = String(this.files.length + 1).padStart(3, '0');
+      const name = `log-${fileNumber}-${formatTimestamp(timeMs).slice(0, 'YYYY-MM-DD'.length)}.csv`;
+      const intervalMs = this.intervalSec * SECOND_MS;
+      this.files.unshift({ name, intervalMs, startedAtMs: timeMs, endedAtMs: null });
     }
   }
 
@@ -49,9 +47,4 @@ export class DataLogger {
       this.startLogging(timeMs);
     }
   }
-}
-
-function formatFileName(fileNumber: number, startedAtMs: number): string {
-  const date = formatTimestamp(startedAtMs).slice(0, 'YYYY-MM-DD'.length);
-  return `log-${String(fileNumber).padStart(3, '0')}-${date}.csv`;
 }

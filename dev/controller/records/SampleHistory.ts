@@ -2,34 +2,31 @@ import { bisector } from 'd3-array';
 
 import type { ParameterKey } from '../../../src/domain/parameters/parameter';
 import type { TimeRange } from '../../../src/domain/trend/trend';
-import { mergeRanges } from './mergeRanges';
+import { mergeRanges } from '../time';
 
-export type ValueFunction = (timeMs: number) => number;
+/** As `intervalMs`, gives a segment only its first sample. */
+export const SINGLE_SAMPLE = Number.MAX_SAFE_INTEGER;
+
+/** Has a sample at `startMs`, and after each interval until the next segment starts. */
+interface Segment {
+  startMs: number;
+  intervalMs: number;
+  /** Null is a sensor fault. A function is called on request, so a duration costs no memory. */
+  value: number | null | ((timeMs: number) => number);
+}
+
 type SampleVisitor = (timeMs: number, value: number) => void;
-
-/** A part of one parameter's history, from `startMs` until the next segment starts. */
-export type Segment =
-  // Its samples are calculated on request, so its duration costs no memory.
-  | { kind: 'periodic'; startMs: number; intervalMs: number; calculateValue: ValueFunction }
-  | { kind: 'singleSample'; startMs: number; value: number }
-  // These two have no samples, but only a sensor fault is a gap.
-  | { kind: 'frozen'; startMs: number; value: number }
-  | { kind: 'sensorFault'; startMs: number; value: null };
 
 const segmentBisector = bisector((segment: Segment) => segment.startMs);
 
-/** The samples and gaps of every parameter. A parameter's last segment has no end. */
+/** The samples and gaps of every parameter. */
 export class SampleHistory {
-  private readonly segmentsByKey = new Map<ParameterKey, Segment[]>();
+  private readonly segmentsByKey: Partial<Record<ParameterKey, Segment[]>> = {};
   private readonly removedRanges: TimeRange[] = [];
 
-  /** Ends the parameter's previous segment at `segment.startMs`. */
+  /** Segments must be appended in ascending order of `startMs`. */
   appendSegment(key: ParameterKey, segment: Segment): void {
-    const segments = this.getSegments(key);
-    // The system clock can be set back; discarding the later segments keeps the order.
-    const index = segments.findLastIndex(({ startMs }) => startMs <= segment.startMs) + 1;
-    segments.splice(index, Infinity, segment);
-    this.segmentsByKey.set(key, segments);
+    this.getSegments(key).push(segment);
   }
 
   /** Replaces every parameter's samples from `fromMs` until before `toMs` with a gap. */
@@ -37,23 +34,26 @@ export class SampleHistory {
     this.removedRanges.push(range);
   }
 
-  /** Visits the samples within `range`, which includes both ends, in ascending order. */
-  visitSamples(key: ParameterKey, range: TimeRange, visitSample: SampleVisitor): void {
-    const segments = this.getSegments(key);
-    segments.forEach((segment, index) => {
-      visitSegmentSamples(segment, getEndMs(segments, index), range, (timeMs, value) => {
-        if (!this.isRemoved(timeMs)) {
+  /** Visits the samples within the range, which includes both ends, in ascending order. */
+  visitSamples(key: ParameterKey, { fromMs, toMs }: TimeRange, visitSample: SampleVisitor): void {
+    this.getSegments(key).forEach((segment, index, segments) => {
+      const { startMs, intervalMs } = segment;
+      const endMs = Math.max(segments[index + 1]?.startMs ?? Infinity, startMs + 1);
+      const skippedSampleCount = Math.max(Math.ceil((fromMs - startMs) / intervalMs), 0);
+      const firstSampleMs = startMs + skippedSampleCount * intervalMs;
+      for (let timeMs = firstSampleMs; timeMs < endMs && timeMs <= toMs; timeMs += intervalMs) {
+        const value = this.readSegment(segment, timeMs);
+        if (value !== null) {
           visitSample(timeMs, value);
         }
-      });
+      }
     });
   }
 
   /** Returns disjoint gaps in ascending order. An ongoing sensor fault ends at `Infinity`. */
   listGaps(key: ParameterKey): TimeRange[] {
-    const segments = this.getSegments(key);
-    const faultRanges = segments.flatMap(({ kind, startMs }, index) =>
-      kind === 'sensorFault' ? [{ fromMs: startMs, toMs: getEndMs(segments, index) }] : [],
+    const faultRanges = this.getSegments(key).flatMap(({ value, startMs }, index, segments) =>
+      value === null ? [{ fromMs: startMs, toMs: segments[index + 1]?.startMs ?? Infinity }] : [],
     );
     return mergeRanges([...faultRanges, ...this.removedRanges]);
   }
@@ -62,10 +62,7 @@ export class SampleHistory {
   getValue(key: ParameterKey, timeMs: number): number | null {
     const segments = this.getSegments(key);
     const segment = segments[segmentBisector.right(segments, timeMs) - 1];
-    if (!segment || this.isRemoved(timeMs)) {
-      return null;
-    }
-    return segment.kind === 'periodic' ? segment.calculateValue(timeMs) : segment.value;
+    return segment ? this.readSegment(segment, timeMs) : null;
   }
 
   /** Returns the disjoint ranges in which `getValue` is null. Each excludes its `toMs`. */
@@ -75,34 +72,13 @@ export class SampleHistory {
   }
 
   private getSegments(key: ParameterKey): Segment[] {
-    return this.segmentsByKey.get(key) ?? [];
+    return (this.segmentsByKey[key] ??= []);
   }
 
-  private isRemoved(timeMs: number): boolean {
-    return this.removedRanges.some(({ fromMs, toMs }) => timeMs >= fromMs && timeMs < toMs);
-  }
-}
-
-function visitSegmentSamples(
-  segment: Segment,
-  endMs: number,
-  { fromMs, toMs }: TimeRange,
-  visitSample: SampleVisitor,
-): void {
-  const { kind, startMs } = segment;
-  if (kind === 'singleSample' && startMs >= fromMs && startMs <= toMs) {
-    visitSample(startMs, segment.value);
-  }
-  if (kind === 'periodic') {
-    const { intervalMs, calculateValue } = segment;
-    const skippedSampleCount = Math.max(Math.ceil((fromMs - startMs) / intervalMs), 0);
-    const firstSampleMs = startMs + skippedSampleCount * intervalMs;
-    for (let timeMs = firstSampleMs; timeMs < endMs && timeMs <= toMs; timeMs += intervalMs) {
-      visitSample(timeMs, calculateValue(timeMs));
+  private readSegment({ value }: Segment, timeMs: number): number | null {
+    if (this.removedRanges.some(({ fromMs, toMs }) => timeMs >= fromMs && timeMs < toMs)) {
+      return null;
     }
+    return typeof value === 'function' ? value(timeMs) : value;
   }
-}
-
-function getEndMs(segments: readonly Segment[], index: number): number {
-  return segments[index + 1]?.startMs ?? Infinity;
 }

@@ -1,44 +1,32 @@
-import { sum } from 'd3-array';
-
+import type { ControllerEvent } from '../../../src/domain/run/event';
 import type { CultureSample } from '../../../src/domain/samples/cultureSample';
+import type { ControllerState, StoredRun } from '../state';
 import { HOUR_MS } from '../time';
-import type { EventRecord, NewEvent } from './EventLog';
-import type { RunRecord } from './runRecord';
+import { recordEvent } from './events';
 
-/** A new sample, a correction of the event `replacesId`, or its withdrawal if `sample` is null. */
-export interface SampleWrite {
-  sample: CultureSample | null;
-  replacesId?: string;
-}
-
-export function createSampleEvent(run: RunRecord, userName: string, write: SampleWrite): NewEvent {
-  const { sample, replacesId = null } = write;
-  const text = describeSampleWrite(run, write);
-  return { type: 'sample', userName, parameterKey: null, text, sample, replacesId };
-}
-
-export function findSampleEvent(run: RunRecord, eventId?: string): EventRecord | undefined {
-  return run.sampleEvents.find(({ id }) => String(id) === eventId);
-}
-
-export function isEventReplaced(run: RunRecord, eventId: string): boolean {
-  return run.sampleEvents.some(({ replacesId }) => replacesId === eventId);
-}
-
-export function calculateSampledVolumeMl(run: RunRecord): number {
-  const eventsInForce = run.sampleEvents.filter(({ id }) => !isEventReplaced(run, String(id)));
-  return sum(eventsInForce, ({ sample }) => sample?.volumeMl);
-}
-
-function describeSampleWrite(run: RunRecord, { sample, replacesId }: SampleWrite): string {
-  const replacedSample = findSampleEvent(run, replacesId)?.sample;
-  const { drawnAt } = (sample ?? replacedSample) as CultureSample;
-  const runHours = (Date.parse(drawnAt) - run.startedAtMs) / HOUR_MS;
+/** Records a new sample, a correction of `replacedEvent`, or its withdrawal if `sample` is null. */
+export function recordSample(
+  state: ControllerState,
+  userName: string,
+  run: StoredRun,
+  sample: CultureSample | null,
+  replacedEvent?: ControllerEvent,
+): ControllerEvent {
+  const { drawnAt } = (sample ?? replacedEvent?.sample) as CultureSample;
+  const runHours = (Date.parse(drawnAt) - Date.parse(run.record.startedAt)) / HOUR_MS;
   const subject = `Sample at ${runHours.toFixed(1)} h`;
-  if (!sample) {
-    return `${subject} withdrawn`;
-  }
-  return `${subject}${replacedSample ? ' corrected' : ''}: ${describeValues(sample)}`;
+  const text = sample
+    ? `${subject}${replacedEvent ? ' corrected' : ''}: ${describeValues(sample)}`
+    : `${subject} withdrawn`;
+  const replacesId = replacedEvent?.id ?? null;
+  const event = recordEvent(state, userName, text, { type: 'sample', sample, replacesId });
+  run.sampleEvents.unshift(event);
+  return event;
+}
+
+/** Returns the run's sample events that no later event has replaced. */
+export function listEventsInForce({ sampleEvents }: StoredRun): ControllerEvent[] {
+  return sampleEvents.filter(({ id }) => !sampleEvents.some(({ replacesId }) => replacesId === id));
 }
 
 function describeValues(sample: CultureSample): string {

@@ -3,21 +3,20 @@ import * as v from 'valibot';
 
 import type { AlarmLimit } from '../../../src/domain/alarms/alarmLimit';
 import type { ParameterKey } from '../../../src/domain/parameters/parameter';
-import { RefusalError } from '../http/RefusalError';
+import { createPage, matchesPageQuery, pageQuerySchema } from '../http/paging';
+import { throwNotFound } from '../http/RefusalError';
 import { requireRole } from '../http/requireRole';
 import {
   createRangeSchema,
   integerTextSchema,
-  pageQuerySchema,
   parseBody,
   parseInput,
   parsePathKey,
 } from '../http/validation';
-import { type AlarmCause, serializeAlarm } from '../records/AlarmLog';
+import { getLabel, PARAMETER_KEYS, PARAMETERS } from '../parameters';
 import { describeChanges } from '../records/describeChanges';
-import { recordChange } from '../records/recordEvent';
+import { recordChange, recordEvent } from '../records/events';
 import { ALARM_TYPES } from '../simulation/alarmRules';
-import { getLabel, PARAMETER_KEYS, PARAMETER_MODELS } from '../simulation/parameterModels';
 import type { ControllerState } from '../state';
 
 const changesQuerySchema = v.strictObject({ since: v.optional(integerTextSchema) });
@@ -35,32 +34,35 @@ export function addAlarmRoutes(router: Hono, state: ControllerState): void {
     const { since } = parseInput(context.req.query(), changesQuerySchema);
     const alarms =
       since === undefined ? alarmLog.listOpenAlarms() : alarmLog.listAlarmsChangedSince(since);
-    return context.json({ alarms: alarms.map(serializeAlarm), revision: alarmLog.revision });
+    return context.json({ alarms, revision: alarmLog.revision });
   });
 
   router.get('/alarms/history', requireRole(state, 'viewer'), (context) => {
     const query = parseInput(context.req.query(), historyQuerySchema);
-    const { records, hasMore } = alarmLog.getHistoryPage(query);
-    return context.json({ alarms: records.map(serializeAlarm), hasMore });
+    const alarms = alarmLog.alarms
+      .filter(({ id, raisedAt }) => matchesPageQuery(id, raisedAt, query))
+      .filter(({ parameterKey }) => !query.parameterKey || parameterKey === query.parameterKey)
+      .filter(({ type }) => !query.type || type === query.type);
+    return context.json(createPage('alarms', alarms));
   });
 
   router.post('/alarms/:id/ack', requireRole(state, 'operator'), async (context) => {
     const id = context.req.param('id');
-    const alarm = alarmLog.findAlarm(Number(id));
-    if (!alarm) {
-      throw new RefusalError('NOT_FOUND', `This controller has no alarm "${id}".`);
-    }
+    const alarm = alarmLog.alarms[Number(id)] ?? throwNotFound(`alarm "${id}"`);
+    const { parameterKey, type } = alarm;
     const userName = context.var.user.name;
     const { includeEarlier } = await parseBody(context.req, acknowledgementSchema);
-    const candidates = includeEarlier ? alarmLog.listOccurrencesUpTo(alarm) : [alarm];
-    const alarms = candidates.filter(({ acknowledgedAtMs }) => acknowledgedAtMs === null);
-    for (const occurrence of alarms) {
-      alarmLog.acknowledgeAlarm(occurrence, userName, state.currentTimeMs);
+    const occurrences = alarmLog.alarms
+      .slice(includeEarlier ? 0 : Number(id), Number(id) + 1)
+      .filter((candidate) => candidate.parameterKey === parameterKey && candidate.type === type);
+    const alarmCount = alarmLog.acknowledgeAlarms(occurrences, userName, state.currentTimeMs);
+    if (alarmCount > 0) {
+      const label = `${getLabel(parameterKey)} ${type === 'sensorFault' ? 'sensor fault' : type}`;
+      const subject = alarmCount === 1 ? `${label} alarm` : `${alarmCount} ${label} alarms`;
+      const text = `${subject} acknowledged`;
+      recordEvent(state, userName, text, { type: 'acknowledgement', parameterKey });
     }
-    const text = describeAcknowledgement(alarm.cause, alarms.length);
-    const { parameterKey } = alarm.cause;
-    recordChange(state, userName, text, { type: 'acknowledgement', parameterKey });
-    return context.json(serializeAlarm(alarm));
+    return context.json(alarm);
   });
 
   router.get('/alarm-limits', requireRole(state, 'viewer'), (context) => {
@@ -76,10 +78,17 @@ export function addAlarmRoutes(router: Hono, state: ControllerState): void {
 }
 
 export function writeAlarmLimit(state: ControllerState, userName: string, limit: AlarmLimit): void {
-  const controlLoop = state.controlLoops[limit.parameterKey];
-  const text = describeLimitChange(controlLoop.alarmLimit, limit);
-  controlLoop.alarmLimit = limit;
-  recordChange(state, userName, text, { parameterKey: limit.parameterKey });
+  const { parameterKey } = limit;
+  const { label, unit, decimalCount } = PARAMETERS[parameterKey];
+  const text = describeChanges(label, state.controlLoops[parameterKey].alarmLimit, limit, {
+    lowEnabled: { label: 'low alarm' },
+    low: { label: 'low alarm limit', unit, decimalCount },
+    highEnabled: { label: 'high alarm' },
+    high: { label: 'high alarm limit', unit, decimalCount },
+    overshootBand: { label: 'overshoot band', unit, decimalCount },
+  });
+  state.controlLoops[parameterKey].alarmLimit = limit;
+  recordChange(state, userName, text, { parameterKey });
 }
 
 export function createAlarmLimitSchema(keys: readonly ParameterKey[]): v.GenericSchema<AlarmLimit> {
@@ -94,26 +103,4 @@ export function createAlarmLimitSchema(keys: readonly ParameterKey[]): v.Generic
     }),
     v.check(({ low, high }) => low < high, 'The low limit must be below the high limit.'),
   );
-}
-
-function describeAcknowledgement(cause: AlarmCause, alarmCount: number): string | null {
-  if (alarmCount === 0) {
-    return null;
-  }
-  const typeLabel = cause.type === 'sensorFault' ? 'sensor fault' : cause.type;
-  const subject = `${getLabel(cause.parameterKey)} ${typeLabel}`;
-  return alarmCount === 1
-    ? `${subject} alarm acknowledged`
-    : `${alarmCount} ${subject} alarms acknowledged`;
-}
-
-function describeLimitChange(oldLimit: AlarmLimit, newLimit: AlarmLimit): string | null {
-  const { label, unit, decimalCount } = PARAMETER_MODELS[newLimit.parameterKey];
-  return describeChanges(label, oldLimit, newLimit, {
-    lowEnabled: { label: 'low alarm' },
-    low: { label: 'low alarm limit', unit, decimalCount },
-    highEnabled: { label: 'high alarm' },
-    high: { label: 'high alarm limit', unit, decimalCount },
-    overshootBand: { label: 'overshoot band', unit, decimalCount },
-  });
 }

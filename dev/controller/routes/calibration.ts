@@ -1,33 +1,28 @@
 import type { Hono } from 'hono';
 
 import type {
+  Calibration,
   CalibrationPoint,
-  CalibrationResult,
   CalibrationWrite,
   ProbeKey,
   ProbeState,
 } from '../../../src/domain/calibration/calibration';
-import {
-  assertNoOtherUserCalibrating,
-  assertNotCalibrating,
-  assertNotDosing,
-  isControlLoopOff,
-} from '../http/interlocks';
+import { assertNotCalibrating, assertNotDosing, isControlLoopOff } from '../http/interlocks';
 import { RefusalError } from '../http/RefusalError';
 import { requireRole } from '../http/requireRole';
 import { parseBody, parseInput, parsePathKey } from '../http/validation';
+import { getLabel, PROBE_KEYS } from '../parameters';
 import { describeChanges, type FieldFormat } from '../records/describeChanges';
-import { recordChange } from '../records/recordEvent';
+import { recordChange } from '../records/events';
 import {
+  CALIBRATION_TIMEOUT_MS,
   endCalibration,
   getCalibratingUserName,
-  restartCalibrationTimeout,
   saveCalibration,
-  startCalibrationStep,
 } from '../simulation/calibration';
-import { getLabel, PROBE_KEYS } from '../simulation/parameterModels';
 import { convertPotentialToPh, readRawSignal } from '../simulation/rawSignal';
 import type { ControllerState } from '../state';
+import { formatTimestamp } from '../time';
 import { createCalibrationWriteSchema, createLimitsSchema } from './calibrationSchemas';
 
 const ONE_DECIMAL: FieldFormat = { decimalCount: 1, isRounded: true };
@@ -46,10 +41,13 @@ export function addCalibrationRoutes(router: Hono, state: ControllerState): void
   router.put('/calibration/:key', requireRole(state, 'operator'), async (context) => {
     const key = parsePathKey(context.req, PROBE_KEYS);
     const { user } = context.var;
-    restartCalibrationTimeout(state, key, user.name);
+    const { inProgress } = state.probes[key];
+    if (inProgress?.userName === user.name) {
+      inProgress.expiresAtMs = state.currentTimeMs + CALIBRATION_TIMEOUT_MS;
+    }
     const write = await parseBody(context.req, createCalibrationWriteSchema(key));
     if (write.status !== 'cancelled' || user.role !== 'admin') {
-      assertNoOtherUserCalibrating(state, key, user.name);
+      assertNotCalibrating(state, key, { exceptBy: user.name });
     }
     const text = applyWrite(state, key, user.name, write);
     recordChange(state, user.name, text, { parameterKey: key });
@@ -70,39 +68,44 @@ function applyWrite(
   userName: string,
   write: CalibrationWrite,
 ): string | null {
-  const wasInProgress = state.probes[key].inProgress !== null;
+  const { inProgress } = state.probes[key];
   switch (write.status) {
     case 'inProgress':
-      if (!wasInProgress) {
-        assertStartAllowed(state, key);
+      if (inProgress?.ref !== write.ref) {
+        startStep(state, key, userName, write.ref);
       }
-      startCalibrationStep(state, key, userName, write.ref);
-      return wasInProgress ? null : `${getLabel(key)} calibration started`;
+      return inProgress ? null : `${getLabel(key)} calibration started`;
     case 'saved': {
-      assertResultAllowed(state, key, write);
-      const text = describeResult(state, key, write);
-      saveCalibration(state, key, userName, write);
+      const performedAt = formatTimestamp(state.currentTimeMs);
+      const calibration = { ...write, probeKey: key, performedBy: userName, performedAt };
+      assertResultAllowed(state, calibration);
+      const text = describeResult(state, calibration);
+      saveCalibration(state, calibration);
       return text;
     }
     case 'cancelled':
       endCalibration(state, key);
-      return wasInProgress ? `${getLabel(key)} calibration cancelled` : null;
+      return inProgress ? `${getLabel(key)} calibration cancelled` : null;
   }
 }
 
-function assertStartAllowed(state: ControllerState, key: ProbeKey): void {
+function startStep(state: ControllerState, key: ProbeKey, userName: string, ref: number): void {
   assertNotDosing(state, key);
   if (!isControlLoopOff(state, key)) {
     const message = `Switch ${getLabel(key)} control off before calibrating.`;
     throw new RefusalError('LOOPS_RUNNING', message);
   }
+  state.probes[key].inProgress = {
+    userName,
+    expiresAtMs: state.currentTimeMs + CALIBRATION_TIMEOUT_MS,
+    ref,
+    stepStartedAtMs: state.currentTimeMs,
+    stepStartRaw: readRawSignal(state, key)?.raw,
+  };
 }
 
-function assertResultAllowed(
-  state: ControllerState,
-  key: ProbeKey,
-  result: CalibrationResult,
-): void {
+function assertResultAllowed(state: ControllerState, result: Calibration): void {
+  const key = result.probeKey;
   const { saved, inProgress } = state.probes[key];
   if (result.type === 'pH1pt') {
     assertNotCalibrating(state, key);
@@ -114,7 +117,8 @@ function assertResultAllowed(
 }
 
 /** Takes the state before `result` is saved. */
-function describeResult(state: ControllerState, key: ProbeKey, result: CalibrationResult): string {
+function describeResult(state: ControllerState, result: Calibration): string {
+  const key = result.probeKey;
   if (result.type === 'pH1pt') {
     const [{ ref, raw }] = result.points as [CalibrationPoint];
     const probePh = convertPotentialToPh(state, raw).toFixed(2);

@@ -2,8 +2,8 @@ import { type Context, Hono, type Next } from 'hono';
 import { cors } from 'hono/cors';
 
 import { deduplicateWrites } from '../http/deduplicateWrites';
-import { RefusalError } from '../http/RefusalError';
-import type { ControllerState } from '../state';
+import { RefusalError, STATUS_BY_CODE, throwNotFound } from '../http/RefusalError';
+import type { TestControls } from '../TestControls';
 import { addAlarmRoutes } from './alarms';
 import { addCalibrationRoutes } from './calibration';
 import { addEventRoutes } from './events';
@@ -14,7 +14,7 @@ import { addPumpRoutes } from './pumps';
 import { addRunRoutes } from './run';
 import { addSessionRoutes } from './sessions';
 import { addSetupRoutes } from './setup';
-import { addStandInRoutes, type TestControls } from './standIn';
+import { addStandInRoutes } from './standIn';
 import { addTrendRoutes } from './trend';
 import { addUserRoutes } from './users';
 import { addVesselRoutes } from './vessel';
@@ -27,7 +27,8 @@ const allowLoopbackOrigins = cors({
   allowHeaders: ['Accept', 'Authorization', 'Cache-Control', 'Content-Type', 'Idempotency-Key'],
 });
 
-export function createRouter(state: ControllerState, testControls: TestControls): Hono {
+export function createRouter(testControls: TestControls): Hono {
+  const { state } = testControls;
   const router = new Hono();
   router.use(disableCaching, allowLoopbackOrigins, deduplicateWrites(state));
 
@@ -46,9 +47,7 @@ export function createRouter(state: ControllerState, testControls: TestControls)
   addNetworkRoutes(router, state);
   addStandInRoutes(router, testControls);
 
-  router.notFound(({ req: { method, path } }) => {
-    throw new RefusalError('NOT_FOUND', `This controller has no route ${method} ${path}.`);
-  });
+  router.notFound(({ req }) => throwNotFound(`route ${req.method} ${req.path}`));
   router.onError(createErrorResponse);
   return router;
 }
@@ -60,7 +59,7 @@ async function disableCaching(context: Context, next: Next): Promise<void> {
 
 function createErrorResponse(error: Error, context: Context): Response {
   if (error instanceof RefusalError) {
-    return context.json({ code: error.code, message: error.message }, error.status);
+    return context.json({ code: error.code, message: error.message }, STATUS_BY_CODE[error.code]);
   }
   console.error(error);
   return context.text('Internal Server Error', 500);

@@ -1,32 +1,30 @@
 import type { Hono } from 'hono';
 import * as v from 'valibot';
 
+import { createPage, matchesPageQuery, pageQuerySchema } from '../http/paging';
 import { requireRole } from '../http/requireRole';
-import { createListSchema, pageQuerySchema, parseBody, parseInput } from '../http/validation';
-import { EVENT_TYPES, serializeEvent } from '../records/EventLog';
-import { recordNote } from '../records/recordEvent';
+import { createListSchema, createTextSchema, parseBody, parseInput } from '../http/validation';
+import { EVENT_TYPES, recordEvent } from '../records/events';
 import type { ControllerState } from '../state';
-import { recordSample, sampleWriteSchema } from './samples';
+import { hasMinimumRole } from '../users';
+import { writeSample } from './samples';
 
 const eventQuerySchema = v.strictObject({
   ...pageQuerySchema.entries,
-  types: v.optional(createListSchema(EVENT_TYPES)),
+  types: v.optional(createListSchema<string>(EVENT_TYPES)),
 });
 
-// With the `u` flag, a quantifier counts code points.
-const noteSchema = v.strictObject({
-  text: v.pipe(
-    v.string(),
-    v.regex(/\S/, 'A note cannot be blank.'),
-    v.regex(/^.{0,500}$/su, 'A note can have at most 500 characters.'),
-  ),
-});
+const noteSchema = v.strictObject({ text: createTextSchema('A note', 500) });
 
 export function addEventRoutes(router: Hono, state: ControllerState): void {
   router.get('/events', requireRole(state, 'viewer'), (context) => {
     const query = parseInput(context.req.query(), eventQuerySchema);
-    const { records, hasMore } = state.eventLog.getPage(query, context.var.user.role);
-    return context.json({ events: records.map(serializeEvent), hasMore });
+    const events = state.eventLog
+      .filter(({ minimumRole }) => hasMinimumRole(context.var.user.role, minimumRole))
+      .map(({ event }) => event)
+      .filter(({ id, createdAt }) => matchesPageQuery(id, createdAt, query))
+      .filter(({ type }) => !query.types || query.types.includes(type));
+    return context.json(createPage('events', events));
   });
 
   router.post('/events', requireRole(state, 'operator'), async (context) => {
@@ -34,8 +32,8 @@ export function addEventRoutes(router: Hono, state: ControllerState): void {
     const body = await parseBody(context.req, v.looseObject({}));
     const event =
       'sample' in body
-        ? recordSample(state, userName, parseInput(body, sampleWriteSchema))
-        : recordNote(state, userName, parseInput(body, noteSchema).text);
-    return context.json(serializeEvent(event), 201);
+        ? writeSample(state, userName, body)
+        : recordEvent(state, userName, parseInput(body, noteSchema).text, { type: 'note' });
+    return context.json(event, 201);
   });
 }

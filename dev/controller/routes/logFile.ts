@@ -1,9 +1,8 @@
+import { sum } from 'd3-array';
 import { ReadableStream as NodeReadableStream } from 'node:stream/web';
 
-import type { ParameterKey } from '../../../src/domain/parameters/parameter';
-import type { Timestamp } from '../../../src/domain/time';
+import { PARAMETER_KEYS } from '../parameters';
 import type { LogFileRecord } from '../records/DataLogger';
-import { PARAMETER_KEYS } from '../simulation/parameterModels';
 import type { ControllerState } from '../state';
 import { formatTimestamp } from '../time';
 
@@ -14,60 +13,43 @@ const VALUE_WIDTH = 6;
 const MAX_DECIMAL_COUNT = VALUE_WIDTH - '0.'.length;
 
 /** Streams the rows logged so far. A chunk is formatted only when the consumer pulls it. */
-export function streamLogFile(
-  state: ControllerState,
-  file: LogFileRecord,
-): ReadableStream<Uint8Array> {
-  const chunks = generateChunks(state, file, getEndMs(state, file));
+export function streamLogFile(state: ControllerState, file: LogFileRecord): ReadableStream {
+  const endMs = getEndMs(state, file);
+  function* generateChunks(): Generator<Uint8Array> {
+    let chunk = HEADER_ROW;
+    for (let timeMs = file.startedAtMs; timeMs < endMs; timeMs += file.intervalMs) {
+      if (chunk.length >= CHUNK_SIZE_BYTES) {
+        yield Buffer.from(chunk);
+        chunk = '';
+      }
+      const time = formatTimestamp(timeMs);
+      for (const key of PARAMETER_KEYS) {
+        chunk += formatRow(time, key, state.history.getValue(key, timeMs));
+      }
+    }
+    yield Buffer.from(chunk);
+  }
   // Under Jest's phone presets, the global class is a polyfill that stalls with fake timers.
-  return NodeReadableStream.from(chunks) as ReadableStream<Uint8Array>;
+  return NodeReadableStream.from(generateChunks()) as ReadableStream;
 }
 
 /** Returns the bytes that `streamLogFile` delivers, not counting a value's excess over `VALUE_WIDTH`. */
 export function calculateFileSize(state: ControllerState, file: LogFileRecord): number {
-  return PARAMETER_KEYS.reduce(
-    (sizeBytes, key) => sizeBytes + calculateParameterSize(state, file, key),
-    HEADER_ROW.length,
-  );
-}
-
-function* generateChunks(
-  { history }: ControllerState,
-  { startedAtMs, intervalMs }: LogFileRecord,
-  endMs: number,
-): Generator<Uint8Array> {
-  let chunk = HEADER_ROW;
-  for (let timeMs = startedAtMs; timeMs < endMs; timeMs += intervalMs) {
-    if (chunk.length >= CHUNK_SIZE_BYTES) {
-      yield Buffer.from(chunk);
-      chunk = '';
-    }
-    const time = formatTimestamp(timeMs);
-    for (const key of PARAMETER_KEYS) {
-      chunk += formatRow(time, key, history.getValue(key, timeMs));
-    }
+  function countRowsBefore(timeMs: number): number {
+    const durationMs = Math.min(timeMs, getEndMs(state, file)) - file.startedAtMs;
+    return Math.max(Math.ceil(durationMs / file.intervalMs), 0);
   }
-  yield Buffer.from(chunk);
-}
-
-function calculateParameterSize(
-  state: ControllerState,
-  file: LogFileRecord,
-  key: ParameterKey,
-): number {
-  const rowCount = countRowsBefore(state, file, Infinity);
-  let valueCount = rowCount;
-  for (const { fromMs, toMs } of state.history.listRangesWithoutValue(key)) {
-    valueCount -= countRowsBefore(state, file, toMs) - countRowsBefore(state, file, fromMs);
+  let sizeBytes = HEADER_ROW.length;
+  for (const key of PARAMETER_KEYS) {
+    const gaps = state.history.listRangesWithoutValue(key);
+    const emptyRowCount = sum(
+      gaps,
+      (gap) => countRowsBefore(gap.toMs) - countRowsBefore(gap.fromMs),
+    );
+    const rowSizeBytes = formatRow(formatTimestamp(file.startedAtMs), key, 0).length;
+    sizeBytes += countRowsBefore(Infinity) * rowSizeBytes - emptyRowCount * VALUE_WIDTH;
   }
-  const rowWithoutValue = formatRow(formatTimestamp(file.startedAtMs), key, null);
-  return rowCount * rowWithoutValue.length + valueCount * VALUE_WIDTH;
-}
-
-/** Counts the rows of one parameter whose time is before `timeMs`. */
-function countRowsBefore(state: ControllerState, file: LogFileRecord, timeMs: number): number {
-  const durationMs = Math.min(timeMs, getEndMs(state, file)) - file.startedAtMs;
-  return Math.max(Math.ceil(durationMs / file.intervalMs), 0);
+  return sizeBytes;
 }
 
 /** The end is exclusive, because the reading of the current millisecond can still change. */
@@ -76,7 +58,7 @@ function getEndMs(state: ControllerState, file: LogFileRecord): number {
 }
 
 /** The result is ASCII, so its length is its size in bytes. */
-function formatRow(time: Timestamp, key: ParameterKey, value: number | null): string {
+function formatRow(time: string, key: string, value: number | null): string {
   return `${time},${key},${value === null ? '' : formatValue(value)}\n`;
 }
 

@@ -2,11 +2,11 @@ import type { Hono } from 'hono';
 import * as v from 'valibot';
 
 import type { LoggerChange, LoggerConfig } from '../../../src/domain/settings/logger';
-import { RefusalError } from '../http/RefusalError';
+import { throwNotFound } from '../http/RefusalError';
 import { requireRole } from '../http/requireRole';
 import { createIntegerSchema, parseBody } from '../http/validation';
 import { describeChanges } from '../records/describeChanges';
-import { recordChange } from '../records/recordEvent';
+import { recordChange } from '../records/events';
 import type { ControllerState } from '../state';
 import { formatTimestamp } from '../time';
 import { calculateFileSize, streamLogFile } from './logFile';
@@ -34,7 +34,7 @@ export function addLoggerRoutes(router: Hono, state: ControllerState): void {
     const fileName = context.req.param('name');
     const file = state.logger.files.find(({ name }) => name === fileName);
     if (!file) {
-      throw new RefusalError('NOT_FOUND', `This controller has no log file named ${fileName}.`);
+      throwNotFound(`log file named ${fileName}`);
     }
     return context.body(streamLogFile(state, file), 200, { 'Content-Type': 'text/csv' });
   });

@@ -7,7 +7,7 @@ import { RefusalError } from '../http/RefusalError';
 import { requireRole } from '../http/requireRole';
 import { parseBody } from '../http/validation';
 import { describeChanges } from '../records/describeChanges';
-import { recordChange } from '../records/recordEvent';
+import { recordChange } from '../records/events';
 import { DHCP_LEASE } from '../scenario/initialState';
 import type { ControllerState } from '../state';
 
@@ -57,7 +57,9 @@ function findAddressError({ ip, mask, gateway }: NetworkConfig): string | null {
     return `${mask} is not a usable subnet mask.`;
   }
   const cidr = `${ip}/${prefixLength}`;
-  const reservedAddress = [ip, gateway].find((address) => isReservedAddress(address, cidr));
+  const reservedAddress = [IPv4.networkAddressFromCIDR(cidr), IPv4.broadcastAddressFromCIDR(cidr)]
+    .map(String)
+    .find((address) => address === ip || address === gateway);
   if (reservedAddress !== undefined) {
     return `${reservedAddress} is the subnet's network or broadcast address.`;
   }
@@ -65,11 +67,4 @@ function findAddressError({ ip, mask, gateway }: NetworkConfig): string | null {
     return `The gateway ${gateway} is outside the subnet.`;
   }
   return gateway === ip ? "The gateway cannot be the controller's own address." : null;
-}
-
-function isReservedAddress(address: string, cidr: string): boolean {
-  return (
-    address === IPv4.networkAddressFromCIDR(cidr).toString() ||
-    address === IPv4.broadcastAddressFromCIDR(cidr).toString()
-  );
 }

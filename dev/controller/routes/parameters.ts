@@ -12,15 +12,10 @@ import {
   parseBody,
   parsePathKey,
 } from '../http/validation';
+import { getLabel, isContactSensor, PARAMETER_KEYS, PARAMETERS, PID_KEYS } from '../parameters';
 import { describeChanges } from '../records/describeChanges';
-import { recordChange } from '../records/recordEvent';
+import { recordChange } from '../records/events';
 import type { ControlLoop, ParameterChange } from '../simulation/controlLoop';
-import {
-  getLabel,
-  PARAMETER_KEYS,
-  PARAMETER_MODELS,
-  PID_KEYS,
-} from '../simulation/parameterModels';
 import { readParameter } from '../simulation/readParameter';
 import type { ControllerState } from '../state';
 
@@ -45,8 +40,15 @@ export function addParameterRoutes(router: Hono, state: ControllerState): void {
   router.put('/pid/:key', requireRole(state, 'admin'), async (context) => {
     const parameterKey = parsePathKey(context.req, PID_KEYS);
     const pidSettings = await parseBody(context.req, createPidSchema(parameterKey));
-    const text = describePidChange(state.controlLoops[parameterKey].pidSettings, pidSettings);
-    state.controlLoops[parameterKey].pidSettings = pidSettings;
+    const controlLoop = state.controlLoops[parameterKey];
+    const { label, unit } = PARAMETERS[parameterKey];
+    const text = describeChanges(`${label} PID:`, controlLoop.pidSettings, pidSettings, {
+      p: { label: 'P', unit: `% per ${unit || label}` },
+      i: { label: 'I', unit: 's' },
+      d: { label: 'D', unit: 's' },
+      deadband: { unit },
+    });
+    controlLoop.pidSettings = pidSettings;
     recordChange(state, context.var.user.name, text, { parameterKey, minimumRole: 'operator' });
     return context.json(pidSettings);
   });
@@ -72,15 +74,12 @@ export function assertChangeAllowed(
   }
 }
 
-export function createChangeSchema({
-  key,
-  min,
-  max,
-}: ControlLoop): v.GenericSchema<ParameterChange> {
+export function createChangeSchema(controlLoop: ControlLoop): v.GenericSchema<ParameterChange> {
+  const { key, min, max } = controlLoop;
   return v.union(
     [
       v.strictObject({ setpoint: createRangeSchema(min, max) }),
-      v.strictObject({ mode: v.picklist(PARAMETER_MODELS[key].modes) }),
+      v.strictObject({ mode: v.picklist(PARAMETERS[key].modes) }),
       v.strictObject({ output: createRangeSchema(0, 100) }),
       v.strictObject({ doseTimeSec: createIntegerSchema(1, 60) }),
     ],
@@ -99,24 +98,14 @@ function createPidSchema(key: ParameterKey): v.GenericSchema<PidSettings> {
 }
 
 function assertFieldWritable({ key, mode }: ControlLoop, change: ParameterChange): void {
-  const { label, isContactSensor } = PARAMETER_MODELS[key];
-  if ('setpoint' in change && isContactSensor) {
+  const label = getLabel(key);
+  if ('setpoint' in change && isContactSensor(key)) {
     throw new RefusalError('INVALID_REQUEST', `${label} has no setpoint.`);
   }
-  if ('doseTimeSec' in change && !isContactSensor) {
+  if ('doseTimeSec' in change && !isContactSensor(key)) {
     throw new RefusalError('INVALID_REQUEST', `${label} has no dose time.`);
   }
   if ('output' in change && mode !== 'manual') {
     throw new RefusalError('INVALID_REQUEST', `${label} is not in manual mode.`);
   }
-}
-
-function describePidChange(oldSettings: PidSettings, newSettings: PidSettings): string | null {
-  const { label, unit } = PARAMETER_MODELS[newSettings.parameterKey];
-  return describeChanges(`${label} PID:`, oldSettings, newSettings, {
-    p: { label: 'P', unit: `% per ${unit || label}` },
-    i: { label: 'I', unit: 's' },
-    d: { label: 'D', unit: 's' },
-    deadband: { unit },
-  });
 }

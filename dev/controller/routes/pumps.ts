@@ -4,10 +4,10 @@ import * as v from 'valibot';
 import type { FeedProfile, FeedStep } from '../../../src/domain/feed/feedProfile';
 import type { ControlMode, PumpKey } from '../../../src/domain/parameters/parameter';
 import {
-  assertNoOtherUserCalibrating,
+  assertNotCalibrating,
   assertNotDosing,
   isControlLoopOff,
-  listCurrentAndPendingModes,
+  listAcceptedModes,
 } from '../http/interlocks';
 import { RefusalError } from '../http/RefusalError';
 import { requireRole } from '../http/requireRole';
@@ -17,9 +17,9 @@ import {
   parseBody,
   parsePathKey,
 } from '../http/validation';
+import { getLabel, PUMP_KEYS } from '../parameters';
 import { formatFieldValue } from '../records/describeChanges';
-import { recordChange } from '../records/recordEvent';
-import { getLabel, PUMP_KEYS } from '../simulation/parameterModels';
+import { recordChange, recordEvent } from '../records/events';
 import { startDose, stopDose } from '../simulation/pumps';
 import { readParameter } from '../simulation/readParameter';
 import type { ControllerState } from '../state';
@@ -39,7 +39,7 @@ export function addPumpRoutes(router: Hono, state: ControllerState): void {
   router.post('/parameters/:key/dose', requireRole(state, 'operator'), async (context) => {
     const key = parsePathKey(context.req, PUMP_KEYS);
     const { durationSec } = await parseBody(context.req, doseSchema);
-    assertNoOtherUserCalibrating(state, key, context.var.user.name);
+    assertNotCalibrating(state, key, { exceptBy: context.var.user.name });
     assertNotDosing(state, key);
     if (!isControlLoopOff(state, key)) {
       throw new RefusalError('PUMP_RUNNING', `Switch ${getLabel(key)} off before dosing.`);
@@ -70,7 +70,7 @@ export function addPumpRoutes(router: Hono, state: ControllerState): void {
   router.put('/feed-profiles/:key', requireRole(state, 'operator'), async (context) => {
     const key = parsePathKey(context.req, PUMP_KEYS);
     const profile = await parseBody(context.req, createFeedProfileSchema([key]));
-    assertProfileAllowed(profile, listCurrentAndPendingModes(state, key));
+    assertProfileAllowed(profile, listAcceptedModes(state, key));
     writeFeedProfile(state, context.var.user.name, profile);
     return context.json(profile);
   });
@@ -94,9 +94,14 @@ export function writeFeedProfile(
   { pumpKey, steps }: FeedProfile,
 ): void {
   const { pump } = state.controlLoops[pumpKey];
-  const text = describeFeedProfileChange(pumpKey, pump.feedSteps, steps);
+  const clauses = describeStepChanges(pump.feedSteps, steps);
   pump.feedSteps = steps;
-  recordChange(state, userName, text, { parameterKey: pumpKey });
+  // The text has the first changed step only, because a profile can have 50.
+  if (clauses[0] !== undefined) {
+    const suffix = clauses.length === 1 ? '' : `; ${clauses.length} steps changed in total`;
+    const text = `${getLabel(pumpKey)} feed profile ${clauses[0]}${suffix}`;
+    recordEvent(state, userName, text, { parameterKey: pumpKey });
+  }
 }
 
 function describeDose({ probes }: ControllerState, key: PumpKey): string {
@@ -107,12 +112,7 @@ function isStrictlyAscending(steps: FeedStep[]): boolean {
   return steps.every(({ atMinute }, index) => atMinute > (steps[index - 1]?.atMinute ?? -Infinity));
 }
 
-/** Gives the values of the first changed step only, because a profile can have 50 steps. */
-function describeFeedProfileChange(
-  key: PumpKey,
-  oldSteps: FeedStep[],
-  newSteps: FeedStep[],
-): string | null {
+function describeStepChanges(oldSteps: FeedStep[], newSteps: FeedStep[]): string[] {
   const clauses: string[] = [];
   for (let index = 0; index < Math.max(oldSteps.length, newSteps.length); index += 1) {
     const oldStep = formatStep(oldSteps[index]);
@@ -121,12 +121,7 @@ function describeFeedProfileChange(
       clauses.push(`step ${index + 1} changed from ${oldStep} to ${newStep}`);
     }
   }
-  const [firstClause] = clauses;
-  if (firstClause === undefined) {
-    return null;
-  }
-  const text = `${getLabel(key)} feed profile ${firstClause}`;
-  return clauses.length === 1 ? text : `${text}; ${clauses.length} steps changed in total`;
+  return clauses;
 }
 
 function formatStep(step: FeedStep | undefined): string {

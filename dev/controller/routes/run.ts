@@ -1,29 +1,30 @@
+import { sum } from 'd3-array';
 import type { Hono } from 'hono';
 import * as v from 'valibot';
 
-import { RefusalError } from '../http/RefusalError';
+import type { Run } from '../../../src/domain/run/status';
+import { createPage } from '../http/paging';
+import { RefusalError, throwNotFound } from '../http/RefusalError';
 import { requireRole } from '../http/requireRole';
-import { integerTextSchema, parseBody, parseInput } from '../http/validation';
-import { serializeEvent } from '../records/EventLog';
-import { selectPage } from '../records/paging';
-import { readFeed, type RunOptions, type RunRecord } from '../records/runRecord';
-import { calculateSampledVolumeMl } from '../records/sampleEvents';
+import { createTextSchema, integerTextSchema, parseBody, parseInput } from '../http/validation';
+import { readRunRecord } from '../records/runs';
+import { listEventsInForce } from '../records/sampleEvents';
 import { endRun, startRun } from '../simulation/run';
-import { getVesselVolumeMl } from '../simulation/vessels';
 import type { ControllerState } from '../state';
-import { formatOptionalTimestamp, formatTimestamp, SECOND_MS } from '../time';
+import { formatTimestamp, SECOND_MS } from '../time';
+import { getVesselVolumeMl } from '../vessels';
 
 const RUN_PAGE_SIZE = 20;
 
-type RunChange = { state: 'idle' } | ({ state: 'running' } & RunOptions);
-
 const runQuerySchema = v.strictObject({ beforeId: v.optional(integerTextSchema) });
-// With the `u` flag, a quantifier counts code points.
-const nameSchema = v.pipe(
-  v.string(),
-  v.regex(/\S/, "A run's name cannot be blank."),
-  v.regex(/^.{0,60}$/su, "A run's name can have at most 60 characters."),
-);
+const runChangeSchema = v.variant('state', [
+  v.strictObject({ state: v.literal('idle') }),
+  v.strictObject({
+    state: v.literal('running'),
+    name: v.optional(createTextSchema("A run's name", 60)),
+    startVolumeMl: v.optional(v.number()),
+  }),
+]);
 
 export function addRunRoutes(router: Hono, state: ControllerState): void {
   router.get('/status', requireRole(state, 'viewer'), (context) => {
@@ -36,8 +37,9 @@ export function addRunRoutes(router: Hono, state: ControllerState): void {
   });
 
   router.put('/run', requireRole(state, 'operator'), async (context) => {
-    const change = await parseBody(context.req, createRunChangeSchema(state.currentVesselId));
+    const change = await parseBody(context.req, runChangeSchema);
     if (change.state === 'running') {
+      assertStartVolumeFits(change.startVolumeMl, getVesselVolumeMl(state.currentVesselId));
       startRun(state, context.var.user.name, change);
     } else {
       endRun(state, context.var.user.name);
@@ -47,68 +49,41 @@ export function addRunRoutes(router: Hono, state: ControllerState): void {
 
   router.get('/runs', requireRole(state, 'viewer'), (context) => {
     const { beforeId = Infinity } = parseInput(context.req.query(), runQuerySchema);
-    const { records, hasMore } = selectPage(state.runs, ({ id }) => id < beforeId, RUN_PAGE_SIZE);
-    return context.json({ runs: records.map((run) => serializeRun(state, run)), hasMore });
+    const runs = state.runs.filter(({ record }) => Number(record.id) < beforeId);
+    const records = runs.map((run) => readRunRecord(state, run));
+    return context.json(createPage('runs', records, RUN_PAGE_SIZE));
   });
 
   router.get('/runs/:id', requireRole(state, 'viewer'), (context) => {
-    const runId = context.req.param('id');
-    const run = state.runs.find(({ id }) => String(id) === runId);
-    if (!run) {
-      throw new RefusalError('NOT_FOUND', `This controller has no run "${runId}".`);
-    }
-    const runRange = { fromMs: run.startedAtMs, toMs: run.endedAtMs ?? state.currentTimeMs };
+    const id = context.req.param('id');
+    const run = state.runs.find(({ record }) => record.id === id) ?? throwNotFound(`run "${id}"`);
+    const { startedAt, endedAt } = run.record;
+    const toMs = endedAt === null ? state.currentTimeMs : Date.parse(endedAt);
+    const range = { fromMs: Date.parse(startedAt), toMs };
     return context.json({
-      ...serializeRun(state, run),
-      alarmCount: state.alarmLog.listAlarmsRaisedIn(runRange).length,
-      alarmDurationSec: state.alarmLog.calculateActiveDurationMs(runRange) / SECOND_MS,
+      ...readRunRecord(state, run),
+      alarmCount: state.alarmLog.listAlarmsRaisedIn(range).length,
+      alarmDurationSec: state.alarmLog.calculateActiveDurationMs(range) / SECOND_MS,
       calibrations: run.calibrations,
-      sampleEvents: run.sampleEvents.map(serializeEvent).reverse(),
+      sampleEvents: run.sampleEvents,
     });
   });
 }
 
-function createRunChangeSchema(vesselId: string): v.GenericSchema<RunChange> {
-  const maxVolumeMl = getVesselVolumeMl(vesselId);
-  const volumeSchema = v.pipe(
-    v.number(),
-    v.check(
-      (volumeMl) => volumeMl > 0 && volumeMl <= maxVolumeMl,
-      `The start volume must be above 0 and at most ${maxVolumeMl} mL.`,
-    ),
-  );
-  const optionEntries = { name: v.optional(nameSchema), startVolumeMl: v.optional(volumeSchema) };
-  return v.variant('state', [
-    v.strictObject({ state: v.literal('idle') }),
-    v.strictObject({ state: v.literal('running'), ...optionEntries }),
-  ]);
+function assertStartVolumeFits(volumeMl: number | undefined, maxVolumeMl: number): void {
+  if (volumeMl !== undefined && (volumeMl <= 0 || volumeMl > maxVolumeMl)) {
+    const message = `The start volume must be above 0 and at most ${maxVolumeMl} mL.`;
+    throw new RefusalError('INVALID_REQUEST', message);
+  }
 }
 
-function readLatestRun({ runs }: ControllerState): object {
+function readLatestRun({ runs }: ControllerState): Run {
   const run = runs.at(-1);
   if (!run) {
     return { state: 'idle', startedAt: null, endedAt: null };
   }
-  return {
-    ...serializeCommonFields(run),
-    state: run.endedAtMs === null ? 'running' : 'idle',
-    sampledVolumeMl: calculateSampledVolumeMl(run),
-  };
-}
-
-function serializeRun({ controlLoops }: ControllerState, run: RunRecord): object {
-  const { userName, vesselId, startSetup, finalFeed } = run;
-  const { fedVolumesMl, feedProfiles } = finalFeed ?? readFeed(controlLoops);
-  const setup = { ...startSetup, feedProfiles };
-  return { ...serializeCommonFields(run), userName, vesselId, fedVolumesMl, setup };
-}
-
-function serializeCommonFields(run: RunRecord): object {
-  return {
-    id: String(run.id),
-    name: run.name,
-    startedAt: formatTimestamp(run.startedAtMs),
-    endedAt: formatOptionalTimestamp(run.endedAtMs),
-    startVolumeMl: run.startVolumeMl,
-  };
+  const { id, name, startedAt, endedAt, startVolumeMl } = run.record;
+  const state = endedAt === null ? 'running' : 'idle';
+  const sampledVolumeMl = sum(listEventsInForce(run), ({ sample }) => sample?.volumeMl);
+  return { id, name, startedAt, endedAt, startVolumeMl, state, sampledVolumeMl };
 }

@@ -1,12 +1,11 @@
 import type { Hono } from 'hono';
 import * as v from 'valibot';
 
-import type { ControllerInfo } from '../../../src/domain/connection/controller';
 import type { SessionGrant } from '../../../src/domain/connection/session';
 import { RefusalError } from '../http/RefusalError';
 import { requireRole } from '../http/requireRole';
 import { parseBody } from '../http/validation';
-import { endUserCalibrations } from '../simulation/calibration';
+import { abortUserCalibrations } from '../simulation/calibration';
 import type { ControllerState } from '../state';
 import { formatTimestamp, HOUR_MS } from '../time';
 import { isUserLocked, type User } from '../users';
@@ -18,14 +17,9 @@ const loginSchema = v.strictObject({ user: v.string(), password: v.string() });
 
 export function addSessionRoutes(router: Hono, state: ControllerState): void {
   router.get('/info', (context) => {
-    const info: ControllerInfo = {
-      id: state.id,
-      name: state.name,
-      firmwareVersion: state.firmwareVersion,
-      advancedLicensed: state.isLicensed,
-      userNames: state.users.map((user) => user.name),
-    };
-    return context.json(info);
+    const { id, name, firmwareVersion, isLicensed, users } = state;
+    const userNames = users.map((user) => user.name);
+    return context.json({ id, name, firmwareVersion, advancedLicensed: isLicensed, userNames });
   });
 
   router.post('/login', async (context) => {
@@ -41,7 +35,7 @@ export function addSessionRoutes(router: Hono, state: ControllerState): void {
     const { session } = context.var;
     session.isRevoked = true;
     if (!session.parentSession) {
-      endUserCalibrations(state, session.user.name);
+      abortUserCalibrations(state, session.user.name);
     }
     return context.body(null, 204);
   });
@@ -65,16 +59,13 @@ function authenticateUser(state: ControllerState, userName: string, password: st
 function startSession(state: ControllerState, user: User): SessionGrant {
   const token = crypto.randomUUID();
   const monitorToken = crypto.randomUUID();
-  const session = {
-    user,
-    expiresAtMs: state.currentTimeMs + SESSION_DURATION_MS,
-    isRevoked: false,
-  };
+  const expiresAtMs = state.currentTimeMs + SESSION_DURATION_MS;
+  const session = { user, expiresAtMs, isRevoked: false };
   state.sessionsByToken.set(token, session);
   state.sessionsByMonitorToken.set(monitorToken, {
     ...session,
     expiresAtMs: state.currentTimeMs + MONITOR_DURATION_MS,
     parentSession: session,
   });
-  return { token, monitorToken, role: user.role, expiresAt: formatTimestamp(session.expiresAtMs) };
+  return { token, monitorToken, role: user.role, expiresAt: formatTimestamp(expiresAtMs) };
 }

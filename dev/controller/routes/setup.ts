@@ -2,34 +2,32 @@ import type { Hono } from 'hono';
 import * as v from 'valibot';
 
 import type { ParameterKey } from '../../../src/domain/parameters/parameter';
-import { listCurrentAndPendingModes } from '../http/interlocks';
+import { listAcceptedModes } from '../http/interlocks';
 import { RefusalError } from '../http/RefusalError';
 import { requireRole } from '../http/requireRole';
 import { createRangeSchema, parseBody, parseInput } from '../http/validation';
+import { ALL_MODES, isPumpKey, PARAMETER_KEYS, PUMP_KEYS } from '../parameters';
 import { writeParameter } from '../simulation/applyChange';
 import type { ParameterChange } from '../simulation/controlLoop';
-import { isPumpKey, PARAMETER_KEYS, PUMP_KEYS } from '../simulation/parameterModels';
-import { getVessel } from '../simulation/vessels';
 import type { ControllerState } from '../state';
+import { getVessel } from '../vessels';
 import { createAlarmLimitSchema, writeAlarmLimit } from './alarms';
 import { assertChangeAllowed, createChangeSchema } from './parameters';
 import { assertProfileAllowed, createFeedProfileSchema, writeFeedProfile } from './pumps';
 
 // The fields are applied in this order: a switch to manual must keep the output from before the setup.
 const controlLoopEntries = {
-  mode: v.optional(v.picklist(['off', 'auto', 'manual', 'profile'])),
+  mode: v.optional(v.picklist(ALL_MODES)),
   setpoint: v.optional(v.number()),
 };
 const pumpEntries = {
   profileElapsedSec: v.optional(createRangeSchema(0)),
   bottleVolumeMl: v.nullish(createRangeSchema(0, 100_000)),
 };
+const OTHER_KEYS = PARAMETER_KEYS.filter((key) => !isPumpKey(key));
 const parameterSchema = v.variant('key', [
   v.strictObject({ key: v.picklist(PUMP_KEYS), ...controlLoopEntries, ...pumpEntries }),
-  v.strictObject({
-    key: v.picklist(PARAMETER_KEYS.filter((key) => !isPumpKey(key))),
-    ...controlLoopEntries,
-  }),
+  v.strictObject({ key: v.picklist(OTHER_KEYS), ...controlLoopEntries }),
 ]);
 const setupSchema = v.strictObject({
   vesselId: v.optional(v.string()),
@@ -93,7 +91,7 @@ function assertParametersAllowed(state: ControllerState, setup: Setup): void {
 function assertProfilesAllowed(state: ControllerState, { parameters, feedProfiles }: Setup): void {
   for (const profile of feedProfiles) {
     const newMode = parameters.find(({ key }) => key === profile.pumpKey)?.mode;
-    const modes = newMode ? [newMode] : listCurrentAndPendingModes(state, profile.pumpKey);
+    const modes = newMode ? [newMode] : listAcceptedModes(state, profile.pumpKey);
     assertProfileAllowed(profile, modes);
   }
 }

@@ -1,70 +1,47 @@
-import type { Hono } from 'hono';
+import type { Hono, HonoRequest } from 'hono';
 import * as v from 'valibot';
 
-import type { ParameterKey } from '../../../src/domain/parameters/parameter';
 import { createIntegerSchema, parseBody, parsePathKey } from '../http/validation';
-import { PARAMETER_KEYS, SENSOR_KEYS, type SensorKey } from '../simulation/parameterModels';
-import { CONNECTION_MODES, type ConnectionMode } from '../state';
+import { PARAMETER_KEYS, SENSOR_KEYS } from '../parameters';
+import { CONNECTION_MODES } from '../state';
+import type { TestControls } from '../TestControls';
 
 const heldValueSchema = v.strictObject({ value: v.nullable(v.number()) });
 const rawReadingSchema = v.strictObject({ raw: v.number() });
 const writeDelaySchema = v.strictObject({ delayMs: createIntegerSchema(0) });
 const connectionSchema = v.strictObject({ mode: v.picklist(CONNECTION_MODES) });
 
-/** The test controls that are also routes. */
-export interface TestControls {
-  holdValue: (key: ParameterKey, value: number | null) => void;
-  holdRawReading: (key: SensorKey, raw: number) => void;
-  releaseValue: (key: ParameterKey) => void;
-  setWriteDelayMs: (writeDelayMs: number) => void;
-  setConnectionMode: (mode: ConnectionMode) => void;
-  reboot: () => void;
-  expireSessions: () => void;
-}
+type RequestHandler = (request: HonoRequest<'/:key'>) => void | Promise<void>;
 
 export function isStandInRoute(url: string): boolean {
   return new URL(url).pathname.startsWith('/stand-in/');
 }
 
-export function addStandInRoutes(router: Hono, testControls: TestControls): void {
-  router.put('/stand-in/values/:key', async (context) => {
-    const key = parsePathKey(context.req, PARAMETER_KEYS);
-    const { value } = await parseBody(context.req, heldValueSchema);
-    testControls.holdValue(key, value);
-    return context.body(null, 204);
-  });
+export function addStandInRoutes(router: Hono, controls: TestControls): void {
+  function addRoute(method: string, path: string, handleRequest: RequestHandler): void {
+    router.on(method, `/stand-in/${path}`, async (context) => {
+      await handleRequest(context.req);
+      return context.body(null, 204);
+    });
+  }
 
-  router.put('/stand-in/raw-readings/:key', async (context) => {
-    const key = parsePathKey(context.req, SENSOR_KEYS);
-    const { raw } = await parseBody(context.req, rawReadingSchema);
-    testControls.holdRawReading(key, raw);
-    return context.body(null, 204);
+  addRoute('PUT', 'values/:key', async (request) => {
+    const key = parsePathKey(request, PARAMETER_KEYS);
+    controls.holdValue(key, (await parseBody(request, heldValueSchema)).value);
   });
-
-  router.delete('/stand-in/values/:key', (context) => {
-    testControls.releaseValue(parsePathKey(context.req, PARAMETER_KEYS));
-    return context.body(null, 204);
+  addRoute('PUT', 'raw-readings/:key', async (request) => {
+    const key = parsePathKey(request, SENSOR_KEYS);
+    controls.holdRawReading(key, (await parseBody(request, rawReadingSchema)).raw);
   });
-
-  router.put('/stand-in/write-delay', async (context) => {
-    const { delayMs } = await parseBody(context.req, writeDelaySchema);
-    testControls.setWriteDelayMs(delayMs);
-    return context.body(null, 204);
+  addRoute('DELETE', 'values/:key', (request) => {
+    controls.releaseValue(parsePathKey(request, PARAMETER_KEYS));
   });
-
-  router.put('/stand-in/connection', async (context) => {
-    const { mode } = await parseBody(context.req, connectionSchema);
-    testControls.setConnectionMode(mode);
-    return context.body(null, 204);
+  addRoute('PUT', 'write-delay', async (request) => {
+    controls.setWriteDelayMs((await parseBody(request, writeDelaySchema)).delayMs);
   });
-
-  router.post('/stand-in/reboot', (context) => {
-    testControls.reboot();
-    return context.body(null, 204);
+  addRoute('PUT', 'connection', async (request) => {
+    controls.setConnectionMode((await parseBody(request, connectionSchema)).mode);
   });
-
-  router.post('/stand-in/expire-sessions', (context) => {
-    testControls.expireSessions();
-    return context.body(null, 204);
-  });
+  addRoute('POST', 'reboot', () => controls.reboot());
+  addRoute('POST', 'expire-sessions', () => controls.expireSessions());
 }

@@ -1,16 +1,19 @@
+import { rollup } from 'd3-array';
 import type { Hono } from 'hono';
 import * as v from 'valibot';
 
-import type { SeriesByKey } from '../../../src/domain/trend/trend';
+import type { ParameterKey } from '../../../src/domain/parameters/parameter';
+import type { TimeRange } from '../../../src/domain/trend/trend';
 import { RefusalError } from '../http/RefusalError';
 import { requireRole } from '../http/requireRole';
 import { createListSchema, integerTextSchema, parseInput } from '../http/validation';
-import { PARAMETER_KEYS } from '../simulation/parameterModels';
+import { PARAMETER_KEYS } from '../parameters';
 import type { ControllerState } from '../state';
-import { readSeries } from './trendSeries';
 
 const DEFAULT_BUCKET_COUNT = 1000;
 const MAX_BUCKET_COUNT = 2000;
+/** Three decimals, one more than the finest displayed digit. */
+const ROUNDING_FACTOR = 1000;
 
 const trendQuerySchema = v.pipe(
   v.strictObject({
@@ -32,10 +35,48 @@ export function addTrendRoutes(router: Hono, state: ControllerState): void {
       const message = `bucketMs must give at most ${MAX_BUCKET_COUNT} buckets, got ${bucketCount}`;
       throw new RefusalError('INVALID_REQUEST', message);
     }
-    const series: SeriesByKey = {};
-    for (const key of keys) {
-      series[key] ??= readSeries(state, key, { fromMs: from, toMs: to }, bucketMs);
-    }
-    return context.json({ series });
+    const range = { fromMs: from, toMs: Math.min(to, state.currentTimeMs) };
+    const entries = keys.map((key) => [key, readSeries(state, key, range, bucketMs)] as const);
+    return context.json({ series: Object.fromEntries(entries) });
   });
+}
+
+function readSeries(
+  { history, alarmLog, currentTimeMs }: ControllerState,
+  key: ParameterKey,
+  range: TimeRange,
+  bucketMs: number,
+): object {
+  const getBucketStartMs = (timeMs: number): number => timeMs - (timeMs % bucketMs);
+  const buckets: { startMs: number; min: number; max: number; last: number }[] = [];
+  history.visitSamples(key, range, (timeMs, value) => {
+    const bucket = buckets.at(-1);
+    if (bucket && timeMs < bucket.startMs + bucketMs) {
+      bucket.min = Math.min(bucket.min, value);
+      bucket.max = Math.max(bucket.max, value);
+      bucket.last = value;
+    } else {
+      buckets.push({ startMs: getBucketStartMs(timeMs), min: value, max: value, last: value });
+    }
+  });
+  const alarmStartsByType = rollup(
+    alarmLog.listAlarmsRaisedIn(range).filter(({ parameterKey }) => parameterKey === key),
+    (alarms) => [...new Set(alarms.map(({ raisedAt }) => getBucketStartMs(Date.parse(raisedAt))))],
+    ({ type }) => type,
+  );
+  return {
+    bucketStartsMs: buckets.map(({ startMs }) => startMs),
+    minValues: buckets.map(({ min }) => roundValue(min)),
+    maxValues: buckets.map(({ max }) => roundValue(max)),
+    lastValues: buckets.map(({ last }) => roundValue(last)),
+    gaps: history
+      .listGaps(key)
+      .map((gap) => ({ ...gap, toMs: Math.min(gap.toMs, currentTimeMs) }))
+      .filter((gap) => gap.fromMs <= range.toMs && gap.toMs >= range.fromMs),
+    alarmStartsMs: Object.fromEntries(alarmStartsByType),
+  };
+}
+
+function roundValue(value: number): number {
+  return Math.round(value * ROUNDING_FACTOR) / ROUNDING_FACTOR;
 }

@@ -2,12 +2,12 @@ import type { Hono } from 'hono';
 import * as v from 'valibot';
 
 import type { ControllerUser, UserChange } from '../../../src/domain/users/user';
-import { RefusalError } from '../http/RefusalError';
+import { RefusalError, throwNotFound } from '../http/RefusalError';
 import { requireRole } from '../http/requireRole';
 import { parseBody } from '../http/validation';
 import { describeChanges } from '../records/describeChanges';
-import { recordChange } from '../records/recordEvent';
-import { endUserCalibrations } from '../simulation/calibration';
+import { recordChange } from '../records/events';
+import { abortUserCalibrations } from '../simulation/calibration';
 import type { ControllerState } from '../state';
 import { formatTimestamp } from '../time';
 import { createUser, isUserLocked, ROLES, type User } from '../users';
@@ -73,10 +73,7 @@ export function addUserRoutes(router: Hono, state: ControllerState): void {
 
 function getUser({ users }: ControllerState, userName: string): User {
   const user = users.find(({ name }) => name === userName);
-  if (!user) {
-    throw new RefusalError('NOT_FOUND', `This controller has no user named ${userName}.`);
-  }
-  return user;
+  return user ?? throwNotFound(`user named ${userName}`);
 }
 
 function serializeUser(user: User): ControllerUser {
@@ -112,7 +109,7 @@ function revokeSessions(state: ControllerState, user: User): void {
       session.isRevoked = true;
     }
   }
-  endUserCalibrations(state, user.name);
+  abortUserCalibrations(state, user.name);
 }
 
 function assertNameUnused({ users }: ControllerState, name: string): void {

@@ -6,12 +6,12 @@ import { isControlLoopOff } from '../http/interlocks';
 import { RefusalError } from '../http/RefusalError';
 import { requireRole } from '../http/requireRole';
 import { parseBody } from '../http/validation';
-import { recordChange } from '../records/recordEvent';
+import { getLabel, PARAMETER_KEYS } from '../parameters';
+import { recordChange } from '../records/events';
 import { applyChange } from '../simulation/applyChange';
-import { getLabel, PARAMETER_KEYS } from '../simulation/parameterModels';
 import { stopControlLoops } from '../simulation/run';
-import { createDefaultAlarmLimit, getVessel, VESSEL_IDS } from '../simulation/vessels';
 import type { ControllerState } from '../state';
+import { getVessel, getVesselLimits, VESSEL_IDS } from '../vessels';
 
 const vesselChangeSchema = v.strictObject({
   currentVesselId: v.picklist(VESSEL_IDS),
@@ -52,11 +52,8 @@ function changeVessel(state: ControllerState, vessel: Vessel): void {
   // A pending write could restart a control loop, or set a setpoint outside the new range.
   state.pendingWrites = [];
   for (const controlLoop of Object.values(state.controlLoops)) {
-    const { min, max, setpoint } = vessel.defaults[controlLoop.key];
-    controlLoop.min = min;
-    controlLoop.max = max;
-    controlLoop.alarmLimit = createDefaultAlarmLimit(vessel, controlLoop.key);
-    applyChange(state, controlLoop.key, { setpoint });
+    Object.assign(controlLoop, getVesselLimits(vessel, controlLoop.key));
+    applyChange(state, controlLoop.key, { setpoint: vessel.defaults[controlLoop.key].setpoint });
   }
 }
 

@@ -1,8 +1,9 @@
-import { createRunRecord } from '../records/runRecord';
+import { createRun } from '../records/runs';
 import type { ControllerState } from '../state';
-import { HOUR_MS } from '../time';
 import { createRunningControlLoops } from './initialControlLoops';
-import { convertProgressToTimeMs, OPERATOR_CHANGE, OPERATOR_NOTE, type PastRun } from './pastRun';
+import { addPastAlarms } from './pastAlarms';
+import { addTimeline, type TimelineEntry } from './pastEvents';
+import { addRunSamples, type Curves } from './pastSamples';
 
 const DO_CONTROL_START_PROGRESS = 0.3;
 const GAS_FLOW_STEP_PROGRESS = 0.35;
@@ -10,53 +11,65 @@ const BATCH_END_PROGRESS = 0.4;
 const FEED_START_PROGRESS = 0.42;
 const SECOND_STIRRER_STEP_PROGRESS = 0.75;
 const PH_CYCLE_COUNT = 10;
-const NOTE_AGE_MS = 2 * HOUR_MS;
 
-/** Each curve ends at the initial value of its control loop. */
-const CURVES: PastRun['curves'] = {
-  temp: () => 37,
+/** Each ends at the setpoint of its control loop. */
+const CURVES: Curves = {
   stirrer: calculateStirrerSpeed,
   pH: (progress) => 7 + 0.02 * Math.sin(2 * Math.PI * PH_CYCLE_COUNT * progress),
   DO: calculateDissolvedOxygen,
   gasFlow: (progress) => (progress < GAS_FLOW_STEP_PROGRESS ? 1.2 : 2),
-  foam: () => 0,
   substrateA: calculateFeedRate,
-  substrateB: () => 0,
-  level: () => 0,
 };
 
-const CULTURE_SAMPLES = [
+const FEED_START_TEXT = 'Substrate A mode changed from Off to Auto';
+const TIMELINE: TimelineEntry[] = [
+  { progress: 0, text: 'Run started' },
   { progress: 0.05, od600: 0.48, dilutionFactor: 1, glucose: 9.8 },
   { progress: 0.2, od600: 0.39, dilutionFactor: 5, glucose: 8.6 },
   { progress: 0.375, od600: 0.51, dilutionFactor: 20, glucose: 1.7 },
+  { progress: FEED_START_PROGRESS, text: FEED_START_TEXT, parameterKey: 'substrateA' },
   { progress: 0.65, od600: 0.5, dilutionFactor: 50, glucose: 0.1 },
   { progress: 0.85, od600: 0.4, dilutionFactor: 100, glucose: 0.1 },
+  { progress: 16 / 18, text: 'Refilled the base bottle', type: 'note' },
 ];
 
-/** Describes a fed-batch at 37 °C that is still in progress. */
-export function createCurrentRun(state: ControllerState, startedAtMs: number): PastRun {
-  const range = { fromMs: startedAtMs, toMs: state.currentTimeMs };
-  const controlLoops = createRunningControlLoops();
-  controlLoops.stirrer.setpoint = CURVES.stirrer(0);
-  controlLoops.gasFlow.setpoint = CURVES.gasFlow(0);
-  controlLoops.substrateA.setpoint = CURVES.substrateA(FEED_START_PROGRESS);
+export interface HistoryOptions {
+  /** The number of cleared alarms in the current run. */
+  pastAlarmCount?: number;
+  /** How many of the newest of those alarms are unacknowledged. */
+  openAlarmCount?: number;
+  /** If set, this number of notes in that run replaces all events, including samples. */
+  pastEventCount?: number;
+}
+
+/** Adds the history of a fed-batch at 37 °C that is still in progress. */
+export function addCurrentRun(
+  state: ControllerState,
+  startedAtMs: number,
+  { pastAlarmCount = 3, openAlarmCount = 0, pastEventCount }: HistoryOptions,
+): void {
+  const runRange = { fromMs: startedAtMs, toMs: state.currentTimeMs };
+  const controlLoops = createRunningControlLoops({ stirrer: 400, gasFlow: 1.2, substrateA: 5 });
   controlLoops.substrateA.mode = 'off';
-  return {
-    record: createRunRecord({ ...state, currentTimeMs: startedAtMs, controlLoops }, 'operator'),
-    range,
-    curves: CURVES,
-    cultureSamples: CULTURE_SAMPLES,
-    events: [
-      { ...OPERATOR_CHANGE, timeMs: startedAtMs, text: 'Run started' },
-      {
-        ...OPERATOR_CHANGE,
-        timeMs: convertProgressToTimeMs(range, FEED_START_PROGRESS),
-        parameterKey: 'substrateA',
-        text: 'Substrate A mode changed from Off to Auto',
-      },
-      { ...OPERATOR_NOTE, timeMs: range.toMs - NOTE_AGE_MS, text: 'Refilled the base bottle' },
-    ],
-  };
+  const run = createRun({ ...state, currentTimeMs: startedAtMs, controlLoops }, 'operator', {});
+  state.runs.push(run);
+  addPastAlarms(state.alarmLog, runRange, pastAlarmCount, openAlarmCount);
+  addRunSamples(state, runRange, CURVES);
+  if (pastEventCount === undefined) {
+    addTimeline(state, run, runRange, TIMELINE);
+  } else {
+    state.eventLog = [];
+    state.runs.forEach((pastRun) => (pastRun.sampleEvents = []));
+    addTimeline(state, run, runRange, createNotes(pastEventCount));
+  }
+}
+
+function createNotes(noteCount: number): TimelineEntry[] {
+  return Array.from({ length: noteCount }, (_, index) => ({
+    progress: (index + 1) / (noteCount + 1),
+    text: `Sample ${index + 1}`,
+    type: 'note',
+  }));
 }
 
 function calculateStirrerSpeed(progress: number): number {

@@ -1,26 +1,31 @@
 import type { ControlMode, ParameterKey } from '../../../src/domain/parameters/parameter';
+import type { PidSettings } from '../../../src/domain/parameters/pid';
+import type { PidKey } from '../parameters';
 import { ALARM_TYPES } from '../simulation/alarmRules';
 import type { ControlLoop, ControlLoops, PumpState } from '../simulation/controlLoop';
-import { getValueWithoutRun, type PidKey } from '../simulation/parameterModels';
-import { createDefaultAlarmLimit, getVessel, INITIAL_VESSEL_ID } from '../simulation/vessels';
+import { DO_WITHOUT_CULTURE, DYNAMICS } from '../simulation/dynamics';
+import { getVessel, getVesselLimits, INITIAL_VESSEL_ID } from '../vessels';
 
-const DEFAULT_PID_TERMS = { p: 25, i: 600, d: 0, deadband: 0 };
 const DEFAULT_DOSE_TIME_SEC = 5;
 const NOMINAL_MAX_FLOW_ML_PER_HOUR = 100;
 
-/** Returns the control loops of a fed-batch run in steady state. */
-export function createRunningControlLoops(): ControlLoops {
-  return {
-    temp: createPidControlLoop('temp', 37),
-    stirrer: createPidControlLoop('stirrer', 800),
-    pH: createPidControlLoop('pH', 7),
-    DO: createPidControlLoop('DO', 30),
-    gasFlow: createPidControlLoop('gasFlow', 2),
+/** Returns the control loops of a fed-batch in steady state. `setpoints` replace the defaults. */
+export function createRunningControlLoops(setpoints: Record<string, number> = {}): ControlLoops {
+  const controlLoops = {
+    temp: { ...createControlLoop('temp', 'auto', 37), pidSettings: createPid('temp') },
+    stirrer: { ...createControlLoop('stirrer', 'auto', 800), pidSettings: createPid('stirrer') },
+    pH: { ...createControlLoop('pH', 'auto', 7), pidSettings: createPid('pH') },
+    DO: { ...createControlLoop('DO', 'auto', 30), pidSettings: createPid('DO') },
+    gasFlow: { ...createControlLoop('gasFlow', 'auto', 2), pidSettings: createPid('gasFlow') },
     foam: { ...createControlLoop('foam', 'auto', 0), doseTimeSec: DEFAULT_DOSE_TIME_SEC },
     substrateA: { ...createControlLoop('substrateA', 'auto', 20), pump: createPumpState(118) },
     substrateB: { ...createControlLoop('substrateB', 'off', 0), pump: createPumpState(0) },
     level: { ...createControlLoop('level', 'off', 0), doseTimeSec: DEFAULT_DOSE_TIME_SEC },
   };
+  for (const controlLoop of Object.values(controlLoops)) {
+    controlLoop.setpoint = setpoints[controlLoop.key] ?? controlLoop.setpoint;
+  }
+  return controlLoops;
 }
 
 /** Returns control loops that are off and have dosed nothing, with the setpoints of a run. */
@@ -28,37 +33,29 @@ export function createIdleControlLoops(): ControlLoops {
   const controlLoops = createRunningControlLoops();
   for (const controlLoop of Object.values(controlLoops)) {
     controlLoop.mode = 'off';
-    controlLoop.processValue = getValueWithoutRun(controlLoop.key);
+    controlLoop.processValue = DYNAMICS[controlLoop.key].idleValue;
   }
+  controlLoops.DO.processValue = DO_WITHOUT_CULTURE;
   controlLoops.substrateA.pump.totalVolumeMl = 0;
   return controlLoops;
 }
 
-function createPidControlLoop(key: PidKey, setpoint: number): ControlLoops[PidKey] {
-  return {
-    ...createControlLoop(key, 'auto', setpoint),
-    pidSettings: { parameterKey: key, ...DEFAULT_PID_TERMS },
-  };
-}
-
 function createControlLoop(key: ParameterKey, mode: ControlMode, setpoint: number): ControlLoop {
-  const vessel = getVessel(INITIAL_VESSEL_ID);
-  const { min, max } = vessel.defaults[key];
-  const inactiveMonitor = { dueAtMs: null, suppressedUntilMs: null, activeAlarm: null };
   return {
+    ...getVesselLimits(getVessel(INITIAL_VESSEL_ID), key),
     key,
     mode,
     setpoint,
     isApproaching: true,
-    min,
-    max,
     manualOutput: 0,
     processValue: setpoint,
     calibrationOffset: 0,
-    readingOverride: null,
-    alarmLimit: createDefaultAlarmLimit(vessel, key),
-    alarmMonitors: ALARM_TYPES.map((type) => ({ type, ...inactiveMonitor })),
+    alarmMonitors: ALARM_TYPES.map((type) => ({ type })),
   };
+}
+
+function createPid(parameterKey: PidKey): PidSettings {
+  return { parameterKey, p: 25, i: 600, d: 0, deadband: 0 };
 }
 
 function createPumpState(totalVolumeMl: number): PumpState {

@@ -30,13 +30,14 @@ const PUMP_RESULT: CalibrationResult = {
 /** pH, DO and substrate A were calibrated 1 h before the run, if there is one. */
 export function createProbes(runStartedAtMs: number | null): Record<ProbeKey, Probe> {
   function createProbe(probeKey: ProbeKey, result?: CalibrationResult): Probe {
-    const probe: Probe = { saved: null, calibratedAt: null, inProgress: null, heldRaw: null };
-    if (result && runStartedAtMs !== null) {
-      const performedAt = formatTimestamp(runStartedAtMs - HOUR_MS);
-      probe.saved = { ...result, probeKey, status: 'saved', performedBy: 'operator', performedAt };
-      probe.calibratedAt = performedAt;
+    if (!result || runStartedAtMs === null) {
+      return { saved: null, calibratedAt: null };
     }
-    return probe;
+    const performedAt = formatTimestamp(runStartedAtMs - HOUR_MS);
+    return {
+      saved: { ...result, probeKey, status: 'saved', performedBy: 'operator', performedAt },
+      calibratedAt: performedAt,
+    };
   }
 
   return {

@@ -1,7 +1,7 @@
 import { parse } from 'papaparse';
 
 import type { ParameterKey } from '../../../src/domain/parameters/parameter';
-import { PARAMETER_KEYS } from '../simulation/parameterModels';
+import { PARAMETER_KEYS } from '../parameters';
 
 const REQUIRED_COLUMN_NAMES = ['time', 'parameter', 'value'];
 const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:?\d\d)$/;

@@ -2,47 +2,19 @@ import type { TimeRange } from '../../../src/domain/trend/trend';
 import type { AlarmCause, AlarmLog } from '../records/AlarmLog';
 import { MINUTE_MS } from '../time';
 
-interface AlarmTemplate {
-  cause: AlarmCause;
-  durationMs: number;
-  acknowledgedBy: string;
-}
+type PastAlarm = [cause: AlarmCause, durationMinutes: number, acknowledgedBy: string];
+
+const TEMP_OVERSHOOT = { type: 'overshoot', setpoint: 37, isApproaching: false };
 
 /** Newest first. A longer history repeats them. */
-const ALARM_TEMPLATES: readonly AlarmTemplate[] = [
-  {
-    cause: {
-      parameterKey: 'temp',
-      type: 'overshoot',
-      value: 37.7,
-      limit: 37.5,
-      setpoint: 37,
-      isApproaching: false,
-    },
-    durationMs: 12 * MINUTE_MS,
-    acknowledgedBy: 'operator',
-  },
-  {
-    cause: { parameterKey: 'DO', type: 'low', value: 14.2, limit: 15 },
-    durationMs: 4 * MINUTE_MS,
-    acknowledgedBy: 'admin',
-  },
-  {
-    cause: { parameterKey: 'foam', type: 'high', value: 1, limit: 1 },
-    durationMs: 2 * MINUTE_MS,
-    acknowledgedBy: 'operator',
-  },
-  {
-    cause: { parameterKey: 'pH', type: 'sensorFault', value: null, limit: null },
-    durationMs: 6 * MINUTE_MS,
-    acknowledgedBy: 'admin',
-  },
+const PAST_ALARMS: PastAlarm[] = [
+  [{ parameterKey: 'temp', ...TEMP_OVERSHOOT, value: 37.7, limit: 37.5 }, 12, 'operator'],
+  [{ parameterKey: 'DO', type: 'low', value: 14.2, limit: 15 }, 4, 'admin'],
+  [{ parameterKey: 'foam', type: 'high', value: 1, limit: 1 }, 2, 'operator'],
+  [{ parameterKey: 'pH', type: 'sensorFault', value: null, limit: null }, 6, 'admin'],
 ];
 
-/**
- * Adds cleared alarms, evenly spaced between `fromMs` and `toMs`. All but the newest
- * `openAlarmCount` are acknowledged.
- */
+/** Adds evenly spaced, cleared alarms. All but the newest `openAlarmCount` are acknowledged. */
 export function addPastAlarms(
   alarmLog: AlarmLog,
   { fromMs, toMs }: TimeRange,
@@ -50,15 +22,15 @@ export function addPastAlarms(
   openAlarmCount: number,
 ): void {
   const intervalMs = Math.floor((toMs - fromMs) / (alarmCount + 1));
-  for (let historyIndex = alarmCount - 1; historyIndex >= 0; historyIndex -= 1) {
-    const template = ALARM_TEMPLATES[historyIndex % ALARM_TEMPLATES.length] as AlarmTemplate;
-    const raisedAtMs = toMs - (historyIndex + 1) * intervalMs;
+  for (let index = alarmCount - 1; index >= 0; index -= 1) {
+    const [cause, durationMinutes, userName] = PAST_ALARMS[index % PAST_ALARMS.length] as PastAlarm;
+    const raisedAtMs = toMs - (index + 1) * intervalMs;
     // In a dense history, the full duration would overlap the next alarm or end after `toMs`.
-    const clearedAtMs = raisedAtMs + Math.min(template.durationMs, intervalMs);
-    const alarm = alarmLog.raiseAlarm(template.cause, raisedAtMs);
+    const clearedAtMs = raisedAtMs + Math.min(durationMinutes * MINUTE_MS, intervalMs);
+    const alarm = alarmLog.raiseAlarm(cause, raisedAtMs);
     alarmLog.clearAlarm(alarm, clearedAtMs);
-    if (historyIndex >= openAlarmCount) {
-      alarmLog.acknowledgeAlarm(alarm, template.acknowledgedBy, clearedAtMs);
+    if (index >= openAlarmCount) {
+      alarmLog.acknowledgeAlarms([alarm], userName, clearedAtMs);
     }
   }
 }

@@ -1,33 +1,32 @@
 import type { TimeRange } from '../../../src/domain/trend/trend';
-import type { EventLog } from '../records/EventLog';
-import { createSampleEvent } from '../records/sampleEvents';
+import { type EventOptions, recordEvent } from '../records/events';
+import { recordSample } from '../records/sampleEvents';
+import type { ControllerState, StoredRun } from '../state';
 import { formatTimestamp } from '../time';
-import { convertProgressToTimeMs, OPERATOR_NOTE, type PastEvent, type PastRun } from './pastRun';
 
 const SAMPLE_VOLUME_ML = 5;
 
-export function addRunEvents(eventLog: EventLog, run: PastRun): void {
-  // In a short run, an event with a fixed age can lie before the start.
-  const events = [...run.events, ...listSampleEvents(run)]
-    .filter(({ timeMs }) => timeMs >= run.range.fromMs)
-    .sort((first, second) => first.timeMs - second.timeMs)
-    .map(({ timeMs, ...event }) => eventLog.appendEvent(timeMs, event));
-  run.record.sampleEvents = events.filter(({ type }) => type === 'sample');
-}
+/** An event or a sample of the operator. `progress` goes from 0 to 1 over the run. */
+export type TimelineEntry = { progress: number } & (
+  ({ text: string } & EventOptions) | { od600: number; dilutionFactor: number; glucose: number }
+);
 
-/** Adds `noteCount` evenly spaced notes. */
-export function addNotes(eventLog: EventLog, range: TimeRange, noteCount: number): void {
-  for (let noteNumber = 1; noteNumber <= noteCount; noteNumber += 1) {
-    const timeMs = convertProgressToTimeMs(range, noteNumber / (noteCount + 1));
-    eventLog.appendEvent(timeMs, { ...OPERATOR_NOTE, text: `Sample ${noteNumber}` });
+/** `entries` must be in ascending order of `progress`. */
+export function addTimeline(
+  state: ControllerState,
+  run: StoredRun,
+  { fromMs, toMs }: TimeRange,
+  entries: TimelineEntry[],
+): void {
+  for (const { progress, ...entry } of entries) {
+    const pastState = { ...state, currentTimeMs: fromMs + Math.round(progress * (toMs - fromMs)) };
+    if ('text' in entry) {
+      const { text, ...options } = entry;
+      recordEvent(pastState, 'operator', text, options);
+    } else {
+      const drawnAt = formatTimestamp(pastState.currentTimeMs);
+      const sample = { drawnAt, ...entry, cellDensity: null, volumeMl: SAMPLE_VOLUME_ML };
+      recordSample(pastState, 'operator', run, sample);
+    }
   }
-}
-
-function listSampleEvents({ record, range, cultureSamples }: PastRun): PastEvent[] {
-  return cultureSamples.map(({ progress, ...values }) => {
-    const timeMs = convertProgressToTimeMs(range, progress);
-    const drawnAt = formatTimestamp(timeMs);
-    const sample = { drawnAt, ...values, cellDensity: null, volumeMl: SAMPLE_VOLUME_ML };
-    return { timeMs, ...createSampleEvent(record, 'operator', { sample }) };
-  });
 }

@@ -1,14 +1,10 @@
-import type { AlarmRecord } from '../records/AlarmLog';
-import { addNoise } from '../simulation/noise';
-import {
-  getValueWithoutRun,
-  PARAMETER_KEYS,
-  PARAMETER_MODELS,
-} from '../simulation/parameterModels';
+import type { ParameterKey } from '../../../src/domain/parameters/parameter';
+import type { TimeRange } from '../../../src/domain/trend/trend';
+import { isContactSensor } from '../parameters';
+import type { StoredAlarm } from '../records/AlarmLog';
+import { addNoise } from '../simulation/sensor';
 import type { ControllerState } from '../state';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
-import type { LoggerRow } from './parseLoggerCsv';
-import type { PastRun } from './pastRun';
 
 const SAMPLE_INTERVAL_MS = 5 * SECOND_MS;
 /** A longer run has a multiple of the sample interval, which bounds the cost of its trend. */
@@ -16,80 +12,41 @@ const MAX_FULL_RESOLUTION_MS = 14 * 24 * HOUR_MS;
 /** Equal to the alarm delay of a contact sensor, whose contact starts with the ramp. */
 const EXCURSION_RAMP_MS = MINUTE_MS;
 
-/** Fills the history since the boot with the values of a vessel without a run. */
-export function addIdleSamples({ history, bootedAtMs, createdAtMs }: ControllerState): void {
-  for (const key of PARAMETER_KEYS) {
-    history.appendSegment(key, {
-      kind: 'periodic',
-      startMs: bootedAtMs,
-      intervalMs: SAMPLE_INTERVAL_MS,
-      calculateValue: (timeMs) => addNoise(key, getValueWithoutRun(key), timeMs - createdAtMs),
-    });
-  }
-}
+/** Each maps the progress of a run, from 0 to 1, to a value without noise. */
+export type Curves = Partial<Record<ParameterKey, (progress: number) => number>>;
 
 /**
- * Fills the history from `startMs` with each curve of the run and the excursion of its newest alarm.
- * Before the run, the value is the curve's first.
+ * Fills the history since the boot. During the run, a parameter follows its curve or else its
+ * setpoint, with the excursion of its newest alarm. Before the run, it has its first value.
  */
-export function addRunSamples(
-  { history, alarmLog, createdAtMs }: ControllerState,
-  { range, curves }: PastRun,
-  startMs: number,
-): void {
-  const durationMs = range.toMs - range.fromMs;
-  const intervalMs =
-    SAMPLE_INTERVAL_MS * Math.max(Math.ceil(durationMs / MAX_FULL_RESOLUTION_MS), 1);
-  const alarms = alarmLog.listAlarmsRaisedIn(range);
-  for (const key of PARAMETER_KEYS) {
-    const alarm = alarms.findLast(({ cause }) => cause.parameterKey === key);
-    const calculateValue = (timeMs: number): number => {
-      const value = curves[key](timeMs < range.fromMs ? 0 : (timeMs - range.fromMs) / durationMs);
-      return addNoise(
-        key,
-        alarm ? addExcursion(value, alarm, timeMs) : value,
-        timeMs - createdAtMs,
-      );
+export function addRunSamples(state: ControllerState, range: TimeRange, curves: Curves): void {
+  const durationMs = Math.max(range.toMs - range.fromMs, 1);
+  const intervalMs = SAMPLE_INTERVAL_MS * Math.ceil(durationMs / MAX_FULL_RESOLUTION_MS);
+  const alarms = state.alarmLog.listAlarmsRaisedIn(range);
+  for (const { key, setpoint } of Object.values(state.controlLoops)) {
+    const addExcursion = createExcursion(alarms.findLast((alarm) => alarm.parameterKey === key));
+    const value = (timeMs: number): number => {
+      const baseValue = curves[key]?.(Math.max(timeMs - range.fromMs, 0) / durationMs) ?? setpoint;
+      return addNoise(state, key, addExcursion(baseValue, timeMs), timeMs);
     };
-    history.appendSegment(key, { kind: 'periodic', startMs, intervalMs, calculateValue });
+    state.history.appendSegment(key, { startMs: state.bootedAtMs, intervalMs, value });
   }
 }
 
-/** Shifts `rows` so that the last is at the current time. */
-export function addReplayedSamples(state: ControllerState, rows: readonly LoggerRow[]): void {
-  const offsetMs = state.currentTimeMs - getRowTimeMs(rows.at(-1));
-  for (const { timeMs, key, value } of rows) {
-    const startMs = timeMs + offsetMs;
-    state.history.appendSegment(
-      key,
-      value === null
-        ? { kind: 'sensorFault', startMs, value }
-        : { kind: 'singleSample', startMs, value },
-    );
+/** The result reaches the alarm's value at `raisedAt`, and `baseValue` again at `clearedAt`. */
+function createExcursion(alarm?: StoredAlarm): (baseValue: number, timeMs: number) => number {
+  if (!alarm?.clearedAt || alarm.value === null) {
+    return (baseValue) => baseValue;
   }
-}
-
-export function getReplayDurationMs(rows: readonly LoggerRow[]): number {
-  return getRowTimeMs(rows.at(-1)) - getRowTimeMs(rows.at(0));
-}
-
-/** The result reaches the alarm's value at `raisedAtMs`, and `baseValue` again at `clearedAtMs`. */
-function addExcursion(baseValue: number, alarm: AlarmRecord, timeMs: number): number {
-  const { cause, raisedAtMs, clearedAtMs: endMs } = alarm;
-  const startMs = raisedAtMs - EXCURSION_RAMP_MS;
-  if (cause.value === null || endMs === null || timeMs < startMs || timeMs >= endMs) {
-    return baseValue;
-  }
-  if (PARAMETER_MODELS[cause.parameterKey].isContactSensor) {
-    return cause.value;
-  }
-  const weight = Math.min(timeMs - startMs, endMs - timeMs, EXCURSION_RAMP_MS) / EXCURSION_RAMP_MS;
-  return baseValue + weight * (cause.value - baseValue);
-}
-
-function getRowTimeMs(row: LoggerRow | undefined): number {
-  if (!row) {
-    throw new Error('replayRows must not be empty');
-  }
-  return row.timeMs;
+  const { parameterKey, value } = alarm;
+  const startMs = Date.parse(alarm.raisedAt) - EXCURSION_RAMP_MS;
+  const endMs = Date.parse(alarm.clearedAt);
+  return (baseValue, timeMs) => {
+    if (timeMs < startMs || timeMs >= endMs) {
+      return baseValue;
+    }
+    const rampMs = Math.min(timeMs - startMs, endMs - timeMs, EXCURSION_RAMP_MS);
+    const weight = isContactSensor(parameterKey) ? 1 : rampMs / EXCURSION_RAMP_MS;
+    return baseValue + weight * (value - baseValue);
+  };
 }

@@ -1,11 +1,11 @@
 import type { ParameterKey } from '../../../src/domain/parameters/parameter';
+import { PARAMETERS } from '../parameters';
 import { describeChanges } from '../records/describeChanges';
-import { recordChange } from '../records/recordEvent';
-import { isRunInProgress } from '../records/runRecord';
+import { recordChange } from '../records/events';
+import { isRunInProgress } from '../records/runs';
 import type { ControllerState } from '../state';
 import { SECOND_MS } from '../time';
-import type { ControlLoop, ParameterChange, PumpChange, PumpState } from './controlLoop';
-import { PARAMETER_MODELS } from './parameterModels';
+import type { ControlLoop, ParameterChange } from './controlLoop';
 import { readParameter } from './readParameter';
 import { beginStartupSuppression } from './updateAlarms';
 
@@ -29,8 +29,10 @@ export function applyChange(
     // Bumpless transfer: manual mode starts from the output of the previous mode.
     controlLoop.manualOutput = readParameter(state, key).output;
     controlLoop.mode = change.mode;
-  } else if (controlLoop.pump) {
-    applyPumpChange(controlLoop.pump, change);
+  } else if (controlLoop.pump && 'bottleVolumeMl' in change) {
+    controlLoop.pump.bottleVolumeMl = change.bottleVolumeMl;
+  } else if (controlLoop.pump && 'profileElapsedSec' in change) {
+    controlLoop.pump.profileElapsedMs = Math.round(change.profileElapsedSec * SECOND_MS);
   }
 }
 
@@ -46,17 +48,9 @@ export function writeParameter(
   recordChange(state, userName, text, { parameterKey: key });
 }
 
-function applyPumpChange(pump: PumpState, change: PumpChange): void {
-  if ('bottleVolumeMl' in change) {
-    pump.bottleVolumeMl = change.bottleVolumeMl;
-  } else {
-    pump.profileElapsedMs = Math.round(change.profileElapsedSec * SECOND_MS);
-  }
-}
-
 /** Takes the control loop before the change, and returns null if nothing changes. */
 function describeParameterChange(controlLoop: ControlLoop, change: ParameterChange): string | null {
-  const { label, unit, decimalCount } = PARAMETER_MODELS[controlLoop.key];
+  const { label, unit, decimalCount } = PARAMETERS[controlLoop.key];
   const { manualOutput, pump } = controlLoop;
   const oldValues = {
     ...controlLoop,

@@ -1,115 +1,68 @@
-import type { CalibrationResult, ProbeKey } from '../../../src/domain/calibration/calibration';
-import type { ParameterKey } from '../../../src/domain/parameters/parameter';
-import { recordSystemEvent } from '../records/recordEvent';
-import { findRunInProgress } from '../records/runRecord';
-import type { ControllerState } from '../state';
-import { formatTimestamp, MINUTE_MS } from '../time';
-import { getLabel, isProbeKey, isPumpKey, PROBE_KEYS } from './parameterModels';
+import type { Calibration, ProbeKey } from '../../../src/domain/calibration/calibration';
+import { getLabel, isProbeKey, isPumpKey, PROBE_KEYS } from '../parameters';
+import { recordEvent } from '../records/events';
+import { findRunInProgress } from '../records/runs';
+import type { CalibrationInProgress, ControllerState } from '../state';
+import { MINUTE_MS } from '../time';
 import { stopDose } from './pumps';
-import { convertPhToPotential, convertPotentialToPh, readRawSignal } from './rawSignal';
-import { recordReading } from './sensor';
+import { convertPhToPotential, convertPotentialToPh } from './rawSignal';
+import { setProcessValue } from './sensor';
 
-const INACTIVITY_TIMEOUT_MS = 10 * MINUTE_MS;
+export const CALIBRATION_TIMEOUT_MS = 10 * MINUTE_MS;
 
 /** Returns null unless the parameter has a calibration in progress. */
-export function getCalibratingUserName(state: ControllerState, key: ParameterKey): string | null {
+export function getCalibratingUserName(state: ControllerState, key: string): string | null {
   return isProbeKey(key) ? (state.probes[key].inProgress?.userName ?? null) : null;
 }
 
-/** The first step also starts the calibration. Repeating the current step has no effect. */
-export function startCalibrationStep(
-  state: ControllerState,
-  key: ProbeKey,
-  userName: string,
-  ref: number,
-): void {
-  if (state.probes[key].inProgress?.ref === ref) {
-    return;
+export function saveCalibration(state: ControllerState, calibration: Calibration): void {
+  const { probeKey, type, slope, performedAt } = calibration;
+  const { pH } = state.controlLoops;
+  const potentialMv = convertPhToPotential(state, pH.processValue);
+  endCalibration(state, probeKey);
+  state.probes[probeKey].saved = calibration;
+  findRunInProgress(state)?.calibrations.push(calibration);
+  if (type !== 'pH1pt') {
+    state.probes[probeKey].calibratedAt = performedAt;
   }
-  state.probes[key].inProgress = {
-    userName,
-    expiresAtMs: state.currentTimeMs + INACTIVITY_TIMEOUT_MS,
-    ref,
-    stepStartedAtMs: state.currentTimeMs,
-    stepStartRaw: readRawSignal(state, key)?.raw ?? null,
-  };
-}
-
-/** Has no effect unless `userName` is calibrating the probe. */
-export function restartCalibrationTimeout(
-  state: ControllerState,
-  key: ProbeKey,
-  userName: string,
-): void {
-  const { inProgress } = state.probes[key];
-  if (inProgress?.userName === userName) {
-    inProgress.expiresAtMs = state.currentTimeMs + INACTIVITY_TIMEOUT_MS;
-  }
-}
-
-export function saveCalibration(
-  state: ControllerState,
-  key: ProbeKey,
-  userName: string,
-  result: CalibrationResult,
-): void {
-  endCalibration(state, key);
-  const probe = state.probes[key];
-  const potentialMv = convertPhToPotential(state, state.controlLoops.pH.processValue);
-  const performedAt = formatTimestamp(state.currentTimeMs);
-  probe.saved = { ...result, probeKey: key, status: 'saved', performedBy: userName, performedAt };
-  findRunInProgress(state)?.calibrations.push(probe.saved);
-  if (result.type !== 'pH1pt') {
-    probe.calibratedAt = performedAt;
-  }
-  if (isPumpKey(key)) {
-    state.controlLoops[key].pump.maxFlowMlPerHour = result.slope;
-  } else if (key === 'pH') {
-    setReportedPh(state, convertPotentialToPh(state, potentialMv));
+  if (isPumpKey(probeKey)) {
+    state.controlLoops[probeKey].pump.maxFlowMlPerHour = slope;
+  } else if (probeKey === 'pH') {
+    const reportedPh = convertPotentialToPh(state, potentialMv);
+    pH.calibrationOffset += reportedPh - pH.processValue;
+    setProcessValue(state, pH, reportedPh);
   }
 }
 
 /** Ends the calibration in progress, if any, and its dose. The saved calibration remains. */
 export function endCalibration(state: ControllerState, key: ProbeKey): void {
-  const probe = state.probes[key];
-  if (probe.inProgress && isPumpKey(key)) {
+  if (state.probes[key].inProgress && isPumpKey(key)) {
     stopDose(state, key);
   }
-  probe.inProgress = null;
+  state.probes[key].inProgress = undefined;
 }
 
-/** Ends the calibration in progress, if any, without a user's request, and records `reason`. */
-export function abortCalibration(state: ControllerState, key: ProbeKey, reason: string): void {
-  if (state.probes[key].inProgress) {
-    endCalibration(state, key);
-    recordSystemEvent(state, `${getLabel(key)} calibration cancelled: ${reason}`, key);
-  }
-}
-
-export function endUserCalibrations(state: ControllerState, userName: string): void {
-  for (const key of PROBE_KEYS) {
-    if (getCalibratingUserName(state, key) === userName) {
-      abortCalibration(state, key, `${userName} was signed out`);
+/** Ends the matching calibrations in progress without a user's request, and records `reason`. */
+export function abortCalibrations(
+  state: ControllerState,
+  reason: string,
+  isMatch: (calibration: CalibrationInProgress) => boolean,
+): void {
+  for (const parameterKey of PROBE_KEYS) {
+    const { inProgress } = state.probes[parameterKey];
+    if (inProgress && isMatch(inProgress)) {
+      endCalibration(state, parameterKey);
+      const text = `${getLabel(parameterKey)} calibration cancelled: ${reason}`;
+      recordEvent(state, null, text, { type: 'system', parameterKey });
     }
   }
 }
 
-export function endExpiredCalibrations(state: ControllerState): void {
-  for (const key of PROBE_KEYS) {
-    if (state.currentTimeMs >= getCalibrationExpiryMs(state, key)) {
-      abortCalibration(state, key, `no activity for ${INACTIVITY_TIMEOUT_MS / MINUTE_MS} min`);
-    }
-  }
+export function abortUserCalibrations(state: ControllerState, name: string): void {
+  abortCalibrations(state, `${name} was signed out`, ({ userName }) => userName === name);
 }
 
-/** Returns `Infinity` unless the probe has a calibration in progress. */
-export function getCalibrationExpiryMs(state: ControllerState, key: ProbeKey): number {
-  return state.probes[key].inProgress?.expiresAtMs ?? Infinity;
-}
-
-function setReportedPh(state: ControllerState, ph: number): void {
-  const controlLoop = state.controlLoops.pH;
-  controlLoop.calibrationOffset += ph - controlLoop.processValue;
-  controlLoop.processValue = ph;
-  recordReading(state, controlLoop);
+export function abortExpiredCalibrations(state: ControllerState): void {
+  const reason = `no activity for ${CALIBRATION_TIMEOUT_MS / MINUTE_MS} min`;
+  abortCalibrations(state, reason, ({ expiresAtMs }) => expiresAtMs <= state.currentTimeMs);
 }

@@ -3,43 +3,34 @@ import type { AlarmLimit } from '../../../src/domain/alarms/alarmLimit';
 import type { FeedStep } from '../../../src/domain/feed/feedProfile';
 import type { ControlMode, ParameterKey, PumpKey } from '../../../src/domain/parameters/parameter';
 import type { PidSettings } from '../../../src/domain/parameters/pid';
-import type { AlarmRecord } from '../records/AlarmLog';
-import type { PidKey } from './parameterModels';
+import type { PidKey } from '../parameters';
+import type { StoredAlarm } from '../records/AlarmLog';
 
 export type ParameterChange =
   | { setpoint: number }
   | { mode: ControlMode }
   | { output: number }
   | { doseTimeSec: number }
-  | PumpChange;
-
-export type PumpChange = { profileElapsedSec: number } | { bottleVolumeMl: number | null };
+  | { profileElapsedSec: number }
+  | { bottleVolumeMl: number | null };
 
 /** Replaces the sensor's reading. The simulated process continues to advance. */
 export interface ReadingOverride {
   /** Null is a sensor fault. */
   value: number | null;
   /** If set, `updatedAt` stays at this time. */
-  frozenAtMs?: number;
+  frozenAt?: string;
 }
 
 /** The state of one alarm type of one parameter. */
 export interface AlarmMonitor {
   type: AlarmType;
-  /** When the alarm will be raised if its condition persists; null unless a delay is running. */
-  dueAtMs: number | null;
-  /** When the start-up suppression times out; null unless it is in effect. */
-  suppressedUntilMs: number | null;
+  /** While a delay is running: when the alarm will be raised if its condition persists. */
+  dueAtMs?: number;
+  /** While the start-up suppression is in effect: when it times out. */
+  suppressedUntilMs?: number;
   /** The alarm that is raised and not yet cleared. */
-  activeAlarm: AlarmRecord | null;
-}
-
-export interface DoseRecord {
-  startedAtMs: number;
-  endsAtMs: number;
-  /** The flow into the vessel, which is 0 during a calibration. */
-  flowMlPerHour: number;
-  isRunning: boolean;
+  activeAlarm?: StoredAlarm;
 }
 
 /** The state that a substrate pump has in addition to its control loop. */
@@ -50,7 +41,13 @@ export interface PumpState {
   maxFlowMlPerHour: number;
   feedSteps: FeedStep[];
   profileElapsedMs: number;
-  lastDose: DoseRecord | null;
+  /** `flowMlPerHour` is the flow into the vessel, which is 0 during a calibration. */
+  lastDose: {
+    startedAtMs: number;
+    endsAtMs: number;
+    flowMlPerHour: number;
+    isRunning: boolean;
+  } | null;
 }
 
 export interface ControlLoop {
@@ -67,7 +64,7 @@ export interface ControlLoop {
   processValue: number;
   /** How far the calibrations since the start have moved the reading. */
   calibrationOffset: number;
-  readingOverride: ReadingOverride | null;
+  readingOverride?: ReadingOverride;
   alarmLimit: AlarmLimit;
   /** One for each alarm type, most severe first. */
   alarmMonitors: AlarmMonitor[];

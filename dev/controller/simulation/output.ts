@@ -1,46 +1,45 @@
+import type { Parameter } from '../../../src/domain/parameters/parameter';
+import { isContactSensor } from '../parameters';
 import type { ControlLoop } from './controlLoop';
-import { PARAMETER_MODELS } from './parameterModels';
+import { DYNAMICS } from './dynamics';
 import { DOSE_RATE_PERCENT, getProfileRatePercent } from './pumps';
 
-interface Output {
-  /** 0 to 100. */
-  percent: number;
-  label: string;
-}
+type Output = Pick<Parameter, 'output' | 'outputLabel'>;
+
+/** The actuator for a positive demand, and that for a negative one if there is any. */
+const ACTUATOR_LABELS: Partial<Record<string, [string, string?]>> = {
+  temp: ['Heat', 'Cool'],
+  pH: ['Base', 'Acid'],
+  DO: ['Oxygen'],
+  foam: ['Antifoam pump'],
+  level: ['Harvest pump'],
+};
 
 /** Returns what the control loop drives at `reading`; a null reading is a sensor fault. */
 export function calculateOutput(controlLoop: ControlLoop, reading: number | null): Output {
-  const model = PARAMETER_MODELS[controlLoop.key];
-  const { mode, pump } = controlLoop;
-  if (reading === null) {
-    return { percent: 0, label: model.outputLabel };
-  }
+  const demandPercent = reading === null ? 0 : calculateDemandPercent(controlLoop, reading);
+  const [forwardLabel, reverseLabel] = ACTUATOR_LABELS[controlLoop.key] ?? [''];
+  return demandPercent < 0 && reverseLabel
+    ? { output: Math.min(-demandPercent, 100), outputLabel: reverseLabel }
+    : { output: Math.min(Math.max(demandPercent, 0), 100), outputLabel: forwardLabel };
+}
+
+function calculateDemandPercent(controlLoop: ControlLoop, reading: number): number {
+  const { key, mode, setpoint, max, manualOutput, pump } = controlLoop;
   if (mode === 'off') {
-    return { percent: pump?.lastDose?.isRunning ? DOSE_RATE_PERCENT : 0, label: model.outputLabel };
+    return pump?.lastDose?.isRunning ? DOSE_RATE_PERCENT : 0;
   }
   if (mode === 'profile' && pump) {
-    return { percent: getProfileRatePercent(pump), label: model.outputLabel };
+    return getProfileRatePercent(pump.feedSteps, pump.profileElapsedMs);
   }
   if (mode === 'manual') {
-    return { percent: controlLoop.manualOutput, label: model.outputLabel };
+    return manualOutput;
   }
-  if (model.isContactSensor) {
-    return { percent: reading === 1 ? 100 : 0, label: model.outputLabel };
+  if (isContactSensor(key)) {
+    return reading === 1 ? 100 : 0;
   }
-  return calculateAutoOutput(controlLoop, reading);
-}
-
-/** The output that holds the setpoint in steady state, plus a proportional correction. */
-function calculateAutoOutput({ key, setpoint, max }: ControlLoop, reading: number): Output {
-  const { idleValue, feedbackGain, outputLabel, reverseOutputLabel } = PARAMETER_MODELS[key];
+  // The output that holds the setpoint in steady state, plus a proportional correction.
+  const { idleValue, feedbackGain } = DYNAMICS[key];
   const correctedSetpoint = setpoint + feedbackGain * (setpoint - reading);
-  const signedPercent = (100 * (correctedSetpoint - idleValue)) / (max - idleValue);
-  if (signedPercent < 0 && reverseOutputLabel) {
-    return { percent: clampPercent(-signedPercent), label: reverseOutputLabel };
-  }
-  return { percent: clampPercent(signedPercent), label: outputLabel };
-}
-
-function clampPercent(percent: number): number {
-  return Math.min(Math.max(percent, 0), 100);
+  return (100 * (correctedSetpoint - idleValue)) / (max - idleValue);
 }

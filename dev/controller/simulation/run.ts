@@ -1,14 +1,10 @@
-import { recordChange } from '../records/recordEvent';
-import {
-  createRunRecord,
-  findRunInProgress,
-  isRunInProgress,
-  readFeed,
-  type RunOptions,
-} from '../records/runRecord';
+import type { RunStart } from '../../../src/domain/run/runForm';
+import { PARAMETER_KEYS, PUMP_KEYS } from '../parameters';
+import { recordEvent } from '../records/events';
+import { createRun, findRunInProgress, isRunInProgress, readRunRecord } from '../records/runs';
 import type { ControllerState } from '../state';
+import { formatTimestamp } from '../time';
 import { applyChange } from './applyChange';
-import { PARAMETER_KEYS, PUMP_KEYS } from './parameterModels';
 import { stopDose } from './pumps';
 
 /** Also stops the doses, and discards the pending writes, which could restart a control loop. */
@@ -19,18 +15,18 @@ export function stopControlLoops(state: ControllerState): void {
 }
 
 /** Has no effect during a run. */
-export function startRun(state: ControllerState, userName: string, options: RunOptions): void {
+export function startRun(state: ControllerState, userName: string, start: Partial<RunStart>): void {
   if (isRunInProgress(state)) {
     return;
   }
-  state.runs.push(createRunRecord(state, userName, options));
+  state.runs.push(createRun(state, userName, start));
   for (const key of PUMP_KEYS) {
     const { pump } = state.controlLoops[key];
     pump.totalVolumeMl = 0;
     pump.profileElapsedMs = 0;
   }
   state.logger.startLogging(state.currentTimeMs);
-  recordChange(state, userName, 'Run started');
+  recordEvent(state, userName, 'Run started');
 }
 
 /** Has no effect unless a run is in progress. */
@@ -39,9 +35,8 @@ export function endRun(state: ControllerState, userName: string): void {
   if (!run) {
     return;
   }
-  run.endedAtMs = state.currentTimeMs;
-  run.finalFeed = readFeed(state.controlLoops);
+  run.record = { ...readRunRecord(state, run), endedAt: formatTimestamp(state.currentTimeMs) };
   stopControlLoops(state);
   state.logger.stopLogging(state.currentTimeMs);
-  recordChange(state, userName, 'Run ended');
+  recordEvent(state, userName, 'Run ended');
 }

@@ -1,59 +1,57 @@
-import type { Segment } from '../records/SampleHistory';
+import type { ParameterKey } from '../../../src/domain/parameters/parameter';
+import { PARAMETER_KEYS } from '../parameters';
+import { SINGLE_SAMPLE } from '../records/SampleHistory';
 import type { ControllerState } from '../state';
 import { SECOND_MS } from '../time';
 import type { ControlLoop } from './controlLoop';
-import { addNoise } from './noise';
+import { DYNAMICS } from './dynamics';
 
 const SAMPLE_INTERVAL_MS = 2 * SECOND_MS;
+/** 2^32 divided by the golden ratio, the usual multiplier of a multiplicative hash. */
+const HASH_MULTIPLIER = 0x9e3779b1;
+const HASH_ROUND_COUNT = 3;
 
-/** Returns the reading at `state.currentTimeMs`; null is a sensor fault. */
-export function readSensor(state: ControllerState, controlLoop: ControlLoop): number | null {
-  const { key, processValue, readingOverride } = controlLoop;
-  if (readingOverride) {
-    return readingOverride.value;
-  }
-  return addNoise(key, processValue, state.currentTimeMs - state.createdAtMs);
+/** Null is a sensor fault. */
+export function readSensorWithoutNoise(controlLoop: ControlLoop): number | null {
+  return controlLoop.readingOverride ? controlLoop.readingOverride.value : controlLoop.processValue;
 }
 
-export function readSensorWithoutNoise(controlLoop: ControlLoop): number | null {
-  const { processValue, readingOverride } = controlLoop;
-  return readingOverride ? readingOverride.value : processValue;
+export function setProcessValue(state: ControllerState, loop: ControlLoop, value: number): void {
+  loop.processValue = value;
+  if (!loop.readingOverride) {
+    recordReading(state, loop);
+  }
+}
+
+/** Records the reading until the next call, which must follow every change other than noise. */
+export function recordReading(state: ControllerState, controlLoop: ControlLoop): void {
+  const { key, processValue, readingOverride } = controlLoop;
+  const calculateValue = (timeMs: number): number => addNoise(state, key, processValue, timeMs);
+  state.history.appendSegment(key, {
+    startMs: state.currentTimeMs,
+    intervalMs: readingOverride?.frozenAt ? SINGLE_SAMPLE : SAMPLE_INTERVAL_MS,
+    value: readingOverride ? readingOverride.value : calculateValue,
+  });
+}
+
+export function addNoise(
+  state: ControllerState,
+  key: ParameterKey,
+  value: number,
+  timeMs: number,
+): number {
+  return value * (1 + DYNAMICS[key].noiseFraction * getNoise(state, key, timeMs));
 }
 
 /**
- * Records the sensor's reading from `state.currentTimeMs` until the next call. Must follow every
- * change of the reading other than noise.
+ * Returns a number from -1 to 1 that depends only on `key` and the whole seconds since the start.
+ * With a stateful generator, a reading would depend on how many requests came before it.
  */
-export function recordReading(state: ControllerState, controlLoop: ControlLoop): void {
-  for (const segment of createSegments(state, controlLoop)) {
-    state.history.appendSegment(controlLoop.key, segment);
+export function getNoise(state: ControllerState, key: ParameterKey, timeMs: number): number {
+  const elapsedSec = Math.floor((timeMs - state.createdAtMs) / SECOND_MS);
+  let hash = elapsedSec * PARAMETER_KEYS.length + PARAMETER_KEYS.indexOf(key);
+  for (let round = 0; round < HASH_ROUND_COUNT; round += 1) {
+    hash = Math.imul(hash ^ (hash >>> 15), HASH_MULTIPLIER);
   }
-}
-
-function createSegments(
-  { currentTimeMs: startMs, createdAtMs }: ControllerState,
-  { key, processValue, readingOverride }: ControlLoop,
-): Segment[] {
-  const periodicFields = { kind: 'periodic', startMs, intervalMs: SAMPLE_INTERVAL_MS } as const;
-  if (!readingOverride) {
-    return [
-      {
-        ...periodicFields,
-        calculateValue: (timeMs) => addNoise(key, processValue, timeMs - createdAtMs),
-      },
-    ];
-  }
-
-  const { value, frozenAtMs } = readingOverride;
-  if (value === null) {
-    return [{ kind: 'sensorFault', startMs, value }];
-  }
-  if (frozenAtMs !== undefined) {
-    return [{ kind: 'frozen', startMs, value }];
-  }
-  // The single sample remains if the value is released in the same millisecond.
-  return [
-    { kind: 'singleSample', startMs, value },
-    { ...periodicFields, calculateValue: () => value },
-  ];
+  return hash / 2 ** 31;
 }

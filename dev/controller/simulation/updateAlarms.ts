@@ -1,94 +1,81 @@
-import { isRunInProgress } from '../records/runRecord';
+import type { AlarmType } from '../../../src/domain/alarms/alarm';
+import { isContactSensor } from '../parameters';
+import type { AlarmCause } from '../records/AlarmLog';
+import { isRunInProgress } from '../records/runs';
 import type { ControllerState } from '../state';
 import { MINUTE_MS } from '../time';
-import {
-  getAlarmCause,
-  getAlarmDelayMs,
-  isAlarmConditionMet,
-  isAlarmEnabled,
-  isInsideBand,
-} from './alarmRules';
+import { type AlarmRule, getAlarmRules, isInsideRange } from './alarmRules';
 import { getCalibratingUserName } from './calibration';
 import type { AlarmMonitor, ControlLoop } from './controlLoop';
 import { readSensorWithoutNoise } from './sensor';
 
 const SUPPRESSION_TIMEOUT_MS = 30 * MINUTE_MS;
 
-/** Raises and clears alarms at `state.currentTimeMs`. */
+/** Raises and clears alarms. Ignores sensor noise, so that nothing changes in steady state. */
 export function updateAlarms(state: ControllerState): void {
   for (const controlLoop of Object.values(state.controlLoops)) {
-    if (isInsideBand(controlLoop, readSensorWithoutNoise(controlLoop))) {
+    const rules = getAlarmRules(controlLoop);
+    if (isInsideRange(rules.overshoot, readSensorWithoutNoise(controlLoop), false)) {
       controlLoop.isApproaching = false;
     }
-    const isInUse = isRunInProgress(state) || controlLoop.mode !== 'off';
-    const isMonitored = isInUse && getCalibratingUserName(state, controlLoop.key) === null;
     for (const monitor of controlLoop.alarmMonitors) {
-      updateStartupSuppression(state, controlLoop, monitor);
-      const isSuppressed = monitor.suppressedUntilMs !== null;
-      const isEnabled = isMonitored && isAlarmEnabled(controlLoop, monitor.type);
-      if (isEnabled && !isSuppressed && isAlarmConditionMet(controlLoop, monitor)) {
-        raiseAlarmIfDue(state, controlLoop, monitor);
-      } else {
-        resetMonitor(state, monitor);
-      }
+      updateMonitor(state, controlLoop, monitor, rules[monitor.type]);
     }
   }
-}
-
-/** Returns when the earliest alarm delay or suppression ends; `Infinity` if there is none. */
-export function getNextAlarmTimeoutMs(state: ControllerState): number {
-  const endTimesMs = Object.values(state.controlLoops)
-    .flatMap(({ alarmMonitors }) => alarmMonitors)
-    .flatMap(({ dueAtMs, suppressedUntilMs }) => [dueAtMs, suppressedUntilMs])
-    .filter((timeMs) => timeMs !== null);
-  return Math.min(...endTimesMs);
 }
 
 /** A control loop that is switched on before a run usually starts outside its alarm limits. */
-export function beginStartupSuppression(controlLoop: ControlLoop, timeMs: number): void {
-  for (const monitor of controlLoop.alarmMonitors) {
-    if (monitor.type !== 'sensorFault') {
-      monitor.suppressedUntilMs = timeMs + SUPPRESSION_TIMEOUT_MS;
+export function beginStartupSuppression({ alarmMonitors }: ControlLoop, timeMs: number): void {
+  for (const monitor of alarmMonitors.filter(({ type }) => type !== 'sensorFault')) {
+    monitor.suppressedUntilMs = timeMs + SUPPRESSION_TIMEOUT_MS;
+  }
+}
+
+function updateMonitor(
+  state: ControllerState,
+  controlLoop: ControlLoop,
+  monitor: AlarmMonitor,
+  rule: AlarmRule,
+): void {
+  const { alarmLog, currentTimeMs } = state;
+  const { type, activeAlarm, suppressedUntilMs = Infinity } = monitor;
+  const value = readSensorWithoutNoise(controlLoop);
+  const isActive = activeAlarm !== undefined;
+  const isInside = isInsideRange(rule, value, isActive);
+  if (isInside || currentTimeMs >= suppressedUntilMs || isRunInProgress(state)) {
+    monitor.suppressedUntilMs = undefined;
+  }
+
+  // Without a value, nothing shows that the condition of an active alarm has ended.
+  const isConditionMet = value === null ? type === 'sensorFault' || isActive : !isInside;
+  const isArmed = rule.isEnabled && monitor.suppressedUntilMs === undefined;
+  if (!isConditionMet || !isArmed || !isMonitored(state, controlLoop)) {
+    if (activeAlarm) {
+      alarmLog.clearAlarm(activeAlarm, currentTimeMs);
+    }
+    monitor.activeAlarm = undefined;
+    monitor.dueAtMs = undefined;
+  } else if (!isActive) {
+    monitor.dueAtMs ??= currentTimeMs + (rule.delayMs ?? 0);
+    if (currentTimeMs >= monitor.dueAtMs) {
+      monitor.activeAlarm = alarmLog.raiseAlarm(getCause(controlLoop, type, rule), currentTimeMs);
+      monitor.dueAtMs = undefined;
     }
   }
 }
 
-/** Ends the suppression if the value is inside the limit, on timeout, or if a run is in progress. */
-function updateStartupSuppression(
-  state: ControllerState,
-  controlLoop: ControlLoop,
-  monitor: AlarmMonitor,
-): void {
-  if (monitor.suppressedUntilMs === null) {
-    return;
-  }
-  const isInsideLimit =
-    readSensorWithoutNoise(controlLoop) !== null && !isAlarmConditionMet(controlLoop, monitor);
-  if (isInsideLimit || state.currentTimeMs >= monitor.suppressedUntilMs || isRunInProgress(state)) {
-    monitor.suppressedUntilMs = null;
-  }
+function isMonitored(state: ControllerState, { key, mode }: ControlLoop): boolean {
+  return (isRunInProgress(state) || mode !== 'off') && getCalibratingUserName(state, key) === null;
 }
 
-function raiseAlarmIfDue(
-  { alarmLog, currentTimeMs }: ControllerState,
-  controlLoop: ControlLoop,
-  monitor: AlarmMonitor,
-): void {
-  if (monitor.activeAlarm) {
-    return;
+function getCause(controlLoop: ControlLoop, type: AlarmType, rule: AlarmRule): AlarmCause {
+  const { key, setpoint, isApproaching } = controlLoop;
+  const { min = -Infinity, max = Infinity } = rule;
+  const value = readSensorWithoutNoise(controlLoop);
+  if (value === null) {
+    return { parameterKey: key, type, value, limit: null };
   }
-  monitor.dueAtMs ??= currentTimeMs + getAlarmDelayMs(controlLoop, monitor.type);
-  if (currentTimeMs >= monitor.dueAtMs) {
-    const cause = getAlarmCause(controlLoop, monitor.type);
-    monitor.activeAlarm = alarmLog.raiseAlarm(cause, currentTimeMs);
-    monitor.dueAtMs = null;
-  }
-}
-
-function resetMonitor({ alarmLog, currentTimeMs }: ControllerState, monitor: AlarmMonitor): void {
-  if (monitor.activeAlarm) {
-    alarmLog.clearAlarm(monitor.activeAlarm, currentTimeMs);
-  }
-  monitor.activeAlarm = null;
-  monitor.dueAtMs = null;
+  const crossedLimit = value < min ? min : max;
+  const cause = { parameterKey: key, type, value, limit: isContactSensor(key) ? 1 : crossedLimit };
+  return type === 'overshoot' ? { ...cause, setpoint, isApproaching } : cause;
 }

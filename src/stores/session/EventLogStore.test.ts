@@ -1,4 +1,4 @@
-import { recordNote } from '../../../dev/controller/records/recordEvent';
+import { recordEvent } from '../../../dev/controller/records/events';
 import { StandInController } from '../../../dev/controller/StandInController';
 import { createSignedInStores } from '../../../test/createSignedInStores';
 import { createTestEnvironment } from '../../../test/createTestEnvironment';
@@ -13,7 +13,7 @@ test('reloads without a gap after more than a page of new events', async () => {
   const eventLogStore = new EventLogStore(authenticationStore.monitoringStores!.client, {});
   await eventLogStore.pages.loadNextPage();
   for (let index = 0; index < 150; index += 1) {
-    recordNote(controller.state, 'admin', 'Sample taken');
+    recordEvent(controller.state, 'admin', 'Sample taken', { type: 'note' });
   }
 
   await eventLogStore.loadNewEvents();

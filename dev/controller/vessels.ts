@@ -1,7 +1,7 @@
-import type { AlarmLimit } from '../../../src/domain/alarms/alarmLimit';
-import type { ParameterKey } from '../../../src/domain/parameters/parameter';
-import type { Vessel } from '../../../src/domain/settings/vessel';
-import vessels from '../../../src/domain/vessels.json';
+import type { AlarmLimit } from '../../src/domain/alarms/alarmLimit';
+import type { ParameterKey } from '../../src/domain/parameters/parameter';
+import type { Vessel } from '../../src/domain/settings/vessel';
+import vessels from '../../src/domain/vessels.json';
 
 const ML_PER_LITRE = 1000;
 
@@ -20,9 +20,13 @@ export function getVesselVolumeMl(vesselId: string): number {
   return getVessel(vesselId).volumeL * ML_PER_LITRE;
 }
 
-export function createDefaultAlarmLimit(vessel: Vessel, key: ParameterKey): AlarmLimit {
+/** Returns the setpoint range and the default alarm limit that `vessel` gives the parameter. */
+export function getVesselLimits(
+  vessel: Vessel,
+  key: ParameterKey,
+): { min: number; max: number; alarmLimit: AlarmLimit } {
   const { min, max, low, high, overshootBand = 0 } = vessel.defaults[key];
-  return {
+  const alarmLimit = {
     parameterKey: key,
     low: low ?? min,
     high: high ?? max,
@@ -30,4 +34,5 @@ export function createDefaultAlarmLimit(vessel: Vessel, key: ParameterKey): Alar
     highEnabled: high !== undefined,
     overshootBand,
   };
+  return { min, max, alarmLimit };
 }
