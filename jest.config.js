@@ -44,6 +44,7 @@ function createPhoneProject(platform, testMatch) {
       ...SWC_TRANSFORMERS,
     },
     transformIgnorePatterns,
+    moduleNameMapper: { '^lucide-react-native/icons/': '<rootDir>/test/fakes/fakeIcon.ts' },
     // A lookup of a global is many times slower in Jest's sandbox than one of a local variable.
     sandboxInjectedGlobals: [
       'Array',
@@ -75,6 +76,8 @@ module.exports = {
   // The default leaves one core idle, which halves the speed on two.
   maxWorkers: '100%',
   testTimeout: 60_000,
+  // A worker with a larger heap can take longer to exit than the 500 ms that Jest allows.
+  workerIdleMemoryLimit: '800MB',
   projects: [
     {
       ...createPhoneProject('android', ['<rootDir>/{src,test}/**/*.test.{ts,tsx}']),
