@@ -23,7 +23,7 @@ interface Options extends ScenarioOptions {
 /** The stand-in's state, and what a test can do to it without a request. */
 export class TestControls {
   readonly state: ControllerState;
-  private readonly clockOffsetMs: number;
+  private clockOffsetMs: number;
 
   constructor({ clockOffsetMs = 0, ...options }: Options = {}) {
     this.clockOffsetMs = clockOffsetMs;
@@ -124,6 +124,8 @@ export class TestControls {
 
   /** Advances the simulation to the clock. Everything that depends on the time must use this. */
   protected getCurrentState(): ControllerState {
+    // If the system clock is set back, the controller's clock continues from where it was.
+    this.clockOffsetMs = Math.max(this.clockOffsetMs, this.state.currentTimeMs - Date.now());
     advanceSimulation(this.state, Date.now() + this.clockOffsetMs);
     return this.state;
   }

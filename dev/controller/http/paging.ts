@@ -14,10 +14,14 @@ type PageQuery = v.InferOutput<typeof pageQuerySchema>;
 
 export function matchesPageQuery(id: string, timestamp: string, query: PageQuery): boolean {
   const { from = timestamp, to = timestamp, beforeId = Infinity } = query;
-  return timestamp >= from && timestamp <= to && Number(id) < beforeId;
+  const timeMs = Date.parse(timestamp);
+  return timeMs >= Date.parse(from) && timeMs <= Date.parse(to) && Number(id) < beforeId;
 }
 
-/** Returns a body with the newest of `records` in the field `name`. `records` are oldest first. */
-export function createPage(name: string, records: object[], size = DEFAULT_PAGE_SIZE): object {
-  return { [name]: records.slice(-size).reverse(), hasMore: records.length > size };
+/** Returns the newest of `records`, which must be sorted oldest first. */
+export function selectPage<Item>(
+  records: Item[],
+  size = DEFAULT_PAGE_SIZE,
+): { items: Item[]; hasMore: boolean } {
+  return { items: records.slice(-size).reverse(), hasMore: records.length > size };
 }

@@ -3,6 +3,9 @@ import * as v from 'valibot';
 
 import { RefusalError, throwNotFound } from './RefusalError';
 
+/** `JSON.parse` returns `Infinity` for a number such as 1e999. */
+export const numberSchema = v.pipe(v.number(), v.finite());
+
 /** A query parameter that holds a non-negative integer. */
 export const integerTextSchema = v.pipe(v.string(), v.digits(), v.transform(Number));
 
@@ -26,7 +29,7 @@ export function createListSchema<Option extends string>(
 }
 
 export function createRangeSchema(min: number, max = Infinity): v.GenericSchema<number> {
-  return v.pipe(v.number(), v.finite(), v.minValue(min), v.maxValue(max));
+  return v.pipe(numberSchema, v.minValue(min), v.maxValue(max));
 }
 
 export function createIntegerSchema(min: number, max = Infinity): v.GenericSchema<number> {

@@ -38,6 +38,7 @@ export class SampleHistory {
   visitSamples(key: ParameterKey, { fromMs, toMs }: TimeRange, visitSample: SampleVisitor): void {
     this.getSegments(key).forEach((segment, index, segments) => {
       const { startMs, intervalMs } = segment;
+      // A segment that is replaced in the same millisecond still has its first sample.
       const endMs = Math.max(segments[index + 1]?.startMs ?? Infinity, startMs + 1);
       const skippedSampleCount = Math.max(Math.ceil((fromMs - startMs) / intervalMs), 0);
       const firstSampleMs = startMs + skippedSampleCount * intervalMs;

@@ -3,12 +3,13 @@ import * as v from 'valibot';
 
 import type { AlarmLimit } from '../../../src/domain/alarms/alarmLimit';
 import type { ParameterKey } from '../../../src/domain/parameters/parameter';
-import { createPage, matchesPageQuery, pageQuerySchema } from '../http/paging';
+import { matchesPageQuery, pageQuerySchema, selectPage } from '../http/paging';
 import { throwNotFound } from '../http/RefusalError';
 import { requireRole } from '../http/requireRole';
 import {
   createRangeSchema,
   integerTextSchema,
+  numberSchema,
   parseBody,
   parseInput,
   parsePathKey,
@@ -43,12 +44,14 @@ export function addAlarmRoutes(router: Hono, state: ControllerState): void {
       .filter(({ id, raisedAt }) => matchesPageQuery(id, raisedAt, query))
       .filter(({ parameterKey }) => !query.parameterKey || parameterKey === query.parameterKey)
       .filter(({ type }) => !query.type || type === query.type);
-    return context.json(createPage('alarms', alarms));
+    const { items, hasMore } = selectPage(alarms);
+    return context.json({ alarms: items, hasMore });
   });
 
   router.post('/alarms/:id/ack', requireRole(state, 'operator'), async (context) => {
     const id = context.req.param('id');
-    const alarm = alarmLog.alarms[Number(id)] ?? throwNotFound(`alarm "${id}"`);
+    const alarm =
+      alarmLog.alarms.find((candidate) => candidate.id === id) ?? throwNotFound(`alarm "${id}"`);
     const { parameterKey, type } = alarm;
     const userName = context.var.user.name;
     const { includeEarlier } = await parseBody(context.req, acknowledgementSchema);
@@ -95,8 +98,8 @@ export function createAlarmLimitSchema(keys: readonly ParameterKey[]): v.Generic
   return v.pipe(
     v.strictObject({
       parameterKey: v.picklist(keys),
-      low: v.number(),
-      high: v.number(),
+      low: numberSchema,
+      high: numberSchema,
       lowEnabled: v.boolean(),
       highEnabled: v.boolean(),
       overshootBand: createRangeSchema(0),

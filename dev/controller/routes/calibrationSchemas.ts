@@ -7,7 +7,7 @@ import type {
   CalibrationWrite,
   ProbeKey,
 } from '../../../src/domain/calibration/calibration';
-import { createRangeSchema } from '../http/validation';
+import { createRangeSchema, numberSchema } from '../http/validation';
 import { IDEAL_PH_PROBE } from '../simulation/rawSignal';
 
 const MIN_BUFFER_DISTANCE_PH = 2;
@@ -22,13 +22,13 @@ const PROBE_SCHEMAS = {
   substrateB: { ref: v.literal(0), type: v.literal('pump') },
 };
 
-const pointsSchema = v.array(v.strictObject({ ref: v.number(), raw: v.number() }));
+const pointsSchema = v.array(v.strictObject({ ref: numberSchema, raw: numberSchema }));
 const onePointSchema = v.pipe(pointsSchema, v.length(1));
 const twoPointsSchema = v.pipe(pointsSchema, v.length(2));
 
 export function createCalibrationWriteSchema(key: ProbeKey): v.GenericSchema<CalibrationWrite> {
   const { ref, type } = PROBE_SCHEMAS[key];
-  const resultEntries = { type, points: pointsSchema, slope: v.number(), zero: v.number() };
+  const resultEntries = { type, points: pointsSchema, slope: numberSchema, zero: numberSchema };
   return v.variant('status', [
     v.strictObject({ status: v.literal('inProgress'), ref }),
     v.strictObject({ status: v.literal('saved'), ...resultEntries }),
@@ -65,7 +65,7 @@ export function createLimitsSchema(
       slope: v.literal(1),
       zero: v.literal(0),
     },
-    pump: { points: onePointSchema, slope: v.pipe(v.number(), v.gtValue(0)), zero: v.literal(0) },
+    pump: { points: onePointSchema, slope: v.pipe(numberSchema, v.gtValue(0)), zero: v.literal(0) },
   };
   return v.object(entriesByType[result.type]);
 }
@@ -78,7 +78,7 @@ function hasBufferDistance(points: CalibrationPoint[]): boolean {
 /** Compares at one decimal, so that a value that is displayed as the limit is accepted. */
 function createRoundedRangeSchema(min: number, max: number): v.GenericSchema<number> {
   return v.pipe(
-    v.number(),
+    numberSchema,
     v.transform((value) => roundToDecimals(value, 1)),
     createRangeSchema(min, roundToDecimals(max, 1)),
   );

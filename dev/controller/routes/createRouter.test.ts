@@ -70,6 +70,7 @@ test.each([
   ['GET', '/unknown'],
   ['GET', '/pid/foam'],
   ['POST', '/alarms/99/ack'],
+  ['POST', '/alarms/01/ack'],
   ['DELETE', '/users/unknown'],
   ['GET', '/logger/files/unknown.csv'],
 ])('%s %s is NOT_FOUND', async (method, path) => {
@@ -85,6 +86,14 @@ test.each([
   '{"user":"admin","password":"admin123","role":"admin"}',
 ])('the body %s is INVALID_REQUEST', async (body) => {
   const response = await controller.fetch('http://localhost/login', { method: 'POST', body });
+
+  expect(await response.json()).toMatchObject({ code: 'INVALID_REQUEST' });
+});
+
+test('a number that overflows to Infinity is INVALID_REQUEST', async () => {
+  const init = { method: 'PUT', body: '{"value":1e999}' };
+
+  const response = await controller.fetch('http://localhost/stand-in/values/pH', init);
 
   expect(await response.json()).toMatchObject({ code: 'INVALID_REQUEST' });
 });

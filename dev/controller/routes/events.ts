@@ -1,7 +1,7 @@
 import type { Hono } from 'hono';
 import * as v from 'valibot';
 
-import { createPage, matchesPageQuery, pageQuerySchema } from '../http/paging';
+import { matchesPageQuery, pageQuerySchema, selectPage } from '../http/paging';
 import { requireRole } from '../http/requireRole';
 import { createListSchema, createTextSchema, parseBody, parseInput } from '../http/validation';
 import { EVENT_TYPES, recordEvent } from '../records/events';
@@ -24,7 +24,8 @@ export function addEventRoutes(router: Hono, state: ControllerState): void {
       .map(({ event }) => event)
       .filter(({ id, createdAt }) => matchesPageQuery(id, createdAt, query))
       .filter(({ type }) => !query.types || query.types.includes(type));
-    return context.json(createPage('events', events));
+    const { items, hasMore } = selectPage(events);
+    return context.json({ events: items, hasMore });
   });
 
   router.post('/events', requireRole(state, 'operator'), async (context) => {

@@ -32,12 +32,26 @@ test.each([
   expect(await fetchParameter(controller, 'temp')).toMatchObject({ setpoint });
 });
 
-test('writes are applied in order of arrival', async () => {
-  await writeParameter('foam', { doseTimeSec: 8 });
-  await writeParameter('foam', { doseTimeSec: 3 });
+test.each([800, 0])(
+  'a write with a delay of %d ms is applied after an earlier one',
+  async (delayMs) => {
+    await writeParameter('foam', { doseTimeSec: 8 });
+    controller.setWriteDelayMs(delayMs);
+
+    await writeParameter('foam', { doseTimeSec: 3 });
+    jest.advanceTimersByTime(SECOND_MS);
+
+    expect(await fetchParameter(controller, 'foam')).toMatchObject({ doseTimeSec: 3 });
+  },
+);
+
+test('a write is applied on time after the system clock is set back', async () => {
+  jest.setSystemTime(Date.now() - HOUR_MS);
+
+  await writeParameter('temp', { setpoint: 30 });
   jest.advanceTimersByTime(SECOND_MS);
 
-  expect(await fetchParameter(controller, 'foam')).toMatchObject({ doseTimeSec: 3 });
+  expect(await fetchParameter(controller, 'temp')).toMatchObject({ setpoint: 30 });
 });
 
 test.each<[ParameterKey, object]>([

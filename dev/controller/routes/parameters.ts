@@ -9,6 +9,7 @@ import { requireRole } from '../http/requireRole';
 import {
   createIntegerSchema,
   createRangeSchema,
+  numberSchema,
   parseBody,
   parsePathKey,
 } from '../http/validation';
@@ -28,7 +29,11 @@ export function addParameterRoutes(router: Hono, state: ControllerState): void {
     const key = parsePathKey(context.req, PARAMETER_KEYS);
     const change = await parseBody(context.req, createChangeSchema(state.controlLoops[key]));
     assertChangeAllowed(state, key, change);
-    const dueAtMs = state.currentTimeMs + state.writeDelayMs;
+    // After the delay was shortened, a write must still not be applied before an earlier one.
+    const pendingTimesMs = state.pendingWrites
+      .map((write) => write.dueAtMs)
+      .filter(Number.isFinite);
+    const dueAtMs = Math.max(state.currentTimeMs + state.writeDelayMs, ...pendingTimesMs);
     state.pendingWrites.push({ key, change, userName: context.var.user.name, dueAtMs });
     return context.body(null, 202);
   });
@@ -90,7 +95,7 @@ export function createChangeSchema(controlLoop: ControlLoop): v.GenericSchema<Pa
 function createPidSchema(key: ParameterKey): v.GenericSchema<PidSettings> {
   return v.strictObject({
     parameterKey: v.literal(key),
-    p: v.pipe(v.number(), v.gtValue(0)),
+    p: v.pipe(numberSchema, v.gtValue(0)),
     i: createRangeSchema(0),
     d: createRangeSchema(0),
     deadband: createRangeSchema(0),

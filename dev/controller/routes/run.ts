@@ -3,10 +3,16 @@ import type { Hono } from 'hono';
 import * as v from 'valibot';
 
 import type { Run } from '../../../src/domain/run/status';
-import { createPage } from '../http/paging';
+import { selectPage } from '../http/paging';
 import { RefusalError, throwNotFound } from '../http/RefusalError';
 import { requireRole } from '../http/requireRole';
-import { createTextSchema, integerTextSchema, parseBody, parseInput } from '../http/validation';
+import {
+  createTextSchema,
+  integerTextSchema,
+  numberSchema,
+  parseBody,
+  parseInput,
+} from '../http/validation';
 import { readRunRecord } from '../records/runs';
 import { listEventsInForce } from '../records/sampleEvents';
 import { endRun, startRun } from '../simulation/run';
@@ -22,7 +28,7 @@ const runChangeSchema = v.variant('state', [
   v.strictObject({
     state: v.literal('running'),
     name: v.optional(createTextSchema("A run's name", 60)),
-    startVolumeMl: v.optional(v.number()),
+    startVolumeMl: v.optional(numberSchema),
   }),
 ]);
 
@@ -51,7 +57,8 @@ export function addRunRoutes(router: Hono, state: ControllerState): void {
     const { beforeId = Infinity } = parseInput(context.req.query(), runQuerySchema);
     const runs = state.runs.filter(({ record }) => Number(record.id) < beforeId);
     const records = runs.map((run) => readRunRecord(state, run));
-    return context.json(createPage('runs', records, RUN_PAGE_SIZE));
+    const { items, hasMore } = selectPage(records, RUN_PAGE_SIZE);
+    return context.json({ runs: items, hasMore });
   });
 
   router.get('/runs/:id', requireRole(state, 'viewer'), (context) => {

@@ -34,7 +34,8 @@ export function writeSample(
 ): ControllerEvent {
   if (body.sample !== null && body.replacesId === undefined) {
     const { sample } = parseInput(body, additionSchema);
-    const run = listRunsAt(state, sample.drawnAt).at(-1);
+    assertNotInFuture(state, sample.drawnAt);
+    const run = state.runs.findLast((candidate) => isInRun(sample.drawnAt, candidate));
     if (!run) {
       throw new RefusalError('INVALID_REQUEST', `No run was in progress at that time. ${ADVICE}`);
     }
@@ -50,17 +51,20 @@ export function writeSample(
   if (!replacedEvent) {
     throw new RefusalError('ALREADY_REPLACED', 'This sample was already corrected or withdrawn.');
   }
-  if (sample && !listRunsAt(state, sample.drawnAt).includes(run)) {
+  assertNotInFuture(state, sample?.drawnAt);
+  if (sample && !isInRun(sample.drawnAt, run)) {
     const message = `That time is outside the run of this sample. ${ADVICE}`;
     throw new RefusalError('INVALID_REQUEST', message);
   }
   return recordSample(state, userName, run, sample, replacedEvent);
 }
 
-/** Refuses a time in the future. */
-function listRunsAt({ runs, currentTimeMs }: ControllerState, time: string): StoredRun[] {
-  if (Date.parse(time) > currentTimeMs + CLOCK_TOLERANCE_MS) {
+function assertNotInFuture({ currentTimeMs }: ControllerState, drawnAt?: string): void {
+  if (drawnAt && Date.parse(drawnAt) > currentTimeMs + CLOCK_TOLERANCE_MS) {
     throw new RefusalError('INVALID_REQUEST', 'The time of a sample cannot be in the future.');
   }
-  return runs.filter(({ record }) => time >= record.startedAt && time <= (record.endedAt ?? time));
+}
+
+function isInRun(time: string, { record }: StoredRun): boolean {
+  return time >= record.startedAt && time <= (record.endedAt ?? time);
 }

@@ -5,7 +5,7 @@ import type { ParameterKey } from '../../../src/domain/parameters/parameter';
 import { listAcceptedModes } from '../http/interlocks';
 import { RefusalError } from '../http/RefusalError';
 import { requireRole } from '../http/requireRole';
-import { createRangeSchema, parseBody, parseInput } from '../http/validation';
+import { createRangeSchema, numberSchema, parseBody, parseInput } from '../http/validation';
 import { ALL_MODES, isPumpKey, PARAMETER_KEYS, PUMP_KEYS } from '../parameters';
 import { writeParameter } from '../simulation/applyChange';
 import type { ParameterChange } from '../simulation/controlLoop';
@@ -18,7 +18,7 @@ import { assertProfileAllowed, createFeedProfileSchema, writeFeedProfile } from 
 // The fields are applied in this order: a switch to manual must keep the output from before the setup.
 const controlLoopEntries = {
   mode: v.optional(v.picklist(ALL_MODES)),
-  setpoint: v.optional(v.number()),
+  setpoint: v.optional(numberSchema),
 };
 const pumpEntries = {
   profileElapsedSec: v.optional(createRangeSchema(0)),

@@ -1,13 +1,13 @@
 import type { Hono, HonoRequest } from 'hono';
 import * as v from 'valibot';
 
-import { createIntegerSchema, parseBody, parsePathKey } from '../http/validation';
+import { createIntegerSchema, numberSchema, parseBody, parsePathKey } from '../http/validation';
 import { PARAMETER_KEYS, SENSOR_KEYS } from '../parameters';
 import { CONNECTION_MODES } from '../state';
 import type { TestControls } from '../TestControls';
 
-const heldValueSchema = v.strictObject({ value: v.nullable(v.number()) });
-const rawReadingSchema = v.strictObject({ raw: v.number() });
+const heldValueSchema = v.strictObject({ value: v.nullable(numberSchema) });
+const rawReadingSchema = v.strictObject({ raw: numberSchema });
 const writeDelaySchema = v.strictObject({ delayMs: createIntegerSchema(0) });
 const connectionSchema = v.strictObject({ mode: v.picklist(CONNECTION_MODES) });
 

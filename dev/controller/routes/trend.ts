@@ -3,7 +3,7 @@ import type { Hono } from 'hono';
 import * as v from 'valibot';
 
 import type { ParameterKey } from '../../../src/domain/parameters/parameter';
-import type { TimeRange } from '../../../src/domain/trend/trend';
+import type { TimeRange, TrendSeries } from '../../../src/domain/trend/trend';
 import { RefusalError } from '../http/RefusalError';
 import { requireRole } from '../http/requireRole';
 import { createListSchema, integerTextSchema, parseInput } from '../http/validation';
@@ -46,7 +46,7 @@ function readSeries(
   key: ParameterKey,
   range: TimeRange,
   bucketMs: number,
-): object {
+): TrendSeries & { alarmStartsMs: Record<string, number[]> } {
   const getBucketStartMs = (timeMs: number): number => timeMs - (timeMs % bucketMs);
   const buckets: { startMs: number; min: number; max: number; last: number }[] = [];
   history.visitSamples(key, range, (timeMs, value) => {

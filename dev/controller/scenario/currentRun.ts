@@ -30,6 +30,7 @@ const TIMELINE: TimelineEntry[] = [
   { progress: FEED_START_PROGRESS, text: FEED_START_TEXT, parameterKey: 'substrateA' },
   { progress: 0.65, od600: 0.5, dilutionFactor: 50, glucose: 0.1 },
   { progress: 0.85, od600: 0.4, dilutionFactor: 100, glucose: 0.1 },
+  // 2 h ago in the default run of 18 h.
   { progress: 16 / 18, text: 'Refilled the base bottle', type: 'note' },
 ];
 

@@ -25,15 +25,22 @@ export function addRunSamples(state: ControllerState, range: TimeRange, curves: 
   const alarms = state.alarmLog.listAlarmsRaisedIn(range);
   for (const { key, setpoint } of Object.values(state.controlLoops)) {
     const addExcursion = createExcursion(alarms.findLast((alarm) => alarm.parameterKey === key));
-    const value = (timeMs: number): number => {
+    const calculateValue = (timeMs: number): number => {
       const baseValue = curves[key]?.(Math.max(timeMs - range.fromMs, 0) / durationMs) ?? setpoint;
       return addNoise(state, key, addExcursion(baseValue, timeMs), timeMs);
     };
-    state.history.appendSegment(key, { startMs: state.bootedAtMs, intervalMs, value });
+    state.history.appendSegment(key, {
+      startMs: state.bootedAtMs,
+      intervalMs,
+      value: calculateValue,
+    });
   }
 }
 
-/** The result reaches the alarm's value at `raisedAt`, and `baseValue` again at `clearedAt`. */
+/**
+ * The result reaches the alarm's value at `raisedAt`, and `baseValue` again at `clearedAt`.
+ * A past sensor fault leaves no trace.
+ */
 function createExcursion(alarm?: StoredAlarm): (baseValue: number, timeMs: number) => number {
   if (!alarm?.clearedAt || alarm.value === null) {
     return (baseValue) => baseValue;

@@ -10,7 +10,6 @@ import { updateAlarms } from './updateAlarms';
 /** The resolution of the history and of an alarm's times while a value is changing. */
 const TRANSIENT_STEP_MS = SECOND_MS;
 
-/** Advances the state to `timeMs`, unless it is already later. */
 export function advanceSimulation(state: ControllerState, timeMs: number): void {
   // A request or a test control may have changed the state since the last step, at that step's time.
   applyDueChanges(state);

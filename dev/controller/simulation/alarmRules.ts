@@ -16,6 +16,8 @@ export interface AlarmRule {
   max?: number;
   /** How far inside that range the value must be to clear the alarm. */
   deadband?: number;
+  /** The alarm's `limit`; the crossed end of the range by default. */
+  reportedLimit?: number;
   /** How long the condition must persist before the alarm is raised. */
   delayMs?: number;
 }
@@ -27,8 +29,9 @@ export function getAlarmRules(controlLoop: ControlLoop): Record<AlarmType, Alarm
   return {
     sensorFault: { isEnabled: true },
     low: { isEnabled: lowEnabled && !isContactSensor(key), min: low, deadband },
+    // A contact sensor reads 0 or 1.
     high: isContactSensor(key)
-      ? { isEnabled: highEnabled, max: 0, delayMs: MINUTE_MS }
+      ? { isEnabled: highEnabled, max: 0, reportedLimit: 1, delayMs: MINUTE_MS }
       : { isEnabled: highEnabled, max: high, deadband },
     overshoot: {
       isEnabled: overshootBand > 0 && mode === 'auto' && !isContactSensor(key),
@@ -39,8 +42,8 @@ export function getAlarmRules(controlLoop: ControlLoop): Record<AlarmType, Alarm
   };
 }
 
-export function isInsideRange(rule: AlarmRule, value: number | null, isActive: boolean): boolean {
-  const { min = -Infinity, max = Infinity, deadband = 0 } = rule;
-  const margin = isActive ? deadband : 0;
+/** Returns whether `value` is at least `margin` inside the rule's range. */
+export function isInsideRange(rule: AlarmRule, value: number | null, margin = 0): boolean {
+  const { min = -Infinity, max = Infinity } = rule;
   return value !== null && value >= min + margin && value <= max - margin;
 }

@@ -22,7 +22,8 @@ export function advanceControlLoops(state: ControllerState, elapsedMs: number): 
       setProcessValue(state, controlLoop, isSettled ? targetValue : targetValue + deviation);
     }
     if (pump) {
-      advancePump(pump, calculateOutputFraction(controlLoop) * elapsedMs);
+      const fullFlowMs = calculateOutputFraction(controlLoop) * elapsedMs;
+      advancePump(pump, fullFlowMs);
       pump.profileElapsedMs += mode === 'profile' ? elapsedMs : 0;
     }
   }

@@ -1,5 +1,4 @@
 import type { AlarmType } from '../../../src/domain/alarms/alarm';
-import { isContactSensor } from '../parameters';
 import type { AlarmCause } from '../records/AlarmLog';
 import { isRunInProgress } from '../records/runs';
 import type { ControllerState } from '../state';
@@ -15,7 +14,7 @@ const SUPPRESSION_TIMEOUT_MS = 30 * MINUTE_MS;
 export function updateAlarms(state: ControllerState): void {
   for (const controlLoop of Object.values(state.controlLoops)) {
     const rules = getAlarmRules(controlLoop);
-    if (isInsideRange(rules.overshoot, readSensorWithoutNoise(controlLoop), false)) {
+    if (isInsideRange(rules.overshoot, readSensorWithoutNoise(controlLoop))) {
       controlLoop.isApproaching = false;
     }
     for (const monitor of controlLoop.alarmMonitors) {
@@ -41,7 +40,7 @@ function updateMonitor(
   const { type, activeAlarm, suppressedUntilMs = Infinity } = monitor;
   const value = readSensorWithoutNoise(controlLoop);
   const isActive = activeAlarm !== undefined;
-  const isInside = isInsideRange(rule, value, isActive);
+  const isInside = isInsideRange(rule, value, isActive ? rule.deadband : 0);
   if (isInside || currentTimeMs >= suppressedUntilMs || isRunInProgress(state)) {
     monitor.suppressedUntilMs = undefined;
   }
@@ -70,12 +69,12 @@ function isMonitored(state: ControllerState, { key, mode }: ControlLoop): boolea
 
 function getCause(controlLoop: ControlLoop, type: AlarmType, rule: AlarmRule): AlarmCause {
   const { key, setpoint, isApproaching } = controlLoop;
-  const { min = -Infinity, max = Infinity } = rule;
+  const { min = -Infinity, max = Infinity, reportedLimit } = rule;
   const value = readSensorWithoutNoise(controlLoop);
   if (value === null) {
     return { parameterKey: key, type, value, limit: null };
   }
-  const crossedLimit = value < min ? min : max;
-  const cause = { parameterKey: key, type, value, limit: isContactSensor(key) ? 1 : crossedLimit };
+  const limit = reportedLimit ?? (value < min ? min : max);
+  const cause = { parameterKey: key, type, value, limit };
   return type === 'overshoot' ? { ...cause, setpoint, isApproaching } : cause;
 }
