@@ -21,6 +21,7 @@ import { type Role, ROLES } from '../../src/domain/users/role';
 import { checkAlarmLimits, checkParameters, fetchParameterKeys } from './checkControllerEntries';
 import { type CheckResult, checkRoute } from './checkControllerResult';
 
+const RUN_ROUTE = 'GET /runs/{id}';
 const TREND_BUCKET_MS = 60_000;
 const TREND_DURATION_MS = 60 * TREND_BUCKET_MS;
 /** Never aborts: the client has its own timeouts. */
@@ -47,6 +48,7 @@ export async function* checkReadRoutes(client: ApiClient, role: Role): AsyncGene
       yield checkRoute(route, sendRequest);
     }
   }
+  yield* checkRuns(client);
 }
 
 function listReadRoutes(client: ApiClient, keys: readonly ParameterKey[]): ReadRoute[] {
@@ -74,7 +76,6 @@ function listReadRoutes(client: ApiClient, keys: readonly ParameterKey[]): ReadR
     { path: '/alarms/history', sendRequest: () => fetchAlarmHistory(client, {}) },
     { path: '/alarm-limits', sendRequest: () => checkAlarmLimits(client, keys) },
     { path: '/events', sendRequest: () => fetchEvents(client, {}) },
-    { path: '/runs', sendRequest: () => fetchNewestRun(client) },
     { path: '/users', minimumRole: 'admin', sendRequest: () => fetchUsers(client) },
     { path: '/vessel', sendRequest: () => fetchVesselSelection(client) },
     { path: '/network', minimumRole: 'admin', sendRequest: () => fetchNetwork(client) },
@@ -90,7 +91,11 @@ async function fetchRecentTrend(
   return fetchTrend(client, keys, query, signal);
 }
 
-async function fetchNewestRun(client: ApiClient): Promise<unknown> {
-  const [run] = (await fetchRuns(client)).items;
-  return run && fetchRunDetail(client, run.id);
+async function* checkRuns(client: ApiClient): AsyncGenerator<CheckResult> {
+  const { value: page, ...result } = await checkRoute('GET /runs', () => fetchRuns(client));
+  yield result;
+  const run = page?.items[0];
+  yield run
+    ? checkRoute(RUN_ROUTE, () => fetchRunDetail(client, run.id))
+    : { route: RUN_ROUTE, status: 'skipped', detail: 'the controller lists no run' };
 }

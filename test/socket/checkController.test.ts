@@ -107,6 +107,17 @@ test.each([
   expect(lines).toContain(`failed  GET ${path}: invalid at "temp.${field}"`);
 });
 
+test('reports a run’s detail separately from the list of runs', async () => {
+  replaceResponse('/runs/', '{}');
+
+  const { lines } = await runCheck();
+
+  expect(lines.filter((line) => line.includes('/runs'))).toEqual([
+    'passed  GET /runs',
+    expect.stringMatching(/^failed +GET \/runs\/\{id\}/),
+  ]);
+});
+
 test('fails on a log file with a different header', async () => {
   replaceResponse('/logger/files/', 'time;parameter;value\n');
 
