@@ -1,3 +1,6 @@
+/* global __dirname */
+const path = require('node:path');
+
 const { createBabelTransformer, SWC_TRANSFORMERS } = require('./test/jestTransformers');
 
 /** Packages that are published as ES modules or untranspiled source. */
@@ -15,8 +18,10 @@ const TRANSFORMED_PACKAGES = [
 
 const transformIgnorePatterns = [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`];
 
+const ESCAPED_SOURCE_PATH = path.join(__dirname, 'src').replace(/\W/g, '\\$&');
+
 // These need Expo's Babel plugins, for worklets and `process.env.EXPO_OS`.
-const APP_SOURCE_PATTERN = /^(?!.*node_modules).*\bsrc\b.*\.tsx?$/.source;
+const APP_SOURCE_PATTERN = `^${ESCAPED_SOURCE_PATH}.*\\.tsx?$`;
 const EXPO_SOURCE_PATTERN = /node_modules.expo[\w-]*.(src|build)\b.*\.[jt]sx?$/.source;
 
 /** These flows and the native adapters run under both presets; other flows run on Android only. */

@@ -1,13 +1,4 @@
-// Replaces the parts of React Native's Jest preset that make every render slow.
-
-// The index calls `require` on every access to an export, which only Jest makes slow.
-jest.mock('react-native', () => {
-  const exports = jest.requireActual('react-native');
-  // The preset's `useColorScheme` records every call.
-  return new Proxy({ useColorScheme: () => 'light' } as typeof exports, {
-    get: (cache, name) => (cache[name] ??= exports[name]),
-  });
-});
+// Replaces the slowest parts of React Native's Jest preset. The benchmarks do not load this file.
 
 // A host component is only a name. The preset wraps each in a class with mock functions.
 jest.mock('react-native/Libraries/Components/View/View', () => ({
@@ -19,6 +10,6 @@ jest
   .requireMock('react-native/Libraries/NativeComponent/NativeComponentRegistry')
   .get.mockImplementation((name: string) => name);
 
-// Only React keeps this clock; the app gets that of the fake timers. React captures a stack for
-// 10,000 elements per second of it, so with a constant it does that once per test file.
+// React reads this clock, and the app that of the fake timers. React captures a stack for 10,000
+// elements per second of it, so with a constant it does that once per test file.
 performance.now = () => 0;

@@ -5,6 +5,15 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// React Native's index calls `require` on every access to an export, which only Jest makes slow.
+jest.mock('react-native', () => {
+  const exports = jest.requireActual('react-native');
+  // The preset's `useColorScheme` records every call.
+  return new Proxy({ useColorScheme: () => 'light' } as typeof exports, {
+    get: (cache, name) => (cache[name] ??= exports[name]),
+  });
+});
+
 // React's development build captures a stack for every element, which is slow at Jest's depth of 100.
 Error.stackTraceLimit = 4;
 
