@@ -33,7 +33,7 @@ test('ends the session once when parallel requests get a 401', async () => {
   expect(onTokenRefusal).toHaveBeenCalledTimes(1);
 });
 
-test('keeps the session after a 401 for a token that a renewal has replaced', async () => {
+test('preserves the session after a 401 for a token that a renewal has replaced', async () => {
   const { client, getToken, onTokenRefusal } = createClient(401);
   const request = fetchStatus(client);
 

@@ -4,6 +4,6 @@ test('shows no minus sign on a value that rounds to zero', () => {
   expect(formatNumber(-0.04, 1)).toBe('0.0');
 });
 
-test('keeps the minus sign of a negative value', () => {
+test('preserves the minus sign of a negative value', () => {
   expect(formatNumber(-0.4, 1)).toBe('-0.4');
 });

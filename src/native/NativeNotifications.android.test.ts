@@ -127,7 +127,7 @@ test('removes the scheduled notification with the ID of a shown one', async () =
   expect(scheduled.size).toBe(0);
 });
 
-test('keeps the timestamp trigger in the repeated hour', async () => {
+test('preserves the timestamp trigger in the repeated hour', async () => {
   jest.setSystemTime(REPEATED_HOUR_TIME);
 
   await notifications.scheduleNotification(ALARM, 180_000);

@@ -100,7 +100,7 @@ describe('scheduling', () => {
     expect(displayed.size).toBe(0);
   });
 
-  test('keeps the previous trigger when rescheduling fails', async () => {
+  test('preserves the previous trigger when rescheduling fails', async () => {
     await notifications.scheduleNotification(ALARM, 180_000);
     nativeModule.createTriggerNotification.mockRejectedValueOnce(new Error('Disk full'));
 

@@ -161,7 +161,7 @@ describe('downloadFile', () => {
     expect(cachedFile.textSync()).toBe('first');
   });
 
-  test('keeps an export that is 23 h old', async () => {
+  test('preserves an export that is 23 h old', async () => {
     const { cachedFile } = await downloadContent('first');
     jest.advanceTimersByTime(23 * HOUR_MS);
 
@@ -247,7 +247,7 @@ describe('shareFile', () => {
     expect(sharingModule.shareAsync).toHaveBeenCalledTimes(1);
   });
 
-  test('keeps the file for the receiving app after the share sheet closes', async () => {
+  test('preserves the file for the receiving app after the share sheet closes', async () => {
     const { downloadedFile, cachedFile } = await downloadContent('time,value');
 
     await downloadedFile.shareFile();

@@ -72,7 +72,7 @@ test('shows another user’s change as the old value', async () => {
   expect(screen.getByLabelText('Low limit: old 30.0 °C, new 35.0 °C')).toBeVisible();
 });
 
-test('keeps another user’s change to another field, with all of its decimals', async () => {
+test('preserves another user’s change to another field, with all of its decimals', async () => {
   const { controller } = await renderAlarmLimits();
   await fillField('Low limit', '35');
   await sendAsAdmin(controller, 'PUT /alarm-limits/temp', { ...TEMPERATURE_LIMIT, high: 40.25 });

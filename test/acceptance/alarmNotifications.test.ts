@@ -153,7 +153,7 @@ test('does not sound when the older of two alarms is acknowledged', async () => 
   expect(notifications.soundedTitles).toEqual([LOW_DO_TITLE]);
 });
 
-test('keeps an alarm notification when the controller ends the session', async () => {
+test('preserves an alarm notification when the controller ends the session', async () => {
   const { controller, notifications } = await raiseLowDoAlarm();
 
   controller.reboot();

@@ -177,7 +177,7 @@ describe('the background service', () => {
   });
 });
 
-test('keeps the session when Android remounts the root component', async () => {
+test('preserves the session when Android remounts the root component', async () => {
   const Root = createApp(createTestEnvironment());
   render(<Root />);
   await flushPromises();

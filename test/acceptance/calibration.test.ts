@@ -115,7 +115,7 @@ describe('a pump calibration', () => {
     expect(controller.getParameter('substrateB').maxFlowMlPerHour).toBe(120);
   });
 
-  test('keeps the timed run on Previous step', async () => {
+  test('preserves the timed run on Previous step', async () => {
     const controller = await startTimedRun();
     await advanceTime({ seconds: 122 });
     await pressButton('Next');

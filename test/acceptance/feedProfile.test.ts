@@ -77,7 +77,7 @@ test.each([
   expect(screen.getByLabelText(label)).toHaveProp('accessibilityHint', expectedError);
 });
 
-test('keeps the other edits when one row is refused', async () => {
+test('preserves the other edits when one row is refused', async () => {
   await renderEditor();
   await fillField('Rate of step 1', '11');
   await fillField('Rate of step 2', '101');

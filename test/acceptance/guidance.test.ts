@@ -17,20 +17,17 @@ test('explains a parameter’s modes', async () => {
 test.each([
   ['auto', 'The base pump is at full speed.'],
   ['off', 'pH control is off, so nothing corrects this.'],
-] as const)(
-  'describes the control state for a low pH in %s mode',
-  async (mode, expectedEvidence) => {
-    const environment = createTestEnvironment();
-    environment.controller.changeParameter('pH', { mode });
-    environment.controller.holdValue('pH', 5);
-    await renderSignedInApp({ environment });
-    await openTab('ALARM');
+] as const)('describes the control state for a low pH in %s mode', async (mode, expectedText) => {
+  const environment = createTestEnvironment();
+  environment.controller.changeParameter('pH', { mode });
+  environment.controller.holdValue('pH', 5);
+  await renderSignedInApp({ environment });
+  await openTab('ALARM');
 
-    await pressButton('Details');
+  await pressButton('Details');
 
-    expect(screen.getByText(expectedEvidence)).toBeVisible();
-  },
-);
+  expect(screen.getByText(expectedText)).toBeVisible();
+});
 
 describe('after a restart during the run', () => {
   async function signInAfterRestart() {

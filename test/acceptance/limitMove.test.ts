@@ -28,7 +28,7 @@ async function fetchTemperatureLimit(controller: StandInController) {
   return (await sendAsAdmin(controller, 'GET /alarm-limits'))[0];
 }
 
-test('keeps the limit unless the user chooses to move it', async () => {
+test('preserves the limit unless the user chooses to move it', async () => {
   const { controller } = await renderSignedInApp();
 
   await followSteps([...APPLY_INDUCTION, 'Confirm']);

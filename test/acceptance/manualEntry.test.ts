@@ -91,7 +91,7 @@ test('reads an address typed with other digits', async () => {
   expect(screen.getByRole('radio', { name: 'operator' })).toBeVisible();
 });
 
-test('keeps a typed VPN address beside the discovered one', async () => {
+test('preserves a typed VPN address beside the discovered one', async () => {
   const environment = await renderApp();
   environment.http.serversByOrigin.set('http://100.64.0.7:8080', environment.controller);
   await connectToHost('100.64.0.7');

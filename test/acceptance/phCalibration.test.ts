@@ -52,7 +52,7 @@ describe('acceptance check 9: calibration limits', () => {
     expect(getButton('Save')).toBeDisabled();
   });
 
-  test('keeps the old calibration', async () => {
+  test('preserves the old calibration', async () => {
     const controller = await renderResultWithLowSlope();
 
     await pressButton('Cancel calibration');
@@ -135,7 +135,7 @@ test('refuses the same buffer twice', async () => {
   expect(screen.getByText('Use a buffer at least 2 pH away from buffer 1 (7.00).')).toBeVisible();
 });
 
-test('keeps a typed buffer value when the user returns to its step', async () => {
+test('preserves a typed buffer value when the user returns to its step', async () => {
   await renderFirstBufferStep();
   await fillField('Buffer pH', '6,86');
   await pressButton('Next');

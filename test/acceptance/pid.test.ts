@@ -11,7 +11,7 @@ async function renderPid(role: 'admin' | 'operator') {
   return environment;
 }
 
-test('keeps a deadband of "0,05" through reopening and saving again', async () => {
+test('preserves a deadband of "0,05" through reopening and saving again', async () => {
   const { controller } = await renderPid('admin');
   await fillField('Deadband', '0,05');
   await saveAndConfirm();

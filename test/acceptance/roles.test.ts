@@ -22,7 +22,7 @@ describe('an operator', () => {
   });
 
   test.each(HIDDEN_ADMIN_WRITES)(
-    'does not see the screen that writes $write',
+    'cannot open the screen that writes $write',
     async ({ path: [tabName, rowName] }) => {
       await openScreen('operator', [tabName]);
 

@@ -78,7 +78,7 @@ test('removes the expiry notification after a renewal', async () => {
   expect(notifications.getDisplayedNotifications()).toEqual([]);
 });
 
-test('keeps the session after a mistyped password', async () => {
+test('preserves the session after a mistyped password', async () => {
   await renderBeforeExpiry(60);
 
   await renewSession('incorrect');

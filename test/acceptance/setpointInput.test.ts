@@ -52,7 +52,7 @@ test('accepts a decimal comma', async () => {
   expect(screen.getByLabelText('Old 37.0 °C, new 30.5 °C')).toBeVisible();
 });
 
-test('keeps the typed text across polls', async () => {
+test('preserves the typed text across polls', async () => {
   await renderTemperatureDetail();
 
   await userEvent.type(screen.getByLabelText('Setpoint'), '3');

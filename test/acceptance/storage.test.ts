@@ -10,7 +10,7 @@ test.each([
   ['is not JSON', '{"formatVersion":1,"val'],
   ['has the wrong shape', '{"formatVersion":1,"value":{"id":7}}'],
   ['has an unknown format version', '{"formatVersion":99,"value":{}}'],
-])('keeps the other controllers when one entry %s', async (_, text) => {
+])('preserves the other controllers when one entry %s', async (_, text) => {
   const environment = await renderSignedInApp();
   closeApp();
   environment.storage.items.set('controller/corrupt', text);

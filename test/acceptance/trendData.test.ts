@@ -131,7 +131,7 @@ test('breaks the line at a sensor fault that polls reported', async () => {
   expect(countLineSegments('pH')).toBe(2);
 });
 
-test('keeps a live sample that arrived before the history', async () => {
+test('preserves a live sample that arrived before the history', async () => {
   const environment = createTestEnvironment();
   environment.http.delayResponses('GET /trend', 4500);
   const { controller } = await renderTrend(environment);

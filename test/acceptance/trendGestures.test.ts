@@ -39,7 +39,7 @@ test('fetches finer buckets after zooming in', async () => {
   );
 });
 
-test('keeps the old line while the new range loads', async () => {
+test('preserves the old line while the new range loads', async () => {
   const { http } = await renderTrend();
   http.delayResponses('GET /trend', 3000);
 

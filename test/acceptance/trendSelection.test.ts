@@ -33,7 +33,7 @@ describe('acceptance check 6: trend limit', () => {
   });
 });
 
-test('keeps a parameter’s colour when others are removed and added', async () => {
+test('preserves a parameter’s colour when others are removed and added', async () => {
   await renderTrend();
   await pressButton('Select parameters');
 

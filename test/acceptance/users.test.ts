@@ -139,7 +139,7 @@ describe('when another user has just added the same name', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/exists/);
   });
 
-  test('keeps the input', async () => {
+  test('preserves the input', async () => {
     await addDuplicateUser();
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Maria');

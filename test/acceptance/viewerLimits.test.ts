@@ -19,7 +19,7 @@ describe('acceptance check 5: a viewer', () => {
   );
 
   test.each([PID_WRITE, ...HIDDEN_ADMIN_WRITES])(
-    'does not see the screen that writes $write',
+    'cannot open the screen that writes $write',
     async ({ path: [parentName, rowName] }) => {
       await openScreen('viewer', [parentName]);
 
@@ -27,7 +27,7 @@ describe('acceptance check 5: a viewer', () => {
     },
   );
 
-  test('is told why the controls are disabled', async () => {
+  test('displays why the controls are disabled', async () => {
     await openScreen('viewer', [/^Stirrer/]);
 
     expect(screen.getByText(/^Viewers cannot make changes/)).toBeVisible();

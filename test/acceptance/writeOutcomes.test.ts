@@ -40,22 +40,31 @@ test.each(WRITE_KINDS)('reports $name as not applied after a lost request', asyn
   expect(screen.getByText(NOT_APPLIED_TITLE)).toBeVisible();
 });
 
-test.each(WRITE_KINDS)(
-  'reports $name as unknown after a lost response, and as applied after the reconnect',
-  async (kind) => {
+describe.each(WRITE_KINDS)('$name with a lost response', (kind) => {
+  async function confirmAndLoseResponse() {
     const environment = await prepareWriteKind(kind);
     dropConnectionAfter(environment, kind.route);
     await pressButton(kind.buttonName ?? 'Confirm');
     await advanceTime({ seconds: 6 });
-    screen.getByText(UNKNOWN_TITLE);
+    return environment;
+  }
 
-    environment.controller.setConnectionMode('online');
+  test('is reported as not confirmed', async () => {
+    await confirmAndLoseResponse();
+
+    expect(screen.getByText(UNKNOWN_TITLE)).toBeVisible();
+  });
+
+  test('is reported as applied after the reconnect', async () => {
+    const { controller } = await confirmAndLoseResponse();
+
+    controller.setConnectionMode('online');
     await advanceTime({ seconds: 8 });
 
     expect(screen.getByText('The change was applied')).toBeVisible();
     expect(screen.queryByRole('button', { name: 'Confirm' })).toBeNull();
-  },
-);
+  });
+});
 
 test.each(WRITE_KINDS.filter(({ concurrentWrite }) => concurrentWrite))(
   'asks again before $name overwrites another user’s change',
@@ -153,7 +162,7 @@ test('warns on Sign-in when the controller rebooted during a dose request', asyn
   expect(screen.getByText(UNKNOWN_TITLE)).toBeVisible();
 });
 
-test('keeps the failure of a setpoint after a mode change', async () => {
+test('preserves the failure of a setpoint after a mode change', async () => {
   const { http } = await prepareWriteKind(getWriteKind('a setpoint'));
   http.loseRequests('PUT /parameters/temp');
   await pressButton('Confirm');
@@ -240,7 +249,7 @@ test('doses once when the dose is confirmed again after a sign-out', async () =>
   expect(environment.controller.getParameter('substrateB').totalVolumeMl).toBeCloseTo(0.1);
 });
 
-test('keeps the failure of a lost Stop after the dose has run to its end', async () => {
+test('preserves the failure of a lost Stop after the dose has run to its end', async () => {
   const { http } = await prepareWriteKind({
     steps: [...getWriteKind('a dose').steps, 'Confirm', 'Stop the pump'],
   });

@@ -85,14 +85,14 @@ test('a note whose outcome is known is stored exactly if it is reported as appli
   );
 });
 
-test('a calibration that was left is cancelled once the connection is back', () => {
+test('a calibration that was left is cancelled after the reconnect', () => {
   checkProperty(
     ({ hasLeftCalibration }) => hasLeftCalibration,
     ({ isCalibrationInProgress }) => expect(isCalibrationInProgress).toBe(false),
   );
 });
 
-test('the open alarms equal the controller’s once the connection is back', () => {
+test('the open alarms equal the controller’s after the reconnect', () => {
   checkProperty(
     ({ expectedAlarms }) => expectedAlarms.length > 0,
     ({ openAlarms, expectedAlarms }) =>

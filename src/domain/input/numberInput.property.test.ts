@@ -92,7 +92,7 @@ test('refuses every number that contains a letter', () => {
   );
 });
 
-test('keeps every saved value whose text was not edited', () => {
+test('preserves every saved value whose text was not edited', () => {
   fc.assert(
     fc.property(fc.float({ noNaN: true, noDefaultInfinity: true }), (value) => {
       const text = formatExactNumber(value, RANGE.decimalCount);

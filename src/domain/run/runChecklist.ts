@@ -115,14 +115,14 @@ function createCalibrationItem(
     return { ...item, problem: NEVER_CALIBRATED_LABEL };
   }
   // A pump's calibration lasts as long as its tubing.
-  const isOutdated =
+  const isOverdue =
     !isPumpKey(key) &&
     lastRunEndedAt !== null &&
     Date.parse(calibratedAt) < Date.parse(lastRunEndedAt);
   return {
     ...item,
     detail: formatFullDateTime(Date.parse(calibratedAt)),
-    problem: isOutdated ? 'Not since the last run' : null,
+    problem: isOverdue ? 'Not since the last run' : null,
   };
 }
 

@@ -58,7 +58,7 @@ test.each([
   ).toEqual(expected);
 });
 
-test('keeps the distance of a pending move through a second change', () => {
+test('preserves the distance of a pending move through a second change', () => {
   const [, highMove] = planLimitMoves(createParameter('temp', 37), LIMIT, 30, []);
 
   const moves = planLimitMoves(createParameter('temp', 30), { ...LIMIT, low: 29 }, 25, [highMove]);

@@ -69,7 +69,7 @@ test('holds at most 1,600 buckets', () => {
   expect(appendLongRun().bucketStartsMs.length).toBeLessThanOrEqual(1600);
 });
 
-test('keeps a spike when it reduces the resolution', () => {
+test('preserves a spike when it reduces the resolution', () => {
   expect(appendLongRun().minValues).toContain(4);
 });
 

@@ -43,7 +43,7 @@ export const ParameterTile = memo(function ParameterTile({
       style={({ pressed }) => [
         styles.tile,
         alarmState !== 'none' && styles[getAlarmSeverity(alarmState)],
-        (isFrozen || !isLive) && styles.outdated,
+        (isFrozen || !isLive) && styles.greyed,
         pressed && PRESSED_STYLE,
       ]}
     >
@@ -98,5 +98,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   critical: { borderColor: colors.critical, backgroundColor: colors.criticalBackground },
   warning: { borderColor: colors.warning, backgroundColor: colors.warningBackground },
-  outdated: { borderColor: colors.border, backgroundColor: colors.background },
+  greyed: { borderColor: colors.border, backgroundColor: colors.background },
 }));

@@ -10,7 +10,7 @@ test.each([
   expect(getTileLayout({ width, height, fontScale: 1 }).valueVariant).toBe(expectedVariant);
 });
 
-test.each([1.15, 1.3, 2])('keeps the variant at font scale %d', (fontScale) => {
+test.each([1.15, 1.3, 2])('preserves the variant at font scale %d', (fontScale) => {
   expect(getTileLayout({ width: 390, height: 844, fontScale }).valueVariant).toBe('value');
 });
 

@@ -25,7 +25,7 @@ test('pollNow waits for a poll that starts after the one in flight', async () =>
   expect(await elapsedMs).toBe(2000);
 });
 
-test('keeps the interval when the phone’s clock is set back during a poll', async () => {
+test('preserves the interval when the phone’s clock is set back during a poll', async () => {
   const { poll, poller } = createPoller();
   void poller.pollNow();
   await jest.advanceTimersByTimeAsync(0);

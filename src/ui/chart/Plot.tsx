@@ -11,7 +11,7 @@ import { useColors, useSeriesColor } from '../theme';
 import type { SubplotModel } from './chartModel';
 
 const POINT_DIAMETER = 7;
-const OUTDATED_OPACITY = 0.5;
+const STALE_OPACITY = 0.5;
 
 export interface PlotProps {
   input: SubplotModel & SubplotInput;
@@ -28,7 +28,7 @@ export function Plot({ input, geometry, top }: PlotProps): ReactNode {
     series,
     comparison,
     drawing,
-    isOutdated,
+    isStale,
     referenceLines = [],
     range,
     width,
@@ -72,7 +72,7 @@ export function Plot({ input, geometry, top }: PlotProps): ReactNode {
         renderTrace(geometry.comparisonPath, colors.comparison)}
       {renderMarkers(comparison?.series.alarmMarkers?.warning, colors.comparison)}
       {renderMarkers(comparison?.series.alarmMarkers?.critical, colors.comparison)}
-      {renderTrace(geometry.path, color, isOutdated ? OUTDATED_OPACITY : 1)}
+      {renderTrace(geometry.path, color, isStale ? STALE_OPACITY : 1)}
       {renderMarkers(series.alarmMarkers?.warning, colors.warning)}
       {renderMarkers(series.alarmMarkers?.critical, colors.critical)}
     </>

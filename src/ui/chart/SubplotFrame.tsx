@@ -25,7 +25,7 @@ export function SubplotFrame({
   top,
   legendLayout,
 }: SubplotFrameProps): ReactNode {
-  const { id, label, colorIndex, valueText, comparisonText, isOutdated, accessibleName, height } =
+  const { id, label, colorIndex, valueText, comparisonText, isStale, accessibleName, height } =
     input;
   const styles = useStyles();
   const selectPoint = useLatestCallback((x: number, y: number) =>
@@ -46,7 +46,7 @@ export function SubplotFrame({
         role="img"
         aria-label={accessibleName}
         variant="captionStrong"
-        color={isOutdated ? 'secondaryText' : 'text'}
+        color={isStale ? 'secondaryText' : 'text'}
         numberOfLines={1}
         adjustsFontSizeToFit
         style={[styles.value, { top: top - legendHeight + valueTop }]}

@@ -35,7 +35,7 @@ export interface SubplotModel extends SubplotContent {
   accessibleName: string;
   colorIndex: number;
   /** Fades the line and greys the value. */
-  isOutdated?: boolean;
+  isStale?: boolean;
   /** Draws a dot at this value on the crosshair. */
   markedValue?: number | null;
   referenceLines?: readonly ReferenceLine[];

@@ -87,7 +87,7 @@ export const HistoryChart = observer(function HistoryChart({
     isGrowthLogarithmic,
     isFollowingLive:
       isScreenLive && (isCurrent || !sources.parameters.isLoaded) && view.type !== 'fixed',
-    isOutdated: !connectionStore.isLive && view.type !== 'fixed',
+    isStale: !connectionStore.isLive && view.type !== 'fixed',
   };
   const subplots = listTrendQuantities(keys, parameterStore.descriptors)
     .filter(({ key }) => key === (enlargement?.enlargedId ?? key))

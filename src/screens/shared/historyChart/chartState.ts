@@ -23,7 +23,7 @@ export interface ChartState {
   crosshair: CrosshairPoint | null;
   isFollowingLive: boolean;
   /** Whether the view ends now, but no values are arriving. */
-  isOutdated: boolean;
+  isStale: boolean;
   /** The subplots whose scale omits outliers. */
   fittedIds: readonly string[];
   isGrowthLogarithmic: boolean;

@@ -71,7 +71,7 @@ export function createSubplotModel(
     ]
       .filter(Boolean)
       .join(', '),
-    isOutdated: state.isOutdated,
+    isStale: state.isStale,
     markedValue,
     hasOutliers,
     fittedValues:

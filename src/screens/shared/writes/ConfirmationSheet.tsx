@@ -45,11 +45,12 @@ export const ConfirmationSheet = observer(function ConfirmationSheet({
 }: ConfirmationSheetProps) {
   const { controller } = useSessionStores();
   const resources = resource ? [resource, ...warningResources] : warningResources;
-  const isOutdated = resources.some(({ isLoading }) => isLoading) || Boolean(resource?.error);
+  const lacksCurrentValues =
+    resources.some(({ isLoading }) => isLoading) || Boolean(resource?.error);
   const areWarningsIncomplete = warningResources.some(({ error }) => error !== null);
   const restriction =
     useWriteRestriction(operation.action) ??
-    (isOutdated ? CONNECTION_RESTRICTIONS.connecting : changeRestriction);
+    (lacksCurrentValues ? CONNECTION_RESTRICTIONS.connecting : changeRestriction);
   const { confirmWrite, cancelWrite, isSending, problem } = useConfirmation(
     operation,
     onApplied,
