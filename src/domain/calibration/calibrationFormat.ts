@@ -1,7 +1,7 @@
 import { formatQuantity, formatRange } from '../quantity';
 import type { SettingChange } from '../settings/settingChange';
 import type { CalibrationResult } from './calibration';
-import { listLimits } from './calibrationLimits';
+import { type CalibrationLimit, listLimits, PH_SLOPE_LIMIT } from './calibrationLimits';
 import { PH_RANGE } from './phCalibration';
 
 export const NEVER_CALIBRATED_LABEL = 'Never calibrated';
@@ -11,12 +11,14 @@ export function summarizeCalibration(result: CalibrationResult): string {
   if (result.type === 'level') {
     return 'Check passed';
   }
+  const formatFigure = (limit: CalibrationLimit): string =>
+    `${limit.label} ${formatQuantity(result[limit.field], limit)}`;
+  const figures = listLimits(result).map(formatFigure).join(' · ');
   if (result.type === 'pH1pt') {
-    return `Corrected against a sample of pH ${result.points.map(({ ref }) => formatQuantity(ref, PH_RANGE)).join()}`;
+    const samplePh = result.points.map(({ ref }) => formatQuantity(ref, PH_RANGE)).join();
+    return `Corrected against a sample of pH ${samplePh} · ${figures} · ${formatFigure(PH_SLOPE_LIMIT)}, unchanged`;
   }
-  return listLimits(result)
-    .map((limit) => `${limit.label} ${formatQuantity(result[limit.field], limit)}`)
-    .join(' · ');
+  return figures;
 }
 
 /** Lists each figure of `result` with its limits, beside that of `saved`. */

@@ -9,7 +9,7 @@ export interface CalibrationLimit extends QuantityRange {
   advice: string;
 }
 
-const PH_SLOPE_LIMIT: CalibrationLimit = {
+export const PH_SLOPE_LIMIT: CalibrationLimit = {
   field: 'slope',
   label: 'Slope',
   min: 85,
