@@ -8,6 +8,7 @@ test.each([
   ['a byte order mark and CRLF', `\uFEFF${HEADER}\r\n${TIME},pH,6.98\r\n`],
   ['quoted fields', `"time","parameter","value"\n"${TIME}","pH","6.98"\n`],
   ['blank rows', `${HEADER}\n\n${TIME},pH,6.98\n,,\n`],
+  ['a blank row above the header', `;;\ntime;parameter;value\n${TIME};pH;6,98\n`],
   ['semicolons with decimal commas', `time;parameter;value\n${TIME};pH;6,98\n`],
   ['reordered and additional columns', `value,remark,time,parameter\n6.98,ok,${TIME},pH\n`],
 ])('parses %s', (_description, text) => {
@@ -29,6 +30,8 @@ test.each([
   ['must have a row', HEADER],
   ['row must have 3 fields', `${HEADER}\n${TIME},pH,6,98`],
   ['time must be', `${HEADER}\n01.02.2027 08:00,pH,7`],
+  ['time must be', `${HEADER}\n2027-02-30T08:00Z,pH,7`],
+  ['at most 3360 h', `${HEADER}\n2027-01-07T08:00Z,pH,7\n2037-01-07T08:01Z,pH,7`],
   ['parameter must be', `${HEADER}\n${TIME},redox,7`],
   ['thousands separator', `${HEADER}\n${TIME},pH,6.98\n${TIME},stirrer,"1,200"`],
 ])('throws "%s" for %j', (expectedMessage, text) => {

@@ -2,12 +2,12 @@ import { parse } from 'papaparse';
 
 import type { ParameterKey } from '../../../src/domain/parameters/parameter';
 import { PARAMETER_KEYS } from '../parameters';
+import { formatTimestamp, HOUR_MS } from '../time';
 
-const REQUIRED_COLUMN_NAMES = ['time', 'parameter', 'value'];
-const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:?\d\d)$/;
+const COLUMN_NAMES = ['time', 'parameter', 'value'];
+const TIMESTAMP_PATTERN = /^(\d{4}-\d\d-\d\d)[T ]\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)$/;
 const DECIMAL_PATTERN = /^-?\d+(\.\d+)?(e[+-]?\d+)?$/i;
-
-type CsvRecord = Partial<Record<string, string>>;
+const MAX_DURATION_HOURS = 3360;
 
 export interface LoggerRow {
   timeMs: number;
@@ -18,49 +18,60 @@ export interface LoggerRow {
 
 /** Reads a log file, also as a spreadsheet saves it. Returns its rows in ascending order of time. */
 export function parseLoggerCsv(text: string): LoggerRow[] {
-  const { data, meta } = parse<CsvRecord>(text, {
-    header: true,
-    skipEmptyLines: 'greedy',
-    transformHeader: (name) => name.trim().toLowerCase(),
-    transform: (field) => field.trim(),
-  });
-  const columnNames = meta.fields ?? [];
-  if (!REQUIRED_COLUMN_NAMES.every((name) => columnNames.includes(name))) {
-    throw new Error(
-      `CSV header must have ${REQUIRED_COLUMN_NAMES.join()}, got "${columnNames.join()}"`,
-    );
+  const options = { skipEmptyLines: 'greedy', transform: (field: string) => field.trim() } as const;
+  const [header = [], ...records] = parse<string[]>(text, options).data;
+  const headerNames = header.map((name) => name.toLowerCase());
+  const indexes = COLUMN_NAMES.map((name) => headerNames.indexOf(name));
+  if (indexes.includes(-1)) {
+    throw createRowError(header, `header must have ${COLUMN_NAMES.join(', ')}`);
   }
-  if (data.length === 0) {
+  if (records.length === 0) {
     throw new Error('CSV file must have a row after its header');
   }
-  const malformedRecord = data.find((record) => Object.keys(record).length !== columnNames.length);
+  const malformedRecord = records.find((record) => record.length !== header.length);
   if (malformedRecord) {
-    throw createRowError(malformedRecord, `row must have ${columnNames.length} fields`);
+    throw createRowError(malformedRecord, `row must have ${header.length} fields`);
   }
+  const fieldLists = records.map((record) => indexes.map((index) => record[index] ?? ''));
   // In a file with both, either the comma or the point is a thousands separator.
-  const isCommaDecimal = !data.some(({ value }) => value?.includes('.'));
-  return data
-    .map((record) => parseRow(record, isCommaDecimal))
+  const isCommaDecimal = !fieldLists.some(([, , value]) => value?.includes('.'));
+  const rows = fieldLists
+    .map((fields) => parseRow(fields, isCommaDecimal))
     .sort((first, second) => first.timeMs - second.timeMs);
+  assertDurationAllowed(rows);
+  return rows;
 }
 
-function parseRow(record: CsvRecord, isCommaDecimal: boolean): LoggerRow {
-  const { time = '', parameter, value = '' } = record;
-  const timeMs = Date.parse(time);
-  if (!TIMESTAMP_PATTERN.test(time) || Number.isNaN(timeMs)) {
-    throw createRowError(record, 'time must be an ISO 8601 timestamp with Z or a UTC offset');
+function parseRow(fields: string[], isCommaDecimal: boolean): LoggerRow {
+  const [time = '', parameter, value = ''] = fields;
+  if (!isValidTimestamp(time)) {
+    throw createRowError(fields, 'time must be a valid ISO 8601 timestamp with Z or a UTC offset');
   }
   const key = PARAMETER_KEYS.find((candidate) => candidate === parameter);
   if (!key) {
-    throw createRowError(record, `parameter must be one of ${PARAMETER_KEYS.join(', ')}`);
+    throw createRowError(fields, `parameter must be one of ${PARAMETER_KEYS.join(', ')}`);
   }
   const decimalText = isCommaDecimal ? value.replace(',', '.') : value;
   if (value !== '' && !DECIMAL_PATTERN.test(decimalText)) {
-    throw createRowError(record, 'values must be empty or numbers without a thousands separator');
+    throw createRowError(fields, 'values must be empty or numbers without a thousands separator');
   }
-  return { timeMs, key, value: value === '' ? null : Number(decimalText) };
+  return { timeMs: Date.parse(time), key, value: value === '' ? null : Number(decimalText) };
 }
 
-function createRowError(record: CsvRecord, message: string): Error {
-  return new Error(`CSV row ${JSON.stringify(record)}: ${message}`);
+function isValidTimestamp(text: string): boolean {
+  const date = TIMESTAMP_PATTERN.exec(text)?.[1];
+  // `Date.parse` turns 30 February into a day in March.
+  return !!date && !isNaN(Date.parse(text)) && formatTimestamp(Date.parse(date)).startsWith(date);
+}
+
+function assertDurationAllowed(rows: LoggerRow[]): void {
+  const [firstMs = 0, lastMs = 0] = [rows[0]?.timeMs, rows.at(-1)?.timeMs];
+  if (lastMs - firstMs > MAX_DURATION_HOURS * HOUR_MS) {
+    const range = `${formatTimestamp(firstMs)} to ${formatTimestamp(lastMs)}`;
+    throw new Error(`CSV file must cover at most ${MAX_DURATION_HOURS} h, got ${range}`);
+  }
+}
+
+function createRowError(fields: string[], message: string): Error {
+  return new Error(`CSV row ${JSON.stringify(fields)}: ${message}`);
 }
