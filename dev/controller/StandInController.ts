@@ -12,8 +12,9 @@ export class StandInController extends TestControls {
 
   /** Serves a request in process. Rejects only for a simulated network failure. */
   async fetch(url: string, init?: RequestInit): Promise<Response> {
-    // The stand-in's own routes stay reachable, because one of them restores the connection.
-    switch (isStandInRoute(url) ? 'online' : this.state.connectionMode) {
+    // A test route restores the connection, and a browser never abandons a pending preflight.
+    const isAlwaysServed = isStandInRoute(url) || init?.method === 'OPTIONS';
+    switch (isAlwaysServed ? 'online' : this.state.connectionMode) {
       case 'dropped':
         throw new TypeError('Network request failed');
       case 'unresponsive':

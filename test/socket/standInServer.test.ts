@@ -97,6 +97,14 @@ test.each(['dropped', 'unresponsive'] as const)(
   },
 );
 
+test('responds to a preflight while unresponsive', async () => {
+  controller.setConnectionMode('unresponsive');
+
+  const response = await fetchPath('/parameters/temp', { method: 'OPTIONS' });
+
+  expect(response.status).toBe(204);
+});
+
 test('close destroys the connection of a pending request', async () => {
   controller.setConnectionMode('unresponsive');
   const response = fetchPath('/info');
