@@ -130,3 +130,13 @@ test.each([
 ] as const)('%s reports isCalibrated as %p', async (key, isCalibrated) => {
   expect(await fetchParameter(controller, key)).toMatchObject({ isCalibrated });
 });
+
+test.each([
+  [0.01, 0],
+  [18, 118],
+  [336, 164],
+])('the history of a run of %d h has fed %d mL', async (runHours, totalVolumeMl) => {
+  controller = new StandInController({ runHours });
+
+  expect(await fetchParameter(controller, 'substrateA')).toMatchObject({ totalVolumeMl });
+});

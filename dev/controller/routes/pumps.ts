@@ -45,9 +45,11 @@ export function addPumpRoutes(router: Hono, state: ControllerState): void {
       throw new RefusalError('PUMP_RUNNING', `Switch ${getLabel(key)} off before dosing.`);
     }
     startDose(state, key, Math.round(durationSec * SECOND_MS));
-    const text = `${describeDose(state, key)} of ${durationSec.toFixed(1)} s started`;
+    const pump = readParameter(state, key);
+    const volumeText = pump.lastDose?.volumeMl ? ` (${pump.lastDose.volumeMl.toFixed(2)} mL)` : '';
+    const text = `${describeDose(state, key)} of ${durationSec.toFixed(1)} s${volumeText} started`;
     recordChange(state, context.var.user.name, text, { parameterKey: key });
-    return context.json(readParameter(state, key));
+    return context.json(pump);
   });
 
   router.delete('/parameters/:key/dose', requireRole(state, 'operator'), (context) => {

@@ -18,8 +18,8 @@ export function createRunningControlLoops(setpoints: Record<string, number> = {}
     DO: { ...createControlLoop('DO', 'auto', 30), pidSettings: createPid('DO') },
     gasFlow: { ...createControlLoop('gasFlow', 'auto', 2), pidSettings: createPid('gasFlow') },
     foam: { ...createControlLoop('foam', 'auto', 0), doseTimeSec: DEFAULT_DOSE_TIME_SEC },
-    substrateA: { ...createControlLoop('substrateA', 'auto', 20), pump: createPumpState(118) },
-    substrateB: { ...createControlLoop('substrateB', 'off', 0), pump: createPumpState(0) },
+    substrateA: { ...createControlLoop('substrateA', 'auto', 20), pump: createPumpState() },
+    substrateB: { ...createControlLoop('substrateB', 'off', 0), pump: createPumpState() },
     level: { ...createControlLoop('level', 'off', 0), doseTimeSec: DEFAULT_DOSE_TIME_SEC },
   };
   for (const controlLoop of Object.values(controlLoops)) {
@@ -28,7 +28,7 @@ export function createRunningControlLoops(setpoints: Record<string, number> = {}
   return controlLoops;
 }
 
-/** Returns control loops that are off and have dosed nothing, with the setpoints of a run. */
+/** Returns control loops that are off, with the setpoints of a run. */
 export function createIdleControlLoops(): ControlLoops {
   const controlLoops = createRunningControlLoops();
   for (const controlLoop of Object.values(controlLoops)) {
@@ -36,7 +36,6 @@ export function createIdleControlLoops(): ControlLoops {
     controlLoop.processValue = DYNAMICS[controlLoop.key].idleValue;
   }
   controlLoops.DO.processValue = DO_WITHOUT_CULTURE;
-  controlLoops.substrateA.pump.totalVolumeMl = 0;
   return controlLoops;
 }
 
@@ -58,9 +57,9 @@ function createPid(parameterKey: PidKey): PidSettings {
   return { parameterKey, p: 25, i: 600, d: 0, deadband: 0 };
 }
 
-function createPumpState(totalVolumeMl: number): PumpState {
+function createPumpState(): PumpState {
   return {
-    totalVolumeMl,
+    totalVolumeMl: 0,
     bottleVolumeMl: null,
     maxFlowMlPerHour: NOMINAL_MAX_FLOW_ML_PER_HOUR,
     feedSteps: [],

@@ -1,5 +1,7 @@
-import { range } from 'd3-array';
+import { range, sum } from 'd3-array';
 
+import type { PumpKey } from '../../../src/domain/parameters/parameter';
+import { PUMP_KEYS } from '../parameters';
 import { AlarmLog } from '../records/AlarmLog';
 import { DataLogger } from '../records/DataLogger';
 import { SampleHistory } from '../records/SampleHistory';
@@ -18,6 +20,7 @@ import { addReplayedRun, getReplayDurationMs } from './replayedRun';
 const UPTIME_BEFORE_RUN_MS = 2 * HOUR_MS;
 const RUN_START_INTERVAL_MS = 7 * 24 * HOUR_MS;
 const DEFAULT_WRITE_DELAY_MS = 800;
+const INTEGRATION_STEP_COUNT = 500;
 
 /** The addresses that the stand-in reports in `dhcp` mode. It does not listen on them. */
 export const DHCP_LEASE = { ip: '10.0.0.42', mask: '255.255.255.0', gateway: '10.0.0.1' };
@@ -51,6 +54,7 @@ export function createInitialState(timeMs: number, options: ScenarioOptions): Co
   } else {
     addIdleSamples(state);
   }
+  PUMP_KEYS.forEach((key) => addFedVolume(state, key, startedAtMs));
   Object.values(state.controlLoops).forEach((controlLoop) => recordReading(state, controlLoop));
   return state;
 }
@@ -104,4 +108,13 @@ function setUpRun(state: ControllerState, startedAtMs: number, logFileCount: num
 function addIdleSamples(state: ControllerState): void {
   const stateAtBoot = { ...state, currentTimeMs: state.bootedAtMs };
   Object.values(state.controlLoops).forEach((loop) => recordReading(stateAtBoot, loop));
+}
+
+/** Integrates the pump's history since `startedAtMs`, to the nearest millilitre. */
+function addFedVolume(state: ControllerState, key: PumpKey, startedAtMs: number): void {
+  const { pump } = state.controlLoops[key];
+  const stepMs = (state.currentTimeMs - startedAtMs) / INTEGRATION_STEP_COUNT;
+  const timesMs = range(INTEGRATION_STEP_COUNT).map((step) => startedAtMs + (step + 0.5) * stepMs);
+  const fullFlowMs = (stepMs * sum(timesMs, (timeMs) => state.history.getValue(key, timeMs))) / 100;
+  pump.totalVolumeMl = Math.round((pump.maxFlowMlPerHour * fullFlowMs) / HOUR_MS);
 }
