@@ -8,7 +8,13 @@ const DEFAULT_PORTS = { http: 80, https: 443 };
 const NODE_SERVICES: HttpClientServices = {
   // The client uses no other method of the device.
   device: { createUuid: (): string => crypto.randomUUID() } as DeviceService,
-  http: { fetch: (url, options) => fetch(url, options) },
+  http: {
+    fetch: (url, options) =>
+      fetch(url, options).catch((error: unknown) => {
+        // Node's own message is only "fetch failed".
+        throw (error as Error).cause ?? error;
+      }),
+  },
   timers: {
     startTimer: (callback, delayMs) => {
       const timer = setTimeout(callback, delayMs);
