@@ -6,6 +6,8 @@ const TIME = '1970-01-01T00:00:05Z';
 test.each([
   ["the logger's format", `${HEADER}\n${TIME},pH,6.98\n`],
   ['a byte order mark and CRLF', `\uFEFF${HEADER}\r\n${TIME},pH,6.98\r\n`],
+  ['mixed line endings', `${HEADER}\r\n${TIME},pH,6.98\n,,\n`],
+  ['another letter case', `Time,Parameter,Value\n${TIME},PH,6.98\n`],
   ['quoted fields', `"time","parameter","value"\n"${TIME}","pH","6.98"\n`],
   ['blank rows', `${HEADER}\n\n${TIME},pH,6.98\n,,\n`],
   ['a blank row above the header', `;;\ntime;parameter;value\n${TIME};pH;6,98\n`],

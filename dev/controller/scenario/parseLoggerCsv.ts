@@ -19,7 +19,7 @@ export interface LoggerRow {
 /** Reads a log file, also as a spreadsheet saves it. Returns its rows in ascending order of time. */
 export function parseLoggerCsv(text: string): LoggerRow[] {
   const options = { skipEmptyLines: 'greedy', transform: (field: string) => field.trim() } as const;
-  const [header = [], ...records] = parse<string[]>(text, options).data;
+  const [header = [], ...records] = parse<string[]>(text.replaceAll('\r\n', '\n'), options).data;
   const headerNames = header.map((name) => name.toLowerCase());
   const indexes = COLUMN_NAMES.map((name) => headerNames.indexOf(name));
   if (indexes.includes(-1)) {
@@ -43,11 +43,11 @@ export function parseLoggerCsv(text: string): LoggerRow[] {
 }
 
 function parseRow(fields: string[], isCommaDecimal: boolean): LoggerRow {
-  const [time = '', parameter, value = ''] = fields;
+  const [time = '', parameter = '', value = ''] = fields;
   if (!isValidTimestamp(time)) {
     throw createRowError(fields, 'time must be a valid ISO 8601 timestamp with Z or a UTC offset');
   }
-  const key = PARAMETER_KEYS.find((candidate) => candidate === parameter);
+  const key = PARAMETER_KEYS.find((name) => name.toLowerCase() === parameter.toLowerCase());
   if (!key) {
     throw createRowError(fields, `parameter must be one of ${PARAMETER_KEYS.join(', ')}`);
   }
